@@ -1,0 +1,81 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {fontSize, space, type TextTone} from '../../utils/theme';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {Fill, Row} from './Layout';
+import {Text} from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  note?: string;
+  tone?: TextTone;
+  icon?: IconName;
+  /** Takes a whole row of its grid. */
+  wide?: boolean;
+  onPress?: () => unknown;
+  children?: ReactNode;
+}
+
+const NARROWEST = 132;
+const DIGIT_WIDTH = 0.58;
+
+/** A label over a big figure. Its accessible name is "label: value", then the note. */
+export function FigureCard({
+  label,
+  value,
+  note,
+  tone,
+  icon,
+  wide,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  const variant = wide || value.length <= 9 ? 'figure' : 'title';
+  // A figure never breaks across lines: a card too narrow for it takes the whole row.
+  const needed =
+    value.length * fontSize[variant] * DIGIT_WIDTH * fontScale + 2 * space.lg;
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${label}: ${value}${note ? `, ${note}` : ''}`}
+      style={[
+        styles.card,
+        wide
+          ? styles.wide
+          : {minWidth: Math.min(Math.max(NARROWEST * fontScale, needed), 280)},
+      ]}>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={18} />}
+        <Fill>
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+        </Fill>
+        {onPress && <Icon name="chevron-right" size={18} />}
+      </Row>
+      <Text variant={variant} tone={tone}>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="caption" tone="muted">
+          {note}
+        </Text>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
+
+/** Lays figure cards two to a row. */
+export function FigureGrid({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
+  card: {flexGrow: 1, flexBasis: '40%', gap: space.xs},
+  wide: {flexBasis: '100%'},
+});

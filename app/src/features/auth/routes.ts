@@ -1,0 +1,8 @@
+export {};
+
+declare global {
+  interface StackRoutes {
+    SignIn: undefined;
+    NewPassword: undefined;
+  }
+}

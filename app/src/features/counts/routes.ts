@@ -1,0 +1,8 @@
+export {};
+
+declare global {
+  interface StackRoutes {
+    Count: undefined;
+    CountDetail: {id: string};
+  }
+}

@@ -1,0 +1,9 @@
+export {};
+
+declare global {
+  interface StackRoutes {
+    FeedbackList:
+      {negative?: boolean; unreviewed?: boolean; staffId?: string} | undefined;
+    FeedbackDetail: {id: string};
+  }
+}

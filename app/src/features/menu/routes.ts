@@ -1,0 +1,10 @@
+export {};
+
+declare global {
+  interface TabRoutes {
+    Menu: undefined;
+  }
+  interface StackRoutes {
+    ProductEditor: {id?: string} | undefined;
+  }
+}

@@ -1,0 +1,10 @@
+export {};
+
+declare global {
+  interface TabRoutes {
+    Staff: undefined;
+  }
+  interface StackRoutes {
+    ShiftDetail: {id: string};
+  }
+}
