@@ -34,3 +34,4 @@ export * from './common/PageFrame';
 export * from './common/PickerField';
 export * from './common/SaveBar';
 export * from './common/Sheet';
+export * from './common/DateField';

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import {messageOf} from './errors';
+import {dismissToast} from './toast';
 
 export interface Action {
   /** Runs the task unless one is under way, and keeps what it throws as `error`. */
@@ -26,6 +27,8 @@ export function useAction(): Action {
     try {
       await task();
     } catch (failure) {
+      // A toast would cover the error.
+      dismissToast();
       setError(messageOf(failure));
     } finally {
       running.current = false;

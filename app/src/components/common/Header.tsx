@@ -36,7 +36,7 @@ export function Header({title, actions, backDisabled}: Props): ReactElement {
   ));
   return (
     <>
-      <View style={[styles.header, {paddingTop: top}]}>
+      <View role="banner" style={[styles.header, {paddingTop: top}]}>
         {title === undefined ? (
           <View style={styles.bar}>
             <Touchable

@@ -1,9 +1,13 @@
 import {createTheme, ThemeProvider} from '@rneui/themed';
+import {useFonts} from 'expo-font';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useColors} from '../../utils/theme';
 
-/** Gives RNEUI's components our colours. */
+/** Loads the icon font, and gives RNEUI's components our colours. */
 export function Themed({children}: {children: ReactNode}): ReactElement {
+  useFonts({
+    'MaterialIcons-Regular': require('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf'),
+  });
   const colors = useColors();
   const theme = useMemo(
     () =>
