@@ -1,0 +1,82 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {amount, anyId, date, instant, name, photoUrl, quantity} from './fields';
+import {shopRecord, signedAmount, unitCost, uuid, version} from './fields';
+import {correctedCount, packSchema} from './stock';
+
+export const deliveryLineInput = z
+  .object({
+    itemId: anyId,
+    /** In the item's unit, whatever it was entered in. */
+    qty: quantity,
+    unitCost: unitCost.optional(),
+    total: amount.optional(),
+    /** The pack or measure that the invoice counts in. */
+    pack: packSchema.nullish(),
+  })
+  .refine(line => line.unitCost !== undefined || line.total !== undefined, {
+    path: ['total'],
+    error: 'Enter the line total or the unit cost',
+  });
+export type DeliveryLineInput = z.infer<typeof deliveryLineInput>;
+
+const deliveryFields = z.object({
+  supplier: name,
+  date,
+  lines: z
+    .array(deliveryLineInput)
+    .min(1, 'Add at least one item')
+    .max(LIMITS.deliveryLines),
+  otherCharges: signedAmount.optional(),
+  receivedAt: instant.optional(),
+  photoUrl: photoUrl.nullish(),
+});
+export const deliveryInput = deliveryFields.extend({id: uuid});
+export type DeliveryInput = z.infer<typeof deliveryInput>;
+export const deliveryPatch = deliveryFields.partial().extend({version});
+
+const deliveryLine = z.object({
+  itemId: anyId,
+  qty: z.number(),
+  unitCost: z.number(),
+  total: z.number(),
+  pack: packSchema.nullable(),
+});
+export type DeliveryLine = z.infer<typeof deliveryLine>;
+
+export const deliverySchema = shopRecord.extend({
+  supplier: z.string(),
+  date,
+  receivedAt: instant,
+  lines: z.array(deliveryLine),
+  otherCharges: z.number(),
+  total: z.number(),
+  photoUrl: z.string().nullable(),
+  createdAt: instant,
+  editableUntil: instant,
+  editable: z.boolean(),
+  /** Its expense has the delivery's id. Null once deleted, or for a total of 0. */
+  expense: z.object({id: anyId, amount: z.number(), date}).nullable(),
+  /** Whether the expense was edited or deleted on its own. */
+  expenseChanged: z.boolean(),
+  /** Only in the answer to a write. */
+  correctedCounts: z.array(correctedCount).optional(),
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+/** One delivered line of one item. */
+export const purchaseSchema = deliveryLine.extend({
+  deliveryId: anyId,
+  supplier: z.string(),
+  date,
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+/** What the delivery form presets from. */
+export const purchasingSchema = z.object({
+  /** Each supplier's latest delivery, newest first. */
+  lastDeliveries: z.array(deliverySchema),
+  /** Each item's latest purchase. */
+  lastPurchases: z.array(purchaseSchema),
+});
+export type Purchasing = z.infer<typeof purchasingSchema>;

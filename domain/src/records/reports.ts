@@ -1,0 +1,95 @@
+import {z} from 'zod';
+import {anyId, date} from './fields';
+import {unit} from './stock';
+import {shiftSchema} from './team';
+
+const figure = z.number();
+
+export const dashboardSchema = z.object({
+  date,
+  revenue: figure,
+  orderCount: figure,
+  averageCheck: figure.nullable(),
+  openShift: shiftSchema.nullable(),
+  lowStockCount: figure,
+  newNegativeFeedbackCount: figure,
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+const money = z.object({
+  sales: figure,
+  refunds: figure,
+  expenses: figure,
+  net: figure,
+  orderCount: figure,
+});
+export const financeReportSchema = money.extend({
+  averageCheck: figure.nullable(),
+  /** One entry for every day of the period. */
+  days: z.array(money.extend({date})),
+});
+export type FinanceReport = z.infer<typeof financeReportSchema>;
+
+/** Amounts: openingValue + received − used − wasted + countVariance + other = closingValue. */
+const stockValues = z.object({
+  openingValue: figure,
+  received: figure,
+  used: figure,
+  wasted: figure,
+  countVariance: figure,
+  /** Opening stock, cost corrections, revaluing a negative balance, and rounding. */
+  other: figure,
+  closingValue: figure,
+});
+export type StockValues = z.infer<typeof stockValues>;
+
+export const stockReportSchema = stockValues.extend({
+  sales: figure,
+  /** `used` as a share of `sales`, from 0; null without sales. */
+  costShare: figure.nullable(),
+  items: z.array(
+    stockValues.extend({
+      itemId: anyId,
+      name: z.string(),
+      unit,
+      openingQty: figure,
+      receivedQty: figure,
+      usedQty: figure,
+      wastedQty: figure,
+      countVarianceQty: figure,
+      closingQty: figure,
+    }),
+  ),
+  productsWithoutRecipe: z.array(
+    z.object({productId: anyId, name: z.string(), qty: figure, sales: figure}),
+  ),
+});
+export type StockReport = z.infer<typeof stockReportSchema>;
+
+export const deliveriesReportSchema = z.object({
+  total: figure,
+  count: figure,
+  /** The part of `total` that belongs to no item. */
+  otherCharges: figure,
+  suppliers: z.array(
+    z.object({supplier: z.string(), total: figure, count: figure}),
+  ),
+  items: z.array(
+    z.object({
+      itemId: anyId,
+      name: z.string(),
+      unit,
+      qty: figure,
+      total: figure,
+    }),
+  ),
+  /** Only the days with a delivery. */
+  days: z.array(z.object({date, total: figure, count: figure})),
+});
+export type DeliveriesReport = z.infer<typeof deliveriesReportSchema>;
+
+/** How much of each item sales and waste took per day, over the last four weeks. */
+export const usageReportSchema = z.object({
+  items: z.array(z.object({itemId: anyId, dailyUse: figure})),
+});
+export type UsageReport = z.infer<typeof usageReportSchema>;

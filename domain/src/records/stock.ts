@@ -1,0 +1,109 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {UNITS} from '../numbers/quantity';
+import {COST_CORRECTION, MOVEMENT_KINDS} from '../stock/ledger';
+import {OPENING, WASTE_REASONS} from '../stock/ledger';
+import {nameKey} from '../text';
+import {anyId, date, distinct, instant, level, name, note} from './fields';
+import {quantity, shopRecord, signedQuantity, unitCost} from './fields';
+import {uuid, version} from './fields';
+
+export const unit = z.enum(UNITS, 'Choose g, ml or pcs');
+export const packSchema = z.object({name, qty: quantity});
+
+const itemFields = z.object({
+  name,
+  unit,
+  minLevel: level,
+  packs: z
+    .array(packSchema)
+    .max(LIMITS.packs)
+    .superRefine(
+      distinct(pack => nameKey(pack.name), 'name', 'This pack is listed twice'),
+    ),
+});
+export const stockItemInput = itemFields
+  .partial({minLevel: true, packs: true})
+  .extend({id: uuid});
+export type StockItemInput = z.infer<typeof stockItemInput>;
+export const stockItemPatch = itemFields
+  .extend({archived: z.boolean()})
+  .partial()
+  .extend({version});
+export const stockItemSchema = shopRecord.extend({
+  ...itemFields.shape,
+  balance: z.number(),
+  avgCost: z.number(),
+  /** Balance times average cost, as an amount. */
+  value: z.number(),
+  low: z.boolean(),
+  archived: z.boolean(),
+  /** Once true, the unit is fixed. */
+  hasMovements: z.boolean(),
+  /** False once the item has opening stock, a delivery or a count. */
+  canOpen: z.boolean(),
+  lastCountedAt: instant.nullable(),
+});
+export type StockItem = z.infer<typeof stockItemSchema>;
+
+/** A count that a late entry changed: the balance stayed as counted. */
+export const correctedCount = z.object({
+  itemId: anyId,
+  countId: anyId,
+  countedAt: instant,
+});
+export type CorrectedCount = z.infer<typeof correctedCount>;
+
+export const manualMovementInput = z
+  .object({
+    id: uuid,
+    itemId: anyId,
+    /** Signed: waste is negative, and a cost correction is 0. */
+    qty: signedQuantity,
+    /** `opening`, `cost_correction`, or any reason for waste. */
+    reason: name,
+    note: note.nullish(),
+    at: instant.optional(),
+    unitCost: unitCost.optional(),
+  })
+  .superRefine(({qty, reason, unitCost: cost}, context) => {
+    const fail = (field: string, message: string): void =>
+      context.addIssue({code: 'custom', path: [field], message});
+    if (reason === COST_CORRECTION) {
+      if (qty !== 0) fail('qty', 'A cost correction moves no stock: send 0');
+      if (cost === undefined) fail('unitCost', 'Enter the right cost');
+    } else if (reason === OPENING ? qty <= 0 : qty === 0) {
+      fail('qty', 'Enter more than 0');
+    } else if (qty > 0 && WASTE_REASONS.some(waste => waste === reason)) {
+      fail('qty', 'Waste takes stock away: send a negative quantity');
+    } else if (qty < 0 && cost !== undefined) {
+      fail('unitCost', 'Stock leaves at its average cost: send no cost');
+    }
+  });
+export type ManualMovementInput = z.infer<typeof manualMovementInput>;
+
+export const movementSchema = shopRecord.extend({
+  itemId: anyId,
+  kind: z.enum(MOVEMENT_KINDS),
+  qty: z.number(),
+  /** The delivery, order or count behind it. */
+  refId: anyId.nullable(),
+  reason: z.string().nullable(),
+  note: z.string().nullable(),
+  at: instant,
+  date,
+  unitCost: z.number(),
+  /** Signed, in minor units, to nine decimals. */
+  value: z.number(),
+  /** Null on a reversed movement and on its reversal. */
+  balanceAfter: z.number().nullable(),
+  reversed: z.boolean(),
+  isReversal: z.boolean(),
+  /** Only in the answer to a write. */
+  correctedCounts: z.array(correctedCount).optional(),
+});
+export type Movement = z.infer<typeof movementSchema>;
+
+export const balanceHistory = z.object({
+  days: z.array(z.object({date, balance: z.number()})),
+});

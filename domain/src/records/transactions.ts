@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {anyId, date, instant, note, photoUrl, positiveAmount} from './fields';
+import {shopRecord, text, uuid, version} from './fields';
+
+export const transactionType = z.enum(['sale', 'refund', 'expense']);
+export type TransactionType = z.infer<typeof transactionType>;
+
+const expenseFields = z.object({
+  type: z
+    .literal('expense', 'Only expenses can be entered; sales come from orders')
+    .optional(),
+  amount: positiveAmount,
+  category: text(LIMITS.nameLength).nullish(),
+  date,
+  note: note.nullish(),
+  photoUrl: photoUrl.nullish(),
+});
+export const expenseInput = expenseFields.extend({id: uuid});
+export type ExpenseInput = z.infer<typeof expenseInput>;
+export const expensePatch = expenseFields.partial().extend({version});
+
+export const transactionSchema = shopRecord.extend({
+  type: transactionType,
+  amount: z.number(),
+  category: z.string().nullable(),
+  date,
+  note: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  orderId: anyId.nullable(),
+  deliveryId: anyId.nullable(),
+  /** The delivery's own total, which an edited expense may differ from. */
+  deliveryTotal: z.number().nullable(),
+  /** For a sale or refund, when it happened. */
+  createdAt: instant,
+});
+export type Transaction = z.infer<typeof transactionSchema>;

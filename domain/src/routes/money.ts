@@ -1,0 +1,77 @@
+import {z} from 'zod';
+import {datedPageQuery, pageOf, versionQuery} from '../records/fields';
+import {batchOf, batchResult, orderInput, orderSchema} from '../records/orders';
+import {
+  expenseInput,
+  expensePatch,
+  transactionSchema,
+  transactionType,
+} from '../records/transactions';
+import {defineRoutes, SHOP} from './define';
+
+export const moneyRoutes = defineRoutes({
+  listTransactions: {
+    method: 'GET',
+    path: `${SHOP}/transactions`,
+    summary: 'Sales, refunds and expenses, newest first',
+    topics: ['money'],
+    query: datedPageQuery.safeExtend({type: transactionType.optional()}),
+    response: pageOf(transactionSchema),
+  },
+  getTransaction: {
+    method: 'GET',
+    path: `${SHOP}/transactions/:id`,
+    summary: 'One transaction',
+    topics: ['money'],
+    response: transactionSchema,
+  },
+  createExpense: {
+    method: 'POST',
+    path: `${SHOP}/transactions`,
+    summary: 'Add an expense',
+    topics: ['money'],
+    body: expenseInput,
+    status: 201,
+    response: transactionSchema,
+  },
+  updateExpense: {
+    method: 'PATCH',
+    path: `${SHOP}/transactions/:id`,
+    summary: 'Edit an expense',
+    topics: ['money', 'deliveries'],
+    body: expensePatch,
+    response: transactionSchema,
+  },
+  deleteExpense: {
+    method: 'DELETE',
+    path: `${SHOP}/transactions/:id`,
+    summary: 'Delete an expense',
+    topics: ['money', 'deliveries'],
+    query: versionQuery,
+    response: transactionSchema,
+  },
+  listOrders: {
+    method: 'GET',
+    path: `${SHOP}/orders`,
+    summary: 'Orders, newest first, dated by completion or else by placing',
+    topics: ['orders'],
+    query: datedPageQuery,
+    response: pageOf(orderSchema),
+  },
+  getOrder: {
+    method: 'GET',
+    path: `${SHOP}/orders/:id`,
+    summary: 'One order',
+    topics: ['orders'],
+    response: orderSchema,
+  },
+  sendOrders: {
+    method: 'POST',
+    path: '/service/orders',
+    summary: 'Send the current state of orders',
+    auth: 'service',
+    topics: ['orders', 'money', 'stock', 'shifts', 'feedback'],
+    body: z.object({orders: batchOf(orderInput)}),
+    response: batchResult,
+  },
+});

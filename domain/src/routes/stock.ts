@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {purchaseSchema} from '../records/deliveries';
+import {
+  anyId,
+  datedPageQuery,
+  flag,
+  pageOf,
+  pageQuery,
+  periodQuery,
+} from '../records/fields';
+import {
+  balanceHistory,
+  manualMovementInput,
+  movementSchema,
+  stockItemInput,
+  stockItemPatch,
+  stockItemSchema,
+} from '../records/stock';
+import {MOVEMENT_KINDS} from '../stock/ledger';
+import {defineRoutes, SHOP} from './define';
+
+export const stockRoutes = defineRoutes({
+  listStockItems: {
+    method: 'GET',
+    path: `${SHOP}/stock-items`,
+    summary: 'Stock items by name, archived ones too unless filtered',
+    topics: ['stock'],
+    query: pageQuery.extend({archived: flag.optional(), low: flag.optional()}),
+    response: pageOf(stockItemSchema),
+  },
+  getStockItem: {
+    method: 'GET',
+    path: `${SHOP}/stock-items/:id`,
+    summary: 'One stock item',
+    topics: ['stock'],
+    response: stockItemSchema,
+  },
+  createStockItem: {
+    method: 'POST',
+    path: `${SHOP}/stock-items`,
+    summary: 'Add a stock item',
+    topics: ['stock'],
+    body: stockItemInput,
+    status: 201,
+    response: stockItemSchema,
+  },
+  updateStockItem: {
+    method: 'PATCH',
+    path: `${SHOP}/stock-items/:id`,
+    summary: 'Edit, archive or restore a stock item',
+    topics: ['stock'],
+    body: stockItemPatch,
+    response: stockItemSchema,
+  },
+  getBalanceHistory: {
+    method: 'GET',
+    path: `${SHOP}/stock-items/:id/balances`,
+    summary: 'The balance of an item at the end of each day',
+    topics: ['stock'],
+    query: periodQuery,
+    response: balanceHistory,
+  },
+  listPurchases: {
+    method: 'GET',
+    path: `${SHOP}/stock-items/:id/purchases`,
+    summary: 'The price history of an item, newest first',
+    topics: ['deliveries'],
+    query: pageQuery,
+    response: pageOf(purchaseSchema),
+  },
+  listMovements: {
+    method: 'GET',
+    path: `${SHOP}/movements`,
+    summary: 'The ledger, newest first',
+    topics: ['stock'],
+    query: datedPageQuery.safeExtend({
+      itemId: anyId.optional(),
+      kind: z.enum(MOVEMENT_KINDS).optional(),
+    }),
+    response: pageOf(movementSchema),
+  },
+  getMovement: {
+    method: 'GET',
+    path: `${SHOP}/movements/:id`,
+    summary: 'One movement',
+    topics: ['stock'],
+    response: movementSchema,
+  },
+  createMovement: {
+    method: 'POST',
+    path: `${SHOP}/movements`,
+    summary: 'Record opening stock, waste or a cost correction',
+    topics: ['stock', 'counts'],
+    body: manualMovementInput,
+    status: 201,
+    response: movementSchema,
+  },
+  undoMovement: {
+    method: 'DELETE',
+    path: `${SHOP}/movements/:id`,
+    summary: 'Undo a manual movement by reversing it',
+    topics: ['stock', 'counts'],
+    response: movementSchema,
+  },
+});

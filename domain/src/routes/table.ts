@@ -1,0 +1,32 @@
+import type {z} from 'zod';
+import {accountRoutes} from './accounts';
+import {countRoutes} from './counts';
+import type {PathParams} from './define';
+import {deliveryRoutes} from './deliveries';
+import {menuRoutes} from './menu';
+import {moneyRoutes} from './money';
+import {reportRoutes} from './reports';
+import {stockRoutes} from './stock';
+
+/** Every route. The server's handlers, the OpenAPI document and the app's client are typed from it. */
+export const ROUTES = {
+  ...accountRoutes,
+  ...countRoutes,
+  ...deliveryRoutes,
+  ...menuRoutes,
+  ...moneyRoutes,
+  ...reportRoutes,
+  ...stockRoutes,
+};
+
+export type Routes = typeof ROUTES;
+export type RouteName = keyof Routes;
+
+export type ParamsOf<N extends RouteName> = PathParams<Routes[N]['path']>;
+export type QueryOf<N extends RouteName> = Routes[N] extends {query: infer Q}
+  ? z.output<Q>
+  : undefined;
+export type BodyOf<N extends RouteName> = Routes[N] extends {body: infer B}
+  ? z.output<B>
+  : undefined;
+export type ReplyOf<N extends RouteName> = z.output<Routes[N]['response']>;

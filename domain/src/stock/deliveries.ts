@@ -1,0 +1,40 @@
+import {amountAt, costPerUnit, fromNano, sumBy} from '../numbers/fixed';
+import {toMilli, toNano} from '../numbers/fixed';
+import {HOUR, localDate, startOfLocalDay} from '../periods';
+import type {DeliveryLine, DeliveryLineInput} from '../records/deliveries';
+
+export const DELIVERY_EDIT_WINDOW = 24 * HOUR;
+export const DELIVERY_EXPENSE_CATEGORY = 'Stock delivery';
+
+/** Fills in a line's total or unit cost. Where the two disagree, the invoice's total stands. */
+export function priceLine(line: DeliveryLineInput): DeliveryLine {
+  const qty = toMilli(line.qty);
+  const quoted = toNano(line.unitCost ?? 0);
+  const total = line.total ?? amountAt(qty, quoted);
+  const unitCost =
+    typeof line.unitCost === 'number' && amountAt(qty, quoted) === total
+      ? quoted
+      : costPerUnit(toNano(total), qty);
+  return {
+    itemId: line.itemId,
+    qty: line.qty,
+    unitCost: fromNano(unitCost),
+    total,
+    pack: line.pack ?? null,
+  };
+}
+
+export const deliveryTotal = (
+  lines: readonly {total: number}[],
+  otherCharges: number,
+): number => sumBy(lines, line => line.total) + otherCharges;
+
+/** A delivery dated today is received now; one dated earlier, as that day starts. */
+export const defaultReceivedAt = (
+  date: string,
+  now: number,
+  zone: string,
+): number => (date < localDate(now, zone) ? startOfLocalDay(date, zone) : now);
+
+export const canEditDelivery = (createdAt: number, now: number): boolean =>
+  now - createdAt <= DELIVERY_EDIT_WINDOW;
