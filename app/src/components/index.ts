@@ -35,3 +35,6 @@ export * from './common/PickerField';
 export * from './common/SaveBar';
 export * from './common/Sheet';
 export * from './common/DateField';
+export * from './common/NumberFields';
+export * from './common/PeriodSelector';
+export * from './common/useFormat';

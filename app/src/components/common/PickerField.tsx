@@ -1,6 +1,6 @@
+import {matchesSearch} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {matchesSearch} from '../../utils/search';
 import {space} from '../../utils/theme';
 import {Button} from '../ui/Button';
 import {FieldButton, type FieldProps} from '../ui/FieldFrame';

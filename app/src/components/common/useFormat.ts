@@ -1,0 +1,112 @@
+import * as domain from '@coffee/domain';
+import {createContext, useContext, useMemo} from 'react';
+import {locale, separator} from '../../utils/locale';
+
+export const ShopLocale = createContext({
+  currency: 'EUR',
+  timeZone: 'UTC',
+  today: domain.localDate(Date.now(), 'UTC'),
+});
+
+export interface Format {
+  currency: string;
+  timeZone: string;
+  /** The date on the shop's clock. */
+  today: string;
+  /** "€12.50", or "—" for no value. */
+  money: (minor: number | null) => string;
+  /** "+€12.50", "−€12.50". */
+  signedMoney: (minor: number) => string;
+  /** "€1.2K", for a chart's axis. */
+  shortMoney: (minor: number) => string;
+  /** "€1.19 / L". */
+  unitCost: (cost: number, measure: domain.Unit | domain.Measure) => string;
+  /** "9,500 ml". */
+  quantity: (qty: number, unit: domain.Unit) => string;
+  /** "+500 ml", "−500 ml". */
+  signedQuantity: (qty: number, unit: domain.Unit) => string;
+  number: (value: number, options?: Intl.NumberFormatOptions) => string;
+  /** "Today", "Yesterday", "Mon 4 Jan", with the year when it is another. */
+  day: (date: string) => string;
+  /** The shop's date at an instant. */
+  dateOf: (instant: string) => string;
+  /** "09:30". */
+  time: (instant: string) => string;
+  /** "Today, 09:30". */
+  dayTime: (instant: string) => string;
+  /** "4 – 10 Jan 2027". */
+  period: (period: domain.Period) => string;
+  /** An amount or a number as text for a field. */
+  moneyText: (minor: number) => string;
+  numberText: (value: number) => string;
+  parseMoney: (text: string) => domain.Parsed<number>;
+  /** A price that may be finer than the currency's digits. */
+  parsePrice: (text: string) => ReturnType<typeof domain.parsePrice>;
+  /** Reads a number of measures, each of `size`, into g, ml or pcs. */
+  parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
+}
+
+function formatFor(currency: string, timeZone: string, today: string): Format {
+  const {formatDate} = domain;
+  const plus = (value: number): string => (value > 0 ? '+' : '');
+  const format: Format = {
+    currency,
+    timeZone,
+    today,
+    money: minor =>
+      minor === null ? '—' : domain.formatMoney(minor, currency, locale),
+    signedMoney: minor => plus(minor) + format.money(minor),
+    shortMoney: minor =>
+      format.number(domain.toMajor(minor, currency).toNumber(), {
+        style: 'currency',
+        currency,
+        notation: 'compact',
+        maximumSignificantDigits: 3,
+      }),
+    unitCost: (cost, measure) =>
+      domain.formatUnitCost(cost, measure, currency, locale),
+    quantity: (qty, unit) => domain.formatQuantity(qty, unit, locale),
+    signedQuantity: (qty, unit) => plus(qty) + format.quantity(qty, unit),
+    number: (value, options) => domain.formatNumber(value, options, locale),
+    day: date => {
+      if (date === today) return 'Today';
+      if (date === domain.addDays(today, -1)) return 'Yesterday';
+      return formatDate(
+        date,
+        date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy',
+      );
+    },
+    dateOf: instant => domain.localDate(Date.parse(instant), timeZone),
+    time: instant => domain.formatLocal(instant, timeZone, 'HH:mm'),
+    dayTime: instant =>
+      `${format.day(format.dateOf(instant))}, ${format.time(instant)}`,
+    period: ({from, to}) => {
+      if (from === to) return format.day(from);
+      const month = domain.periodAround('month', from);
+      if (month.from === from && month.to === to)
+        return formatDate(from, 'MMMM yyyy');
+      const start =
+        to <= month.to
+          ? 'd'
+          : from.slice(0, 4) === to.slice(0, 4)
+            ? 'd MMM'
+            : undefined;
+      return `${formatDate(from, start)} – ${formatDate(to)}`;
+    },
+    moneyText: minor => domain.moneyText(minor, currency, separator),
+    numberText: value => domain.toInputText(value, separator),
+    parseMoney: text => domain.parseMoney(text, currency, separator),
+    parsePrice: text => domain.parsePrice(text, currency, separator),
+    parseQuantity: (text, size) => domain.parseQuantity(text, separator, size),
+  };
+  return format;
+}
+
+/** Shows and reads money, quantities and dates for the current shop, in the device's locale. */
+export function useFormat(): Format {
+  const {currency, timeZone, today} = useContext(ShopLocale);
+  return useMemo(
+    () => formatFor(currency, timeZone, today),
+    [currency, timeZone, today],
+  );
+}
