@@ -1,0 +1,147 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {Icon, Text, Touchable, type IconName} from '../../../components';
+import {useOnline, useSession, useWaitingEdits} from '../../../store';
+import {useLastUpdated} from '../../../store/lastUpdated';
+import {useAppNavigation} from '../../../utils/navigation';
+import {size, space, themedStyles, useColors} from '../../../utils/theme';
+import type {Tone} from '../../../utils/theme';
+
+/** An edit that the server takes within this time is not worth a banner. */
+const PATIENCE = 3000;
+
+interface Message {
+  title: string;
+  detail?: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const edits = (count: number): string =>
+  count === 1 ? '1 edit' : `${count} edits`;
+
+function useLasting(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setLasted(condition),
+      condition ? PATIENCE : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [condition]);
+  return condition && lasted;
+}
+
+function useMessage(): Message | undefined {
+  const online = useOnline();
+  const updated = useLastUpdated(!online);
+  const all = useWaitingEdits();
+  const stuck = all.filter(edit => edit.problem).length;
+  const queued = all.length - stuck;
+  const slow = useLasting(queued > 0);
+  const attention =
+    stuck > 0 ? `${edits(stuck)} need${stuck === 1 ? 's' : ''} attention` : '';
+  const waiting = queued > 0 ? `${edits(queued)} waiting` : '';
+  if (!online) {
+    return {
+      title: updated ? `Offline – last updated ${updated}` : 'Offline',
+      detail: [waiting, attention].filter(Boolean).join(', '),
+      icon: 'cloud-off',
+      tone: 'warning',
+    };
+  }
+  if (attention) {
+    return {
+      title: attention,
+      detail: waiting,
+      icon: 'error-outline',
+      tone: 'negative',
+    };
+  }
+  if (!slow) return undefined;
+  return {title: `Sending ${edits(queued)}`, icon: 'sync', tone: 'accent'};
+}
+
+function Strip({title, detail, icon, tone}: Message): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const opens = useWaitingEdits().length > 0;
+  const content = (
+    <>
+      <Icon name={icon} tone={tone} size={20} />
+      <View role="status" style={styles.words}>
+        <Text variant="label" bold tone={tone} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {opens && <Icon name="chevron-right" tone={tone} size={20} />}
+    </>
+  );
+  if (!opens) return <View style={styles.strip}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={[title, detail].filter(Boolean).join(', ')}
+      onPress={() =>
+        navigation.navigate('WaitingEdits', undefined, {pop: true})
+      }
+      style={styles.strip}>
+      {content}
+    </Touchable>
+  );
+}
+
+function SlidingBanner(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const message = useMessage();
+  const [measured, setMeasured] = useState<number>(size.target);
+  const height = message ? measured : 0;
+  const slide = useAnimatedStyle(
+    () => ({height: withTiming(height, {duration: 200})}),
+    [height],
+  );
+  const backgroundColor = colors[`${message?.tone ?? 'muted'}Soft`];
+  return (
+    <Animated.View style={[styles.window, {backgroundColor}, slide]}>
+      {message && (
+        <View
+          role="region"
+          aria-label="Connection"
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.height > 0 && setMeasured(layout.height)
+          }
+          style={styles.slider}>
+          <Strip {...message} />
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+/** Slides out under the header while the server is away or edits are waiting. */
+export function SyncBanner(): ReactElement | null {
+  return useSession().signedIn ? <SlidingBanner /> : null;
+}
+
+const useStyles = themedStyles(() => ({
+  window: {overflow: 'hidden'},
+  slider: {position: 'absolute', left: 0, right: 0, bottom: 0},
+  strip: {
+    minHeight: size.target,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: {flex: 1},
+}));

@@ -1,0 +1,64 @@
+import {fillPath, ROUTES} from '@coffee/domain';
+import type {BodyOf, ParamsOf, QueryOf, ReplyOf} from '@coffee/domain';
+import type {Page, RouteName, Routes, RouteSpec, Topic} from '@coffee/domain';
+
+export interface Upload {
+  name: string;
+  type: string;
+  bytes: Uint8Array;
+}
+
+type Fields<T> = T extends undefined ? unknown : T;
+
+/** A route's path parameters, query and body as one flat object. */
+export type ArgsOf<N extends RouteName> = Omit<ParamsOf<N>, 'shopId'> &
+  Fields<QueryOf<N>> &
+  Fields<BodyOf<N>> &
+  (Routes[N] extends {upload: true} ? {file: Upload} : unknown) & {
+    shopId?: string;
+  };
+
+/** The argument list for `T`, which may be left out where it requires nothing. */
+export type Optional<T> = object extends T ? [args?: T] : [args: T];
+
+type Where<Shape> = {
+  [N in RouteName]: Routes[N] extends Shape ? N : never;
+}[RouteName];
+
+export type ReadRoute = Where<{method: 'GET'}>;
+export type ListRoute = {
+  [N in ReadRoute]: ReplyOf<N> extends Page<unknown> ? N : never;
+}[ReadRoute];
+export type ItemOf<N extends ListRoute> =
+  ReplyOf<N> extends Page<infer Item> ? Item : never;
+export type EditRoute = Exclude<
+  Where<{path: `/shops/:shopId/${string}`}>,
+  ReadRoute | Where<{upload: true}>
+>;
+/** The writes that act on a record that already exists. */
+export type RecordRoute = EditRoute & Where<{path: `${string}/:id${string}`}>;
+
+export type Args = Readonly<Record<string, unknown>>;
+
+export const specOf = (route: RouteName): RouteSpec => ROUTES[route];
+export const topicsOf = (route: RouteName): readonly Topic[] =>
+  specOf(route).topics ?? [];
+export const isAboutShop = (route: RouteName): boolean =>
+  specOf(route).path.includes(':shopId');
+
+/** Sorts flat arguments into the path, and the query or body. */
+export function placeArgs(
+  route: RouteName,
+  {file, ...args}: Args,
+): {url: string; params?: Args; data?: Args; file?: Upload} {
+  const {path, body} = specOf(route);
+  const inPath = ['shopId', ...(path.match(/(?<=:)\w+/g) ?? [])];
+  const rest = Object.fromEntries(
+    Object.entries(args).filter(([name]) => !inPath.includes(name)),
+  );
+  return {
+    url: fillPath(path, args as Record<string, string>),
+    ...(body ? {data: rest} : {params: rest}),
+    file: file as Upload | undefined,
+  };
+}

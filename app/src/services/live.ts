@@ -1,0 +1,67 @@
+import type {ClientEvents, ServerEvents} from '@coffee/domain';
+import {io, type Socket} from 'socket.io-client';
+import {catchUp, pushGateway, registerDevice} from './alerts/gateway';
+import {createBackOff} from './api/backOff';
+import {engine} from './engine';
+import {queryClient, refreshTopics} from './queries';
+
+const ignore = (): void => undefined;
+
+/** Follows one shop's changes, and the alerts of all the owner's shops. Gives a function that stops it. */
+export function followShop(
+  shopId: string,
+  shopIds: readonly string[],
+): () => void {
+  const {connection, session, state} = engine;
+  const socket: Socket<ServerEvents, ClientEvents> = io(
+    state.getState().serverUrl,
+    {
+      forceNew: true,
+      autoConnect: false,
+      reconnection: false,
+      transports: ['websocket', 'polling'],
+      tryAllTransports: true,
+    },
+  );
+  const retry = createBackOff(connect, {first: 500, longest: 30_000});
+  let stopped = false;
+
+  async function connect(): Promise<void> {
+    if (!connection.isOnline() || socket.connected) return;
+    const token = await session.accessToken().catch(ignore);
+    if (stopped) return;
+    if (!token) return retry.later();
+    socket.auth = {token};
+    socket.connect();
+  }
+
+  function dropped(): void {
+    if (stopped) return;
+    connection.probe();
+    retry.later();
+  }
+
+  socket.on('connect', () => {
+    retry.reset();
+    // Whatever changed before the join was not announced.
+    socket.emit('join', shopId, () => queryClient.invalidateQueries());
+    for (const id of shopIds) catchUp(id).catch(ignore);
+    registerDevice().catch(ignore);
+  });
+  socket.on('changed', change => refreshTopics(change.shopId, change.topics));
+  socket.on('alert', alert => pushGateway.receive([alert]).catch(ignore));
+  socket.on('disconnect', dropped);
+  socket.on('connect_error', dropped);
+
+  const unsubscribe = connection.state.subscribe(({online}) =>
+    online ? connect() : socket.disconnect(),
+  );
+  connect();
+
+  return () => {
+    stopped = true;
+    unsubscribe();
+    retry.reset();
+    socket.disconnect();
+  };
+}

@@ -1,0 +1,20 @@
+import {openSqlite} from './sqlite';
+import type {Storage} from './storage';
+
+/** After a reload, the old page lets go within this time. */
+const HAND_OVER = 1500;
+
+/** Only one tab can hold the database. A second one is told so, and opens when the first closes. */
+export async function openStorage(
+  onOpenElsewhere: () => void,
+): Promise<Storage> {
+  const timer = setTimeout(onOpenElsewhere, HAND_OVER);
+  await new Promise(granted => {
+    navigator.locks.request('database', lock => {
+      granted(lock);
+      return new Promise(() => {});
+    });
+  });
+  clearTimeout(timer);
+  return openSqlite();
+}

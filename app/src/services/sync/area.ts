@@ -1,0 +1,35 @@
+import type {ReplyOf, Shop, StockItem} from '@coffee/domain';
+import type {ArgsOf, EditRoute, ReadRoute} from '../api/routes';
+import type {Edit} from './edit';
+
+export interface Surroundings {
+  shop: Shop;
+  /** Every stock item, with all waiting edits laid over it. */
+  items: () => ReadonlyMap<string, StockItem>;
+}
+
+/** Lays one edit over a read that does not reflect it yet. It returns `data` itself where it changes nothing. */
+export type Overlay<N extends ReadRoute> = (
+  data: ReplyOf<N>,
+  edit: Edit,
+  context: Surroundings & {args: ArgsOf<N>},
+) => ReplyOf<N> | undefined;
+
+export type Overlays = {[N in ReadRoute]?: Overlay<N>};
+
+export interface EditRules<N extends EditRoute> {
+  /** Completes an edit as it is saved, with the device's time for instance. */
+  prepare?: (edit: Edit<N>, shop: Shop) => Edit<N>;
+  /** Folds the edit into the one before it, which has not been sent. */
+  foldInto?: (edit: Edit<N>, last: Edit) => Edit | undefined;
+  /** Whether it can go on top of a newer record without asking. By default, if nothing that the owner can edit has changed. */
+  mergesWith?: (edit: Edit<N>, current: ReplyOf<N>) => boolean;
+  /** Whether it holds input that no form keeps, so that it stays in the outbox whatever the answer. */
+  isOnlyCopy?: (edit: Edit<N>) => boolean;
+}
+
+/** How one part of the app behaves while its edits wait. */
+export interface Area {
+  overlays?: Overlays;
+  rules?: {[N in EditRoute]?: EditRules<N>};
+}

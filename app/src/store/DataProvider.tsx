@@ -1,0 +1,81 @@
+import type {StockItem} from '@coffee/domain';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useLayoutEffect, useMemo} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {engine} from '../services/engine';
+import {followShop} from '../services/live';
+import {watchNetwork} from '../services/network';
+import {queryClient} from '../services/queries';
+import {useAll} from './reads';
+import {useWorkspace, WorkspaceContext} from './session';
+import {CHOSEN_SHOP, ShopContext, SurroundingsContext} from './shop';
+import {useOptionalShop} from './shop';
+import {setSurroundings} from './writes';
+
+interface Props {
+  children: ReactNode;
+}
+
+const NO_ITEMS: ReadonlyMap<string, StockItem> = new Map();
+
+function WithItems({children}: Props): ReactElement {
+  const shop = useOptionalShop();
+  const {data} = useAll('listStockItems');
+  const surroundings = useMemo(() => {
+    let items: Map<string, StockItem> | undefined;
+    return (
+      shop && {
+        shop,
+        items: () => (items ??= new Map(data?.map(item => [item.id, item]))),
+      }
+    );
+  }, [shop, data]);
+  useLayoutEffect(() => {
+    setSurroundings(surroundings);
+    return () => setSurroundings(undefined);
+  }, [surroundings]);
+  return (
+    <SurroundingsContext value={surroundings}>{children}</SurroundingsContext>
+  );
+}
+
+function WithShop({children}: Props): ReactElement {
+  const {data: shops} = useAll('listShops');
+  const chosen = useStore(useWorkspace().notes.state, n => n[CHOSEN_SHOP]);
+  const shop =
+    shops?.length === 1 ? shops[0] : shops?.find(({id}) => id === chosen);
+  const shopId = shop?.id;
+  const shopIds = shops?.map(({id}) => id).join() ?? '';
+  const bare = useMemo(() => shop && {shop, items: () => NO_ITEMS}, [shop]);
+
+  useEffect(watchNetwork, []);
+  useEffect(
+    () => (shopId ? followShop(shopId, shopIds.split(',')) : undefined),
+    [shopId, shopIds],
+  );
+
+  return (
+    <ShopContext value={shop}>
+      <SurroundingsContext value={bare}>
+        <WithItems>{children}</WithItems>
+      </SurroundingsContext>
+    </ShopContext>
+  );
+}
+
+/** Gives the hooks their owner and shop. What it holds is mounted afresh for each sign-in. */
+export function DataProvider({children}: Props): ReactElement {
+  const workspace = useStore(engine.state, state => state.workspace);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <WorkspaceContext value={workspace}>
+        {workspace ? (
+          <WithShop key={workspace.ownerId}>{children}</WithShop>
+        ) : (
+          children
+        )}
+      </WorkspaceContext>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import {formatLocal, localDate} from '@coffee/domain';
+import {notifyManager} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
+import {engine} from '../services/engine';
+import {queryClient} from '../services/queries';
+import type {Snapshot} from '../services/sync/reads';
+import {useOptionalShop} from './shop';
+
+const cache = queryClient.getQueryCache();
+const subscribe = (notify: () => void): (() => void) =>
+  cache.subscribe(notifyManager.batchCalls(notify));
+
+function oldestInUse(): number {
+  return Math.min(
+    ...cache
+      .findAll({type: 'active'})
+      .map(query => (query.state.data as Snapshot | undefined)?.at || Infinity),
+  );
+}
+
+/** When the oldest data in use was loaded: "09:41", or "09:41, 3 Mar" on a later day. */
+export function useLastUpdated(wanted: boolean): string | undefined {
+  const zone = useOptionalShop()?.timeZone;
+  const at = useSyncExternalStore(subscribe, () =>
+    wanted ? oldestInUse() : Infinity,
+  );
+  if (!zone || at === Infinity) return undefined;
+  const today = localDate(at, zone) === localDate(engine.clock.now(), zone);
+  return formatLocal(at, zone, today ? 'HH:mm' : 'HH:mm, d MMM');
+}

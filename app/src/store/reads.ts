@@ -1,0 +1,153 @@
+import {MINUTE, type Page, type ReplyOf} from '@coffee/domain';
+import {useQuery} from '@tanstack/react-query';
+import {useContext, useMemo, useState} from 'react';
+import {useStore} from 'zustand';
+import {failedWith} from '../services/api/ApiError';
+import {isAboutShop} from '../services/api/routes';
+import type {Args, ArgsOf, ItemOf, ListRoute} from '../services/api/routes';
+import type {ReadRoute} from '../services/api/routes';
+import {engine} from '../services/engine';
+import {queryClient} from '../services/queries';
+import {queryKeyOf, readQuery} from '../services/readQuery';
+import {nextCursorOf, type Read, type Snapshot} from '../services/sync/reads';
+import {shownEdits, viewOf} from '../services/sync/view';
+import {messageOf} from '../utils/errors';
+import {toast} from '../utils/toast';
+import {useWorkspace} from './session';
+import {SurroundingsContext, useOptionalShop} from './shop';
+
+/** A record, marked while an edit of it has not reached the server. */
+export type Marked<T> = T & {waiting?: boolean};
+
+type Shown<T> =
+  T extends Page<infer Item>
+    ? Page<Marked<Item>>
+    : T extends {id: string}
+      ? Marked<T>
+      : T;
+
+export interface Loaded<T> {
+  data: T | undefined;
+  isPending: boolean;
+  error: Error | null;
+  /** Whether `data` includes an edit that has not reached the server. */
+  waiting: boolean;
+  /** Whether `data` is from an earlier visit, with the server still being asked. */
+  isRefreshing: boolean;
+  refetch: () => Promise<void>;
+}
+
+export interface Paged<T> extends Loaded<T[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<void>;
+}
+
+/** `null` in place of the arguments reads nothing. */
+type ReadArgs<N extends ReadRoute> =
+  object extends ArgsOf<N>
+    ? [args?: ArgsOf<N> | null]
+    : [args: ArgsOf<N> | null];
+
+/** Figures that move with the clock alone, such as a shift left open, are no older than this. */
+const REFRESH_EVERY = MINUTE;
+
+function useView(
+  route: ReadRoute,
+  given: object | null | undefined,
+  all: boolean,
+): Loaded<unknown> & {read: Read; snapshot: Snapshot | undefined} {
+  const workspace = useWorkspace();
+  const shopId = useOptionalShop()?.id;
+  const surroundings = useContext(SurroundingsContext);
+  const queueState = useStore(workspace.queue.state);
+  const json = JSON.stringify({...(isAboutShop(route) && {shopId}), ...given});
+  const read = useMemo(
+    (): Read => ({route, args: JSON.parse(json) as Args, all}),
+    [route, json, all],
+  );
+  const enabled = given !== null && (!isAboutShop(route) || !!read.args.shopId);
+  const query = useQuery({
+    ...readQuery(workspace, read),
+    enabled,
+    refetchInterval: REFRESH_EVERY,
+  });
+  const gone = failedWith(query.error, 'not_found');
+  const snapshot = enabled && !gone ? query.data : undefined;
+  const view = useMemo(
+    () =>
+      snapshot && viewOf(read, snapshot, shownEdits(queueState), surroundings),
+    [read, snapshot, queueState, surroundings],
+  );
+  const data = view?.data;
+  const hidden = data !== undefined && failedWith(query.error, 'offline');
+  return {
+    read,
+    snapshot,
+    data,
+    waiting: view?.waiting ?? false,
+    isPending: enabled && data === undefined && !query.error,
+    isRefreshing: query.isStale && query.isFetching,
+    error: hidden ? null : query.error,
+    async refetch() {
+      if (!enabled) return;
+      if (!engine.connection.isOnline()) await engine.connection.probe();
+      workspace.flush();
+      await query.refetch();
+    },
+  };
+}
+
+/** One answer of the server, from the cache first, with waiting edits laid over it. */
+export function useRead<N extends ReadRoute>(
+  route: N,
+  ...[args]: ReadArgs<N>
+): Loaded<Shown<ReplyOf<N>>> {
+  return useView(route, args, false) as Loaded<Shown<ReplyOf<N>>>;
+}
+
+/** Every record of a list that stays small: stock items, products, categories, staff, shops. */
+export function useAll<N extends ListRoute>(
+  route: N,
+  ...[args]: ReadArgs<N>
+): Loaded<Marked<ItemOf<N>>[]> {
+  const view = useView(route, args, true);
+  const page = view.data as Page<Marked<ItemOf<N>>> | undefined;
+  return {...view, data: page?.items};
+}
+
+/** A long list, page by page. */
+export function usePaged<N extends ListRoute>(
+  route: N,
+  ...[args]: ReadArgs<N>
+): Paged<Marked<ItemOf<N>>> {
+  const workspace = useWorkspace();
+  const {read, snapshot, ...view} = useView(route, args, false);
+  const [isFetchingNextPage, setFetching] = useState(false);
+  const cursor = snapshot && nextCursorOf(snapshot.answers);
+
+  async function fetchNextPage(): Promise<void> {
+    if (!cursor || isFetchingNextPage) return;
+    setFetching(true);
+    try {
+      const answer = await workspace.reads.fetchPage(read, cursor);
+      queryClient.setQueryData<Snapshot>(queryKeyOf(workspace, read), held =>
+        held && nextCursorOf(held.answers) === cursor
+          ? {...held, answers: [...held.answers, answer]}
+          : undefined,
+      );
+    } catch (error) {
+      toast(messageOf(error));
+    } finally {
+      setFetching(false);
+    }
+  }
+
+  return {
+    ...view,
+    data: (view.data as Page<Marked<ItemOf<N>>> | undefined)?.items,
+    hasNextPage: cursor !== undefined,
+    isFetchingNextPage,
+    fetchNextPage,
+  };
+}

@@ -1,0 +1,84 @@
+import type {Tokens} from '@coffee/domain';
+import {createContext, useContext} from 'react';
+import {create, useStore} from 'zustand';
+import {engine} from '../services/engine';
+import {queryClient} from '../services/queries';
+import {openStorage} from '../services/storage/open';
+import type {Workspace} from '../services/sync/workspace';
+import {confirm} from '../utils/dialog';
+import {messageOf} from '../utils/errors';
+
+export const useStartUp = create<{
+  status: 'opening' | 'openElsewhere' | 'failed' | 'ready';
+  message?: string;
+}>(() => ({status: 'opening'}));
+
+export async function startUp(): Promise<void> {
+  try {
+    const storage = await openStorage(() =>
+      useStartUp.setState({status: 'openElsewhere'}),
+    );
+    await engine.start(storage);
+    useStartUp.setState({status: 'ready'});
+  } catch (error) {
+    useStartUp.setState({status: 'failed', message: messageOf(error)});
+  }
+}
+
+export const WorkspaceContext = createContext<Workspace | undefined>(undefined);
+
+export function useWorkspace(): Workspace {
+  const workspace = useContext(WorkspaceContext);
+  if (!workspace) throw new Error('This screen needs a signed-in owner.');
+  return workspace;
+}
+
+export interface SessionView {
+  signedIn: boolean;
+  /** The server ended the last sign-in. That owner's waiting edits are kept. */
+  expired: boolean;
+  /** Empty on a phone until the owner has given one. */
+  serverUrl: string;
+}
+
+export function useSession(): SessionView {
+  return {
+    signedIn: useContext(WorkspaceContext) !== undefined,
+    expired: useStore(engine.session.state, state => state.expired),
+    serverUrl: useStore(engine.state, state => state.serverUrl),
+  };
+}
+
+export function useOnline(): boolean {
+  return useStore(engine.connection.state, state => state.online);
+}
+
+/** Takes an origin such as `https://shop.example`. Changing it ends the sign-in. */
+export const setServerUrl = (url: string): Promise<void> =>
+  engine.setServerUrl(url.replace(/\/+$/, ''));
+
+/** Takes the answer of `login` or `verifyMagicLink`. */
+export const signIn = (tokens: Tokens): Promise<void> => engine.signIn(tokens);
+
+/** Signs out and wipes the owner's data from this device, without a question. */
+export async function forgetOwner(): Promise<void> {
+  await engine.signOut();
+  queryClient.clear();
+}
+
+/** Like `forgetOwner`, but asks first where edits would be lost. */
+export async function signOut(): Promise<void> {
+  const edits = engine.state.getState().workspace?.queue.edits() ?? [];
+  const unsent = edits.filter(edit => !edit.done).length;
+  const agreed =
+    unsent === 0 ||
+    (await confirm({
+      title: `Sign out and lose ${unsent === 1 ? '1 edit' : `${unsent} edits`}?`,
+      message:
+        'What has not reached the server yet is deleted from this device when you sign out.',
+      confirmLabel: 'Sign out and delete',
+      cancelLabel: 'Stay signed in',
+      destructive: true,
+    }));
+  if (agreed) await forgetOwner();
+}
