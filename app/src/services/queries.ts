@@ -1,7 +1,7 @@
 import {MINUTE, type Topic} from '@coffee/domain';
 import {QueryClient} from '@tanstack/react-query';
 import {topicsOf} from './api/routes';
-import type {Read} from './sync/reads';
+import type {Read} from './sync/snapshot';
 
 /** In a rush of orders, screens refresh no more often than this. */
 const REFRESH_GAP = 400;

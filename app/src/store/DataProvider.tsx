@@ -6,6 +6,7 @@ import {useStore} from 'zustand';
 import {engine} from '../services/engine';
 import {followShop} from '../services/live';
 import {watchNetwork} from '../services/network';
+import {keepReady} from '../services/prefetch';
 import {queryClient} from '../services/queries';
 import {useAll} from './reads';
 import {useWorkspace, WorkspaceContext} from './session';
@@ -35,6 +36,13 @@ function WithItems({children}: Props): ReactElement {
     setSurroundings(surroundings);
     return () => setSurroundings(undefined);
   }, [surroundings]);
+  const workspace = useWorkspace();
+  const shopId = shop?.id;
+  const zone = shop?.timeZone;
+  useEffect(
+    () => (shopId && zone ? keepReady(workspace, shopId, zone) : undefined),
+    [workspace, shopId, zone],
+  );
   return (
     <SurroundingsContext value={surroundings}>{children}</SurroundingsContext>
   );

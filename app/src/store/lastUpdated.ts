@@ -3,7 +3,7 @@ import {notifyManager} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
 import {engine} from '../services/engine';
 import {queryClient} from '../services/queries';
-import type {Snapshot} from '../services/sync/reads';
+import type {Snapshot} from '../services/sync/snapshot';
 import {useOptionalShop} from './shop';
 
 const cache = queryClient.getQueryCache();

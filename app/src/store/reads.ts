@@ -9,7 +9,11 @@ import type {ReadRoute} from '../services/api/routes';
 import {engine} from '../services/engine';
 import {queryClient} from '../services/queries';
 import {queryKeyOf, readQuery} from '../services/readQuery';
-import {nextCursorOf, type Read, type Snapshot} from '../services/sync/reads';
+import {
+  nextCursorOf,
+  type Read,
+  type Snapshot,
+} from '../services/sync/snapshot';
 import {shownEdits, viewOf} from '../services/sync/view';
 import {messageOf} from '../utils/errors';
 import {toast} from '../utils/toast';

@@ -7,6 +7,7 @@ import {openStorage} from '../services/storage/open';
 import type {Workspace} from '../services/sync/workspace';
 import {confirm} from '../utils/dialog';
 import {messageOf} from '../utils/errors';
+import {plural} from '../utils/plural';
 
 export const useStartUp = create<{
   status: 'opening' | 'openElsewhere' | 'failed' | 'ready';
@@ -73,7 +74,7 @@ export async function signOut(): Promise<void> {
   const agreed =
     unsent === 0 ||
     (await confirm({
-      title: `Sign out and lose ${unsent === 1 ? '1 edit' : `${unsent} edits`}?`,
+      title: `Sign out and lose ${plural(unsent, 'edit')}?`,
       message:
         'What has not reached the server yet is deleted from this device when you sign out.',
       confirmLabel: 'Sign out and delete',

@@ -1,3 +1,4 @@
+import {openIndexedDb} from './indexedDb';
 import {openSqlite} from './sqlite';
 import type {Storage} from './storage';
 
@@ -8,6 +9,8 @@ const HAND_OVER = 1500;
 export async function openStorage(
   onOpenElsewhere: () => void,
 ): Promise<Storage> {
+  // Over plain HTTP a browser withholds the files that SQLite needs.
+  if (!window.isSecureContext) return openIndexedDb();
   const timer = setTimeout(onOpenElsewhere, HAND_OVER);
   await new Promise(granted => {
     navigator.locks.request('database', lock => {

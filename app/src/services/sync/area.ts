@@ -1,5 +1,5 @@
 import type {ReplyOf, Shop, StockItem} from '@coffee/domain';
-import type {ArgsOf, EditRoute, ReadRoute} from '../api/routes';
+import type {Args, ArgsOf, EditRoute, ReadRoute} from '../api/routes';
 import type {Edit} from './edit';
 
 export interface Surroundings {
@@ -12,10 +12,19 @@ export interface Surroundings {
 export type Overlay<N extends ReadRoute> = (
   data: ReplyOf<N>,
   edit: Edit,
-  context: Surroundings & {args: ArgsOf<N>},
-) => ReplyOf<N> | undefined;
+  context: Surroundings & {args: ArgsOf<N>; isFirstPage: boolean},
+) => ReplyOf<N>;
 
 export type Overlays = {[N in ReadRoute]?: Overlay<N>};
+
+/** How to answer a read that was never made on this device, from the cached answers of another. */
+export interface StandIn {
+  from: ReadRoute;
+  pick: (
+    cached: {data: unknown; args: Args; isFirstPage: boolean},
+    wanted: Args,
+  ) => unknown;
+}
 
 export interface EditRules<N extends EditRoute> {
   /** Completes an edit as it is saved, with the device's time for instance. */
@@ -31,5 +40,8 @@ export interface EditRules<N extends EditRoute> {
 /** How one part of the app behaves while its edits wait. */
 export interface Area {
   overlays?: Overlays;
+  standIns?: {[N in ReadRoute]?: StandIn};
+  /** What a read about a record gives before that record exists. */
+  blanks?: {[N in ReadRoute]?: (args: ArgsOf<N>) => ReplyOf<N> | undefined};
   rules?: {[N in EditRoute]?: EditRules<N>};
 }

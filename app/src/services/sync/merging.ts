@@ -2,10 +2,10 @@ import type {z} from 'zod';
 import {sameValue} from '../../utils/sameValue';
 import {specOf, type Args, type EditRoute} from '../api/routes';
 import {rulesOf} from './areas';
-import {collectionOf, fieldsOf, isDelete, type Edit} from './edit';
+import {collectionOf, fieldsOf, isDelete, withArgs, type Edit} from './edit';
 
 /** The routes that create and that edit a record, by its collection. */
-export const TWINS: Record<string, {create: EditRoute; update: EditRoute}> = {
+const TWINS: Record<string, {create: EditRoute; update: EditRoute}> = {
   transactions: {create: 'createExpense', update: 'updateExpense'},
   'stock-items': {create: 'createStockItem', update: 'updateStockItem'},
   deliveries: {create: 'createDelivery', update: 'updateDelivery'},
@@ -37,3 +37,11 @@ export function mergesQuietly(edit: Edit, current: unknown): boolean {
     )
   );
 }
+
+/** The edit on top of the server's newer record, ready to be sent again. */
+export const rebased = (edit: Edit, current: unknown): Edit =>
+  ({
+    ...withArgs(edit, {version: (current as Args).version}),
+    record: current,
+    problem: undefined,
+  }) as Edit;

@@ -55,7 +55,14 @@ export async function openQueue(
       ];
       if (entries.length === 0) return;
       await storage.write(ownerId, 'edits', entries);
-      state.setState({edits: after});
+      // Neither mark outlives its edit.
+      const unsolved = (key?: string): string | undefined =>
+        after.find(edit => edit.key === key && !edit.done)?.key;
+      state.setState(({correcting, asking}) => ({
+        edits: after,
+        correcting: unsolved(correcting),
+        asking: unsolved(asking),
+      }));
     });
 
   return {

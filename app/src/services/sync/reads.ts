@@ -1,51 +1,28 @@
 import {LIMITS, MOST_PENDING_KEYS} from '@coffee/domain';
-import type {Page} from '@coffee/domain';
 import {failedWith} from '../api/ApiError';
 import type {Clock} from '../api/clock';
-import type {Args, ReadRoute} from '../api/routes';
 import type {Answer, Send} from '../api/transport';
 import type {Storage} from '../storage/storage';
 import {stuckKeys} from './edit';
 import type {Queue} from './queue';
+import {keyOf, nextCursorOf, type Read, type Snapshot} from './snapshot';
+import {blankOf, standInFor, type CachedReads} from './standIns';
 
 const MOST_CACHED_CHARACTERS = 8_000_000;
 const WRITES_PER_TRIM = 25;
 /** An unchanged answer is written again only this often, to keep its time. */
 const REWRITE_AFTER = 50_000;
 
-export interface Read {
-  route: ReadRoute;
-  /** With the shop's id, where the route is about one. */
-  args: Args;
-  /** Every page of a list. */
-  all?: boolean;
-}
-
-/** What a read last gave: one answer, or one for each page. */
-export interface Snapshot {
-  at: number;
-  answers: Answer<unknown>[];
-}
-
 export interface Reads {
   stored: (read: Read) => Promise<Snapshot | undefined>;
-  /** Every cached read of a route in a shop, newest first. */
-  storedOf: (route: ReadRoute, shopId: unknown) => AsyncIterable<Snapshot>;
+  /** For a read about a record that an edit here creates: an empty answer to lay the edits over. */
+  blank: (read: Read) => Snapshot | undefined;
+  /** For a read never made here: the best that other cached reads can say. */
+  standIn: (read: Read) => Promise<Snapshot | undefined>;
   /** Asks the server and caches its answer. Of a list it takes `pages()` pages, or all. */
   fetch: (read: Read, pages?: () => number) => Promise<Snapshot>;
   fetchPage: (read: Read, cursor: string) => Promise<Answer<unknown>>;
 }
-
-export function keyOf({route, args, all}: Read): string {
-  const given = Object.entries(args)
-    .filter(([name, value]) => value !== undefined && name !== 'shopId')
-    .sort(([a], [b]) => (a < b ? -1 : 1));
-  return `${args.shopId ?? ''} ${route} ${all ? 'all' : ''}${JSON.stringify(given)}`;
-}
-
-export const nextCursorOf = (answers: Answer<unknown>[]): string | undefined =>
-  (answers.at(-1)?.data as Partial<Page<unknown>> | undefined)?.nextCursor ??
-  undefined;
 
 interface Parts {
   storage: Storage;
@@ -105,16 +82,26 @@ export function createReads(parts: Parts): Reads {
     await storage.trim(ownerId, 'reads', MOST_CACHED_CHARACTERS, [...spared]);
   }
 
+  const cachedReads =
+    ({args}: Read): CachedReads =>
+    async route =>
+      (await storage.keys(ownerId, 'reads'))
+        .filter(key => key.startsWith(`${args.shopId} ${route} `))
+        .map(key => ({
+          args: Object.fromEntries(JSON.parse(key.slice(key.indexOf('[')))),
+          load: () => storage.get<Snapshot>(ownerId, 'reads', key),
+        }));
+
   return {
     stored: read => storage.get(ownerId, 'reads', keyOf(read)),
-    async *storedOf(route, shopId) {
-      for (const key of await storage.keys(ownerId, 'reads')) {
-        const snapshot =
-          key.startsWith(`${shopId} ${route} `) &&
-          (await storage.get<Snapshot>(ownerId, 'reads', key));
-        if (snapshot) yield snapshot;
-      }
-    },
+    blank: read =>
+      blankOf(
+        read,
+        queue.edits().filter(edit => !edit.done),
+      ),
+    standIn: async read =>
+      (await standInFor(read, cachedReads(read))) ??
+      blankOf(read, queue.edits()),
     fetchPage: ask,
     async fetch(read, pages = () => 1) {
       const answers: Answer<unknown>[] = [];

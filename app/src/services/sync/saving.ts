@@ -7,6 +7,7 @@ import {specOf} from '../api/routes';
 import type {Args, ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 import type {Surroundings} from './area';
 import {rulesOf} from './areas';
+import {deliveryAfter} from './areas/effects';
 import {collectionOf, fieldsOf, isCreate, isDelete} from './edit';
 import {targetOf, withArgs, type Edit, type SeenItem} from './edit';
 import {twinsOf} from './merging';
@@ -121,7 +122,10 @@ export function createSave(
   /** The edits that turn a create which may have happened into what the form now holds. */
   function amend(earlier: Edit, edit: Edit): Edit[] {
     const {id} = targetOf(earlier);
-    const record = {...earlier.args, version: 1, shopId: earlier.shopId};
+    const record =
+      earlier.route === 'createDelivery'
+        ? deliveryAfter(earlier)
+        : {...earlier.args, version: 1, shopId: earlier.shopId};
     const update = twinsOf(earlier)?.update;
     if (update) {
       const cleared = Object.keys(fieldsOf(earlier))

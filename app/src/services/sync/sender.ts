@@ -4,8 +4,8 @@ import type {Connection} from '../api/connection';
 import type {Send} from '../api/transport';
 import {rulesOf} from './areas';
 import {isDelete, photoOf, stuckKeys, targetOf} from './edit';
-import {withArgs, withChainedVersion, type Edit} from './edit';
-import {mergesQuietly} from './merging';
+import {withChainedVersion, type Edit} from './edit';
+import {mergesQuietly, rebased} from './merging';
 import type {Photos} from './photos';
 import type {Queue} from './queue';
 
@@ -90,7 +90,7 @@ export function createSender(parts: Parts): Sender {
       version !== targetOf(edit).version &&
       mergesQuietly(edit, error.current)
     ) {
-      return queue.update(edit.key, () => withArgs(edit, {version}));
+      return queue.update(edit.key, () => rebased(edit, error.current));
     }
     if (isDelete(edit) && ['not_found', 'deleted'].includes(error.code)) {
       await queue.update(edit.key, () => undefined);

@@ -5,7 +5,7 @@ import type {Overlay, Surroundings} from './area';
 import {AREAS} from './areas';
 import {stuckKeys, type Edit} from './edit';
 import type {QueueState} from './queue';
-import type {Read, Snapshot} from './reads';
+import type {Read, Snapshot} from './snapshot';
 
 export interface View {
   data: unknown;
@@ -46,15 +46,14 @@ export function viewOf(
     area => (area.overlays?.[route] as Overlay<ReadRoute> | undefined) ?? [],
   );
   const own = edits.filter(edit => edit.shopId === args.shopId);
-  const context = surroundings && {...surroundings, args};
   let waiting = false;
-  const pages = snapshot.answers.map(answer => {
+  const pages = snapshot.answers.map((answer, page) => {
     let {data} = answer;
-    if (!context) return data;
+    if (!surroundings) return data;
+    const context = {...surroundings, args, isFirstPage: page === 0};
     for (const edit of own) {
       if (reflects(answer, edit)) continue;
       for (const overlay of overlays) {
-        if (data === undefined) return data;
         const before: unknown = data;
         data = overlay(data, edit, context);
         waiting ||= data !== before && !edit.done;

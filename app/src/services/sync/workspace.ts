@@ -8,9 +8,11 @@ import {topicsOf} from '../api/routes';
 import type {Send} from '../api/transport';
 import type {Storage} from '../storage/storage';
 import type {Surroundings} from './area';
+import type {Edit} from './edit';
 import {createPhotos, type Photos} from './photos';
 import {openQueue, type Queue} from './queue';
 import {createReads, type Reads} from './reads';
+import {createResolutions, type Resolutions} from './resolutions';
 import {createSave, type Save} from './saving';
 import {createSender} from './sender';
 
@@ -29,6 +31,7 @@ export interface Workspace {
   drafts: Kept;
   notes: Kept;
   createSave: (surroundings: () => Surroundings) => Save;
+  resolve: Resolutions;
   flush: () => Promise<void>;
   close: () => Promise<void>;
 }
@@ -83,13 +86,15 @@ export async function openWorkspace(
   await photos.keepNamedIn(
     JSON.stringify([queue.edits(), drafts.state.getState()]),
   );
+  const refresh = (edit: Edit): void =>
+    onChanged(edit.shopId, topicsOf(edit.route));
   const sender = createSender({
     queue,
     photos,
     send,
     connection,
     waits,
-    onAnswered: edit => onChanged(edit.shopId, topicsOf(edit.route)),
+    onAnswered: refresh,
   });
 
   return {
@@ -101,6 +106,10 @@ export async function openWorkspace(
     reads: createReads({storage, ownerId, queue, send, clock}),
     createSave: surroundings =>
       createSave({queue, sender, clock, newId}, surroundings),
+    resolve: createResolutions(queue, newId, edit => {
+      refresh(edit);
+      sender.flush();
+    }),
     flush: sender.flush,
     async close() {
       await sender.stop();

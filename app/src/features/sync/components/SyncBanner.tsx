@@ -5,6 +5,7 @@ import {Icon, Text, Touchable, type IconName} from '../../../components';
 import {useOnline, useSession, useWaitingEdits} from '../../../store';
 import {useLastUpdated} from '../../../store/lastUpdated';
 import {useAppNavigation} from '../../../utils/navigation';
+import {plural} from '../../../utils/plural';
 import {size, space, themedStyles, useColors} from '../../../utils/theme';
 import type {Tone} from '../../../utils/theme';
 
@@ -18,8 +19,7 @@ interface Message {
   tone: Tone;
 }
 
-const edits = (count: number): string =>
-  count === 1 ? '1 edit' : `${count} edits`;
+const edits = (count: number): string => plural(count, 'edit');
 
 function useLasting(condition: boolean): boolean {
   const [lasted, setLasted] = useState(false);

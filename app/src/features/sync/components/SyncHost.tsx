@@ -1,8 +1,40 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useStore} from 'zustand';
+import {Sheet, Text} from '../../../components';
+import type {Edit} from '../../../services/sync/edit';
+import {useWaitingEdits} from '../../../store';
+import {useWorkspace} from '../../../store/session';
 import {useAlerts} from '../useAlerts';
+import {useWords} from '../useWords';
+import {subjectOf, wordingOf} from '../wording';
+import {Problem} from './Problem';
+
+/** iOS cannot present a sheet while the form's own is still closing. */
+const AFTER_FORM = 350;
+
+function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
+  const {queue} = useWorkspace();
+  const words = useWords(edit);
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), AFTER_FORM);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!due) return null;
+  return (
+    <Sheet
+      title={wordingOf(edit).action}
+      onClose={() => queue.state.setState({asking: undefined})}>
+      <Text tone="muted">{subjectOf(edit, words)}</Text>
+      <Problem edit={edit} words={words} />
+    </Sheet>
+  );
+}
 
 /** Sits in the navigation container while a shop is open, and brings up what cannot wait. */
 export function SyncHost(): ReactElement | null {
   useAlerts();
-  return null;
+  const asking = useStore(useWorkspace().queue.state, state => state.asking);
+  const edit = useWaitingEdits().find(one => one.key === asking && one.problem);
+  return edit ? <ProblemSheet key={edit.key} edit={edit} /> : null;
 }

@@ -1,3 +1,4 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {WaitingEditsScreen} from './WaitingEditsScreen';
 
-export const syncScreens: ScreenList = {};
+export const syncScreens: ScreenList = {WaitingEdits: () => WaitingEditsScreen};

@@ -1,8 +1,21 @@
 import type {EditRoute} from '../../api/routes';
 import type {Area, EditRules} from '../area';
 import type {Edit} from '../edit';
+import {countAreas} from './counts';
+import {deliveryAreas} from './deliveries';
+import {menuAreas} from './menu';
+import {moneyAreas} from './money';
+import {stockAreas} from './stock';
+import {stockReportArea} from './stockReport';
 
-export const AREAS: readonly Area[] = [];
+export const AREAS: readonly Area[] = [
+  ...moneyAreas,
+  ...stockAreas,
+  stockReportArea,
+  ...deliveryAreas,
+  ...countAreas,
+  ...menuAreas,
+];
 
 export const rulesOf = ({route}: Edit): EditRules<EditRoute> =>
   (AREAS.find(area => area.rules?.[route])?.rules?.[route] ??

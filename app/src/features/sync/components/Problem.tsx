@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {Button, Column, KeyValue, Notice} from '../../../components';
+import {isCountEdit} from '../../../services/sync/areas/counts';
+import {isDelete, type Edit} from '../../../services/sync/edit';
+import {useAction} from '../../../utils/useAction';
+import {useChoices} from '../useChoices';
+import {compare, factsOf} from '../wording';
+import {NONE, type Words} from '../wording/words';
+import {Versions} from './Versions';
+
+function reasonOf(edit: Edit): string {
+  const {code, message = ''} = edit.problem ?? {};
+  if (code === 'version_conflict') {
+    return isCountEdit(edit)
+      ? 'These items were also counted on another device. Choose which counts stand; your other counts are kept either way.'
+      : 'This was changed on another device too. Choose which version to keep.';
+  }
+  if (code === 'draft_exists') return 'Another device started a count first.';
+  if (edit.record && (code === 'not_found' || code === 'deleted')) {
+    return 'This was deleted on another device before your edit arrived.';
+  }
+  return message;
+}
+
+/** Why an edit waits for the owner, what it holds, and what can be done with it. */
+export function Problem({
+  edit,
+  words,
+}: {
+  edit: Edit;
+  words: Words;
+}): ReactElement {
+  const action = useAction();
+  const choices = useChoices(edit);
+  const conflict = edit.problem?.code === 'version_conflict';
+  return (
+    <Column>
+      <Notice tone="warning" message={reasonOf(edit)} />
+      {conflict ? (
+        <Versions
+          rows={compare(edit, words)}
+          mineLabel={isDelete(edit) ? 'When you deleted it' : 'Yours'}
+        />
+      ) : (
+        <Column gap="xs">
+          {factsOf(edit, words)
+            .filter(({text}) => text !== NONE)
+            .map(({label, text}, index) => (
+              <KeyValue key={index} label={label} value={text} />
+            ))}
+        </Column>
+      )}
+      {action.error ? <Notice tone="negative" message={action.error} /> : null}
+      <Column gap="sm">
+        {choices.map(({label, destructive, run}, index) => (
+          <Button
+            key={label}
+            label={label}
+            destructive={destructive}
+            variant={index > 0 || destructive ? 'outline' : 'solid'}
+            disabled={action.busy}
+            onPress={() => action.run(run)}
+          />
+        ))}
+      </Column>
+    </Column>
+  );
+}

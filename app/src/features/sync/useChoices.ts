@@ -1,0 +1,90 @@
+import {isCountEdit} from '../../services/sync/areas/counts';
+import {isCreate, isDelete, targetOf} from '../../services/sync/edit';
+import type {Edit} from '../../services/sync/edit';
+import {twinsOf} from '../../services/sync/merging';
+import {followersOf} from '../../services/sync/resolutions';
+import type {Workspace} from '../../services/sync/workspace';
+import {useShop} from '../../store';
+import {useWorkspace} from '../../store/session';
+import {confirm} from '../../utils/dialog';
+import {useAppNavigation} from '../../utils/navigation';
+import {plural} from '../../utils/plural';
+import {wordingOf} from './wording';
+
+export interface EditChoice {
+  label: string;
+  destructive?: boolean;
+  run: () => unknown;
+}
+
+export async function discardAfterAsking(
+  {queue, resolve}: Workspace,
+  edit: Edit,
+): Promise<void> {
+  const later = isCreate(edit) ? followersOf(edit, queue.edits()).length : 0;
+  const lost = isCountEdit(edit) ? 'The counts you typed' : 'What you entered';
+  const agreed = await confirm({
+    title: 'Discard this edit?',
+    message:
+      `${lost} will be lost.` +
+      (later > 0 ? ` So will ${plural(later, 'later edit')} of it.` : ''),
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+    destructive: true,
+  });
+  if (agreed) await resolve.discard(edit.key);
+}
+
+/** What the owner can do about an edit's problem, the likeliest first. */
+export function useChoices(edit: Edit): EditChoice[] {
+  const workspace = useWorkspace();
+  const navigation = useAppNavigation();
+  const {shop} = useShop();
+  const {resolve, queue} = workspace;
+  const code = edit.problem?.code ?? '';
+  const choice = (label: string, name: keyof typeof resolve): EditChoice => ({
+    label,
+    run: () => resolve[name](edit.key),
+  });
+
+  if (code === 'version_conflict') {
+    return [
+      choice(isDelete(edit) ? 'Delete it anyway' : 'Keep mine', 'keepMine'),
+      choice('Keep the server’s', 'keepTheirs'),
+    ];
+  }
+
+  const gone = edit.record && ['not_found', 'deleted'].includes(code);
+  const {openForm} = wordingOf(edit);
+  const correct = (): void => {
+    queue.state.setState({correcting: edit.key, asking: undefined});
+    openForm?.(navigation, targetOf(edit).id ?? '');
+  };
+  const remedies = (): EditChoice[] => {
+    if (code === 'draft_exists') {
+      return [choice('Add my counts to that one', 'moveCounts')];
+    }
+    if (isCountEdit(edit) && (gone || code === 'count_finished')) {
+      const typed = [edit, ...followersOf(edit, queue.edits())].some(
+        one => isCountEdit(one) && one.args.lines?.length,
+      );
+      return typed
+        ? [choice('Start a new count with these', 'moveCounts')]
+        : [];
+    }
+    if (gone) return twinsOf(edit) ? [choice('Save as new', 'saveAsNew')] : [];
+    if (code === 'edit_window_closed') return [];
+    const again = choice('Send again', 'sendAgain');
+    return openForm && !isDelete(edit) && !edit.tried && edit.shopId === shop.id
+      ? [{label: 'Correct', run: correct}, again]
+      : [again];
+  };
+  return [
+    ...remedies(),
+    {
+      label: 'Discard',
+      destructive: true,
+      run: () => discardAfterAsking(workspace, edit),
+    },
+  ];
+}

@@ -1,0 +1,70 @@
+import type {InventorySession} from '@coffee/domain';
+import type {EditRoute} from '../../../services/api/routes';
+import {specOf} from '../../../services/api/routes';
+import {disputedItems, isCountEdit} from '../../../services/sync/areas/counts';
+import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
+import {menuWordings} from './menu';
+import {moneyWordings} from './money';
+import {stockWordings} from './stock';
+import {NONE, type Fact, type Wording, type Wordings} from './words';
+import type {Words} from './words';
+
+const WORDINGS: Wordings = {
+  ...moneyWordings,
+  ...stockWordings,
+  ...menuWordings,
+};
+
+export const wordingOf = ({route}: Edit): Wording<EditRoute> =>
+  (WORDINGS[route] as Wording<EditRoute> | undefined) ?? {
+    icon: 'edit',
+    action: specOf(route).summary,
+    subject: () => '',
+  };
+
+/** A record with the edit's fields on it. */
+const withEdit = (record: unknown, edit: Edit): never =>
+  ({...(record as object), ...fieldsOf(edit)}) as never;
+
+export const subjectOf = (edit: Edit, words: Words): string =>
+  wordingOf(edit).subject(withEdit(edit.record, edit), words, edit);
+
+/** What the owner entered. */
+export const factsOf = (edit: Edit, words: Words): Fact[] =>
+  isDelete(edit)
+    ? []
+    : (wordingOf(edit).facts?.(withEdit(edit.record, edit), words) ?? []);
+
+export interface Comparison {
+  label: string;
+  mine: string;
+  theirs: string;
+  differs: boolean;
+}
+
+/** The two versions of a conflict, field by field. For a deletion, mine is the record as it was seen. */
+export function compare(edit: Edit, words: Words): Comparison[] {
+  const current = edit.problem?.current;
+  const facts = (record: unknown): Fact[] =>
+    wordingOf(edit).facts?.(record as never, words) ?? [];
+  const disputed =
+    isCountEdit(edit) &&
+    disputedItems(edit, current as InventorySession).map(words.itemName);
+  const mine = facts(isDelete(edit) ? edit.record : withEdit(current, edit));
+  const theirs = facts(current);
+  const labels = disputed || [...mine, ...theirs].map(fact => fact.label);
+  return [...new Set(labels)].map(label => {
+    const [left, right] = [mine, theirs].map(all =>
+      all.filter(fact => fact.label === label),
+    ) as [Fact[], Fact[]];
+    const text = (some: Fact[]): string =>
+      some.map(fact => fact.text).join('\n') || NONE;
+    return {
+      label,
+      mine: text(left),
+      theirs: text(right),
+      differs:
+        text(left) !== text(right) || left[0]?.identity !== right[0]?.identity,
+    };
+  });
+}

@@ -1,0 +1,59 @@
+import type {RecipeLine} from '@coffee/domain';
+import {plural} from '../../../utils/plural';
+import {NONE, photoFact, yesOrNo} from './words';
+import type {Wording, Wordings, Words} from './words';
+
+const category = (
+  action: string,
+): Wording<'createCategory' | 'updateCategory' | 'deleteCategory'> => ({
+  icon: 'restaurant-menu',
+  action,
+  subject: ({name}) => name,
+  facts: ({name}) => [{label: 'Name', text: name}],
+});
+
+const linesOf = (
+  recipe: RecipeLine[] | null | undefined,
+  {itemName, quantity}: Words,
+): string[] =>
+  (recipe ?? []).map(
+    ({itemId, qtyPerPortion}) =>
+      `${itemName(itemId)}: ${quantity(qtyPerPortion, itemId)}`,
+  );
+
+const product = (
+  action: string,
+): Wording<'createProduct' | 'updateProduct' | 'deleteProduct'> => ({
+  icon: 'local-cafe',
+  action,
+  subject: ({name}) => name,
+  facts: (record, words) => [
+    {label: 'Name', text: record.name},
+    {label: 'Price', text: words.money(record.price)},
+    {label: 'Category', text: words.categoryName(record.categoryId)},
+    {label: 'Description', text: record.description || NONE},
+    {label: 'Available', text: yesOrNo(record.available ?? true)},
+    {label: 'Recipe', text: linesOf(record.recipe, words).join('\n') || NONE},
+    ...(record.sizes ?? []).map(({label, price, recipe}) => ({
+      label: `Size ${label}`,
+      text: [words.money(price), ...linesOf(recipe, words)].join('\n'),
+    })),
+    photoFact(record.photoUrl),
+  ],
+  openForm: (navigation, id) => navigation.navigate('ProductEditor', {id}),
+});
+
+export const menuWordings: Wordings = {
+  createCategory: category('Add category'),
+  updateCategory: category('Edit category'),
+  deleteCategory: category('Delete category'),
+  orderCategories: {
+    icon: 'restaurant-menu',
+    action: 'Reorder the menu',
+    subject: (_record, _words, {args}) =>
+      plural(args.ids.length, 'category', 'categories'),
+  },
+  createProduct: product('Add product'),
+  updateProduct: product('Edit product'),
+  deleteProduct: product('Delete product'),
+};

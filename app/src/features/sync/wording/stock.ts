@@ -1,0 +1,102 @@
+import {COST_CORRECTION, deliveryTotal, formatDate} from '@coffee/domain';
+import {formatQuantity, OPENING, priceLine} from '@coffee/domain';
+import type {Delivery} from '@coffee/domain';
+import {locale} from '../../../utils/locale';
+import {plural} from '../../../utils/plural';
+import {NONE, photoFact, yesOrNo, type Wording, type Wordings} from './words';
+
+const item = (
+  action: string,
+): Wording<'createStockItem' | 'updateStockItem'> => ({
+  icon: 'inventory-2',
+  action,
+  subject: ({name}) => name,
+  facts: ({name, unit, minLevel = 0, packs = [], archived = false}) => [
+    {label: 'Name', text: name},
+    {label: 'Unit', text: unit},
+    {label: 'Minimum level', text: formatQuantity(minLevel, unit, locale)},
+    {
+      label: 'Packs',
+      text:
+        packs
+          .map(
+            pack => `${pack.name}: ${formatQuantity(pack.qty, unit, locale)}`,
+          )
+          .join('\n') || NONE,
+    },
+    {label: 'Archived', text: yesOrNo(archived)},
+  ],
+});
+
+const MANUAL: Record<string, string> = {
+  [OPENING]: 'opening stock',
+  [COST_CORRECTION]: 'cost correction',
+};
+
+const movement = (
+  action: string,
+): Wording<'createMovement' | 'undoMovement'> => ({
+  icon: 'swap-vert',
+  action,
+  subject: ({itemId, qty, reason}, {itemName, quantity}) =>
+    [
+      itemName(itemId),
+      qty !== 0 && quantity(qty, itemId),
+      reason && (MANUAL[reason] ?? reason.replaceAll('_', ' ')),
+    ]
+      .filter(Boolean)
+      .join(', '),
+});
+
+const totalOf = ({lines, otherCharges = 0}: Delivery): number =>
+  deliveryTotal(lines.map(priceLine), otherCharges);
+
+const delivery = (
+  action: string,
+): Wording<'createDelivery' | 'updateDelivery' | 'deleteDelivery'> => ({
+  icon: 'local-shipping',
+  action,
+  subject: (record, {money}) => `${record.supplier}, ${money(totalOf(record))}`,
+  facts: (record, {money, time, itemName, quantity}) => [
+    {label: 'Supplier', text: record.supplier},
+    {label: 'Date', text: formatDate(record.date)},
+    {label: 'Received', text: time(record.receivedAt)},
+    ...record.lines.map(priceLine).map(({itemId, qty, total}) => ({
+      label: itemName(itemId),
+      text: `${quantity(qty, itemId)} for ${money(total)}`,
+    })),
+    {label: 'Other charges', text: money(record.otherCharges ?? 0)},
+    {label: 'Total', text: money(totalOf(record))},
+    photoFact(record.photoUrl),
+  ],
+  openForm: (navigation, id) => navigation.navigate('DeliveryForm', {id}),
+});
+
+const count = (
+  action: string,
+): Wording<'startCount' | 'updateCount' | 'finishCount' | 'discardCount'> => ({
+  icon: 'fact-check',
+  action,
+  subject: ({lines = []}) =>
+    `${plural(lines.filter(line => line.counted !== null).length, 'item')} counted`,
+  facts: ({lines = []}, {itemName, quantity}) =>
+    lines.flatMap(({itemId, counted}) =>
+      counted === null
+        ? []
+        : {label: itemName(itemId), text: quantity(counted, itemId)},
+    ),
+});
+
+export const stockWordings: Wordings = {
+  createStockItem: item('Add item'),
+  updateStockItem: item('Edit item'),
+  createMovement: movement('Record stock change'),
+  undoMovement: movement('Undo stock change'),
+  createDelivery: delivery('Register delivery'),
+  updateDelivery: delivery('Edit delivery'),
+  deleteDelivery: delivery('Delete delivery'),
+  startCount: count('Start count'),
+  updateCount: count('Save counts'),
+  finishCount: count('Finish count'),
+  discardCount: count('Discard count'),
+};

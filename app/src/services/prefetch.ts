@@ -1,0 +1,60 @@
+import {localDate, periodAround} from '@coffee/domain';
+import type {ArgsOf, ReadRoute} from './api/routes';
+import {engine} from './engine';
+import {queryClient} from './queries';
+import {readQuery} from './readQuery';
+import type {Read} from './sync/snapshot';
+import type {Workspace} from './sync/workspace';
+
+/** Only reads that have gone out of date are made again, and no more often than this. */
+const EVERY = 10_000;
+
+/** What a delivery, a count, an expense or a menu edit needs when there is no network. */
+function neededOffline(shopId: string, today: string): Read[] {
+  const read = <N extends ReadRoute>(
+    route: N,
+    args: ArgsOf<N>,
+    all = false,
+  ): Read => ({route, args: {...args, shopId}, all});
+  return [
+    read('listCounts', {status: 'draft'}),
+    read('getPurchasing', {}),
+    read('getRecentCounts', {}),
+    read('listCategories', {}, true),
+    read('listProducts', {}, true),
+    read('listDeliveries', {}),
+    read('listCounts', {lines: false}),
+    read('getUsageReport', {}),
+    read('listTransactions', {type: 'expense'}),
+    ...(['day', 'week', 'month'] as const).flatMap(kind => [
+      read('getFinanceReport', periodAround(kind, today)),
+      read('listTransactions', periodAround(kind, today)),
+    ]),
+  ];
+}
+
+/** Keeps those reads on the disk, before their screens are opened. Gives a function that stops it. */
+export function keepReady(
+  workspace: Workspace,
+  shopId: string,
+  zone: string,
+): () => void {
+  let stopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function load(): Promise<void> {
+    const today = localDate(engine.clock.now(), zone);
+    for (const read of neededOffline(shopId, today)) {
+      if (stopped || !engine.connection.isOnline()) break;
+      const query = readQuery(workspace, read);
+      await queryClient.prefetchQuery({...query, staleTime: Infinity});
+    }
+    if (!stopped) timer = setTimeout(load, EVERY);
+  }
+
+  load();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,170 @@
+import {addQuantities, defaultReceivedAt, inPeriod} from '@coffee/domain';
+import {nameKey, toIso} from '@coffee/domain';
+import type {DeliveriesReport, Delivery, Purchase, Shop} from '@coffee/domain';
+import type {Area} from '../area';
+import {fieldsOf, withArgs, type Edit} from '../edit';
+import {added, ascending, collection, emptyPage, inRange} from './collection';
+import {removed, versioned, type Change} from './collection';
+import {deliveriesOf} from './effects';
+
+function changes(edit: Edit): Change<Delivery>[] {
+  if (edit.route === 'updateExpense' || edit.route === 'deleteExpense') {
+    const {id, amount, date} = {...edit.record, ...fieldsOf(edit)};
+    const expense = edit.route === 'updateExpense' ? {id, amount, date} : null;
+    return [{id, to: one => ({...one, expense, expenseChanged: true})}];
+  }
+  const {before, after} = deliveriesOf(edit);
+  if (after) return [added(versioned(after, edit))];
+  return before ? [removed(before.id)] : [];
+}
+
+const purchasesOf = (delivery: Delivery | undefined): Purchase[] =>
+  delivery?.lines.map(line => ({
+    ...line,
+    deliveryId: delivery.id,
+    supplier: delivery.supplier,
+    date: delivery.date,
+  })) ?? [];
+
+/** Newest first; of two on one date, the earlier in the list. */
+const newestFirst = <T extends {date: string}>(list: T[]): T[] =>
+  list.sort((a, b) => ascending(b.date, a.date));
+
+function latestOfEach<T extends {date: string}>(
+  list: T[],
+  keyOf: (entry: T) => string,
+): T[] {
+  const seen = new Set<string>();
+  return newestFirst(list).filter(
+    entry => !seen.has(keyOf(entry)) && seen.add(keyOf(entry)),
+  );
+}
+
+/** Changes the row that matches, starting from `fresh` where there is none. */
+function withRow<T>(
+  rows: T[],
+  matches: (row: T) => boolean,
+  fresh: T,
+  to: (row: T) => T,
+): T[] {
+  return rows.some(matches)
+    ? rows.map(row => (matches(row) ? to(row) : row))
+    : [...rows, to(fresh)];
+}
+
+function counted(
+  report: DeliveriesReport,
+  delivery: Delivery,
+  sign: 1 | -1,
+  edit: Edit,
+): DeliveriesReport {
+  const {supplier, date} = delivery;
+  const none = {total: 0, count: 0};
+  const add = <T extends typeof none>(row: T): T => ({
+    ...row,
+    total: row.total + sign * delivery.total,
+    count: row.count + sign,
+  });
+  const items = delivery.lines.reduce((rows, {itemId, qty, total}) => {
+    const {name = '', unit = 'pcs'} = edit.items[itemId] ?? {};
+    return withRow(
+      rows,
+      row => row.itemId === itemId,
+      {itemId, name, unit, qty: 0, total: 0},
+      row => ({
+        ...row,
+        qty: addQuantities(row.qty, sign * qty),
+        total: row.total + sign * total,
+      }),
+    );
+  }, report.items);
+  return {
+    ...add(report),
+    otherCharges: report.otherCharges + sign * delivery.otherCharges,
+    items: items.filter(row => row.qty > 0).sort((a, b) => b.total - a.total),
+    suppliers: withRow(
+      report.suppliers,
+      row => nameKey(row.supplier) === nameKey(supplier),
+      {supplier, ...none},
+      add,
+    )
+      .filter(row => row.count > 0)
+      .sort((a, b) => b.total - a.total),
+    days: withRow(report.days, row => row.date === date, {date, ...none}, add)
+      .filter(row => row.count > 0)
+      .sort((a, b) => ascending(a.date, b.date)),
+  };
+}
+
+/** The time of receipt is the device's: the server would take the time at which the edit arrives. */
+function stamped<E extends Edit<'createDelivery' | 'updateDelivery'>>(
+  edit: E,
+  {timeZone}: Shop,
+): E {
+  const {date, receivedAt} = edit.args;
+  if (receivedAt || !date || date === edit.record?.date) return edit;
+  return withArgs(edit, {
+    receivedAt: toIso(defaultReceivedAt(date, edit.at, timeZone)),
+  });
+}
+
+const purchasing: Area = {
+  overlays: {
+    getDeliveriesReport(report, edit, {args}) {
+      const {before, after} = deliveriesOf(edit);
+      const less =
+        before && inPeriod(before.date, args)
+          ? counted(report, before, -1, edit)
+          : report;
+      return after && inPeriod(after.date, args)
+        ? counted(less, after, 1, edit)
+        : less;
+    },
+    getPurchasing(known, edit) {
+      const {before, after} = deliveriesOf(edit);
+      if (!before && !after) return known;
+      const deliveries = known.lastDeliveries.filter(d => d.id !== before?.id);
+      const lines = known.lastPurchases.filter(
+        p => p.deliveryId !== before?.id,
+      );
+      return {
+        lastDeliveries: latestOfEach(
+          after ? [after, ...deliveries] : deliveries,
+          delivery => nameKey(delivery.supplier),
+        ),
+        lastPurchases: latestOfEach(
+          [...purchasesOf(after), ...lines],
+          purchase => purchase.itemId,
+        ),
+      };
+    },
+    listPurchases(page, edit, {args, isFirstPage}) {
+      const {before, after} = deliveriesOf(edit);
+      const fresh = !isFirstPage
+        ? []
+        : purchasesOf(after).filter(line => line.itemId === args.id);
+      const kept = page.items.filter(line => line.deliveryId !== before?.id);
+      if (fresh.length === 0 && kept.length === page.items.length) return page;
+      return {...page, items: newestFirst([...fresh, ...kept])};
+    },
+  },
+  blanks: {listPurchases: emptyPage},
+  rules: {
+    createDelivery: {prepare: stamped},
+    updateDelivery: {prepare: stamped},
+  },
+};
+
+export const deliveryAreas: Area[] = [
+  purchasing,
+  collection({
+    list: 'listDeliveries',
+    get: 'getDelivery',
+    changes,
+    matches: ({supplier, date}, args) =>
+      nameKey(supplier) === nameKey(args.supplier ?? supplier) &&
+      inRange(date, args),
+    order: (a, b) =>
+      ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt),
+  }),
+];

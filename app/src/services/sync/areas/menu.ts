@@ -1,0 +1,82 @@
+import {searchKey} from '@coffee/domain';
+import type {MenuCategory, Product} from '@coffee/domain';
+import type {Area, Surroundings} from '../area';
+import {fieldsOf, withArgs, type Edit} from '../edit';
+import {added, ascending, collection, newRecord, patched} from './collection';
+import {removed, type Change} from './collection';
+
+function categoryChanges(
+  edit: Edit,
+  _: Surroundings,
+  held: readonly MenuCategory[],
+): Change<MenuCategory>[] {
+  switch (edit.route) {
+    case 'createCategory': {
+      const position = Math.max(-1, ...held.map(one => one.position)) + 1;
+      return [added({...newRecord(edit), position, ...fieldsOf(edit)})];
+    }
+    case 'updateCategory':
+      return [patched(edit)];
+    case 'deleteCategory':
+      return [removed(edit.args.id)];
+    case 'orderCategories': {
+      const ids = new Set([...edit.args.ids, ...held.map(one => one.id)]);
+      return [...ids].map((id, position) => ({
+        id,
+        to: one => (one.position === position ? one : {...one, position}),
+      }));
+    }
+    default:
+      return [];
+  }
+}
+
+function productChanges(edit: Edit): Change<Product>[] {
+  switch (edit.route) {
+    case 'createProduct':
+      return [
+        added({
+          ...newRecord(edit),
+          description: '',
+          sizes: [],
+          photoUrl: null,
+          available: true,
+          recipe: [],
+          ...fieldsOf(edit),
+        }),
+      ];
+    case 'updateProduct':
+      return [patched(edit)];
+    case 'deleteProduct':
+      return [removed(edit.args.id)];
+    default:
+      return [];
+  }
+}
+
+const ordering: Area = {
+  rules: {
+    orderCategories: {
+      foldInto: (edit, last) =>
+        last.route === edit.route && last.shopId === edit.shopId
+          ? withArgs(last, edit.args)
+          : undefined,
+    },
+  },
+};
+
+export const menuAreas: Area[] = [
+  ordering,
+  collection({
+    list: 'listCategories',
+    get: 'getCategory',
+    changes: categoryChanges,
+    order: (a, b) => a.position - b.position,
+  }),
+  collection({
+    list: 'listProducts',
+    get: 'getProduct',
+    changes: productChanges,
+    order: (a, b) => ascending(searchKey(a.name), searchKey(b.name)),
+  }),
+];
