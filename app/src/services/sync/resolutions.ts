@@ -86,7 +86,8 @@ export function createResolutions(
     );
     const fields = bodyFieldsOf(route).map(name => [name, whole[name]]);
     const args = {...Object.fromEntries(fields), id: newId()};
-    return [{...edit, route, args, record: undefined, problem: undefined}];
+    const fresh = {...edit, route, args, record: undefined, problem: undefined};
+    return [fresh as Edit];
   }
 
   function moveCounts(edit: Edit, followers: Edit[]): Edit[] {
