@@ -24,6 +24,7 @@ export function followShop(
     },
   );
   const retry = createBackOff(connect, {first: 500, longest: 30_000});
+  const openedAt = engine.clock.now();
   let stopped = false;
 
   async function connect(): Promise<void> {
@@ -45,7 +46,7 @@ export function followShop(
     retry.reset();
     // Whatever changed before the join was not announced.
     socket.emit('join', shopId, () => queryClient.invalidateQueries());
-    for (const id of shopIds) catchUp(id).catch(ignore);
+    for (const id of shopIds) catchUp(id, openedAt).catch(ignore);
     registerDevice().catch(ignore);
   });
   socket.on('changed', change => refreshTopics(change.shopId, change.topics));

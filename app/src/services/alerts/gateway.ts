@@ -67,16 +67,18 @@ export async function registerDevice(): Promise<void> {
   if (token) await pushGateway.register(token, Platform.OS);
 }
 
-/** Shows what a shop raised while the app was away. A new device starts from now. */
-export const catchUp = (shopId: string): Promise<void> =>
+/** Shows what a shop raised while the app was away; on a new device, only since it was opened. */
+export const catchUp = (shopId: string, openedAt: number): Promise<void> =>
   inTurn(async () => {
     const after = lastShown(shopId);
     const {data} = await engine.session.send('listAlerts', {
       shopId,
       after,
-      limit: after === undefined ? 1 : MOST_MISSED,
+      limit: MOST_MISSED,
     });
-    await (after === undefined
-      ? currentWorkspace().notes.set(markOf(shopId), data.items[0]?.seq ?? 0)
-      : present(data.items));
+    if (after === undefined) {
+      const old = data.items.find(a => Date.parse(a.createdAt) <= openedAt);
+      await currentWorkspace().notes.set(markOf(shopId), old?.seq ?? 0);
+    }
+    await present(data.items);
   });

@@ -51,7 +51,17 @@ export function createReads(parts: Parts): Reads {
         .sort((a, b) => Number(!a.tried) - Number(!b.tried))
         .slice(0, MOST_PENDING_KEYS)
         .map(edit => edit.key);
+      const done = queue.edits().filter(edit => edit.done);
       const answer = await send(route, {...args, limit, cursor}, {pendingKeys});
+      // A server restored from a backup no longer has these, so they must not be shown as its own.
+      const undone = done.filter(
+        edit =>
+          edit.shopId === args.shopId &&
+          (edit.done?.revision ?? 0) > answer.revision,
+      );
+      if (undone.length > 0) {
+        await queue.change(edits => edits.filter(e => !undone.includes(e)));
+      }
       // An edit sent since may be in the answer or not, and would be counted twice or missed.
       const unsure = queue
         .edits()
