@@ -27,3 +27,5 @@ export * from './stock/ledger';
 export * from './stock/recipes';
 export * as field from './records/fields';
 export type {Page} from './records/fields';
+export * from './stock/totals';
+export * from './stock/counting';

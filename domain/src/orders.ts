@@ -1,6 +1,10 @@
 import {ORDER_STATUSES} from './records/orders';
-import type {OrderInput, OrderLine} from './records/orders';
-import type {OrderStatus, PaymentMethod} from './records/orders';
+import type {
+  OrderInput,
+  OrderLine,
+  OrderStatus,
+  PaymentMethod,
+} from './records/orders';
 
 /** All that the service has said of an order. Its sale is booked once `completedAt` is set. */
 export interface OrderState {

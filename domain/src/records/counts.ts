@@ -1,7 +1,14 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {anyId, distinct, instant, level, shopRecord} from './fields';
-import {uuid, version} from './fields';
+import {
+  anyId,
+  distinct,
+  instant,
+  level,
+  shopRecord,
+  uuid,
+  version,
+} from './fields';
 
 const countedLine = z.object({
   itemId: anyId,

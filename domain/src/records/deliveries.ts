@@ -1,7 +1,19 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {amount, anyId, date, instant, name, photoUrl, quantity} from './fields';
-import {shopRecord, signedAmount, unitCost, uuid, version} from './fields';
+import {
+  amount,
+  anyId,
+  date,
+  instant,
+  name,
+  photoUrl,
+  quantity,
+  shopRecord,
+  signedAmount,
+  unitCost,
+  uuid,
+  version,
+} from './fields';
 import {correctedCount, packSchema} from './stock';
 
 export const deliveryLineInput = z

@@ -18,6 +18,7 @@ export const ERROR_STATUS = {
   category_not_empty: 409,
   has_history: 409,
   total_changed: 409,
+  links_unavailable: 409,
   too_large: 413,
   unsupported: 415,
   key_reused: 422,

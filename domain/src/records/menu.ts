@@ -1,8 +1,18 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {nameKey} from '../text';
-import {amount, anyId, distinct, name, note, photoUrl} from './fields';
-import {quantity, shopRecord, uuid, version} from './fields';
+import {
+  amount,
+  anyId,
+  distinct,
+  name,
+  note,
+  photoUrl,
+  quantity,
+  shopRecord,
+  uuid,
+  version,
+} from './fields';
 
 const position = z.int().min(0).max(1_000_000);
 export const categoryInput = z.object({

@@ -1,12 +1,28 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {UNITS} from '../numbers/quantity';
-import {COST_CORRECTION, MOVEMENT_KINDS} from '../stock/ledger';
-import {OPENING, WASTE_REASONS} from '../stock/ledger';
+import {
+  COST_CORRECTION,
+  MOVEMENT_KINDS,
+  OPENING,
+  WASTE_REASONS,
+} from '../stock/ledger';
 import {nameKey} from '../text';
-import {anyId, date, distinct, instant, level, name, note} from './fields';
-import {quantity, shopRecord, signedQuantity, unitCost} from './fields';
-import {uuid, version} from './fields';
+import {
+  anyId,
+  date,
+  distinct,
+  instant,
+  level,
+  name,
+  note,
+  quantity,
+  shopRecord,
+  signedQuantity,
+  unitCost,
+  uuid,
+  version,
+} from './fields';
 
 export const unit = z.enum(UNITS, 'Choose g, ml or pcs');
 export const packSchema = z.object({name, qty: quantity});

@@ -1,7 +1,17 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {anyId, date, instant, note, photoUrl, positiveAmount} from './fields';
-import {shopRecord, text, uuid, version} from './fields';
+import {
+  anyId,
+  date,
+  instant,
+  note,
+  photoUrl,
+  positiveAmount,
+  shopRecord,
+  text,
+  uuid,
+  version,
+} from './fields';
 
 export const transactionType = z.enum(['sale', 'refund', 'expense']);
 export type TransactionType = z.infer<typeof transactionType>;

@@ -1,5 +1,12 @@
-import {amountAt, divideRounded, fromMilli, fromNano} from '../numbers/fixed';
-import {toMilli, toNano} from '../numbers/fixed';
+import {
+  divideRounded,
+  fromMilli,
+  fromNano,
+  roundNano,
+  toMilli,
+  toNano,
+  valueAt,
+} from '../numbers/fixed';
 import type {Milli, Nano} from '../numbers/fixed';
 
 /** What is on the shelf, and its average cost per g, ml or piece. */
@@ -39,7 +46,7 @@ export const stockFigures = (
 ): StockFigures => ({
   balance: fromMilli(balance),
   avgCost: fromNano(avgCost),
-  value: amountAt(balance, avgCost),
+  value: roundNano(valueAt(balance, avgCost)),
   low: balance < minLevel,
 });
 
@@ -59,7 +66,7 @@ export function afterMovement<T extends StockFigures & {minLevel: number}>(
 
 /** What a quantity is worth at a unit cost, as an amount. */
 export const worthOf = (qty: number, unitCost: number): number =>
-  amountAt(toMilli(qty), toNano(unitCost));
+  roundNano(valueAt(toMilli(qty), toNano(unitCost)));
 
 export const crossesMinimum = (
   before: number,

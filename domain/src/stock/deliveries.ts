@@ -1,5 +1,11 @@
-import {amountAt, costPerUnit, fromNano, sumBy} from '../numbers/fixed';
-import {toMilli, toNano} from '../numbers/fixed';
+import {
+  amountAt,
+  costPerUnit,
+  fromNano,
+  sumBy,
+  toMilli,
+  toNano,
+} from '../numbers/fixed';
 import {HOUR, localDate, startOfLocalDay} from '../periods';
 import type {DeliveryLine, DeliveryLineInput} from '../records/deliveries';
 

@@ -35,6 +35,7 @@ export interface LedgerEntry extends Holding {
   reason: string | null;
   refId: string | null;
   qty: Milli;
+  note: string | null;
   /** Set where the movement brings its own cost. */
   unitCost: Nano | null;
   /** Set on a count's adjustment, which is kept even when it is zero. */

@@ -1,0 +1,105 @@
+import {fromMilli, roundNano, valueAt} from '../numbers/fixed';
+import type {Milli, Nano} from '../numbers/fixed';
+import type {StockReport} from '../records/reports';
+import type {Holding} from './costing';
+import {flowOf} from './ledger';
+import type {LedgerEntry, StockFlow} from './ledger';
+
+/** Sums over some of an item's movements, signed as the movements are. */
+export type StockTotals = {balance: Milli; value: Nano} & Record<
+  StockFlow,
+  Nano
+> &
+  Record<`${StockFlow}Qty`, Milli>;
+
+export const NO_TOTALS: Readonly<StockTotals> = {
+  balance: 0,
+  value: 0n,
+  receivedQty: 0,
+  received: 0n,
+  usedQty: 0,
+  used: 0n,
+  wastedQty: 0,
+  wasted: 0n,
+  varianceQty: 0,
+  variance: 0n,
+};
+
+export function addTotals(
+  a: StockTotals,
+  b: StockTotals,
+  sign: 1 | -1 = 1,
+): StockTotals {
+  const big = BigInt(sign);
+  return {
+    balance: a.balance + sign * b.balance,
+    value: a.value + big * b.value,
+    receivedQty: a.receivedQty + sign * b.receivedQty,
+    received: a.received + big * b.received,
+    usedQty: a.usedQty + sign * b.usedQty,
+    used: a.used + big * b.used,
+    wastedQty: a.wastedQty + sign * b.wastedQty,
+    wasted: a.wasted + big * b.wasted,
+    varianceQty: a.varianceQty + sign * b.varianceQty,
+    variance: a.variance + big * b.variance,
+  };
+}
+
+/** What a run of valued entries, which follows `start`, did on each day. */
+export function totalsByDay(
+  start: Holding,
+  entries: readonly LedgerEntry[],
+): Map<string, StockTotals> {
+  const days = new Map<string, StockTotals>();
+  let worth = valueAt(start.balance, start.avgCost);
+  for (const entry of entries) {
+    if (entry.state !== 'live') continue;
+    let totals = days.get(entry.day);
+    if (!totals) days.set(entry.day, (totals = {...NO_TOTALS}));
+    const after = valueAt(entry.balance, entry.avgCost);
+    totals.balance += entry.qty;
+    totals.value += after - worth;
+    worth = after;
+    const flow = flowOf(entry);
+    if (flow) {
+      totals[flow] += entry.value;
+      totals[`${flow}Qty`] += entry.qty;
+    }
+  }
+  return days;
+}
+
+export type StockReportLine = Omit<
+  StockReport['items'][number],
+  'itemId' | 'name' | 'unit'
+>;
+
+/** An item's line of the stock report, from its running totals at either end. Each figure is rounded once. */
+export function reportLine(
+  opening: StockTotals,
+  closing: StockTotals,
+): StockReportLine {
+  const moved = addTotals(closing, opening, -1);
+  const openingValue = roundNano(opening.value);
+  const received = roundNano(moved.received);
+  const used = roundNano(-moved.used);
+  const wasted = roundNano(-moved.wasted);
+  const countVariance = roundNano(moved.variance);
+  const closingValue = roundNano(closing.value);
+  return {
+    openingValue,
+    received,
+    used,
+    wasted,
+    countVariance,
+    other:
+      closingValue - (openingValue + received - used - wasted + countVariance),
+    closingValue,
+    openingQty: fromMilli(opening.balance),
+    receivedQty: fromMilli(moved.receivedQty),
+    usedQty: fromMilli(0 - moved.usedQty),
+    wastedQty: fromMilli(0 - moved.wastedQty),
+    countVarianceQty: fromMilli(moved.varianceQty),
+    closingQty: fromMilli(closing.balance),
+  };
+}
