@@ -1,0 +1,111 @@
+import type {Alert} from '@coffee/domain';
+import type {Generated} from 'kysely';
+
+export interface OwnerRow {
+  id: string;
+  email: string;
+  name: string;
+  passwordHash: string;
+  createdAt: number;
+}
+
+/** One sign-in on one device. */
+export interface SessionRow {
+  id: string;
+  ownerId: string;
+  /** How often its refresh token has been traded. */
+  generation: number;
+  /** The latest generation that the device is known to hold. */
+  received: number;
+  /** Until then it may set a password without the current one. */
+  resetUntil: number;
+  expiresAt: number;
+}
+
+export interface MagicLinkRow {
+  hash: string;
+  ownerId: string;
+  expiresAt: number;
+}
+
+export interface PushTokenRow {
+  token: string;
+  ownerId: string;
+  sessionId: string;
+  platform: string;
+}
+
+export interface PhotoRow {
+  id: string;
+  ownerId: string;
+  createdAt: number;
+  bytes: Buffer;
+}
+
+/** The first answer to a write that carried an idempotency key. */
+export interface ReplyRow {
+  ownerId: string;
+  key: string;
+  fingerprint: string;
+  revision: number | null;
+  createdAt: number;
+  body: string;
+}
+
+export interface ShopTable {
+  /** What the `shop` column of other tables holds. */
+  key: Generated<number>;
+  id: string;
+  ownerId: string;
+  name: string;
+  address: string;
+  currency: string;
+  timeZone: string;
+  lowStockAlerts: number;
+  feedbackAlerts: number;
+  createdAt: number;
+  version: number;
+  /** Rises with every write to anything in the shop. */
+  revision: number;
+}
+
+export interface ServiceKeyRow {
+  shop: number;
+  id: string;
+  hash: string;
+  hint: string;
+  createdAt: number;
+  lastUsedAt: number | null;
+}
+
+/** The id of a deleted record, so that a repeated create does not bring it back. */
+export interface TombstoneRow {
+  shop: number;
+  kind: string;
+  id: string;
+}
+
+export interface AlertRow {
+  shop: number;
+  /** Names the occasion, so that it is raised once. */
+  id: string;
+  seq: number;
+  kind: Alert['kind'];
+  title: string;
+  body: string;
+  refId: string | null;
+  createdAt: number;
+}
+
+export interface AccountTables {
+  owners: OwnerRow;
+  sessions: SessionRow;
+  magicLinks: MagicLinkRow;
+  pushTokens: PushTokenRow;
+  photos: PhotoRow;
+  replies: ReplyRow;
+  shops: ShopTable;
+  serviceKeys: ServiceKeyRow;
+  tombstones: TombstoneRow;
+  alerts: AlertRow;
+}

@@ -1,0 +1,122 @@
+import type {
+  InventorySession,
+  LedgerEntry,
+  MovementKind,
+  Unit,
+} from '@coffee/domain';
+
+export interface StockItemRow {
+  shop: number;
+  id: string;
+  name: string;
+  sortKey: string;
+  unit: Unit;
+  minLevel: number;
+  packs: string;
+  archived: number;
+  version: number;
+  /** This column and those after it belong to the ledger. */
+  balance: number;
+  avgCost: string;
+  lastMovedAt: number | null;
+  lastCountedAt: number | null;
+  openingAt: number | null;
+  openingSeq: number | null;
+  /** How many delivery lines and counts stand in its ledger. */
+  stockings: number;
+}
+
+/** A `LedgerEntry` of an item. */
+export interface MovementRow {
+  shop: number;
+  at: number;
+  seq: number;
+  part: number;
+  itemId: string;
+  day: string;
+  kind: MovementKind;
+  reason: string | null;
+  /** For a manual movement, its own id. */
+  refId: string | null;
+  note: string | null;
+  qty: number;
+  unitCost: string | null;
+  counted: number | null;
+  state: LedgerEntry['state'];
+  value: string;
+  balance: number;
+  avgCost: string;
+}
+
+/** An item's running totals, from its first movement to the end of a day on which it moved. */
+export interface StockDayRow {
+  shop: number;
+  itemId: string;
+  day: string;
+  balance: number;
+  value: string;
+  receivedQty: number;
+  received: string;
+  usedQty: number;
+  used: string;
+  wastedQty: number;
+  wasted: string;
+  varianceQty: number;
+  variance: string;
+}
+
+export interface DeliveryRow {
+  shop: number;
+  id: string;
+  supplier: string;
+  supplierKey: string;
+  date: string;
+  receivedAt: number;
+  otherCharges: number;
+  total: number;
+  photoUrl: string | null;
+  createdAt: number;
+  seq: number;
+  version: number;
+  lines: string;
+}
+
+/** A delivery line, kept again for look-up by item. */
+export interface PurchaseRow {
+  shop: number;
+  date: string;
+  seq: number;
+  line: number;
+  itemId: string;
+  deliveryId: string;
+  supplier: string;
+  qty: number;
+  unitCost: string;
+  total: number;
+  pack: string | null;
+}
+
+export interface CountRow {
+  shop: number;
+  id: string;
+  status: InventorySession['status'];
+  startedAt: number;
+  finishedAt: number | null;
+  seq: number;
+  itemCount: number;
+  countedCount: number;
+  variance: number;
+  corrected: number;
+  version: number;
+  /** A draft's `DraftLine[]`, or a finished count's `CountLine[]`. */
+  lines: string;
+}
+
+export interface StockTables {
+  stockItems: StockItemRow;
+  movements: MovementRow;
+  stockDays: StockDayRow;
+  deliveries: DeliveryRow;
+  purchases: PurchaseRow;
+  counts: CountRow;
+}

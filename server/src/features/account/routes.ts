@@ -1,0 +1,121 @@
+import {nameKey, toIso} from '@coffee/domain';
+import type {Db} from '../../db/database';
+import type {OwnerRow} from '../../db/tables';
+import {found, invalid} from '../../errors';
+import {writeAccount} from '../../http/call';
+import type {BaseCall, Handlers} from '../../http/call';
+import {hashPassword, hasPassword} from '../auth/owners';
+
+async function signedIn(
+  call: BaseCall,
+): Promise<OwnerRow & {canReset: boolean}> {
+  const row = await call.services.database.db
+    .selectFrom('sessions')
+    .innerJoin('owners', 'owners.id', 'sessions.ownerId')
+    .selectAll('owners')
+    .select('resetUntil')
+    .where('sessions.id', '=', call.sessionId)
+    .executeTakeFirst();
+  const {resetUntil, ...owner} = found(row, 'account');
+  return {...owner, canReset: resetUntil > call.services.clock()};
+}
+
+async function endSessions(
+  db: Db,
+  ownerId: string,
+  except = '',
+): Promise<string[]> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('ownerId', '=', ownerId)
+    .where('id', '<>', except)
+    .returning('id')
+    .execute();
+  return ended.map(session => session.id);
+}
+
+export const accountHandlers = {
+  getAccount: async call => {
+    const {id, name, email, createdAt, canReset} = await signedIn(call);
+    return {
+      id,
+      authUserId: id,
+      name,
+      email,
+      createdAt: toIso(createdAt),
+      canResetPassword: canReset,
+    };
+  },
+
+  setPassword: async call => {
+    const {services, body, ownerId, sessionId} = call;
+    const owner = await signedIn(call);
+    if (
+      !owner.canReset &&
+      !(await hasPassword(owner, body.currentPassword ?? ''))
+    ) {
+      throw invalid('currentPassword', 'This is not your current password');
+    }
+    const passwordHash = await hashPassword(body.password);
+    const ended = await writeAccount(call, async db => {
+      await db
+        .updateTable('owners')
+        .set({passwordHash})
+        .where('id', '=', ownerId)
+        .execute();
+      await db
+        .deleteFrom('magicLinks')
+        .where('ownerId', '=', ownerId)
+        .execute();
+      return endSessions(db, ownerId, sessionId);
+    });
+    services.events.emit('signedOut', ended);
+    return {ok: true};
+  },
+
+  deleteAccount: async call => {
+    const {services, body, ownerId} = call;
+    const {email} = await signedIn(call);
+    const ended = await services.database.write(async db => {
+      const shops = await db
+        .selectFrom('shops')
+        .select('name')
+        .where('ownerId', '=', ownerId)
+        .execute();
+      const names = shops.length > 0 ? shops.map(shop => shop.name) : [email];
+      if (!names.map(nameKey).includes(nameKey(body.shopName))) {
+        throw invalid(
+          'shopName',
+          shops.length > 0
+            ? 'Type the name of your shop'
+            : 'Type your e-mail address',
+        );
+      }
+      const sessions = await endSessions(db, ownerId);
+      await db.deleteFrom('owners').where('id', '=', ownerId).execute();
+      return sessions;
+    });
+    services.events.emit('signedOut', ended);
+    return {ok: true};
+  },
+
+  registerPushToken: call =>
+    writeAccount(call, async db => {
+      const {ownerId, sessionId, body} = call;
+      // A device belongs to the owner who signed in on it last.
+      await db
+        .deleteFrom('pushTokens')
+        .where(eb =>
+          eb.or([
+            eb('sessionId', '=', sessionId),
+            eb('token', '=', body.token),
+          ]),
+        )
+        .execute();
+      await db
+        .insertInto('pushTokens')
+        .values({...body, ownerId, sessionId})
+        .execute();
+      return body;
+    }),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,142 @@
+import {
+  defaultReceivedAt,
+  deliveryTotal,
+  LIMITS,
+  localDate,
+  nameKey,
+  priceLine,
+  toIso,
+} from '@coffee/domain';
+import type {BodyOf, Delivery, DeliveryInput} from '@coffee/domain';
+import type {DeliveryRow} from '../../db/tables';
+import {checkVersion, invalid, Refusal} from '../../errors';
+import {
+  checkPrice,
+  deleteRow,
+  findCreated,
+  happenedAt,
+  updateRow,
+} from '../../scope/records';
+import type {WriteScope} from '../../scope/shop';
+import {checkPhoto} from '../photos/photos';
+import {checkItems} from '../stock/items';
+import {replaceEffects} from './effects';
+import {deliveryRow, toDelivery} from './queries';
+
+type Contents = Omit<
+  DeliveryRow,
+  'shop' | 'id' | 'createdAt' | 'seq' | 'version'
+>;
+
+async function checkContents(
+  scope: WriteScope,
+  input: DeliveryInput,
+  savedAt: number,
+): Promise<Contents> {
+  const {shop, now} = scope;
+  if (input.date > localDate(now, shop.timeZone)) {
+    throw invalid('date', 'A delivery cannot be dated in the future');
+  }
+  await checkItems(
+    scope,
+    input.lines.map(({itemId}, i) => [`lines.${i}.itemId`, itemId]),
+  );
+  await checkPhoto(scope, input.photoUrl);
+  const lines = input.lines.map(priceLine);
+  lines.forEach((line, i) =>
+    checkPrice(scope, `lines.${i}.unitCost`, line.unitCost),
+  );
+  const otherCharges = input.otherCharges ?? 0;
+  const total = deliveryTotal(lines, otherCharges);
+  if (total < 0)
+    throw invalid('otherCharges', 'The discount is more than the goods cost');
+  if (Math.max(total, total - otherCharges) > LIMITS.amount)
+    throw invalid('lines', 'The total is too large');
+  const savedBefore = input.date > localDate(savedAt, shop.timeZone);
+  return {
+    supplier: input.supplier,
+    supplierKey: nameKey(input.supplier),
+    date: input.date,
+    receivedAt: input.receivedAt
+      ? happenedAt(scope, 'receivedAt', input.receivedAt)
+      : defaultReceivedAt(
+          input.date,
+          savedBefore ? now : savedAt,
+          shop.timeZone,
+        ),
+    otherCharges,
+    total,
+    photoUrl: input.photoUrl ?? null,
+    lines: JSON.stringify(lines),
+  };
+}
+
+export async function createDelivery(
+  scope: WriteScope,
+  input: DeliveryInput,
+): Promise<Delivery> {
+  const existing = await findCreated(scope, 'deliveries', input.id);
+  if (existing) return toDelivery(scope, existing);
+  if (await findCreated(scope, 'transactions', input.id)) {
+    throw new Refusal('id_taken', 'An expense has this id. Make a new one.');
+  }
+  const row: DeliveryRow = {
+    ...(await checkContents(scope, input, scope.now)),
+    shop: scope.shop.key,
+    id: input.id,
+    createdAt: scope.now,
+    seq: scope.nextSeq(),
+    version: 1,
+  };
+  await scope.db.insertInto('deliveries').values(row).execute();
+  const correctedCounts = await replaceEffects(scope, null, row);
+  return {...(await toDelivery(scope, row)), correctedCounts};
+}
+
+async function loadEditable(
+  scope: WriteScope,
+  id: string,
+  version: number,
+): Promise<[DeliveryRow, Delivery]> {
+  const row = await deliveryRow(scope, id);
+  const current = await toDelivery(scope, row);
+  if (!current.editable) {
+    throw new Refusal(
+      'edit_window_closed',
+      'A delivery can be changed only for 24 hours after it was registered. Count the item or edit the expense instead.',
+    );
+  }
+  checkVersion(current, version);
+  return [row, current];
+}
+
+export async function updateDelivery(
+  scope: WriteScope,
+  id: string,
+  patch: BodyOf<'updateDelivery'>,
+): Promise<Delivery> {
+  const [old, current] = await loadEditable(scope, id, patch.version);
+  const sameDay = (patch.date ?? old.date) === old.date;
+  const receivedAt =
+    patch.receivedAt ?? (sameDay ? toIso(old.receivedAt) : undefined);
+  const row = await updateRow(scope, 'deliveries', id, {
+    ...(await checkContents(
+      scope,
+      {...current, ...patch, receivedAt},
+      old.createdAt,
+    )),
+    version: old.version + 1,
+  });
+  const correctedCounts = await replaceEffects(scope, old, row);
+  return {...(await toDelivery(scope, row)), correctedCounts};
+}
+
+export async function deleteDelivery(
+  scope: WriteScope,
+  id: string,
+  version: number,
+): Promise<Delivery> {
+  const [old, current] = await loadEditable(scope, id, version);
+  await deleteRow(scope, 'deliveries', id);
+  return {...current, correctedCounts: await replaceEffects(scope, old, null)};
+}

@@ -1,0 +1,24 @@
+import {readShop, writeShop} from '../../http/call';
+import type {Handlers} from '../../http/call';
+import {
+  createExpense,
+  deleteExpense,
+  getTransaction,
+  listTransactions,
+  updateExpense,
+} from './transactions';
+
+export const financeHandlers = {
+  listTransactions: call =>
+    readShop(call, scope => listTransactions(scope, call.query)),
+  getTransaction: call =>
+    readShop(call, scope => getTransaction(scope, call.params.id)),
+  createExpense: call =>
+    writeShop(call, scope => createExpense(scope, call.body)),
+  updateExpense: call =>
+    writeShop(call, scope => updateExpense(scope, call.params.id, call.body)),
+  deleteExpense: call =>
+    writeShop(call, scope =>
+      deleteExpense(scope, call.params.id, call.query.version),
+    ),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,30 @@
+import type {Handlers} from '../http/call';
+import {accountHandlers} from './account/routes';
+import {alertHandlers} from './alerts/routes';
+import {authHandlers} from './auth/routes';
+import {countHandlers} from './counts/routes';
+import {deliveryHandlers} from './deliveries/routes';
+import {financeHandlers} from './finance/routes';
+import {keyHandlers} from './keys/routes';
+import {menuHandlers} from './menu/routes';
+import {orderHandlers} from './orders/routes';
+import {photoHandlers} from './photos/routes';
+import {reportHandlers} from './reports/routes';
+import {shopHandlers} from './shops/routes';
+import {stockHandlers} from './stock/routes';
+
+export const handlers: Handlers = {
+  ...accountHandlers,
+  ...alertHandlers,
+  ...authHandlers,
+  ...countHandlers,
+  ...deliveryHandlers,
+  ...financeHandlers,
+  ...keyHandlers,
+  ...menuHandlers,
+  ...orderHandlers,
+  ...photoHandlers,
+  ...reportHandlers,
+  ...shopHandlers,
+  ...stockHandlers,
+};

@@ -1,0 +1,107 @@
+import {formatMoney, localDate, mergeOrder, orderInput} from '@coffee/domain';
+import type {BatchResult, Milli, OrderState} from '@coffee/domain';
+import {insertRows} from '../../db/bulk';
+import type {OrderRow} from '../../db/tables';
+import {Refusal} from '../../errors';
+import {Batch, checkNotFuture} from '../../scope/batch';
+import {findRows} from '../../scope/records';
+import type {WriteScope} from '../../scope/shop';
+import {bookTransactions} from '../finance/book';
+import type {NewTransaction} from '../finance/book';
+import {toOrderRow, toOrderState} from './rows';
+import {ingredientsOf, loadRecipes, writeOff} from './writeOffs';
+import type {Sale} from './writeOffs';
+
+const isRefundBooked = (order?: OrderRow): boolean =>
+  order !== undefined &&
+  order.completedAt !== null &&
+  order.refundedAt !== null;
+
+/** Takes in a batch of orders, booking each sale, refund and write-off exactly once. */
+export async function takeOrders(
+  scope: WriteScope,
+  sent: readonly unknown[],
+): Promise<BatchResult> {
+  const {db, shop, now} = scope;
+  const batch = new Batch(orderInput, sent);
+  const stored = await findRows(
+    scope,
+    'orders',
+    batch.records.map(order => order.id),
+  );
+  const recipes = await loadRecipes(scope, batch.records);
+  const changed = new Map<string, OrderState>();
+  const newlySold = new Map<string, Map<string, Milli>>();
+  batch.each(input => {
+    const row = stored.get(input.id);
+    const known = changed.get(input.id) ?? (row && toOrderState(row));
+    const next = mergeOrder(known, input, now);
+    if (!next) {
+      const booked = formatMoney(known?.total ?? 0, shop.currency, 'en');
+      throw new Refusal(
+        'total_changed',
+        `This order is booked at ${booked}; its total cannot change.`,
+      );
+    }
+    if (next === known) return;
+    const {placedAt, completedAt, refundedAt} = next;
+    checkNotFuture(now, {placedAt, completedAt, refundedAt});
+    if (completedAt !== null && (known?.completedAt ?? null) === null) {
+      newlySold.set(next.id, ingredientsOf(next.lines, recipes));
+    }
+    changed.set(next.id, next);
+  });
+
+  const rows: OrderRow[] = [];
+  const money: NewTransaction[] = [];
+  const sales: Sale[] = [];
+  for (const order of changed.values()) {
+    const before = stored.get(order.id);
+    const row = toOrderRow(scope, order, before);
+    const {id: orderId, at, day, total: amount, refundedAt} = row;
+    rows.push(row);
+    const ingredients = newlySold.get(orderId);
+    if (ingredients) {
+      sales.push({orderId, at, day, lines: order.lines, ingredients});
+      money.push({
+        id: `sale:${orderId}`,
+        type: 'sale',
+        amount,
+        date: day,
+        orderId,
+        createdAt: at,
+      });
+    }
+    if (refundedAt !== null && isRefundBooked(row) && !isRefundBooked(before)) {
+      const date = localDate(refundedAt, shop.timeZone);
+      money.push({
+        id: `refund:${orderId}`,
+        type: 'refund',
+        amount,
+        date,
+        orderId,
+        createdAt: refundedAt,
+      });
+    }
+  }
+  await insertRows(db, 'orders', rows, {
+    key: ['shop', 'id'],
+    set: [
+      'status',
+      'day',
+      'at',
+      'placedAt',
+      'completedAt',
+      'refundedAt',
+      'paymentMethod',
+      'shiftId',
+      'staffId',
+      'total',
+      'version',
+      'lines',
+    ],
+  });
+  await bookTransactions(scope, money);
+  await writeOff(scope, sales, recipes);
+  return batch.result;
+}

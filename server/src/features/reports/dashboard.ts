@@ -1,0 +1,27 @@
+import {averageCheck, localDate} from '@coffee/domain';
+import type {Dashboard} from '@coffee/domain';
+import {rowCount} from '../../db/expressions';
+import type {ShopScope} from '../../scope/shop';
+import {moneyTotals} from './finance';
+
+export async function dashboard(scope: ShopScope): Promise<Dashboard> {
+  const {db, shop, now} = scope;
+  const date = localDate(now, shop.timeZone);
+  const {sales, orderCount} = await moneyTotals(scope, {from: date, to: date});
+  const {lowStockCount} = await db
+    .selectFrom('stockItems')
+    .select(rowCount.as('lowStockCount'))
+    .where('shop', '=', shop.key)
+    .where('archived', '=', 0)
+    .whereRef('balance', '<', 'minLevel')
+    .executeTakeFirstOrThrow();
+  return {
+    date,
+    revenue: sales,
+    orderCount,
+    averageCheck: averageCheck(sales, orderCount),
+    openShift: null,
+    lowStockCount,
+    newNegativeFeedbackCount: 0,
+  };
+}

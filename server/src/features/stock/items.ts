@@ -1,0 +1,152 @@
+import {
+  fromMilli,
+  LIMITS,
+  searchKey,
+  stockFigures,
+  toIsoOrNull,
+  toMilli,
+} from '@coffee/domain';
+import type {
+  BodyOf,
+  Measure,
+  Page,
+  QueryOf,
+  StockItem,
+  StockItemInput,
+} from '@coffee/domain';
+import {bit} from '../../db/database';
+import {mapPage, pageRows} from '../../db/paging';
+import type {StockItemRow} from '../../db/tables';
+import {checkVersion, found, invalid} from '../../errors';
+import {findRow, findRows, updateRow} from '../../scope/records';
+import type {ShopScope} from '../../scope/shop';
+import {holdingOf} from '../ledger/entries';
+
+export const canOpen = (row: StockItemRow): boolean =>
+  row.openingAt === null && row.stockings === 0;
+
+export function toStockItem({shop}: ShopScope, row: StockItemRow): StockItem {
+  const {balance, avgCost, value, low} = stockFigures(
+    holdingOf(row),
+    row.minLevel,
+  );
+  return {
+    id: row.id,
+    shopId: shop.id,
+    version: row.version,
+    name: row.name,
+    unit: row.unit,
+    minLevel: fromMilli(row.minLevel),
+    packs: JSON.parse(row.packs) as Measure[],
+    balance,
+    avgCost,
+    value,
+    low,
+    archived: row.archived === 1,
+    hasMovements: row.lastMovedAt !== null,
+    canOpen: canOpen(row),
+    lastCountedAt: toIsoOrNull(row.lastCountedAt),
+  };
+}
+
+export const getStockItem = async (
+  scope: ShopScope,
+  id: string,
+): Promise<StockItem> =>
+  toStockItem(
+    scope,
+    found(await findRow(scope, 'stockItems', id), 'stock item'),
+  );
+
+/** The items that a request names, by field. One that is not this shop's is refused. */
+export async function checkItems(
+  scope: ShopScope,
+  named: readonly (readonly [field: string, itemId: string])[],
+): Promise<Map<string, StockItemRow>> {
+  const items = await findRows(
+    scope,
+    'stockItems',
+    named.map(([, id]) => id),
+  );
+  const unknown = named.find(([, id]) => !items.has(id));
+  if (unknown) throw invalid(unknown[0], 'This stock item does not exist');
+  return items;
+}
+
+export async function listStockItems(
+  scope: ShopScope,
+  {archived, low, ...paging}: QueryOf<'listStockItems'>,
+): Promise<Page<StockItem>> {
+  let query = scope.db
+    .selectFrom('stockItems')
+    .selectAll()
+    .where('shop', '=', scope.shop.key);
+  if (low !== undefined)
+    query = query.whereRef('balance', low ? '<' : '>=', 'minLevel');
+  if (low || archived !== undefined)
+    query = query.where('archived', '=', bit(archived ?? false));
+  const page = await pageRows(query, paging, {
+    by: {sortKey: 'text', id: 'text'},
+    direction: 'asc',
+    defaultLimit: LIMITS.page,
+  });
+  return mapPage(page, row => toStockItem(scope, row));
+}
+
+export const newItemRow = (
+  {shop}: ShopScope,
+  input: StockItemInput,
+): StockItemRow => ({
+  shop: shop.key,
+  id: input.id,
+  name: input.name,
+  sortKey: searchKey(input.name),
+  unit: input.unit,
+  minLevel: toMilli(input.minLevel ?? 0),
+  packs: JSON.stringify(input.packs ?? []),
+  archived: 0,
+  version: 1,
+  balance: 0,
+  avgCost: '0',
+  lastMovedAt: null,
+  lastCountedAt: null,
+  openingAt: null,
+  openingSeq: null,
+  stockings: 0,
+});
+
+export async function createStockItem(
+  scope: ShopScope,
+  input: StockItemInput,
+): Promise<StockItem> {
+  await scope.db
+    .insertInto('stockItems')
+    .values(newItemRow(scope, input))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return getStockItem(scope, input.id);
+}
+
+export async function updateStockItem(
+  scope: ShopScope,
+  id: string,
+  patch: BodyOf<'updateStockItem'>,
+): Promise<StockItem> {
+  const current = await getStockItem(scope, id);
+  checkVersion(current, patch.version);
+  const next = {...current, ...patch};
+  if (current.hasMovements && next.unit !== current.unit) {
+    throw invalid('unit', 'The unit is fixed once the item has movements');
+  }
+  const {name, sortKey, unit, minLevel, packs} = newItemRow(scope, next);
+  const row = await updateRow(scope, 'stockItems', id, {
+    name,
+    sortKey,
+    unit,
+    minLevel,
+    packs,
+    archived: bit(next.archived),
+    version: current.version + 1,
+  });
+  return toStockItem(scope, row);
+}

@@ -1,0 +1,58 @@
+import {eachDay, fromMilli} from '@coffee/domain';
+import type {Period, ReplyOf} from '@coffee/domain';
+import {found} from '../../errors';
+import {readShop, writeShop} from '../../http/call';
+import type {Handlers} from '../../http/call';
+import type {ShopScope} from '../../scope/shop';
+import {daysFrom} from '../ledger/days';
+import {
+  createStockItem,
+  getStockItem,
+  listStockItems,
+  updateStockItem,
+} from './items';
+import {createMovement, undoMovement} from './manual';
+import {findMovement, listMovements, toMovement} from './movements';
+
+async function balanceHistory(
+  scope: ShopScope,
+  id: string,
+  period: Period,
+): Promise<ReplyOf<'getBalanceHistory'>> {
+  await getStockItem(scope, id);
+  const rows = await daysFrom(scope, [id], period.from, period.to);
+  const closing = new Map(rows.map(row => [row.day, row.balance]));
+  let balance = rows.find(row => row.day < period.from)?.balance ?? 0;
+  return {
+    days: eachDay(period).map(date => {
+      balance = closing.get(date) ?? balance;
+      return {date, balance: fromMilli(balance)};
+    }),
+  };
+}
+
+export const stockHandlers = {
+  listStockItems: call =>
+    readShop(call, scope => listStockItems(scope, call.query)),
+  getStockItem: call =>
+    readShop(call, scope => getStockItem(scope, call.params.id)),
+  createStockItem: call =>
+    writeShop(call, scope => createStockItem(scope, call.body)),
+  updateStockItem: call =>
+    writeShop(call, scope => updateStockItem(scope, call.params.id, call.body)),
+  getBalanceHistory: call =>
+    readShop(call, scope => balanceHistory(scope, call.params.id, call.query)),
+  listMovements: call =>
+    readShop(call, scope => listMovements(scope, call.query)),
+  getMovement: call =>
+    readShop(call, async scope =>
+      toMovement(
+        scope,
+        found(await findMovement(scope, call.params.id), 'movement'),
+      ),
+    ),
+  createMovement: call =>
+    writeShop(call, scope => createMovement(scope, call.body)),
+  undoMovement: call =>
+    writeShop(call, scope => undoMovement(scope, call.params.id)),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,63 @@
+import {EventEmitter} from 'node:events';
+import {HOUR} from '@coffee/domain';
+import type {FastifyInstance} from 'fastify';
+import {openDatabase} from './db/open';
+import {smtpSender} from './features/auth/mail';
+import {loadSecret} from './features/auth/tokens';
+import {clearExpired} from './housekeeping';
+import {buildApp} from './http/app';
+import type {AppOptions} from './http/app';
+import {attachSocket} from './http/socket';
+import type {SendMagicLink, Services} from './services';
+import type {Settings} from './settings';
+
+export interface ServerOptions extends AppOptions {
+  clock?: () => number;
+  /** Takes the place of SMTP. */
+  sendMagicLink?: SendMagicLink;
+}
+
+export interface RunningServer {
+  url: string;
+  app: FastifyInstance;
+  services: Services;
+  stop: () => Promise<void>;
+}
+
+export async function openServices(
+  settings: Settings,
+  {clock = Date.now, sendMagicLink}: ServerOptions = {},
+): Promise<Services> {
+  const database = await openDatabase(settings);
+  const address =
+    settings.PUBLIC_URL ?? `http://${settings.HOST}:${settings.PORT}`;
+  return {
+    database,
+    settings,
+    clock,
+    events: new EventEmitter(),
+    secret: await loadSecret(database.db),
+    sendMagicLink: sendMagicLink ?? smtpSender(settings),
+    publicUrl: () => address.replace(/\/+$/, ''),
+  };
+}
+
+export async function startServer(
+  settings: Settings,
+  options: ServerOptions = {},
+): Promise<RunningServer> {
+  const services = await openServices(settings, options);
+  const app = await buildApp(services, options);
+  const io = attachSocket(app.server, services);
+  const tidy = (): void =>
+    void clearExpired(services).catch(error => app.log.error(error));
+  const timer = setInterval(tidy, HOUR).unref();
+  app.addHook('preClose', async () => {
+    clearInterval(timer);
+    io.engine.close();
+  });
+  app.addHook('onClose', () => services.database.close());
+  const url = await app.listen({host: settings.HOST, port: settings.PORT});
+  if (!settings.PUBLIC_URL) services.publicUrl = () => url;
+  return {url, app, services, stop: () => app.close()};
+}
