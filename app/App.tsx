@@ -3,15 +3,20 @@ import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Overlays, Themed} from './src/components';
+import {useSignInLinks} from './src/features/auth/signInLink';
+import {DataGate} from './src/features/sync/components/DataGate';
 import {RootStack} from './src/navigation/RootStack';
 
 export function App(): ReactElement {
+  useSignInLinks();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Themed>
           <StatusBar style="light" />
-          <RootStack />
+          <DataGate>
+            <RootStack />
+          </DataGate>
           <Overlays />
         </Themed>
       </SafeAreaProvider>

@@ -39,7 +39,7 @@ function chartTheme(colors: Colors): CartesianChartTheme {
       fontFamily: Platform.select({
         ios: 'System',
         android: 'sans-serif',
-        default: 'system-ui, sans-serif',
+        default: 'Roboto, system-ui, sans-serif',
       }),
       axisLabelSize: fontSize.caption,
     },

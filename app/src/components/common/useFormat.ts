@@ -1,12 +1,7 @@
 import * as domain from '@coffee/domain';
-import {createContext, useContext, useMemo} from 'react';
+import {useMemo} from 'react';
+import {useShop} from '../../store';
 import {locale, separator} from '../../utils/locale';
-
-export const ShopLocale = createContext({
-  currency: 'EUR',
-  timeZone: 'UTC',
-  today: domain.localDate(Date.now(), 'UTC'),
-});
 
 export interface Format {
   currency: string;
@@ -104,7 +99,10 @@ function formatFor(currency: string, timeZone: string, today: string): Format {
 
 /** Shows and reads money, quantities and dates for the current shop, in the device's locale. */
 export function useFormat(): Format {
-  const {currency, timeZone, today} = useContext(ShopLocale);
+  const {
+    shop: {currency, timeZone},
+    today,
+  } = useShop();
   return useMemo(
     () => formatFor(currency, timeZone, today),
     [currency, timeZone, today],

@@ -3,5 +3,7 @@ export {};
 declare global {
   interface StackRoutes {
     Settings: undefined;
+    ServiceKeys: undefined;
+    DeleteAccount: undefined;
   }
 }

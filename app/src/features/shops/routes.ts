@@ -4,5 +4,6 @@ declare global {
   interface StackRoutes {
     ShopPicker: undefined;
     CreateShop: undefined;
+    ShopDetails: undefined;
   }
 }
