@@ -1,3 +1,4 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {PhotoViewerScreen} from './PhotoViewerScreen';
 
-export const photosScreens: ScreenList = {};
+export const photosScreens: ScreenList = {PhotoViewer: () => PhotoViewerScreen};

@@ -1,0 +1,4 @@
+// Other areas import from here.
+export {PhotoCard} from './components/PhotoCard';
+export {PhotoField} from './components/PhotoField';
+export {Photo} from './components/Photo';

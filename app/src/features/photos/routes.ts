@@ -1,0 +1,7 @@
+export {};
+
+declare global {
+  interface StackRoutes {
+    PhotoViewer: {photoUrl: string; title: string};
+  }
+}
