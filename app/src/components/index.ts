@@ -38,3 +38,4 @@ export * from './common/DateField';
 export * from './common/NumberFields';
 export * from './common/PeriodSelector';
 export * from './common/useFormat';
+export * from './common/fieldRefusals';

@@ -4,12 +4,14 @@ import {fontSize, space, type TextTone} from '../../utils/theme';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Fill, Row} from './Layout';
+import {StatusChip, type Status} from './StatusChip';
 import {Text} from './Text';
 
 interface Props {
   label: string;
   value: string;
   note?: string;
+  status?: Status;
   tone?: TextTone;
   icon?: IconName;
   /** Takes a whole row of its grid. */
@@ -21,11 +23,12 @@ interface Props {
 const NARROWEST = 132;
 const DIGIT_WIDTH = 0.58;
 
-/** A label over a big figure. Its accessible name is "label: value", then the note. */
+/** A label over a big figure. Its accessible name is "label: value", then the note and status. */
 export function FigureCard({
   label,
   value,
   note,
+  status,
   tone,
   icon,
   wide,
@@ -40,7 +43,9 @@ export function FigureCard({
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={`${label}: ${value}${note ? `, ${note}` : ''}`}
+      accessibilityLabel={[`${label}: ${value}`, note, status?.label]
+        .filter(Boolean)
+        .join(', ')}
       style={[
         styles.card,
         wide
@@ -64,6 +69,7 @@ export function FigureCard({
           {note}
         </Text>
       ) : null}
+      {status && <StatusChip {...status} />}
       {children}
     </Card>
   );

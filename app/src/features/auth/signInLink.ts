@@ -25,6 +25,9 @@ export function readSignInLink(url: string): SignInLink | undefined {
   return given && server ? {token: given, server} : undefined;
 }
 
+export const appLinkOf = (token: string, server: string): string =>
+  `coffeeshopowner://sign-in?${new URLSearchParams({token, server})}`;
+
 export function useSignInLinks(): void {
   useEffect(
     () =>

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
+import {Linking, Platform} from 'react-native';
 import {Button, Column, Notice, Text} from '../../../components';
 import {call, setServerUrl, signIn, useSession} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 import {reachServer} from '../reachServer';
-import {useLink, type SignInLink} from '../signInLink';
+import {appLinkOf, useLink, type SignInLink} from '../signInLink';
 
 /** The link is spent only by a tap, so a mail scanner that opens it does no harm. */
 export function LinkSignIn({link}: {link: SignInLink}): ReactElement {
@@ -35,6 +36,13 @@ export function LinkSignIn({link}: {link: SignInLink}): ReactElement {
         busy={action.busy}
         onPress={() => action.run(spend)}
       />
+      {Platform.OS === 'web' && (
+        <Button
+          variant="outline"
+          label="Open in the phone app"
+          onPress={() => Linking.openURL(appLinkOf(token, server))}
+        />
+      )}
       <Button
         variant="plain"
         label="Sign in another way"

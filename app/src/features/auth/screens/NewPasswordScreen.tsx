@@ -3,7 +3,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {FormPage, Text} from '../../../components';
+import {FormPage, showRefusedFields, Text} from '../../../components';
 import {call, useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
@@ -16,26 +16,30 @@ export function NewPasswordScreen(): ReactElement {
   const needsCurrent = account.data
     ? !account.data.canResetPassword
     : !account.isPending;
-  const {control, handleSubmit, formState} = useForm({
+  const form = useForm({
     resolver: zodResolver(
       z.object({
         password: newPassword,
-        current: needsCurrent ? credentials.shape.password : z.string(),
+        currentPassword: needsCurrent ? credentials.shape.password : z.string(),
       }),
     ),
-    defaultValues: {password: '', current: ''},
+    defaultValues: {password: '', currentPassword: ''},
   });
-  const current = useField(control, 'current');
+  const {control, handleSubmit, formState} = form;
+  const current = useField(control, 'currentPassword');
   const save = handleSubmit(async values => {
     await call('setPassword', {
       password: values.password,
-      currentPassword: values.current || undefined,
+      currentPassword: values.currentPassword || undefined,
     });
     toast('Password changed');
     navigation.goBack();
   });
   return (
-    <FormPage title="New password" dirty={formState.isDirty} onSave={save}>
+    <FormPage
+      title="New password"
+      dirty={formState.isDirty}
+      onSave={() => save().catch(error => showRefusedFields(form, error))}>
       {needsCurrent && (
         <PasswordField
           label="Current password"

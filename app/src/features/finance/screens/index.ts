@@ -1,3 +1,14 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {ExpenseFormScreen} from './ExpenseFormScreen';
+import {FinanceScreen} from './FinanceScreen';
+import {OrderDetailScreen} from './OrderDetailScreen';
+import {OrdersScreen} from './OrdersScreen';
+import {TransactionDetailScreen} from './TransactionDetailScreen';
 
-export const financeScreens: ScreenList = {};
+export const financeScreens: ScreenList = {
+  ExpenseForm: () => ExpenseFormScreen,
+  Finance: () => FinanceScreen,
+  OrderDetail: () => OrderDetailScreen,
+  Orders: () => OrdersScreen,
+  TransactionDetail: () => TransactionDetailScreen,
+};

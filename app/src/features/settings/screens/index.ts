@@ -1,3 +1,10 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {DeleteAccountScreen} from './DeleteAccountScreen';
+import {ServiceKeysScreen} from './ServiceKeysScreen';
+import {SettingsScreen} from './SettingsScreen';
 
-export const settingsScreens: ScreenList = {};
+export const settingsScreens: ScreenList = {
+  DeleteAccount: () => DeleteAccountScreen,
+  ServiceKeys: () => ServiceKeysScreen,
+  Settings: () => SettingsScreen,
+};

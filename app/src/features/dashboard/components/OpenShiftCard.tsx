@@ -1,0 +1,38 @@
+import type {Shift} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {FigureCard, useFormat} from '../../../components';
+import {useAppNavigation} from '../../../utils/navigation';
+
+export function OpenShiftCard({shift}: {shift: Shift | null}): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  if (!shift) {
+    return (
+      <FigureCard
+        wide
+        icon="schedule"
+        label="Open shift"
+        value="None"
+        tone="muted"
+        onPress={() => navigation.popTo('Tabs', {screen: 'Staff'})}
+      />
+    );
+  }
+  const day = format.dateOf(shift.openedAt);
+  const since = `Since ${format.time(shift.openedAt)}${day === format.today ? '' : ` (${format.day(day)})`}`;
+  return (
+    <FigureCard
+      wide
+      icon="schedule"
+      label="Open shift"
+      value={shift.staffName}
+      note={since}
+      status={
+        shift.notClosed
+          ? {label: 'Not closed', icon: 'warning-amber', tone: 'warning'}
+          : undefined
+      }
+      onPress={() => navigation.navigate('ShiftDetail', {id: shift.id})}
+    />
+  );
+}

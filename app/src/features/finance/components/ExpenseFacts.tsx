@@ -1,0 +1,96 @@
+import type {Transaction} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {Button, Card, Notice, Text, useFormat} from '../../../components';
+import {useSave} from '../../../store';
+import {confirm} from '../../../utils/dialog';
+import {useAppNavigation} from '../../../utils/navigation';
+import {toast} from '../../../utils/toast';
+import {useAction} from '../../../utils/useAction';
+
+export function ExpenseFacts({
+  expense,
+  onDeleting,
+}: {
+  expense: Transaction;
+  onDeleting: (expense: Transaction | undefined) => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const save = useSave();
+  const action = useAction();
+  const {id, amount, note, deliveryId, deliveryTotal} = expense;
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: `Delete this expense of ${format.money(amount)}?`,
+      message: deliveryId
+        ? 'Its delivery and the stock received stay as they are.'
+        : undefined,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed) return;
+
+    await action.run(async () => {
+      onDeleting(expense);
+      try {
+        await save('deleteExpense', {}, expense);
+      } catch (error) {
+        onDeleting(undefined);
+        throw error;
+      }
+      toast('Expense deleted');
+      if (navigation.isFocused()) navigation.goBack();
+    });
+  }
+
+  return (
+    <>
+      {deliveryTotal !== null && deliveryTotal !== amount && (
+        <Notice
+          tone="warning"
+          message={`This differs from its delivery, which totals ${format.money(deliveryTotal)}. Stock is valued by the delivery.`}
+        />
+      )}
+      {note ? (
+        <Card>
+          <Text variant="label" tone="muted">
+            Note
+          </Text>
+          <Text>{note}</Text>
+        </Card>
+      ) : null}
+      {deliveryId && (
+        <Button
+          variant="outline"
+          icon="local-shipping"
+          label="Open its delivery"
+          onPress={() =>
+            navigation.navigate('DeliveryDetail', {id: deliveryId})
+          }
+        />
+      )}
+      {action.error ? (
+        <Notice
+          tone="negative"
+          message={action.error}
+          action={{label: 'Retry', onPress: action.retry}}
+        />
+      ) : null}
+      <Button
+        icon="edit"
+        label="Edit"
+        disabled={action.busy}
+        onPress={() => navigation.navigate('ExpenseForm', {id})}
+      />
+      <Button
+        destructive
+        variant="outline"
+        icon="delete-outline"
+        label="Delete"
+        busy={action.busy}
+        onPress={remove}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type {ServiceKey} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
+import {
+  Button,
+  ListPage,
+  ListRow,
+  Notice,
+  Text,
+  useFormat,
+} from '../../../components';
+import {call, newId, useAll} from '../../../store';
+import {confirm} from '../../../utils/dialog';
+import {useAction} from '../../../utils/useAction';
+import {NewKeySheet} from '../components/NewKeySheet';
+
+export function ServiceKeysScreen(): ReactElement {
+  const format = useFormat();
+  const keys = useAll('listServiceKeys');
+  const action = useAction();
+  const [secret, setSecret] = useState<string>();
+
+  function create(): Promise<void> {
+    const id = newId();
+    return action.run(async () => {
+      let {key} = await call('createServiceKey', {id});
+      if (!key) {
+        // The first answer was lost, and with it the only sight of that key.
+        await call('revokeServiceKey', {id});
+        ({key} = await call('createServiceKey', {id: newId()}));
+      }
+      setSecret(key ?? undefined);
+    });
+  }
+
+  async function revoke({id, hint}: ServiceKey): Promise<void> {
+    const agreed = await confirm({
+      title: `Revoke the key ending ${hint}?`,
+      message:
+        'A service that uses it can no longer send orders or read your menu.',
+      confirmLabel: 'Revoke',
+      destructive: true,
+    });
+    if (agreed) await action.run(() => call('revokeServiceKey', {id}));
+  }
+
+  const add = {label: 'Create key', onPress: create};
+  return (
+    <>
+      <ListPage
+        title="Pre-order service"
+        query={keys}
+        items={keys.data}
+        add={keys.data?.length ? add : undefined}
+        empty={{icon: 'vpn-key', title: 'No key yet', action: add}}
+        header={
+          <>
+            <Text tone="muted">
+              With a key, your pre-order service reads this shop’s menu and
+              sends its orders, shifts and feedback.
+            </Text>
+            {action.error ? (
+              <Notice
+                tone="negative"
+                message={action.error}
+                action={{label: 'Retry', onPress: action.retry}}
+              />
+            ) : null}
+          </>
+        }
+        renderItem={key => (
+          <ListRow
+            title={`Key ending ${key.hint}`}
+            subtitle={`${key.lastUsedAt ? `Last used: ${format.dayTime(key.lastUsedAt)}` : 'Not used yet'}\nCreated: ${format.dayTime(key.createdAt)}`}
+            trailing={
+              <Button
+                destructive
+                variant="plain"
+                label="Revoke"
+                accessibilityLabel={`Revoke key ending ${key.hint}`}
+                onPress={() => revoke(key)}
+              />
+            }
+          />
+        )}
+      />
+      {secret ? (
+        <NewKeySheet secret={secret} onClose={() => setSecret(undefined)} />
+      ) : null}
+    </>
+  );
+}
