@@ -6,6 +6,7 @@ import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
+import {PhotoCard} from '../../photos';
 
 export function ExpenseFacts({
   expense,
@@ -18,7 +19,7 @@ export function ExpenseFacts({
   const format = useFormat();
   const save = useSave();
   const action = useAction();
-  const {id, amount, note, deliveryId, deliveryTotal} = expense;
+  const {id, amount, note, photoUrl, deliveryId, deliveryTotal} = expense;
 
   async function remove(): Promise<void> {
     const agreed = await confirm({
@@ -59,6 +60,9 @@ export function ExpenseFacts({
           </Text>
           <Text>{note}</Text>
         </Card>
+      ) : null}
+      {photoUrl ? (
+        <PhotoCard label="Receipt photo" photoUrl={photoUrl} />
       ) : null}
       {deliveryId && (
         <Button

@@ -19,6 +19,7 @@ import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {typed} from '../../../utils/typed';
 import {useField} from '../../../utils/useField';
+import {PhotoField} from '../../photos';
 
 const COMMON_CATEGORIES = [
   'Rent',
@@ -99,6 +100,7 @@ export function ExpenseForm({expense}: {expense?: Transaction}): ReactElement {
       </Column>
       <DateField label="Date" {...useField(control, 'date')} />
       <TextField multiline label="Note" {...useField(control, 'note')} />
+      <PhotoField label="Receipt photo" {...useField(control, 'photoUrl')} />
     </FormPage>
   );
 }
