@@ -19,6 +19,9 @@ const schema = z.object({
   PUSH_WEBHOOK_URL: address(/^https?$/, 'https://push.example.com/alerts'),
   ACCESS_TOKEN_SECONDS: whole(1, 86_400).default(900),
   REQUESTS_PER_MINUTE: whole(1, 1e9).default(6000),
+  LOG_LEVEL: z
+    .enum(['info', 'warn', 'error'], 'use info, warn or error')
+    .default('info'),
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -9,6 +9,7 @@ import {Refusal} from '../errors';
 import {handlers} from '../features/handlers';
 import type {Services} from '../services';
 import {answerFailure} from './failures';
+import {logRequests} from './logging';
 import {registerOpenApi} from './openapi';
 import {registerRoutes} from './routes';
 
@@ -35,6 +36,7 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger,
+    disableRequestLogging: true,
     bodyLimit: 4 * 1024 * 1024,
     routerOptions: {maxParamLength: 3000},
     frameworkErrors: answerFailure,
@@ -44,6 +46,7 @@ export async function buildApp(
     throw new Refusal('not_found', 'There is no such route. See /docs.');
   });
   acceptJson(app);
+  if (logger) logRequests(app);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(HEADERS.serverTime, services.clock());
     done();

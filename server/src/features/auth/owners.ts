@@ -27,7 +27,7 @@ export const findOwner = (
   db.selectFrom('owners').selectAll().where(by, '=', value).executeTakeFirst();
 
 export async function addOwner(
-  {database, clock}: Services,
+  {database, clock}: Pick<Services, 'database' | 'clock'>,
   given: {email: string; password: string},
 ): Promise<OwnerRow> {
   const checked = credentials.extend({password: newPassword}).safeParse(given);
