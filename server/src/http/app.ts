@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 import type {FastifyInstance, FastifyServerOptions} from 'fastify';
 import {Refusal} from '../errors';
 import {handlers} from '../features/handlers';
@@ -36,7 +36,7 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     bodyLimit: 4 * 1024 * 1024,
     routerOptions: {maxParamLength: 3000},
     frameworkErrors: answerFailure,
