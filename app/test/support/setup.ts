@@ -5,7 +5,16 @@ import 'react-native-gesture-handler/jestSetup';
 import {phoneAdapter} from './standIns/network';
 import {databaseFolder, opened} from './standIns/sqlite';
 
-jest.mock('expo-sqlite/build/ExpoSQLite', () => require('./standIns/sqlite'));
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () =>
+  require('./standIns/sqlite'),
+);
+jest.mock(
+  '../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient',
+  () => ({
+    registerDatabaseForDevToolsAsync() {},
+    unregisterDatabaseForDevToolsAsync() {},
+  }),
+);
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 jest.mock('@react-native-community/netinfo', () =>
   require('./standIns/network'),
@@ -39,6 +48,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The stack navigator still uses InteractionManager.
+const {warn} = console;
+console.warn = (...message) => {
+  if (!String(message[0]).startsWith('InteractionManager')) warn(...message);
+};
 
 Object.assign(axios.defaults, {adapter: phoneAdapter, proxy: false});
 configure({asyncUtilTimeout: 20_000});

@@ -12,6 +12,7 @@ const SERVER_ONLY = [
   'editableUntil',
   'startedAt',
   'finishedAt',
+  'correctedCounts',
 ];
 const comparable = (value, without = []) =>
   JSON.parse(
