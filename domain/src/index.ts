@@ -29,3 +29,8 @@ export * as field from './records/fields';
 export type {Page} from './records/fields';
 export * from './stock/totals';
 export * from './stock/counting';
+export * from './records/ratings';
+export * from './team/feedback';
+export * from './team/findings';
+export * from './team/ratings';
+export * from './team/shifts';

@@ -2,6 +2,7 @@ import {EventEmitter} from 'node:events';
 import {HOUR} from '@coffee/domain';
 import type {FastifyInstance} from 'fastify';
 import {openDatabase} from './db/open';
+import {startWebhook} from './features/alerts/webhook';
 import {smtpSender} from './features/auth/mail';
 import {loadSecret} from './features/auth/tokens';
 import {clearExpired} from './housekeeping';
@@ -52,7 +53,11 @@ export async function startServer(
   const tidy = (): void =>
     void clearExpired(services).catch(error => app.log.error(error));
   const timer = setInterval(tidy, HOUR).unref();
+  const webhook = await startWebhook(services, message =>
+    app.log.warn(message),
+  );
   app.addHook('preClose', async () => {
+    await webhook?.stop();
     clearInterval(timer);
     io.engine.close();
   });

@@ -17,6 +17,10 @@ const schema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
   PUSH_WEBHOOK_URL: address(/^https?$/, 'https://push.example.com/alerts'),
+  PUSH_WEBHOOK_SECRET: z
+    .string()
+    .min(16, 'use at least 16 characters')
+    .optional(),
   ACCESS_TOKEN_SECONDS: whole(1, 86_400).default(900),
   REQUESTS_PER_MINUTE: whole(1, 1e9).default(6000),
   LOG_LEVEL: z

@@ -7,6 +7,7 @@ import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
 import {reportRoutes} from './reports';
 import {stockRoutes} from './stock';
+import {teamRoutes} from './team';
 
 /** Every route. The server's handlers, the OpenAPI document and the app's client are typed from it. */
 export const ROUTES = {
@@ -17,6 +18,7 @@ export const ROUTES = {
   ...moneyRoutes,
   ...reportRoutes,
   ...stockRoutes,
+  ...teamRoutes,
 };
 
 export type Routes = typeof ROUTES;

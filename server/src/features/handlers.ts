@@ -4,6 +4,7 @@ import {alertHandlers} from './alerts/routes';
 import {authHandlers} from './auth/routes';
 import {countHandlers} from './counts/routes';
 import {deliveryHandlers} from './deliveries/routes';
+import {feedbackHandlers} from './feedback/routes';
 import {financeHandlers} from './finance/routes';
 import {keyHandlers} from './keys/routes';
 import {menuHandlers} from './menu/routes';
@@ -12,6 +13,7 @@ import {photoHandlers} from './photos/routes';
 import {reportHandlers} from './reports/routes';
 import {shopHandlers} from './shops/routes';
 import {stockHandlers} from './stock/routes';
+import {teamHandlers} from './team/routes';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -19,6 +21,7 @@ export const handlers: Handlers = {
   ...authHandlers,
   ...countHandlers,
   ...deliveryHandlers,
+  ...feedbackHandlers,
   ...financeHandlers,
   ...keyHandlers,
   ...menuHandlers,
@@ -27,4 +30,5 @@ export const handlers: Handlers = {
   ...reportHandlers,
   ...shopHandlers,
   ...stockHandlers,
+  ...teamHandlers,
 };

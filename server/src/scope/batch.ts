@@ -63,3 +63,27 @@ export function checkNotFuture(
       throw invalid(field, 'This time is in the future');
   }
 }
+
+/**
+ * Folds a message into a record whose `facts` are final once told: it may fill in one that
+ * is null, and is refused if it contradicts one. Returns `known` itself where it adds nothing.
+ */
+export function fillIn<Row extends object>(
+  known: Row | undefined,
+  told: Row,
+  facts: readonly (keyof Row & string)[],
+): Row {
+  if (!known) return told;
+  let merged = known;
+  for (const fact of facts) {
+    if (told[fact] === null || told[fact] === known[fact]) continue;
+    if (known[fact] !== null) {
+      throw new Refusal(
+        'read_only',
+        `This was sent before with another ${fact}, which cannot change.`,
+      );
+    }
+    merged = {...merged, [fact]: told[fact]};
+  }
+  return merged;
+}

@@ -95,6 +95,9 @@ export interface AlertRow {
   body: string;
   refId: string | null;
   createdAt: number;
+  /** When the webhook is next due; null once it has taken the alert, or after a day. */
+  postAt: number | null;
+  attempts: number;
 }
 
 export interface AccountTables {

@@ -2,17 +2,20 @@ import type {Selectable} from 'kysely';
 import type {AccountTables, ShopTable} from './accounts';
 import type {SalesTables} from './sales';
 import type {StockTables} from './stock';
+import type {TeamTables} from './team';
 
 export type * from './accounts';
 export type * from './sales';
 export type * from './stock';
+export type * from './team';
 
 /**
  * Instants are milliseconds since 1970, amounts are minor units, and flags are 0 or 1.
  * Quantities are thousandths. Costs and values are billionths of a minor unit,
  * as text, since they outgrow 64 bits. Lists are JSON.
  */
-export interface Tables extends AccountTables, SalesTables, StockTables {
+export interface Tables
+  extends AccountTables, SalesTables, StockTables, TeamTables {
   meta: {name: string; value: string};
 }
 

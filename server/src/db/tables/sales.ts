@@ -37,6 +37,11 @@ export interface OrderRow {
   paymentMethod: PaymentMethod;
   shiftId: string | null;
   staffId: string | null;
+  /** The shift and barista that the service named, or else those on at `at`. */
+  servedIn: string | null;
+  servedBy: string | null;
+  /** The shift that was open at `refundedAt`. */
+  refundedIn: string | null;
   total: number;
   version: number;
   lines: string;

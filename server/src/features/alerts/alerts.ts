@@ -22,7 +22,14 @@ export async function raiseAlert(
 ): Promise<void> {
   const row = await db
     .insertInto('alerts')
-    .values({...alert, shop: shop.key, seq: nextSeq(), createdAt: now})
+    .values({
+      ...alert,
+      shop: shop.key,
+      seq: nextSeq(),
+      createdAt: now,
+      postAt: now,
+      attempts: 0,
+    })
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();

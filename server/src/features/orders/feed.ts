@@ -1,6 +1,5 @@
 import {formatMoney, localDate, mergeOrder, orderInput} from '@coffee/domain';
 import type {BatchResult, Milli, OrderState} from '@coffee/domain';
-import {insertRows} from '../../db/bulk';
 import type {OrderRow} from '../../db/tables';
 import {Refusal} from '../../errors';
 import {Batch, checkNotFuture} from '../../scope/batch';
@@ -8,6 +7,8 @@ import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {bookTransactions} from '../finance/book';
 import type {NewTransaction} from '../finance/book';
+import {storeOrders} from '../team/attribution';
+import type {Change} from '../team/attribution';
 import {toOrderRow, toOrderState} from './rows';
 import {ingredientsOf, loadRecipes, writeOff} from './writeOffs';
 import type {Sale} from './writeOffs';
@@ -22,7 +23,7 @@ export async function takeOrders(
   scope: WriteScope,
   sent: readonly unknown[],
 ): Promise<BatchResult> {
-  const {db, shop, now} = scope;
+  const {shop, now} = scope;
   const batch = new Batch(orderInput, sent);
   const stored = await findRows(
     scope,
@@ -52,14 +53,14 @@ export async function takeOrders(
     changed.set(next.id, next);
   });
 
-  const rows: OrderRow[] = [];
+  const rows: Change<OrderRow>[] = [];
   const money: NewTransaction[] = [];
   const sales: Sale[] = [];
   for (const order of changed.values()) {
     const before = stored.get(order.id);
     const row = toOrderRow(scope, order, before);
     const {id: orderId, at, day, total: amount, refundedAt} = row;
-    rows.push(row);
+    rows.push({row, before});
     const ingredients = newlySold.get(orderId);
     if (ingredients) {
       sales.push({orderId, at, day, lines: order.lines, ingredients});
@@ -84,23 +85,7 @@ export async function takeOrders(
       });
     }
   }
-  await insertRows(db, 'orders', rows, {
-    key: ['shop', 'id'],
-    set: [
-      'status',
-      'day',
-      'at',
-      'placedAt',
-      'completedAt',
-      'refundedAt',
-      'paymentMethod',
-      'shiftId',
-      'staffId',
-      'total',
-      'version',
-      'lines',
-    ],
-  });
+  await storeOrders(scope, rows);
   await bookTransactions(scope, money);
   await writeOff(scope, sales, recipes);
   return batch.result;

@@ -2,6 +2,8 @@ import {averageCheck, localDate} from '@coffee/domain';
 import type {Dashboard} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
+import {newNegativeCount} from '../feedback/feedback';
+import {openShift} from '../team/shifts';
 import {moneyTotals} from './finance';
 
 export async function dashboard(scope: ShopScope): Promise<Dashboard> {
@@ -20,8 +22,8 @@ export async function dashboard(scope: ShopScope): Promise<Dashboard> {
     revenue: sales,
     orderCount,
     averageCheck: averageCheck(sales, orderCount),
-    openShift: null,
+    openShift: await openShift(scope),
     lowStockCount,
-    newNegativeFeedbackCount: 0,
+    newNegativeFeedbackCount: await newNegativeCount(scope),
   };
 }

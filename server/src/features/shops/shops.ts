@@ -13,8 +13,9 @@ async function holdsMoney(db: Db, shop: number): Promise<boolean> {
     .where('key', '=', shop)
     .where(({or, exists, selectFrom}) =>
       or([
-        ...(['transactions', 'deliveries', 'orders'] as const).map(table =>
-          exists(selectFrom(table).select('shop').where('shop', '=', shop)),
+        ...(['transactions', 'deliveries', 'orders', 'shifts'] as const).map(
+          table =>
+            exists(selectFrom(table).select('shop').where('shop', '=', shop)),
         ),
         exists(
           selectFrom('stockItems')

@@ -116,8 +116,13 @@ export const accountTables: Record<string, TableSpec> = {
       body: 'text',
       refId: 'text?',
       createdAt: 'int',
+      postAt: 'int?',
+      attempts: 'int',
     },
     key: ['shop', 'id'],
-    indexes: {order: {on: ['shop', 'seq']}},
+    indexes: {
+      order: {on: ['shop', 'seq']},
+      due: {on: ['postAt'], where: '"postAt" is not null'},
+    },
   },
 };

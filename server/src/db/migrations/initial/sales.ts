@@ -42,12 +42,25 @@ export const salesTables: Record<string, TableSpec> = {
       paymentMethod: 'text',
       shiftId: 'text?',
       staffId: 'text?',
+      servedIn: 'text?',
+      servedBy: 'text?',
+      refundedIn: 'text?',
       total: 'int',
       version: 'int',
       lines: 'text',
     },
     key: ['shop', 'id'],
-    indexes: {day: {on: ['shop', 'day', 'at', 'id']}},
+    indexes: {
+      day: {on: ['shop', 'day', 'at', 'id']},
+      refund: {
+        on: ['shop', 'refundedAt', 'id'],
+        where: '"refundedAt" is not null',
+      },
+      awaitingShift: {
+        on: ['shop', 'shiftId', 'id'],
+        where: '"shiftId" is not null and "servedBy" is null',
+      },
+    },
   },
   transactions: {
     columns: {
