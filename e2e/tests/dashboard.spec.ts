@@ -2,10 +2,16 @@ import {button, checkScreen, expect, figure, heading, test} from '../support';
 
 test.use({serverOptions: {now: '2026-03-11T10:00:00Z'}});
 
-test('the dashboard follows orders as they arrive, and opens them', async ({page, open, shop}) => {
+test('the dashboard follows orders as they arrive, and opens them', async ({
+  page,
+  open,
+  shop,
+}) => {
   const milk = await shop.addItem({minLevel: 900});
   await shop.deliver([{itemId: milk.id, qty: 1000, total: 119}]);
-  const latte = await shop.addProduct({recipe: [{itemId: milk.id, qtyPerPortion: 200}]});
+  const latte = await shop.addProduct({
+    recipe: [{itemId: milk.id, qtyPerPortion: 200}],
+  });
   await open();
   await expect(figure(page, 'Low stock: 0')).toBeVisible();
   await expect(figure(page, 'Open shift: None')).toBeVisible();

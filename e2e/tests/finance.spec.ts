@@ -1,12 +1,28 @@
 import sharp from 'sharp';
-import {button, checkScreen, dialog, expect, figure, heading, radio, tab, test, text, textbox} from '../support';
+import {
+  button,
+  checkScreen,
+  dialog,
+  expect,
+  figure,
+  heading,
+  radio,
+  tab,
+  test,
+  text,
+  textbox,
+} from '../support';
 
 // A Wednesday.
 test.use({serverOptions: {now: '2026-03-11T10:00:00Z'}});
 
-const expenses = async shop => (await shop.call('listTransactions', {query: {type: 'expense'}})).items;
+const expenses = async shop =>
+  (await shop.call('listTransactions', {query: {type: 'expense'}})).items;
 
-test('check 2: an expense of 12.50 for rent makes the net for today −12.50', async ({page, open}) => {
+test('check 2: an expense of 12.50 for rent makes the net for today −12.50', async ({
+  page,
+  open,
+}) => {
   await open('Finance');
   await expect(text(page, 'No transactions yet')).toBeVisible();
   await checkScreen(page, 'finance-empty');
@@ -21,7 +37,11 @@ test('check 2: an expense of 12.50 for rent makes the net for today −12.50', a
   await expect(button(page, 'Rent −€12.50')).toBeVisible();
 });
 
-test('bad input is named beside its field, and typed text is not lost unasked', async ({page, open, shop}) => {
+test('bad input is named beside its field, and typed text is not lost unasked', async ({
+  page,
+  open,
+  shop,
+}) => {
   await open('Finance');
   await button(page, 'Add expense').click();
   for (const [typed, message] of [
@@ -51,12 +71,19 @@ test('bad input is named beside its field, and typed text is not lost unasked', 
   expect(await expenses(shop)).toEqual([]);
 });
 
-test('a server error keeps the form, and Retry saves once', async ({page, open, shop}) => {
+test('a server error keeps the form, and Retry saves once', async ({
+  page,
+  open,
+  shop,
+}) => {
   await open('Finance');
   let failing = true;
   await page.route('**/transactions', route =>
     failing && route.request().method() === 'POST'
-      ? route.fulfill({status: 500, json: {code: 'internal', message: 'The server had a problem.'}})
+      ? route.fulfill({
+          status: 500,
+          json: {code: 'internal', message: 'The server had a problem.'},
+        })
       : route.fallback(),
   );
   await button(page, 'Add expense').click();
@@ -69,8 +96,17 @@ test('a server error keeps the form, and Retry saves once', async ({page, open, 
   await expect.poll(() => expenses(shop)).toMatchObject([{amount: 700}]);
 });
 
-test('an expense is edited, given a receipt and deleted', async ({page, open, shop}) => {
-  await shop.create('createExpense', {amount: 4000, category: 'Repairs', note: 'Grinder burrs', date: shop.today()});
+test('an expense is edited, given a receipt and deleted', async ({
+  page,
+  open,
+  shop,
+}) => {
+  await shop.create('createExpense', {
+    amount: 4000,
+    category: 'Repairs',
+    note: 'Grinder burrs',
+    date: shop.today(),
+  });
   await open('Finance');
   await button(page, /^Repairs/).click();
   await button(page, 'Edit').click();
@@ -79,13 +115,28 @@ test('an expense is edited, given a receipt and deleted', async ({page, open, sh
   await textbox(page, 'Date').fill('2026-03-10');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose photo from library').click();
-  const buffer = await sharp({create: {width: 300, height: 400, channels: 3, background: 'wheat'}}).jpeg().toBuffer();
-  await (await chooser).setFiles({name: 'receipt.jpg', mimeType: 'image/jpeg', buffer});
+  const buffer = await sharp({
+    create: {width: 300, height: 400, channels: 3, background: 'wheat'},
+  })
+    .jpeg()
+    .toBuffer();
+  await (
+    await chooser
+  ).setFiles({name: 'receipt.jpg', mimeType: 'image/jpeg', buffer});
   await expect(button(page, 'Remove photo')).toBeVisible();
   await button(page, 'Save').click();
 
   await expect(figure(page, 'Repairs: −€45.00, Yesterday')).toBeVisible();
-  await expect.poll(() => expenses(shop)).toMatchObject([{amount: 4500, date: '2026-03-10', note: 'Grinder burrs', photoUrl: expect.stringMatching(/^\/photos\//)}]);
+  await expect
+    .poll(() => expenses(shop))
+    .toMatchObject([
+      {
+        amount: 4500,
+        date: '2026-03-10',
+        note: 'Grinder burrs',
+        photoUrl: expect.stringMatching(/^\/photos\//),
+      },
+    ]);
   await checkScreen(page, 'expense');
 
   await button(page, 'Delete').click();
@@ -95,13 +146,24 @@ test('an expense is edited, given a receipt and deleted', async ({page, open, sh
   expect(await expenses(shop)).toEqual([]);
 });
 
-test('periods and the type filter narrow the totals and the list', async ({page, open, shop}) => {
+test('periods and the type filter narrow the totals and the list', async ({
+  page,
+  open,
+  shop,
+}) => {
   const product = await shop.addProduct({name: 'Brunch', price: 2000});
   for (let n = 0; n < 4; n++) await shop.sell(product);
-  await shop.sell(product, 1, {status: 'refunded', completedAt: '2026-03-11T10:00:00Z'});
+  await shop.sell(product, 1, {
+    status: 'refunded',
+    completedAt: '2026-03-11T10:00:00Z',
+  });
   await shop.sell(product, 3, {placedAt: '2026-03-09T10:00:00Z'});
   await shop.sell(product, 2, {placedAt: '2026-03-03T10:00:00Z'});
-  await shop.create('createExpense', {amount: 123456, category: 'Rent', date: '2026-03-01'});
+  await shop.create('createExpense', {
+    amount: 123456,
+    category: 'Rent',
+    date: '2026-03-01',
+  });
   await open('Finance');
   await expect(figure(page, 'Revenue: €100.00')).toBeVisible();
   await expect(figure(page, 'Refunds: €20.00')).toBeVisible();
@@ -109,7 +171,9 @@ test('periods and the type filter narrow the totals and the list', async ({page,
   await checkScreen(page, 'finance-day');
 
   await radio(page, 'Week').click();
-  await expect(page.getByRole('img', {name: 'Revenue by day, €160.00 in all'})).toBeVisible();
+  await expect(
+    page.getByRole('img', {name: 'Revenue by day, €160.00 in all'}),
+  ).toBeVisible();
   await expect(button(page, 'Next week')).toBeDisabled();
   await button(page, 'Previous week').click();
   await expect(figure(page, 'Net: €40.00')).toBeVisible();
@@ -122,7 +186,9 @@ test('periods and the type filter narrow the totals and the list', async ({page,
   await radio(page, 'Custom').click();
   await textbox(page, 'From').fill('2026-03-09');
   await textbox(page, 'To').fill('2026-03-03');
-  await expect(text(page, 'The end must not be before the start')).toBeVisible();
+  await expect(
+    text(page, 'The end must not be before the start'),
+  ).toBeVisible();
   await checkScreen(page, 'custom-period');
   await textbox(page, 'To').fill('2026-03-10');
   await button(page, 'Show').click();
@@ -138,7 +204,12 @@ test('periods and the type filter narrow the totals and the list', async ({page,
 });
 
 test('a failed read offers Retry', async ({page, open}) => {
-  await page.route('**/orders?*', route => route.fulfill({status: 500, json: {code: 'internal', message: 'The server had a problem.'}}));
+  await page.route('**/orders?*', route =>
+    route.fulfill({
+      status: 500,
+      json: {code: 'internal', message: 'The server had a problem.'},
+    }),
+  );
   await open('Finance');
   await button(page, 'Orders').click();
   await expect(text(page, 'Could not load')).toBeVisible();

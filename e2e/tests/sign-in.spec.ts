@@ -1,4 +1,16 @@
-import {button, checkScreen, expect, figure, heading, openSignedIn, pick, tab, test, text, textbox} from '../support';
+import {
+  button,
+  checkScreen,
+  expect,
+  figure,
+  heading,
+  openSignedIn,
+  pick,
+  tab,
+  test,
+  text,
+  textbox,
+} from '../support';
 
 async function signIn(page, {email, password}) {
   await textbox(page, 'E-mail').fill(email);
@@ -6,7 +18,11 @@ async function signIn(page, {email, password}) {
   await button(page, 'Sign in').click();
 }
 
-test('check 1: a new account creates a shop, with no revenue and no stock', async ({page, server, owner}) => {
+test('check 1: a new account creates a shop, with no revenue and no stock', async ({
+  page,
+  server,
+  owner,
+}) => {
   await page.goto(server.url);
   await expect(heading(page, 'Coffee Shop Owner')).toBeVisible();
   await checkScreen(page, 'sign-in');
@@ -31,7 +47,12 @@ test('check 1: a new account creates a shop, with no revenue and no stock', asyn
   await expect(button(page, 'Add item').first()).toBeVisible();
 });
 
-test('a wrong password and a dead network each say so, and keep the form', async ({page, context, server, shop}) => {
+test('a wrong password and a dead network each say so, and keep the form', async ({
+  page,
+  context,
+  server,
+  shop,
+}) => {
   await page.goto(server.url);
   await signIn(page, {...shop.owner, password: 'not the password'});
   await expect(page.getByRole('alert')).toHaveText(/password/i);
@@ -48,7 +69,12 @@ test('a wrong password and a dead network each say so, and keep the form', async
   await expect(button(page, 'Test Shop, switch shop')).toBeVisible();
 });
 
-test('a mailed link signs in once, on a tap, and allows a new password', async ({page, server, shop, mailbox}) => {
+test('a mailed link signs in once, on a tap, and allows a new password', async ({
+  page,
+  server,
+  shop,
+  mailbox,
+}) => {
   const {email} = shop.owner;
   await page.goto(server.url);
   await textbox(page, 'E-mail').fill(email);
@@ -81,7 +107,12 @@ test('a mailed link signs in once, on a tap, and allows a new password', async (
   await expect(tab(page, 'Dashboard')).toBeVisible();
 });
 
-test('an owner of several shops picks one, adds another and switches', async ({page, server, owner, shop}) => {
+test('an owner of several shops picks one, adds another and switches', async ({
+  page,
+  server,
+  owner,
+  shop,
+}) => {
   const long = 'The Very Long Name of a Coffee Shop by the Old Harbour Steps';
   await owner.addShop({name: long, currency: 'JPY', timeZone: 'Asia/Tokyo'});
   await shop.sell(await shop.addProduct(), 2);

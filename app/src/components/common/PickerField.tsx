@@ -1,4 +1,4 @@
-import {matchesSearch} from '@coffee/domain';
+import {matchesSearch, searchKey} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {space} from '../../utils/theme';
@@ -28,6 +28,21 @@ interface Picking<T> {
 
 const SEARCH_FROM = 8;
 
+/** Those whose label starts with what was typed come first: EUR before "WIR Euro". */
+function search<T>(
+  options: readonly PickerOption<T>[],
+  typed: string,
+): PickerOption<T>[] {
+  const start = searchKey(typed);
+  const rank = ({label}: PickerOption<T>): number =>
+    searchKey(label).startsWith(start) ? 0 : 1;
+  return options
+    .filter(({label, detail = '', keywords = ''}) =>
+      matchesSearch(`${label} ${detail} ${keywords}`, typed),
+    )
+    .sort((a, b) => rank(a) - rank(b));
+}
+
 /** A list to pick from in a sheet, with a search once it is long. Each option has the role "radio". */
 export function PickerSheet<T>({
   title,
@@ -39,11 +54,7 @@ export function PickerSheet<T>({
 }: Picking<T> & {title: string; onClose: () => void}): ReactElement {
   const [typed, setTyped] = useState('');
   const long = options.length >= SEARCH_FROM;
-  const shown = typed
-    ? options.filter(({label, detail = '', keywords = ''}) =>
-        matchesSearch(`${label} ${detail} ${keywords}`, typed),
-      )
-    : options;
+  const shown = typed ? search(options, typed) : options;
 
   function pick(option: PickerOption<T>): void {
     onClose();

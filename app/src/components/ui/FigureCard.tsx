@@ -1,5 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+} from 'react-native';
 import {fontSize, space, type TextTone} from '../../utils/theme';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
@@ -40,18 +46,17 @@ export function FigureCard({
   // A figure never breaks across lines: a card too narrow for it takes the whole row.
   const needed =
     value.length * fontSize[variant] * DIGIT_WIDTH * fontScale + 2 * space.lg;
+  const minWidth =
+    Platform.OS === 'web'
+      ? ('min-content' as DimensionValue)
+      : Math.min(Math.max(NARROWEST * fontScale, needed), 280);
   return (
     <Card
       onPress={onPress}
       accessibilityLabel={[`${label}: ${value}`, note, status?.label]
         .filter(Boolean)
         .join(', ')}
-      style={[
-        styles.card,
-        wide
-          ? styles.wide
-          : {minWidth: Math.min(Math.max(NARROWEST * fontScale, needed), 280)},
-      ]}>
+      style={[styles.card, wide ? styles.wide : {minWidth}]}>
       <Row gap="xs">
         {icon && <Icon name={icon} size={18} />}
         <Fill>

@@ -91,14 +91,17 @@ const styles = StyleSheet.create({
   body: {
     flex: 1,
     minHeight: 56,
+    // A figure too wide for its place moves under the title instead of breaking.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  main: {flex: 1, minWidth: 0, gap: 2},
-  value: {maxWidth: '50%', gap: 2},
+  main: {flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2},
+  value: {maxWidth: '100%', marginLeft: 'auto', gap: 2},
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ interface Props {
 
 export function SectionHeading({title, action}: Props): ReactElement {
   return (
-    <Row spread style={!action && styles.alone}>
+    <Row spread wrap style={!action && styles.alone}>
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>
