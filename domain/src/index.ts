@@ -34,3 +34,4 @@ export * from './team/feedback';
 export * from './team/findings';
 export * from './team/ratings';
 export * from './team/shifts';
+export * from './stock/quotes';

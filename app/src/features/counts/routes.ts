@@ -3,6 +3,7 @@ export {};
 declare global {
   interface StackRoutes {
     Count: undefined;
+    Counts: undefined;
     CountDetail: {id: string};
   }
 }

@@ -6,6 +6,7 @@ declare global {
   }
   interface StackRoutes {
     ItemDetail: {id: string};
+    ItemForm: {id?: string} | undefined;
     LowStock: undefined;
     StockReport: undefined;
   }

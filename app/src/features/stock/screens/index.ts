@@ -1,3 +1,8 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {ItemFormScreen} from './ItemFormScreen';
+import {StockScreen} from './StockScreen';
 
-export const stockScreens: ScreenList = {};
+export const stockScreens: ScreenList = {
+  Stock: () => StockScreen,
+  ItemForm: () => ItemFormScreen,
+};

@@ -1,0 +1,1 @@
+export {NewItemSheet} from './components/NewItemSheet';

@@ -1,0 +1,127 @@
+import {
+  field,
+  measuresOf,
+  nameKey,
+  stockItemInput,
+  unit as unitRule,
+  type StockItem,
+  type Unit,
+} from '@coffee/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm, useWatch, type Control} from 'react-hook-form';
+import {z} from 'zod';
+import {useFormat, type Format} from '../../components';
+import {newId, useAll, useSave} from '../../store';
+import {typed} from '../../utils/typed';
+import type {Measured} from './useMeasuredInput';
+
+interface Typed {
+  name: string;
+  unit: Unit;
+  minLevel: string;
+  packs: {name: string; qty: string}[];
+}
+type ItemFields = Pick<StockItem, keyof Typed>;
+export type ItemControl = Control<Typed, unknown, ItemFields>;
+
+export interface ItemForm {
+  id: string;
+  control: ItemControl;
+  dirty: boolean;
+  /** The unit and the packs that are filled in so far. */
+  measured: Measured;
+  /** Gives the checked fields; where there are none, the form shows why. */
+  check: () => Promise<ItemFields | undefined>;
+  save: (fields: ItemFields) => Promise<void>;
+}
+
+const RESERVED = new Set(
+  unitRule.options
+    .flatMap(unit => measuresOf({unit, packs: []}))
+    .map(({name}) => nameKey(name))
+    .concat('pc'),
+);
+
+function packRule(
+  format: Format,
+): z.ZodType<ItemFields['packs'][number], Typed['packs'][number]> {
+  return z.object({
+    name: field.name.refine(
+      name => !RESERVED.has(nameKey(name)),
+      'This is a unit. Name the pack, such as “case”',
+    ),
+    qty: typed(format.parseQuantity, field.quantity, 'Enter its size'),
+  });
+}
+
+function itemRule(
+  format: Format,
+  others: readonly StockItem[],
+): z.ZodType<ItemFields, Typed> {
+  return z.object({
+    name: field.name.superRefine((name, context) => {
+      const twin = others.find(one => nameKey(one.name) === nameKey(name));
+      if (!twin) return;
+      context.addIssue(
+        twin.archived
+          ? 'An archived item has this name. Restore it, or choose another name'
+          : 'You already have an item with this name',
+      );
+    }),
+    unit: unitRule,
+    minLevel: z
+      .string()
+      .transform(text => text.trim() || '0')
+      .pipe(typed(format.parseQuantity, field.level)),
+    packs: z.array(packRule(format)).pipe(stockItemInput.shape.packs.unwrap()),
+  });
+}
+
+/** The fields of a new item, or of `item` as it was when the form opened. */
+export function useItemForm(item?: StockItem, initialName = ''): ItemForm {
+  const format = useFormat();
+  const save = useSave();
+  const [opened] = useState(item);
+  const [id] = useState(() => item?.id ?? newId());
+  const items = useAll('listStockItems').data ?? [];
+  const others = items.filter(
+    one => one.id !== id && nameKey(one.name) !== nameKey(opened?.name ?? ''),
+  );
+  const {control, handleSubmit, formState} = useForm<
+    Typed,
+    unknown,
+    ItemFields
+  >({
+    resolver: zodResolver(itemRule(format, others)),
+    defaultValues: {
+      name: opened?.name ?? initialName,
+      unit: opened?.unit ?? 'g',
+      minLevel: opened?.minLevel ? format.numberText(opened.minLevel) : '',
+      packs: (opened?.packs ?? []).map(({name, qty}) => ({
+        name,
+        qty: format.numberText(qty),
+      })),
+    },
+  });
+  const [unit, typedPacks] = useWatch({control, name: ['unit', 'packs']});
+  const packs = new Map(
+    typedPacks
+      .flatMap(pack => packRule(format).safeParse(pack).data ?? [])
+      .map(pack => [pack.name, pack]),
+  );
+  return {
+    id,
+    control,
+    dirty: formState.isDirty,
+    measured: {unit, packs: [...packs.values()]},
+    check: () =>
+      new Promise(resolve => handleSubmit(resolve, () => resolve(undefined))()),
+    async save(fields) {
+      // A new item is already there when only its opening stock failed to save.
+      const record = opened ?? items.find(one => one.id === id);
+      if (record) await save('updateStockItem', fields, record);
+      else await save('createStockItem', {id, ...fields});
+    },
+  };
+}
