@@ -1,4 +1,4 @@
-import {describeFields, ERROR_STATUS} from '@coffee/domain';
+import {describeFields, ERROR_STATUS, MINUTE} from '@coffee/domain';
 import type {ErrorBody, ErrorCode} from '@coffee/domain';
 
 /** A refusal that the caller can act on. Throwing it undoes the transaction. */
@@ -14,6 +14,17 @@ export class Refusal extends Error {
     super(message);
     this.status = ERROR_STATUS[code];
     this.body = {code, message, ...details};
+  }
+}
+
+export class TooMany extends Refusal {
+  readonly seconds: number;
+
+  constructor(what: string, waitMs: number) {
+    const minutes = Math.ceil(waitMs / MINUTE);
+    const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+    super('rate_limited', `Too many ${what}. Try again in ${wait}.`);
+    this.seconds = Math.ceil(waitMs / 1000);
   }
 }
 

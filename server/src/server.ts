@@ -8,6 +8,7 @@ import {loadSecret} from './features/auth/tokens';
 import {clearExpired} from './housekeeping';
 import {buildApp} from './http/app';
 import type {AppOptions} from './http/app';
+import {announceEvents} from './http/live';
 import {attachSocket} from './http/socket';
 import type {SendMagicLink, Services} from './services';
 import type {Settings} from './settings';
@@ -50,8 +51,9 @@ export async function startServer(
   const services = await openServices(settings, options);
   const app = await buildApp(services, options);
   const io = attachSocket(app.server, services);
-  const tidy = (): void =>
-    void clearExpired(services).catch(error => app.log.error(error));
+  const stopAnnouncing = await announceEvents(io, services);
+  const tidy = (): Promise<void> =>
+    clearExpired(services).catch(error => app.log.error(error));
   const timer = setInterval(tidy, HOUR).unref();
   const webhook = await startWebhook(services, message =>
     app.log.warn(message),
@@ -61,7 +63,11 @@ export async function startServer(
     clearInterval(timer);
     io.engine.close();
   });
-  app.addHook('onClose', () => services.database.close());
+  app.addHook('onClose', async () => {
+    await stopAnnouncing();
+    await services.database.close();
+  });
+  await tidy();
   const url = await app.listen({host: settings.HOST, port: settings.PORT});
   if (!settings.PUBLIC_URL) services.publicUrl = () => url;
   return {url, app, services, stop: () => app.close()};

@@ -1,4 +1,6 @@
+import {isIP} from 'node:net';
 import {describeFields, fieldErrors} from '@coffee/domain';
+import ipaddr from 'ipaddr.js';
 import {z} from 'zod';
 
 const whole = (min: number, max: number): z.ZodCoercedNumber => {
@@ -8,12 +10,33 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({protocol, error: `use an address such as ${example}`}).optional();
 
+const isNetwork = (text: string): boolean =>
+  ['loopback', 'uniquelocal'].includes(text) ||
+  isIP(text) > 0 ||
+  ipaddr.isValidCIDR(text);
+
 const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: whole(0, 65_535).default(4680),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user@host/database'),
-  PUBLIC_URL: address(/^https?$/, 'https://shop.example.com'),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'use an address such as postgres://user@host/database',
+    )
+    .optional(),
+  PUBLIC_URL: address(/^https?$/, 'https://shop.example.com').refine(
+    url => !url || /^\w+:\/\/[^/?#]+\/?$/.test(url),
+    'use a host name of its own, with no path',
+  ),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list => list.split(',').every(part => isNetwork(part.trim())),
+      'list the addresses of your proxies, such as 10.0.0.0/8',
+    )
+    .optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
   PUSH_WEBHOOK_URL: address(/^https?$/, 'https://push.example.com/alerts'),

@@ -1,11 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {fillPath, localDate, ROUTES, toIso} from '@coffee/domain';
 import {addOwner} from '../src/features/auth/owners';
 import {startServer} from '../src/server';
 import {readSettings} from '../src/settings';
+import {emptyStorage} from './storage';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -177,11 +175,11 @@ async function ownerClient(server, email) {
 
 /** The real server on a free loopback port, with its own empty database. */
 export async function startTestServer({now, env = {}, ...options} = {}) {
-  const dataDir = mkdtempSync(path.join(tmpdir(), 'coffee-test-'));
+  const storage = await emptyStorage();
   const clock = testClock(now);
   const settings = readSettings({
     PORT: '0',
-    DATA_DIR: dataDir,
+    ...storage.env,
     REQUESTS_PER_MINUTE: '10000000',
     ...env,
   });
@@ -190,7 +188,9 @@ export async function startTestServer({now, env = {}, ...options} = {}) {
   let running = await start(settings.PORT);
   const server = {
     url: running.url,
-    dataDir,
+    dataDir: settings.DATA_DIR,
+    /** The settings with which another process finds the same data. */
+    storageEnv: storage.env,
     clock,
     get services() {
       return running.services;
@@ -206,7 +206,7 @@ export async function startTestServer({now, env = {}, ...options} = {}) {
     },
     async stop() {
       await running.stop();
-      rmSync(dataDir, {recursive: true, force: true});
+      await storage.remove();
     },
   };
   return server;

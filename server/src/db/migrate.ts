@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Database, Db, Engine} from './database';
 import {initialFormat} from './migrations/initial';
 
@@ -6,25 +7,35 @@ type Migration = (db: Db, engine: Engine) => Promise<void>;
 /** Format N is the first N of these. A released one is never edited. */
 const MIGRATIONS: Migration[] = [initialFormat];
 
+const MIGRATION_LOCK = 0xc0ffee;
+
+/** The format of a database, which must not be from a newer release. */
+export async function readFormat(db: Db): Promise<number> {
+  const stored = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('name', '=', 'format')
+    .executeTakeFirst();
+  const format = Number(stored?.value ?? 0);
+  if (format <= MIGRATIONS.length) return format;
+  throw new Error(
+    `This database has format ${format}, from a newer release. Upgrade coffee-shop-owner to open it.`,
+  );
+}
+
+/** One transaction, for which processes that start together take turns. */
 export async function migrate(database: Database): Promise<void> {
   await database.write(async db => {
+    if (database.engine === 'postgres') {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+    }
     await db.schema
       .createTable('meta')
       .ifNotExists()
       .addColumn('name', 'text', column => column.primaryKey())
       .addColumn('value', 'text', column => column.notNull())
       .execute();
-    const stored = await db
-      .selectFrom('meta')
-      .select('value')
-      .where('name', '=', 'format')
-      .executeTakeFirst();
-    const format = Number(stored?.value ?? 0);
-    if (format > MIGRATIONS.length) {
-      throw new Error(
-        `This database has format ${format}, from a newer release. Upgrade coffee-shop-owner to open it.`,
-      );
-    }
+    const format = await readFormat(db);
     if (format === MIGRATIONS.length) return;
     for (const step of MIGRATIONS.slice(format))
       await step(db, database.engine);

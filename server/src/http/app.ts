@@ -1,14 +1,21 @@
-import {HEADERS} from '@coffee/domain';
+import path from 'node:path';
+import {HEADERS, MINUTE} from '@coffee/domain';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import fastifyStatic from '@fastify/static';
 import Fastify, {LogController} from 'fastify';
-import type {FastifyInstance, FastifyServerOptions} from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyServerOptions,
+} from 'fastify';
 import {Refusal} from '../errors';
 import {handlers} from '../features/handlers';
 import type {Services} from '../services';
+import {drainOnClose} from './drain';
 import {answerFailure} from './failures';
+import {acceptJson, BODY_LIMITS} from './json';
 import {logRequests} from './logging';
 import {registerOpenApi} from './openapi';
 import {registerRoutes} from './routes';
@@ -19,33 +26,39 @@ export interface AppOptions {
   logger?: FastifyServerOptions['logger'];
 }
 
-function acceptJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  // Many clients name the type on a DELETE that has no body.
-  app.addContentTypeParser<string>(
-    'application/json',
-    {parseAs: 'string'},
-    (request, text, done) => (text ? parse(request, text, done) : done(null)),
-  );
-}
+/** Files with a hash in their name never change; the rest are checked on every use. */
+const cachingOf = (file: string): string =>
+  /[.-][\da-f]{32}[.@]/.test(path.basename(file))
+    ? 'public, max-age=31536000, immutable'
+    : 'no-cache';
 
 export async function buildApp(
   services: Services,
   {webRoot, logger = false}: AppOptions,
 ): Promise<FastifyInstance> {
+  const {TRUST_PROXY, PUBLIC_URL} = services.settings;
   const app = Fastify({
     logger,
     logController: new LogController({disableRequestLogging: true}),
-    bodyLimit: 4 * 1024 * 1024,
+    bodyLimit: BODY_LIMITS.bytes,
+    requestTimeout: 2 * MINUTE,
+    // An https address means a TLS proxy in front, by default on this machine.
+    trustProxy:
+      TRUST_PROXY ?? (PUBLIC_URL?.startsWith('https:') ? 'loopback' : false),
     routerOptions: {maxParamLength: 3000},
-    frameworkErrors: answerFailure,
+    frameworkErrors: (error, request, reply) =>
+      answerFailure(
+        error,
+        request,
+        (reply as FastifyReply).header(HEADERS.serverTime, services.clock()),
+      ),
   });
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such route. See /docs.');
   });
   acceptJson(app);
+  drainOnClose(app);
   if (logger) logRequests(app);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(HEADERS.serverTime, services.clock());
@@ -62,6 +75,7 @@ export async function buildApp(
         upgradeInsecureRequests: null,
       },
     },
+    strictTransportSecurity: {includeSubDomains: false},
     crossOriginResourcePolicy: {policy: 'cross-origin'},
   });
   // Any origin may call: nothing is allowed by cookie, only by a Bearer token.
@@ -76,8 +90,15 @@ export async function buildApp(
   });
   await app.register(multipart);
   await registerOpenApi(app);
-  registerRoutes(app, services, handlers);
-  if (webRoot)
-    await app.register(fastifyStatic, {root: webRoot, preCompressed: true});
+  await registerRoutes(app, services, handlers);
+  if (webRoot) {
+    await app.register(fastifyStatic, {
+      root: webRoot,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (response, file) =>
+        response.setHeader('cache-control', cachingOf(file)),
+    });
+  }
   return app;
 }

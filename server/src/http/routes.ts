@@ -7,6 +7,9 @@ import {authenticateOwner} from '../features/auth/sessions';
 import {authenticateService} from '../features/keys/keys';
 import type {Services} from '../services';
 import type {BaseCall, Caller, Handlers} from './call';
+import {clientAddress} from './clientAddress';
+import {BODY_LIMITS} from './json';
+import {limitRate} from './rateLimit';
 import {bearerToken} from './requests';
 
 const NOBODY: Caller = {
@@ -53,11 +56,12 @@ function schemaOf(name: string, route: RouteSpec): FastifySchema {
 }
 
 /** Serves every route of the table. The caller is checked before any body is read. */
-export function registerRoutes(
+export async function registerRoutes(
   app: FastifyInstance,
   services: Services,
   handlers: Handlers,
-): void {
+): Promise<void> {
+  const charge = await limitRate(app, services.settings.REQUESTS_PER_MINUTE);
   const callers = new WeakMap<FastifyRequest, Caller>();
   app.setValidatorCompiler<z.ZodType>(({schema}) => data => {
     const result = schema.safeParse(data);
@@ -74,9 +78,21 @@ export function registerRoutes(
       method: route.method,
       url: route.path,
       schema: schemaOf(name, route),
+      ...(route.auth === 'none' && {bodyLimit: BODY_LIMITS.publicBytes}),
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        callers.set(request, await identify(services, route, request));
+        let caller = NOBODY;
+        try {
+          caller = await identify(services, route, request);
+          callers.set(request, caller);
+        } finally {
+          // A stranger spends only his network's allowance, never an owner's or a shop's.
+          await charge(
+            request,
+            (caller.serviceKeyId ? `shop ${caller.shopId}` : caller.ownerId) ||
+              clientAddress(request),
+          );
+        }
       },
       handler: (request, reply) => {
         const {params, query, body} = request;

@@ -14,7 +14,7 @@ export type LiveServer = Server<
   AccessClaims
 >;
 
-/** Tells signed-in owners of changes to the shop they follow, and of their alerts. */
+/** Admits signed-in owners to their own rooms: their alerts, and the shop they follow. */
 export function attachSocket(http: HttpServer, services: Services): LiveServer {
   const io: LiveServer = new Server(http, {
     serveClient: false,
@@ -22,7 +22,8 @@ export function attachSocket(http: HttpServer, services: Services): LiveServer {
     cors: {origin: '*'},
   });
   io.use((socket, next) => {
-    authenticateOwner(services, String(socket.handshake.auth.token)).then(
+    const {token} = socket.handshake.auth;
+    authenticateOwner(services, typeof token === 'string' ? token : '').then(
       claims => {
         socket.data = claims;
         next();
@@ -56,15 +57,5 @@ export function attachSocket(http: HttpServer, services: Services): LiveServer {
       if (typeof answer === 'function') answer(owned);
     });
   });
-  services.events
-    .on('changed', change =>
-      io.to(`shop:${change.shopId}`).emit('changed', change),
-    )
-    .on('alert', (ownerId, alert) =>
-      io.to(`owner:${ownerId}`).emit('alert', alert),
-    )
-    .on('signedOut', ids => {
-      for (const id of ids) io.in(`session:${id}`).disconnectSockets();
-    });
   return io;
 }

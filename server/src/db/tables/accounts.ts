@@ -28,6 +28,20 @@ export interface MagicLinkRow {
   expiresAt: number;
 }
 
+/** Wrong passwords in one window. The key is a keyed hash of an e-mail address, a network or both. */
+export interface SignInAttemptRow {
+  key: string;
+  count: number;
+  expiresAt: number;
+}
+
+/** A network from which an owner has signed in, as a keyed hash. */
+export interface FamiliarPlaceRow {
+  key: string;
+  ownerId: string;
+  expiresAt: number;
+}
+
 export interface PushTokenRow {
   token: string;
   ownerId: string;
@@ -104,6 +118,8 @@ export interface AccountTables {
   owners: OwnerRow;
   sessions: SessionRow;
   magicLinks: MagicLinkRow;
+  signInAttempts: SignInAttemptRow;
+  familiarPlaces: FamiliarPlaceRow;
   pushTokens: PushTokenRow;
   photos: PhotoRow;
   replies: ReplyRow;

@@ -1,10 +1,13 @@
 import {nameKey, toIso} from '@coffee/domain';
 import type {Db} from '../../db/database';
+import {markForScrub, scrubIfMarked} from '../../db/scrub';
 import type {OwnerRow} from '../../db/tables';
 import {found, invalid} from '../../errors';
 import {writeAccount} from '../../http/call';
 import type {BaseCall, Handlers} from '../../http/call';
-import {hashPassword, hasPassword} from '../auth/owners';
+import {clientAddress} from '../../http/clientAddress';
+import {hashPassword} from '../auth/owners';
+import {tryPassword} from '../auth/throttle';
 
 async function signedIn(
   call: BaseCall,
@@ -49,11 +52,13 @@ export const accountHandlers = {
 
   setPassword: async call => {
     const {services, body, ownerId, sessionId} = call;
-    const owner = await signedIn(call);
-    if (
-      !owner.canReset &&
-      !(await hasPassword(owner, body.currentPassword ?? ''))
-    ) {
+    const {email, canReset} = await signedIn(call);
+    const attempt = {
+      email,
+      password: body.currentPassword ?? '',
+      address: clientAddress(call.request),
+    };
+    if (!canReset && !(await tryPassword(services, attempt))) {
       throw invalid('currentPassword', 'This is not your current password');
     }
     const passwordHash = await hashPassword(body.password);
@@ -77,10 +82,12 @@ export const accountHandlers = {
     const {services, body, ownerId} = call;
     const {email} = await signedIn(call);
     const ended = await services.database.write(async db => {
+      // Takes the shops' locks before the owner's, as every write to a shop does.
       const shops = await db
-        .selectFrom('shops')
-        .select('name')
+        .updateTable('shops')
+        .set(eb => ({revision: eb.ref('revision')}))
         .where('ownerId', '=', ownerId)
+        .returning('name')
         .execute();
       const names = shops.length > 0 ? shops.map(shop => shop.name) : [email];
       if (!names.map(nameKey).includes(nameKey(body.shopName))) {
@@ -93,9 +100,13 @@ export const accountHandlers = {
       }
       const sessions = await endSessions(db, ownerId);
       await db.deleteFrom('owners').where('id', '=', ownerId).execute();
+      await markForScrub(db);
       return sessions;
     });
     services.events.emit('signedOut', ended);
+    await scrubIfMarked(services.database).catch(error =>
+      call.request.log.error(error),
+    );
     return {ok: true};
   },
 

@@ -1,9 +1,10 @@
 import {toIso} from '@coffee/domain';
 import {Refusal} from '../../errors';
 import type {Handlers} from '../../http/call';
+import {clientAddress} from '../../http/clientAddress';
 import {mailMagicLink, redeemMagicLink} from './magicLinks';
-import {findOwner, hasPassword} from './owners';
 import {endSession, refreshSession, startSession} from './sessions';
+import {tryPassword} from './throttle';
 
 export const authHandlers = {
   health: async ({services}) => ({
@@ -12,9 +13,12 @@ export const authHandlers = {
     magicLinks: services.sendMagicLink !== null,
   }),
 
-  login: async ({services, body}) => {
-    const owner = await findOwner(services.database.db, 'email', body.email);
-    if (!(await hasPassword(owner, body.password)) || !owner) {
+  login: async ({services, body, request}) => {
+    const owner = await tryPassword(services, {
+      ...body,
+      address: clientAddress(request),
+    });
+    if (!owner) {
       throw new Refusal(
         'wrong_credentials',
         'Wrong e-mail address or password.',

@@ -42,12 +42,14 @@ export async function authenticateOwner(
     .executeTakeFirst();
   if (!session) throw signInAgain();
   if (session.received < claims.gen) {
+    // A later request notes it if this one cannot, so that reading works on a full disk.
     await db
       .updateTable('sessions')
       .set({received: claims.gen})
       .where('id', '=', claims.sid)
       .where('received', '<', claims.gen)
-      .execute();
+      .execute()
+      .catch(() => {});
   }
   return claims;
 }

@@ -63,11 +63,13 @@ export async function authenticateService(
   const {lastUsedAt, ...caller} = row;
   const now = clock();
   if (now - (lastUsedAt ?? 0) >= MINUTE) {
+    // Only a note: the menu is still served on a full disk.
     await db
       .updateTable('serviceKeys')
       .set({lastUsedAt: now})
       .where('hash', '=', hash)
-      .execute();
+      .execute()
+      .catch(() => {});
   }
   return caller;
 }

@@ -33,6 +33,15 @@ export const accountTables: Record<string, TableSpec> = {
     key: ['hash'],
     indexes: {owner: {on: ['ownerId']}},
   },
+  signInAttempts: {
+    columns: {key: 'text', count: 'int', expiresAt: 'int'},
+    key: ['key'],
+  },
+  familiarPlaces: {
+    columns: {key: 'text', ownerId: 'owner', expiresAt: 'int'},
+    key: ['key'],
+    indexes: {owner: {on: ['ownerId']}},
+  },
   pushTokens: {
     columns: {
       token: 'text',
