@@ -6,6 +6,7 @@ import {deliveryRoutes} from './deliveries';
 import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
 import {reportRoutes} from './reports';
+import {spreadsheetRoutes} from './spreadsheets';
 import {stockRoutes} from './stock';
 import {teamRoutes} from './team';
 
@@ -17,6 +18,7 @@ export const ROUTES = {
   ...menuRoutes,
   ...moneyRoutes,
   ...reportRoutes,
+  ...spreadsheetRoutes,
   ...stockRoutes,
   ...teamRoutes,
 };

@@ -124,9 +124,11 @@ export type StockFlow = (typeof STOCK_FLOWS)[number];
 export function flowOf({
   kind,
   qty,
-}: Pick<LedgerEntry, 'kind' | 'qty'>): StockFlow | null {
+  reason,
+}: Pick<LedgerEntry, 'kind' | 'qty'> & {reason?: string | null}): StockFlow | null {
   if (kind === 'delivery') return 'received';
   if (kind === 'sale_writeoff') return 'used';
   if (kind === 'inventory_adjust') return 'variance';
-  return qty < 0 ? 'wasted' : null;
+  // An imported balance may open below zero.
+  return qty < 0 && reason !== OPENING ? 'wasted' : null;
 }

@@ -12,6 +12,7 @@ import {orderHandlers} from './orders/routes';
 import {photoHandlers} from './photos/routes';
 import {reportHandlers} from './reports/routes';
 import {shopHandlers} from './shops/routes';
+import {spreadsheetHandlers} from './spreadsheets/routes';
 import {stockHandlers} from './stock/routes';
 import {teamHandlers} from './team/routes';
 
@@ -29,6 +30,7 @@ export const handlers: Handlers = {
   ...photoHandlers,
   ...reportHandlers,
   ...shopHandlers,
+  ...spreadsheetHandlers,
   ...stockHandlers,
   ...teamHandlers,
 };

@@ -1,3 +1,8 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {ExportScreen} from './ExportScreen';
+import {ImportStockScreen} from './ImportStockScreen';
 
-export const spreadsheetsScreens: ScreenList = {};
+export const spreadsheetsScreens: ScreenList = {
+  ImportStock: () => ImportStockScreen,
+  Export: () => ExportScreen,
+};

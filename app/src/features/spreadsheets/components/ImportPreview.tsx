@@ -1,0 +1,181 @@
+import {FIELD_LABELS, IMPORT_FIELDS, sumBy} from '@coffee/domain';
+import {usePreventRemove} from '@react-navigation/native';
+import {useMemo, useState, type ReactElement} from 'react';
+import {
+  confirmDiscard,
+  FigureCard,
+  FigureGrid,
+  ListPage,
+  ListRow,
+  Notice,
+  RowGroup,
+  SaveBar,
+  useFormat,
+} from '../../../components';
+import {call} from '../../../store';
+import {confirm} from '../../../utils/dialog';
+import {useAppNavigation} from '../../../utils/navigation';
+import {plural} from '../../../utils/plural';
+import {toast} from '../../../utils/toast';
+import {useAction} from '../../../utils/useAction';
+import {useHoldScreen} from '../../../utils/useHoldScreen';
+import {linesOf, type Group, type Line} from '../lines';
+import {openUpload, useImport, type Opened} from '../useImport';
+import {columnName, ColumnsSheet} from './ColumnsSheet';
+import {LineRow} from './LineRow';
+import {RowSheet} from './RowSheet';
+
+interface Props {
+  opened: Opened;
+  onReopened: (opened: Opened) => void;
+  onClose: () => void;
+}
+
+const GROUPS: Record<Group, string> = {
+  blocked: 'Needs fixing',
+  check: 'Worth a look',
+  ready: 'Ready',
+  skipped: 'Left out',
+};
+
+export function ImportPreview({
+  opened: {upload, file},
+  onReopened,
+  onClose,
+}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const action = useAction();
+  const {preview, entries, touched, choose, edit} = useImport(file);
+  const [choosing, setChoosing] = useState(false);
+  const [editing, setEditing] = useState<Line>();
+  useHoldScreen({busy: action.busy, dirty: touched});
+  usePreventRemove(touched, async ({data}) => {
+    if (action.isRunning() || (await confirmDiscard()))
+      navigation.dispatch(data.action);
+  });
+
+  const {columns} = preview;
+  const lines = useMemo(
+    () => (preview.columns.name ? linesOf(preview) : []),
+    [preview],
+  );
+  const countOf = (group: Group): number =>
+    sumBy(lines, line => Number(line.group === group));
+  const titles = Object.fromEntries(
+    Object.entries(GROUPS).map(([group, title]) => [
+      group,
+      `${title} (${format.number(countOf(group as Group))})`,
+    ]),
+  );
+  const fresh = preview.rows.filter(row => !row.exists);
+  const fields = entries.find(entry => entry.row === editing?.row)?.fields;
+  const mapping = IMPORT_FIELDS.filter(field => columns[field]).map(field => {
+    const [label, heading] = [FIELD_LABELS[field], columnName(preview, columns[field])];
+    return label === heading ? label : `${label}: ${heading}`;
+  });
+
+  async function save(): Promise<void> {
+    const blocked = countOf('blocked');
+    const goAhead =
+      blocked === 0 ||
+      (await confirm({
+        title: `Leave out ${plural(blocked, 'row')}?`,
+        message:
+          'Rows that need fixing are not imported. You can import the file again later: nothing is doubled.',
+        confirmLabel: 'Import the rest',
+        cancelLabel: 'Go back',
+      }));
+    if (!goAhead) return;
+    const {created} = await call('confirmStockImport', {rows: preview.rows});
+    toast(`Imported ${plural(created, 'item')}`);
+    navigation.popTo('Tabs', {screen: 'Stock'});
+  }
+
+  async function chooseAnother(): Promise<void> {
+    if (!touched || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <>
+      <ListPage
+        title="Import stock"
+        backDisabled={action.busy}
+        onRefresh={undefined}
+        actions={[
+          {
+            icon: 'folder-open',
+            label: 'Choose another file',
+            onPress: chooseAnother,
+            disabled: action.busy,
+          },
+        ]}
+        query={{data: lines, isPending: false, error: null, refetch: onClose}}
+        items={lines}
+        keyOf={line => String(line.row)}
+        sectionOf={line => titles[line.group] ?? ''}
+        renderItem={line => (
+          <LineRow line={line} onPress={() => setEditing(line)} />
+        )}
+        header={
+          <>
+            <FigureGrid>
+              <FigureCard label="New items" value={format.number(fresh.length)} />
+              <FigureCard
+                label="Stock value"
+                value={format.money(sumBy(fresh, row => row.value))}
+              />
+            </FigureGrid>
+            <RowGroup>
+              <ListRow
+                icon="view-column"
+                title={`Columns of ${file.worksheet ?? upload.name}`}
+                subtitle={mapping.join(' · ') || 'None chosen'}
+                onPress={() => setChoosing(true)}
+              />
+            </RowGroup>
+            {preview.notes.map(note => (
+              <Notice key={note} message={note} />
+            ))}
+          </>
+        }
+        empty={{
+          icon: 'view-column',
+          title: 'Which column holds the names?',
+          message: 'No items were found under the file’s headings.',
+          action: {label: 'Choose columns', onPress: () => setChoosing(true)},
+        }}
+        footer={
+          <SaveBar
+            action={action}
+            saveLabel={
+              fresh.length > 0
+                ? `Import ${plural(fresh.length, 'item')}`
+                : 'Nothing new to import'
+            }
+            saveDisabled={fresh.length === 0}
+            onSave={save}
+          />
+        }
+      />
+      {choosing && (
+        <ColumnsSheet
+          preview={preview}
+          file={file}
+          onChoose={choose}
+          onReopen={async choices => onReopened(await openUpload(upload, choices))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+      {editing && fields && (
+        <RowSheet
+          {...preview}
+          line={editing}
+          fields={fields}
+          onSave={changes => edit(editing.row, changes)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </>
+  );
+}

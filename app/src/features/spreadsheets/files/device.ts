@@ -1,0 +1,46 @@
+import {exportFileName, fillPath, ROUTES} from '@coffee/domain';
+import type {DocumentPickerAsset} from 'expo-document-picker';
+import {Directory, File, Paths} from 'expo-file-system';
+import {shareAsync} from 'expo-sharing';
+import {engine} from '../../../services/engine';
+import {call} from '../../../store';
+import type {ExportOrder} from './order';
+
+export const bytesOf = ({uri}: DocumentPickerAsset): Promise<Uint8Array> =>
+  new File(uri).bytes();
+
+const BYTE_ORDER_MARK = '239,187,191';
+
+/** A guest Wi-Fi answers with its sign-in page instead. */
+function isOurs(file: File): boolean {
+  const handle = file.open();
+  try {
+    return handle.readBytes(3).join() === BYTE_ORDER_MARK;
+  } finally {
+    handle.close();
+  }
+}
+
+/** Downloads straight to disk, as years of movements would not fit in memory, and opens the share sheet. */
+export async function deliverExport(
+  {shopId, name, ...query}: ExportOrder,
+  serverUrl: string,
+): Promise<void> {
+  // The download cannot explain a failure or renew a token; an ordinary call does both.
+  await call('getShop', {shopId});
+  const folder = new Directory(Paths.cache, 'exports');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const path = fillPath(ROUTES.exportCsv.path, {shopId, name});
+  const file = await File.downloadFileAsync(
+    `${serverUrl}${path}?${new URLSearchParams(query)}`,
+    new File(folder, exportFileName(name, query)),
+    {headers: {authorization: `Bearer ${await engine.session.accessToken()}`}},
+  ).catch(() => undefined);
+  if (!file || !isOurs(file))
+    throw new Error('The download did not finish. Try again.');
+  await shareAsync(file.uri, {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
+}

@@ -1,0 +1,7 @@
+import type {DecimalSeparator, ExportName, Period} from '@coffee/domain';
+
+export interface ExportOrder extends Period {
+  shopId: string;
+  name: ExportName;
+  decimal: DecimalSeparator;
+}

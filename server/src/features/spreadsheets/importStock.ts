@@ -1,0 +1,66 @@
+import {randomUUID} from 'node:crypto';
+import {COST_CORRECTION, LIMITS, nameMatcher, OPENING} from '@coffee/domain';
+import type {ImportedItem, ReplyOf} from '@coffee/domain';
+import {insertRows} from '../../db/bulk';
+import {bit} from '../../db/database';
+import type {StockItemRow} from '../../db/tables';
+import {checkPrice} from '../../scope/records';
+import type {ShopScope, WriteScope} from '../../scope/shop';
+import {postMovements} from '../ledger/post';
+import type {NewMovement} from '../ledger/post';
+import {newItemRow} from '../stock/items';
+import {manualMovement} from '../stock/manual';
+
+export async function itemNames({db, shop}: ShopScope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('stockItems')
+    .select('name')
+    .where('shop', '=', shop.key)
+    .execute();
+  return rows.map(({name}) => name);
+}
+
+async function addItems(
+  scope: WriteScope,
+  imported: readonly ImportedItem[],
+): Promise<void> {
+  const items = new Map<string, StockItemRow>();
+  const add: NewMovement[] = [];
+  for (const {balance = 0, avgCost = 0, archived, ...fields} of imported) {
+    const id = randomUUID();
+    items.set(id, {
+      ...newItemRow(scope, {...fields, id}),
+      archived: bit(archived ?? false),
+    });
+    if (balance === 0 && avgCost === 0) continue;
+    add.push(
+      manualMovement(scope, {
+        id: randomUUID(),
+        itemId: id,
+        qty: balance,
+        unitCost: avgCost,
+        reason: balance === 0 ? COST_CORRECTION : OPENING,
+        note: 'Imported',
+      }),
+    );
+  }
+  await insertRows(scope.db, 'stockItems', [...items.values()]);
+  // An item that arrives below its minimum has not just run low.
+  const shop = {...scope.shop, lowStockAlerts: 0};
+  await postMovements({...scope, shop}, {add, items});
+}
+
+/** Adds the rows whose names are new to the shop, so a repeat adds nothing. */
+export async function importStock(
+  scope: WriteScope,
+  rows: readonly ImportedItem[],
+): Promise<ReplyOf<'confirmStockImport'>> {
+  rows.forEach(({avgCost = 0}, i) =>
+    checkPrice(scope, `rows.${i}.avgCost`, avgCost),
+  );
+  const exists = nameMatcher(await itemNames(scope));
+  const fresh = rows.filter(({name}) => !exists(name));
+  for (let i = 0; i < fresh.length; i += LIMITS.batch)
+    await addItems(scope, fresh.slice(i, i + LIMITS.batch));
+  return {created: fresh.length, existing: rows.length - fresh.length};
+}

@@ -1,0 +1,44 @@
+import {
+  EXPORT_NAMES,
+  exportFileName,
+  previewStock,
+  SHEET_LIMITS,
+} from '@coffee/domain';
+import {found} from '../../errors';
+import {readShop, writeShop} from '../../http/call';
+import type {Handlers} from '../../http/call';
+import {readUpload} from '../../http/requests';
+import {viewShop} from '../../scope/shop';
+import {importStock, itemNames} from './importStock';
+import {openFile} from './openFile';
+
+export const spreadsheetHandlers = {
+  previewStockImport: async call => {
+    const shop = await readShop(call, async scope => ({
+      ...scope.shop,
+      itemNames: await itemNames(scope),
+    }));
+    const {bytes} = await readUpload(call.request, SHEET_LIMITS.bytes);
+    const file = await openFile(bytes, call.query);
+    return {...previewStock(file.cells, shop, call.query).preview, file};
+  },
+
+  confirmStockImport: call =>
+    writeShop(call, scope => importStock(scope, call.body.rows)),
+
+  exportCsv: async call => {
+    const {services, params, query, reply} = call;
+    const shop = await readShop(call, async scope => scope.shop);
+    const name = found(
+      EXPORT_NAMES.find(known => known === params.name),
+      'export',
+    );
+    const {streamCsv} = await import('./exports/stream');
+    reply.type('text/csv; charset=utf-8');
+    reply.header(
+      'content-disposition',
+      `attachment; filename="${exportFileName(name, query)}"`,
+    );
+    return streamCsv(name, shop, query, work => viewShop(services, call, work));
+  },
+} satisfies Partial<Handlers>;
