@@ -42,4 +42,7 @@ export {FIELD_LABELS} from './spreadsheets/item';
 export {STOCK_HEADINGS} from './spreadsheets/layout';
 export {packsText} from './spreadsheets/packs';
 export {SHEET_UNITS, unitNamed} from './spreadsheets/units';
-export type {Entry as SheetEntry, Fields as SheetFields} from './spreadsheets/entries';
+export type {
+  Entry as SheetEntry,
+  Fields as SheetFields,
+} from './spreadsheets/entries';

@@ -29,8 +29,7 @@ function decoration(
   {columns, keys}: Layout,
 ): string | undefined {
   if (TOTAL.test(textOf(name)) && isBlank(unit)) return 'A total';
-  if (headingKey(name) === keys[columns.name - 1])
-    return 'The header again';
+  if (headingKey(name) === keys[columns.name - 1]) return 'The header again';
   const onlyName = [unit, ...Object.values(others)].every(isBlank);
   return onlyName && columns.unit
     ? 'It has only a name, like a heading'
@@ -74,7 +73,10 @@ export function entriesOf(rows: readonly SheetRow[], layout: Layout): Entry[] {
     const variant = [...new Set(variants)].join(', ');
     return {
       row,
-      fields: {...fields, name: name && variant ? `${name} (${variant})` : name},
+      fields: {
+        ...fields,
+        name: name && variant ? `${name} (${variant})` : name,
+      },
       archived: isYes(under('archived')),
       id: source === 'export' ? textOf(under('item id')) : '',
       skip,

@@ -30,7 +30,8 @@ export function writtenPacks(pack: Cell, packSize: Cell): WrittenPack[] {
   const listed = [...text.matchAll(/(.+?) ?= ?(\d[^;=]*)(?:; ?|$)/gy)];
   if (listed.map(([all]) => all).join('') === text)
     return listed.map(([, name = '', size = '']) => ({name, size}));
-  const [, size, after] = /^(\d.*\d ?[a-z]+|\d ?[a-z]+) ([a-z]+)$/i.exec(text) ?? [];
+  const [, size, after] =
+    /^(\d.*\d ?[a-z]+|\d ?[a-z]+) ([a-z]+)$/i.exec(text) ?? [];
   if (size && after) return [{name: after, size}];
   const at = text.search(/\d|$/);
   return [

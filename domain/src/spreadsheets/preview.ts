@@ -64,7 +64,8 @@ export function previewStock(
       row: sheet[sheet.length - table.rows.length - 1]?.row ?? 1,
       name: '',
       field: 'name',
-      message: 'No column is headed “Name”. Choose the one that holds the names',
+      message:
+        'No column is headed “Name”. Choose the one that holds the names',
       blocking: true,
     });
     return {preview: {...preview, notes: []}, entries: []};

@@ -125,7 +125,9 @@ export function flowOf({
   kind,
   qty,
   reason,
-}: Pick<LedgerEntry, 'kind' | 'qty'> & {reason?: string | null}): StockFlow | null {
+}: Pick<LedgerEntry, 'kind' | 'qty'> & {
+  reason?: string | null;
+}): StockFlow | null {
   if (kind === 'delivery') return 'received';
   if (kind === 'sale_writeoff') return 'used';
   if (kind === 'inventory_adjust') return 'variance';

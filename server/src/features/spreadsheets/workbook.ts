@@ -58,7 +58,8 @@ function extentOf(xml: string): number {
     lastRow = Math.max(lastRow, Number(row));
     if (tag === 'row' || attributes.endsWith('/')) continue;
     let column = 0;
-    for (const letter of letters) column = column * 26 + parseInt(letter, 36) - 9;
+    for (const letter of letters)
+      column = column * 26 + parseInt(letter, 36) - 9;
     rows = Math.max(rows, Number(row));
     columns = Math.max(columns, column);
   }

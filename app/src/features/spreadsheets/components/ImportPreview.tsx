@@ -38,6 +38,8 @@ const GROUPS: Record<Group, string> = {
   skipped: 'Left out',
 };
 
+const LOADED = {data: true, isPending: false, error: null, refetch: (): void => undefined};
+
 export function ImportPreview({
   opened: {upload, file},
   onReopened,
@@ -71,7 +73,10 @@ export function ImportPreview({
   const fresh = preview.rows.filter(row => !row.exists);
   const fields = entries.find(entry => entry.row === editing?.row)?.fields;
   const mapping = IMPORT_FIELDS.filter(field => columns[field]).map(field => {
-    const [label, heading] = [FIELD_LABELS[field], columnName(preview, columns[field])];
+    const [label, heading] = [
+      FIELD_LABELS[field],
+      columnName(preview, columns[field]),
+    ];
     return label === heading ? label : `${label}: ${heading}`;
   });
 
@@ -110,7 +115,7 @@ export function ImportPreview({
             disabled: action.busy,
           },
         ]}
-        query={{data: lines, isPending: false, error: null, refetch: onClose}}
+        query={LOADED}
         items={lines}
         keyOf={line => String(line.row)}
         sectionOf={line => titles[line.group] ?? ''}
@@ -120,7 +125,10 @@ export function ImportPreview({
         header={
           <>
             <FigureGrid>
-              <FigureCard label="New items" value={format.number(fresh.length)} />
+              <FigureCard
+                label="New items"
+                value={format.number(fresh.length)}
+              />
               <FigureCard
                 label="Stock value"
                 value={format.money(sumBy(fresh, row => row.value))}
@@ -163,7 +171,9 @@ export function ImportPreview({
           preview={preview}
           file={file}
           onChoose={choose}
-          onReopen={async choices => onReopened(await openUpload(upload, choices))}
+          onReopen={async choices =>
+            onReopened(await openUpload(upload, choices))
+          }
           onClose={() => setChoosing(false)}
         />
       )}

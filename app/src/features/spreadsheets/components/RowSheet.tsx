@@ -1,5 +1,15 @@
-import {FIELD_LABELS, parseDecimal, SHEET_UNITS, unitNamed} from '@coffee/domain';
-import type {Cell, ImportField, SheetFields, StockPreview} from '@coffee/domain';
+import {
+  FIELD_LABELS,
+  parseDecimal,
+  SHEET_UNITS,
+  unitNamed,
+} from '@coffee/domain';
+import type {
+  Cell,
+  ImportField,
+  SheetFields,
+  StockPreview,
+} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   FilterChips,
@@ -55,13 +65,17 @@ export function RowSheet({
     };
   }
   const unitField = bind('unit');
-  const unit = unitNamed(unitField.value)?.name ?? (line.item?.unit === 'pcs' ? 'pcs' : '');
+  const unit =
+    unitNamed(unitField.value)?.name ??
+    (line.item?.unit === 'pcs' ? 'pcs' : '');
   const counted = countIn === 'pack' ? 'packs' : unit;
   const per = costPer === 'pack' ? 'pack' : unit || 'unit';
 
   function save(): void {
     const changes = Object.entries(typed);
-    onSave(Object.fromEntries(changes.map(([f, text]) => [f, toCell(f, text)])));
+    onSave(
+      Object.fromEntries(changes.map(([f, text]) => [f, toCell(f, text)])),
+    );
     onClose();
   }
 

@@ -7,7 +7,9 @@ import type {ExportOrder} from './order';
 /** The browser may still be reading the file after the click. */
 const KEEP_URL = 60_000;
 
-export async function bytesOf({file}: DocumentPickerAsset): Promise<Uint8Array> {
+export async function bytesOf({
+  file,
+}: DocumentPickerAsset): Promise<Uint8Array> {
   return new Uint8Array((await file?.arrayBuffer()) ?? []);
 }
 

@@ -1,11 +1,4 @@
-import {
-  DAY,
-  flowOf,
-  instantsOf,
-  packsText,
-  roundNano,
-
-} from '@coffee/domain';
+import {DAY, flowOf, instantsOf, packsText, roundNano} from '@coffee/domain';
 import type {Measure, Nano, Period, STOCK_HEADINGS} from '@coffee/domain';
 import {mapPage, pageRows} from '../../../db/paging';
 import type {MovementRow, StockItemRow} from '../../../db/tables';

@@ -14,6 +14,7 @@ import {stringify} from 'csv-stringify/sync';
 import type {Options} from 'csv-stringify/sync';
 import type {ShopRow} from '../../../db/tables';
 import type {ShopScope} from '../../../scope/shop';
+import {feedbackTable} from './feedback';
 import {deliveriesTable, transactionsTable} from './money';
 import {movementsTable, stockTable} from './stock';
 import type {ExportRequest, ExportTable, Kind} from './table';
@@ -23,7 +24,7 @@ const TABLES: Record<ExportName, (request: ExportRequest) => ExportTable> = {
   stock: stockTable,
   movements: movementsTable,
   deliveries: deliveriesTable,
-  feedback: transactionsTable,
+  feedback: feedbackTable,
 };
 
 const PAGE_ROWS = 250;
