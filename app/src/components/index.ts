@@ -34,6 +34,7 @@ export * from './common/PageFrame';
 export * from './common/PickerField';
 export * from './common/SaveBar';
 export * from './common/Sheet';
+export * from './common/WaitingChip';
 export * from './common/DateField';
 export * from './common/NumberFields';
 export * from './common/PeriodSelector';

@@ -5,6 +5,6 @@ declare global {
     Menu: undefined;
   }
   interface StackRoutes {
-    ProductEditor: {id?: string} | undefined;
+    ProductEditor: {id?: string; categoryId?: string} | undefined;
   }
 }

@@ -1,3 +1,8 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {MenuScreen} from './MenuScreen';
+import {ProductEditorScreen} from './ProductEditorScreen';
 
-export const menuScreens: ScreenList = {};
+export const menuScreens: ScreenList = {
+  Menu: () => MenuScreen,
+  ProductEditor: () => ProductEditorScreen,
+};

@@ -1,0 +1,49 @@
+import {categoryInput, type MenuCategory} from '@coffee/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {FormSheet, TextField} from '../../../components';
+import {useSave} from '../../../store';
+import {useField} from '../../../utils/useField';
+
+interface Props {
+  /** The one to rename; without it, a category is added. */
+  category?: MenuCategory;
+  initialName?: string;
+  onSaved?: (id: string) => void;
+  onClose: () => void;
+}
+
+export function CategorySheet({
+  category,
+  initialName = '',
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const save = useSave();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(categoryInput.pick({name: true})),
+    defaultValues: {name: category?.name ?? initialName},
+  });
+  const submit = handleSubmit(async fields => {
+    const {id} = category
+      ? await save('updateCategory', fields, category)
+      : await save('createCategory', fields);
+    onSaved?.(id);
+    onClose();
+  });
+  return (
+    <FormSheet
+      title={category ? 'Rename category' : 'New category'}
+      dirty={formState.isDirty}
+      onSave={submit}
+      onClose={onClose}>
+      <TextField
+        autoFocus
+        label="Category name"
+        placeholder="Coffee"
+        {...useField(control, 'name')}
+      />
+    </FormSheet>
+  );
+}
