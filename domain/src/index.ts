@@ -46,3 +46,5 @@ export type {
   Entry as SheetEntry,
   Fields as SheetFields,
 } from './spreadsheets/entries';
+export * from './stock/arrival';
+export * from './stock/receiving';
