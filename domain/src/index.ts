@@ -48,3 +48,5 @@ export type {
 } from './spreadsheets/entries';
 export * from './stock/arrival';
 export * from './stock/receiving';
+export * from './stock/reorder';
+export * from './stock/tally';

@@ -2,7 +2,7 @@ export {};
 
 declare global {
   interface StackRoutes {
-    Count: undefined;
+    Count: {search?: string} | undefined;
     Counts: undefined;
     CountDetail: {id: string};
   }

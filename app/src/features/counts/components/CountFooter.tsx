@@ -1,0 +1,49 @@
+import type {CountLine, StockItem} from '@coffee/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {Row, Text, useFormat} from '../../../components';
+import {toneOfSign} from '../../../utils/theme';
+import type {CountSheet} from '../countSheet';
+import {progressOf} from '../entries';
+
+interface Props {
+  items: readonly StockItem[];
+  lines: ReadonlyMap<string, CountLine>;
+  sheet: CountSheet;
+  /** The Finish button. */
+  children: ReactNode;
+}
+
+export function CountFooter({
+  items,
+  lines,
+  sheet,
+  children,
+}: Props): ReactElement {
+  const format = useFormat();
+  const {uncounted, variance} = progressOf(
+    items,
+    lines,
+    useStore(sheet.entries),
+  );
+  const counted = format.number(items.length - uncounted.length);
+  return (
+    <Row wrap>
+      <View style={styles.figures}>
+        <Text variant="label" tone="muted">
+          {`${counted} of ${format.number(items.length)} counted`}
+        </Text>
+        <Text bold tone={toneOfSign(variance)}>
+          {`Variance ${format.signedMoney(variance)}`}
+        </Text>
+      </View>
+      <View style={styles.action}>{children}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {flexGrow: 2, maxWidth: '100%'},
+  action: {flexGrow: 1},
+});

@@ -1,0 +1,109 @@
+import {addQuantities, type CountLine, type StockItem} from '@coffee/domain';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+import {NumberField, Text, useFormat} from '../../../components';
+import {radius, space, themedStyles, toneOfSign} from '../../../utils/theme';
+import type {CountSheet} from '../countSheet';
+import {LOOSE, tallyOf, textIn} from '../entries';
+
+interface Props {
+  item: StockItem;
+  line: CountLine | undefined;
+  sheet: CountSheet;
+  disabled: boolean;
+}
+
+/** Listens to its own entry alone, so a key redraws one row however long the list is. */
+export const CountRow = memo(function CountRow({
+  item,
+  line,
+  sheet,
+  disabled,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const entry = useStore(sheet.entries, entries => entries[item.id]);
+  const {texts, counted, expected, value, error} = tallyOf(item, line, entry);
+  const {name, unit, packs} = item;
+  const difference = addQuantities(counted ?? expected, -expected);
+
+  const input = (key: string, measure: string): ReactElement => (
+    <NumberField
+      key={key}
+      hideLabel
+      label={`${name}, ${measure}`}
+      trailing={measure}
+      value={textIn(texts, key)}
+      disabled={disabled}
+      aria-invalid={!!error}
+      onChange={text => sheet.type(item, {...texts, [key]: text})}
+      style={styles.input}
+    />
+  );
+
+  return (
+    <View role="group" aria-label={name} style={styles.card}>
+      <View style={styles.line}>
+        <View style={packs.length > 0 ? styles.nameAbove : styles.name}>
+          <Text bold>{name}</Text>
+          <Text variant="label" tone="muted">
+            {`Expected ${format.quantity(expected, unit)}`}
+          </Text>
+        </View>
+        {packs.map(pack => input(pack.name, pack.name))}
+        {input(LOOSE, unit)}
+      </View>
+      <View style={styles.outcome}>
+        <Text variant="label" tone={error ? 'negative' : 'muted'}>
+          {error ??
+            (counted === null
+              ? 'Not counted'
+              : `Counted ${format.quantity(counted, unit)}`)}
+        </Text>
+        {counted !== null && (
+          <Text
+            variant="label"
+            bold
+            tone={difference === 0 ? 'positive' : toneOfSign(difference)}>
+            {difference === 0
+              ? 'Matches'
+              : `${format.signedQuantity(difference, unit)} · ${format.signedMoney(value)}`}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  card: {
+    marginBottom: space.sm,
+    padding: space.md,
+    gap: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  name: {flexGrow: 100, flexShrink: 1, flexBasis: 120},
+  nameAbove: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  input: {flexGrow: 1, flexBasis: 124},
+  outcome: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+}));

@@ -1,0 +1,72 @@
+import {formatDate, lastDays, type StockItem} from '@coffee/domain';
+import {memo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  Card,
+  FilterChips,
+  LineChart,
+  LoadState,
+  Row,
+  Text,
+  useFormat,
+} from '../../../components';
+import {useRead} from '../../../store';
+
+const RANGES = [7, 30, 90].map(days => ({value: days, label: `${days} days`}));
+const HEIGHT = 180;
+
+export const BalanceChart = memo(function BalanceChart({
+  id,
+  unit,
+  minLevel,
+}: Pick<StockItem, 'id' | 'unit' | 'minLevel'>): ReactElement {
+  const format = useFormat();
+  const [range, setRange] = useState(30);
+  const query = useRead('getBalanceHistory', {
+    id,
+    ...lastDays(range, format.today),
+  });
+  const minimum = format.quantity(minLevel, unit);
+  return (
+    <Card>
+      <Row spread wrap gap="xs">
+        <Text bold role="heading" aria-level={2}>
+          Balance by day, {unit}
+        </Text>
+        <FilterChips
+          label="Chart range"
+          options={RANGES}
+          value={range}
+          onChange={setRange}
+        />
+      </Row>
+      <View style={styles.plot}>
+        <LoadState query={query}>
+          {({days}) => (
+            <LineChart
+              height={HEIGHT}
+              description={
+                `Balance over ${range} days, from ${format.quantity(days[0]?.balance ?? 0, unit)} ` +
+                `to ${format.quantity(days.at(-1)?.balance ?? 0, unit)}. Minimum ${minimum}.`
+              }
+              labels={days.map(({date}) => formatDate(date, 'd MMM'))}
+              series={[
+                {label: 'Balance', values: days.map(day => day.balance)},
+              ]}
+              formatValue={value =>
+                format.number(value, {maximumFractionDigits: 3})
+              }
+              level={
+                minLevel > 0
+                  ? {value: minLevel, label: `Min. ${minimum}`}
+                  : undefined
+              }
+            />
+          )}
+        </LoadState>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({plot: {minHeight: HEIGHT}});

@@ -1,0 +1,64 @@
+import {COST_CORRECTION, type StockItem} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {FormSheet, Text, useFormat} from '../../../components';
+import {useSave} from '../../../store';
+import {toast} from '../../../utils/toast';
+import {useCostInput} from '../useMeasuredInput';
+import {useOpeningStock} from '../useOpeningStock';
+import {MeasuredCostField} from './MeasuredFields';
+import {OpeningFields} from './OpeningFields';
+
+interface Props {
+  item: StockItem;
+  onClose: () => void;
+}
+
+export function OpeningSheet({item, onClose}: Props): ReactElement {
+  const opening = useOpeningStock(item);
+  async function save(): Promise<void> {
+    if (!opening.check()) return;
+    await opening.save(item.id);
+    onClose();
+    toast('Opening stock added');
+  }
+  return (
+    <FormSheet
+      title="Opening stock"
+      dirty={opening.dirty}
+      onSave={save}
+      onClose={onClose}>
+      <OpeningFields opening={opening} unit={item.unit} />
+    </FormSheet>
+  );
+}
+
+export function CostCorrectionSheet({item, onClose}: Props): ReactElement {
+  const format = useFormat();
+  const save = useSave();
+  const cost = useCostInput(item);
+  async function correct(): Promise<void> {
+    const unitCost = cost.submit();
+    if (unitCost === undefined) return;
+    await save('createMovement', {
+      itemId: item.id,
+      reason: COST_CORRECTION,
+      qty: 0,
+      unitCost,
+    });
+    onClose();
+    toast(`Average cost is now ${format.unitCost(unitCost, item.unit)}`);
+  }
+  return (
+    <FormSheet
+      title="Correct cost"
+      dirty={cost.dirty}
+      onSave={correct}
+      onClose={onClose}>
+      <Text variant="label" tone="muted">
+        The average cost is {format.unitCost(item.avgCost, cost.measure)}. A new
+        one applies from now on: past sales and expenses stay as they are.
+      </Text>
+      <MeasuredCostField autoFocus input={cost} qty={item.balance} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,139 @@
+import {daysLeft, type StockItem} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Card,
+  FigureCard,
+  FigureGrid,
+  KeyValue,
+  Notice,
+  Row,
+  useFormat,
+} from '../../../components';
+import {useRead, type Marked} from '../../../store';
+import {useAppNavigation} from '../../../utils/navigation';
+import type {ItemActions} from '../useItemActions';
+import {daysLeftText} from '../wording';
+import {CostCorrectionSheet, OpeningSheet} from './CostSheets';
+import {balanceTone, ItemChips} from './ItemChips';
+import {WasteSheet} from './WasteSheet';
+
+interface Props {
+  item: Marked<StockItem>;
+  actions: ItemActions;
+}
+
+/** An item's figures, and what can be done about them. */
+export function ItemSummary({item, actions}: Props): ReactElement {
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const [sheet, setSheet] = useState<'waste' | 'opening' | 'cost'>();
+  const close = (): void => setSheet(undefined);
+  const {id, unit, balance, archived} = item;
+  const dailyUse = useRead('getUsageReport').data?.items.find(
+    one => one.itemId === id,
+  )?.dailyUse;
+  const pace =
+    dailyUse === undefined
+      ? undefined
+      : `${daysLeftText(balance, daysLeft(balance, dailyUse))} at about ` +
+        `${format.number(dailyUse, {maximumSignificantDigits: 3})} ${unit} a day`;
+  return (
+    <>
+      {archived && (
+        <Notice
+          tone="muted"
+          message="This item is archived. Sales write none of it off."
+          action={{label: 'Restore', onPress: actions.restore}}
+        />
+      )}
+      <FigureGrid>
+        <FigureCard
+          wide
+          label="Balance"
+          value={format.quantity(balance, unit)}
+          tone={balanceTone(item)}
+          note={pace}>
+          <ItemChips item={item} />
+        </FigureCard>
+        <FigureCard label="Value" value={format.money(item.value)} />
+        <FigureCard
+          label="Average cost"
+          value={format.unitCost(item.avgCost, unit)}
+        />
+      </FigureGrid>
+      {balance < 0 && !archived && (
+        <Notice
+          tone="warning"
+          message="More was used than was booked in. Register the missing delivery, or count the item."
+          action={{
+            label: 'Count it',
+            onPress: () => navigation.navigate('Count', {search: item.name}),
+          }}
+        />
+      )}
+      {!archived && (
+        <Row wrap>
+          {item.canOpen && (
+            <Button
+              label="Add opening stock"
+              style={styles.action}
+              onPress={() => setSheet('opening')}
+            />
+          )}
+          <Button
+            variant={item.canOpen ? 'outline' : 'solid'}
+            label="Record waste"
+            style={styles.action}
+            onPress={() => setSheet('waste')}
+          />
+          {!item.canOpen && (
+            <Button
+              variant="outline"
+              label="Correct cost"
+              style={styles.action}
+              onPress={() => setSheet('cost')}
+            />
+          )}
+        </Row>
+      )}
+      {sheet === 'waste' && (
+        <WasteSheet item={item} onUndo={actions.undo} onClose={close} />
+      )}
+      {sheet === 'opening' && <OpeningSheet item={item} onClose={close} />}
+      {sheet === 'cost' && <CostCorrectionSheet item={item} onClose={close} />}
+    </>
+  );
+}
+
+export function ItemFacts({item, actions: {usedIn}}: Props): ReactElement {
+  const format = useFormat();
+  const {unit, minLevel, packs, lastCountedAt} = item;
+  return (
+    <Card>
+      <KeyValue label="Name" value={item.name} />
+      <KeyValue label="Unit" value={unit} />
+      <KeyValue
+        label="Minimum level"
+        value={minLevel > 0 ? format.quantity(minLevel, unit) : 'None'}
+      />
+      {packs.map(({name, qty}) => (
+        <KeyValue
+          key={name}
+          label={`1 ${name}`}
+          value={format.quantity(qty, unit)}
+        />
+      ))}
+      <KeyValue
+        label="Last counted"
+        value={lastCountedAt ? format.dayTime(lastCountedAt) : 'Never'}
+      />
+      {usedIn && (
+        <KeyValue label="Used in" value={usedIn.join(', ') || 'No recipe'} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({action: {flexGrow: 1, maxWidth: '100%'}});

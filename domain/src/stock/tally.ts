@@ -1,0 +1,35 @@
+import {LIMITS} from '../limits';
+import {refuse, type DecimalSeparator, type Parsed} from '../numbers/parse';
+import {addQuantities, parseQuantity} from '../numbers/quantity';
+import type {CountLine} from '../records/counts';
+
+/** Adds up what was typed as packs and loose units, each of its `size`. Null where nothing was typed. */
+export function parseTally(
+  parts: readonly {text: string; size: number}[],
+  separator?: DecimalSeparator,
+): Parsed<number | null> {
+  let total: number | null = null;
+  for (const {text, size} of parts) {
+    if (text.trim() === '') continue;
+    const part = parseQuantity(text, separator, size);
+    if (!part.ok) return part;
+    total = addQuantities(total ?? 0, part.value);
+  }
+  return total !== null && total > LIMITS.quantity
+    ? refuse('This quantity is too large')
+    : {ok: true, value: total};
+}
+
+const OUTCOMES = ['short', 'over', 'matched', 'uncounted'] as const;
+export type CountOutcome = (typeof OUTCOMES)[number];
+
+export function outcomeOf({difference}: CountLine): CountOutcome {
+  if (difference === null) return 'uncounted';
+  if (difference === 0) return 'matched';
+  return difference < 0 ? 'short' : 'over';
+}
+
+/** The biggest losses first, then the biggest surpluses, then matches, then what was not counted. */
+export const byBiggestLoss = (a: CountLine, b: CountLine): number =>
+  OUTCOMES.indexOf(outcomeOf(a)) - OUTCOMES.indexOf(outcomeOf(b)) ||
+  Math.abs(b.value ?? 0) - Math.abs(a.value ?? 0);
