@@ -25,11 +25,11 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listDeliveries', {}),
     read('listCounts', {lines: false}),
     read('getUsageReport', {}),
-    read('listTransactions', {type: 'expense'}),
     ...(['day', 'week', 'month'] as const).flatMap(kind => [
       read('getFinanceReport', periodAround(kind, today)),
       read('listTransactions', periodAround(kind, today)),
     ]),
+    read('listTransactions', {type: 'expense'}),
   ];
 }
 

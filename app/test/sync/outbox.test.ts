@@ -132,6 +132,19 @@ describe.each(['serverError', 'timedOut', 'proxyError'])('after %s', fault => {
     expect(await amountsOn(shop)).toEqual([amount]);
   });
 
+  test('Retry of an edit with another amount shows and books only that', async () => {
+    const {phone, shop} = world;
+    const rent = await shop.create('createExpense', expense(1000));
+    await phone.load('getFinanceReport', DAY);
+    const save = phone.form();
+    phone.failOnce(FAULTS[fault]);
+    await expect(save('updateExpense', {amount: 2000}, rent)).rejects.toThrow();
+    await save('updateExpense', {amount: 3000}, rent);
+    expect((await phone.show('getFinanceReport', DAY)).expenses).toBe(3000);
+    await phone.sync();
+    expect(await amountsOn(shop)).toEqual([3000]);
+  });
+
   test('Retry with another quantity wastes only that', async () => {
     const {phone, shop, milk} = world;
     const save = phone.form();

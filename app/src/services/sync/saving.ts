@@ -8,7 +8,7 @@ import type {Args, ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 import type {Surroundings} from './area';
 import {rulesOf} from './areas';
 import {deliveryAfter} from './areas/effects';
-import {collectionOf, fieldsOf, isCreate, isDelete} from './edit';
+import {collectionOf, fieldsOf, isDelete} from './edit';
 import {targetOf, withArgs, type Edit, type SeenItem} from './edit';
 import {twinsOf} from './merging';
 import type {Queue} from './queue';
@@ -63,6 +63,12 @@ function check(edit: Edit): void {
   const message = describeFields(fields);
   throw new ApiError({code: 'invalid', message, fields}, 400);
 }
+
+/** The record that an edit leaves, for a further edit from the same form to build on. */
+const recordAfter = (edit: Edit): object =>
+  edit.route === 'createDelivery' || edit.route === 'updateDelivery'
+    ? deliveryAfter(edit)
+    : {shopId: edit.shopId, version: 1, ...edit.record, ...edit.args};
 
 function withEdit(
   edits: readonly Edit[],
@@ -122,10 +128,7 @@ export function createSave(
   /** The edits that turn a create which may have happened into what the form now holds. */
   function amend(earlier: Edit, edit: Edit): Edit[] {
     const {id} = targetOf(earlier);
-    const record =
-      earlier.route === 'createDelivery'
-        ? deliveryAfter(earlier)
-        : {...earlier.args, version: 1, shopId: earlier.shopId};
+    const record = recordAfter(earlier);
     const update = twinsOf(earlier)?.update;
     if (update) {
       const cleared = Object.keys(fieldsOf(earlier))
@@ -171,11 +174,10 @@ export function createSave(
       : specOf(route).status === 201 && {
           id: id ?? (before ? targetOf(before.edit).id : newId()),
         };
-    const edit = draft(route, {...input, ...target}, record);
-    const amends = kept && !kept.problem && !record;
-    return amends && (isCreate(kept) || kept.route !== route)
-      ? add(...amend(kept, edit))
-      : add(edit);
+    const args = {...input, ...target};
+    if (!kept || kept.problem) return add(draft(route, args, record));
+    if (!record) return add(...amend(kept, draft(route, args)));
+    return add(draft(route, args, twinsOf(kept) ? recordAfter(kept) : record));
   }
 
   return (async (route: EditRoute, input: Args, record?: Args) => {

@@ -1,4 +1,5 @@
-import {addQuantities, sumBy, toIso} from '@coffee/domain';
+import {addQuantities, summarizeCount, toIso} from '@coffee/domain';
+import {uncountedLine} from '@coffee/domain';
 import type {CountLine, InventorySession} from '@coffee/domain';
 import type {Area, EditRules, Surroundings} from '../area';
 import {withArgs, type Edit} from '../edit';
@@ -19,15 +20,14 @@ function withLines(
   before: readonly CountLine[],
   lines: CountLine[],
 ): InventorySession {
-  const gain = (of: (line: CountLine) => number): number =>
-    sumBy(lines, of) - sumBy(before, of);
+  const [old, next] = [summarizeCount(before), summarizeCount(lines)];
   const listedBare = count.lines.length === 0 && count.itemCount > 0;
   return {
     ...count,
     lines: listedBare ? [] : lines,
-    itemCount: count.itemCount + gain(() => 1),
-    countedCount: count.countedCount + gain(line => Number(isCounted(line))),
-    variance: count.variance + gain(line => line.value ?? 0),
+    itemCount: count.itemCount + next.itemCount - old.itemCount,
+    countedCount: count.countedCount + next.countedCount - old.countedCount,
+    variance: count.variance + next.variance - old.variance,
   };
 }
 
@@ -42,10 +42,7 @@ function withActiveItems(
   );
   const lines = [...items().values()].flatMap(
     ({id: itemId, archived, balance: expected}) =>
-      counted.get(itemId) ??
-      (archived
-        ? []
-        : countLine({itemId, expected, counted: null, countedAt: null})),
+      counted.get(itemId) ?? (archived ? [] : uncountedLine(itemId, expected)),
   );
   return withLines(draft, draft.lines, lines);
 }

@@ -1,5 +1,6 @@
-import {addQuantities, DELIVERY_EDIT_WINDOW, priceLine} from '@coffee/domain';
+import {countedLine, DELIVERY_EDIT_WINDOW, priceLine} from '@coffee/domain';
 import {deliveryTotal, toIso, worthOf} from '@coffee/domain';
+import {toMilli, toNano, uncountedLine, valueAt} from '@coffee/domain';
 import type {CountLine, Delivery, MovementKind} from '@coffee/domain';
 import {fieldsOf, type Edit} from '../edit';
 import {newRecord} from './collection';
@@ -43,10 +44,11 @@ export function countLine(
   avgCost = 0,
 ): CountLine {
   const {itemId, expected, counted, countedAt} = line;
-  const difference =
-    counted === null ? null : addQuantities(counted, -expected);
-  const value = difference === null ? null : worthOf(difference, avgCost);
-  return {itemId, expected, counted, countedAt, difference, value};
+  if (counted === null || !countedAt) return uncountedLine(itemId, expected);
+  const typed = {counted: toMilli(counted), at: Date.parse(countedAt)};
+  const difference = typed.counted - toMilli(expected);
+  const value = valueAt(difference, toNano(avgCost));
+  return countedLine(itemId, typed, difference, value);
 }
 
 export type CountEdit = Edit<'startCount' | 'updateCount' | 'finishCount'>;
