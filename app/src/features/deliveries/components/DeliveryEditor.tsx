@@ -1,0 +1,133 @@
+import {toIso, type Delivery} from '@coffee/domain';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  DateField,
+  FormPage,
+  KeyValue,
+  MoneyField,
+  Text,
+  useFormat,
+} from '../../../components';
+import {useSave} from '../../../store';
+import {confirm} from '../../../utils/dialog';
+import {useAppNavigation} from '../../../utils/navigation';
+import {PhotoField} from '../../photos';
+import {useArrival} from '../form/useArrival';
+import {readDelivery, type DeliveryValues, type Known} from '../form/values';
+import {announce, expenseChange, receiptOf} from '../wording';
+import {LinesField} from './LinesField';
+import {SupplierField} from './SupplierField';
+
+interface Props {
+  values: DeliveryValues;
+  onChange: (changes: Partial<DeliveryValues>) => void;
+  known: Known;
+  /** The delivery being edited: as the form opened with it, and as it is now. */
+  editing?: {opened: Delivery; current: Delivery};
+  dirty: boolean;
+  notice?: ReactNode;
+  onSending?: () => Promise<void>;
+  onSaved?: () => Promise<void>;
+}
+
+export function DeliveryEditor({
+  values,
+  onChange,
+  known,
+  editing,
+  dirty,
+  notice,
+  onSending,
+  onSaved,
+}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const save = useSave();
+  const arrival = useArrival(values.date, known, editing?.opened);
+  const [tried, setTried] = useState(false);
+  const read = readDelivery(values, known, format);
+  const errors = tried ? read.errors : {};
+
+  const mayReplaceExpense = async (): Promise<boolean> =>
+    !editing?.current.expenseChanged ||
+    confirm({
+      title: 'Replace the expense?',
+      message: `${expenseChange(editing.current, format)} Saving books ${format.money(read.total)} in its place.`,
+      confirmLabel: 'Replace expense',
+    });
+
+  async function submit(): Promise<void> {
+    setTried(true);
+    if (!read.input || !(await mayReplaceExpense())) return;
+    const received = await arrival.settle(read.input);
+    if (!received) return;
+    const {id, ...fields} = read.input;
+    // The default time is left to the outbox, so that a retry is the same request.
+    if (!received.isDefault) fields.receivedAt = toIso(received.at);
+    await onSending?.();
+    const {reply} = editing
+      ? await save('updateDelivery', fields, editing.opened)
+      : await save('createDelivery', {id, ...fields});
+    await onSaved?.();
+    navigation.goBack();
+    announce('Delivery saved', {
+      reply,
+      items: [...known.items.values()],
+      before: editing && receiptOf(editing.opened),
+      after: {receivedAt: received.at, lines: fields.lines},
+    });
+  }
+
+  return (
+    <FormPage
+      title={editing ? 'Edit delivery' : 'Register delivery'}
+      dirty={dirty}
+      saveDisabled={!arrival.ready}
+      onSave={submit}
+      summary={
+        <>
+          {tried && read.problem ? (
+            <Text variant="label" tone="negative" aria-live="polite">
+              {read.problem}
+            </Text>
+          ) : null}
+          <KeyValue strong label="Total" value={format.money(read.total)} />
+        </>
+      }>
+      {notice}
+      <SupplierField
+        value={values.supplier}
+        error={errors.supplier}
+        deliveries={known.purchasing.lastDeliveries}
+        onChange={supplier => onChange({supplier})}
+      />
+      <DateField
+        label="Date"
+        value={values.date}
+        max={format.today}
+        error={errors.date}
+        onChange={date => onChange({date})}
+      />
+      <LinesField
+        values={values}
+        known={known}
+        error={errors.lines}
+        showErrors={tried}
+        onChange={onChange}
+      />
+      <MoneyField
+        signed
+        label="Other charges"
+        hint="Tax or freight, or a discount with a minus"
+        value={values.otherCharges}
+        error={errors.otherCharges}
+        onChange={otherCharges => onChange({otherCharges})}
+      />
+      <PhotoField
+        label="Invoice photo"
+        value={values.photoUrl}
+        onChange={photoUrl => onChange({photoUrl})}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,132 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {
+  Button,
+  confirmDiscard,
+  EmptyState,
+  Notice,
+  Page,
+  Spinner,
+  useFormat,
+} from '../../../components';
+import {useDraft, useRead} from '../../../store';
+import {
+  isBlank,
+  newValues,
+  type DeliveryValues,
+  type Known,
+  type Order,
+} from '../form/values';
+import {DeliveryEditor} from './DeliveryEditor';
+
+/** `sent` marks a draft whose save was begun, and so may have gone through. */
+type Draft = DeliveryValues & {sent?: boolean};
+
+const DRAFT = 'delivery';
+
+interface Props {
+  order: Order;
+  known: Known;
+}
+
+/** Every change is kept on the device, so leaving loses nothing and needs no question. */
+function DraftedForm({
+  order,
+  known,
+  draft,
+}: Props & {draft?: Draft}): ReactElement {
+  const {today} = useFormat();
+  const {keepDraft, clearDraft} = useDraft<Draft>(DRAFT);
+  const [initial] = useState<Draft>(() =>
+    draft
+      ? {...draft, lines: draft.lines.filter(l => known.items.has(l.itemId))}
+      : newValues(order, known, today),
+  );
+  const [values, setValues] = useState(initial);
+  const [keepFailed, setKeepFailed] = useState(false);
+  const sent = useRef(initial.sent);
+
+  useEffect(() => {
+    if (values === initial) return;
+    (isBlank(values)
+      ? clearDraft()
+      : keepDraft({...values, sent: sent.current})
+    ).then(
+      () => setKeepFailed(false),
+      () => setKeepFailed(true),
+    );
+  }, [values, initial, keepDraft, clearDraft]);
+
+  function markSent(): Promise<void> {
+    sent.current = true;
+    return keepDraft({...values, sent: true});
+  }
+
+  async function startAgain(): Promise<void> {
+    if (await confirmDiscard()) setValues(newValues({}, known, today));
+  }
+
+  return (
+    <DeliveryEditor
+      key={values.id}
+      values={values}
+      onChange={changes => setValues(old => ({...old, ...changes}))}
+      known={known}
+      dirty={keepFailed}
+      onSending={markSent}
+      onSaved={clearDraft}
+      notice={
+        values.id === draft?.id && (
+          <Notice
+            message="This is your unfinished delivery."
+            action={{label: 'Start again', onPress: startAgain}}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Opens the unfinished delivery if there is one, and asks before an order takes its place. */
+export function NewDelivery({order, known}: Props): ReactElement {
+  const [draft] = useState(useDraft<Draft>(DRAFT).draft);
+  const [start, setStart] = useState<'draft' | 'fresh'>();
+  const booked = useRead(
+    'getDelivery',
+    draft?.sent && !start ? {id: draft.id} : null,
+  );
+
+  if (start) {
+    return (
+      <DraftedForm
+        {...{order, known}}
+        draft={start === 'draft' ? draft : undefined}
+      />
+    );
+  }
+  const asking = draft && !booked.isPending && !booked.data && order.lines;
+  if (!asking && !booked.isPending) {
+    setStart(draft && !booked.data ? 'draft' : 'fresh');
+  }
+  return (
+    <Page title="Register delivery">
+      {asking ? (
+        <>
+          <EmptyState
+            icon="edit-note"
+            title="You have an unfinished delivery"
+            message={draft.supplier && `It is from ${draft.supplier}.`}
+          />
+          <Button label="Continue it" onPress={() => setStart('draft')} />
+          <Button
+            destructive
+            variant="outline"
+            label="Replace it with this order"
+            onPress={() => setStart('fresh')}
+          />
+        </>
+      ) : (
+        <Spinner />
+      )}
+    </Page>
+  );
+}

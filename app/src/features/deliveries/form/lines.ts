@@ -1,0 +1,158 @@
+import {
+  bulkMeasure,
+  currencyDigits,
+  Exact,
+  field,
+  LIMITS,
+  maxPrice,
+  measureToEnter,
+  priceLine,
+  refuse,
+  toMajor,
+  toInputText,
+  type DeliveryLine,
+  type Measure,
+  type Parsed,
+  type StockItem,
+  type Unit,
+} from '@coffee/domain';
+import type {Format} from '../../../components';
+import {separator} from '../../../utils/locale';
+import {newId} from '../../../utils/newId';
+
+/** One line of the form, as typed. */
+export interface LineValues {
+  key: string;
+  itemId: string;
+  measure: Measure;
+  /** A number of measures. */
+  qty: string;
+  /** The price or the total, whichever was typed last. The other is worked out from it. */
+  typed?: {field: 'price' | 'total'; text: string};
+  /** An earlier cost, unrounded, which stands until something is typed. */
+  unitCost?: number;
+}
+
+export type LineErrors = Partial<Record<'qty' | 'price' | 'total', string>>;
+
+export interface ReadLine {
+  /** What the two money fields show. */
+  price: string;
+  total: string;
+  /** Known as soon as a price is, even without a quantity. */
+  unitCost?: number;
+  /** Missing while there are errors. */
+  line?: DeliveryLine;
+  errors: LineErrors;
+}
+
+const EXTRA_PRICE_DIGITS = 4;
+
+/** A line with the pack and price of an earlier one. */
+export function presetLine(
+  item: Pick<StockItem, 'id' | 'unit' | 'packs'>,
+  last: DeliveryLine | undefined,
+  qty?: number,
+): LineValues {
+  const measure = measureToEnter(item, last?.pack, qty);
+  return {
+    key: newId(),
+    itemId: item.id,
+    measure,
+    qty:
+      qty === undefined
+        ? ''
+        : toInputText(new Exact(qty).div(measure.qty), separator),
+    unitCost: last?.unitCost,
+  };
+}
+
+/** A saved line to edit. The invoice's total stands when its quantity is corrected. */
+export const savedLine = (
+  line: DeliveryLine,
+  unit: Unit,
+  format: Format,
+): LineValues => ({
+  ...presetLine(
+    {id: line.itemId, unit, packs: line.pack ? [line.pack] : []},
+    line,
+    line.qty,
+  ),
+  typed: {field: 'total', text: format.moneyText(line.total)},
+});
+
+/** The measure to quote a line's price in: a gram or a millilitre is too small to read. */
+export const quotedMeasure = (
+  measure: Measure | null,
+  {unit}: Pick<StockItem, 'unit'>,
+): Measure => (measure && measure.name !== unit ? measure : bulkMeasure(unit));
+
+function priceText(cost: number, measure: Measure, currency: string): string {
+  const digits = currencyDigits(currency);
+  const price = toMajor(
+    new Exact(cost).times(measure.qty),
+    currency,
+  ).toDecimalPlaces(digits + EXTRA_PRICE_DIGITS);
+  return toInputText(price, separator, Math.max(digits, price.decimalPlaces()));
+}
+
+function checked(
+  parsed: Parsed<number>,
+  rule: typeof field.quantity,
+): Parsed<number> {
+  const issue = parsed.ok && rule.safeParse(parsed.value).error?.issues[0];
+  return issue ? refuse(issue.message) : parsed;
+}
+
+function readCost(
+  {typed, unitCost, measure}: LineValues,
+  format: Format,
+): Parsed<{unitCost?: number; total?: number}> {
+  if (!typed && unitCost !== undefined) return {ok: true, value: {unitCost}};
+  if (!typed?.text.trim()) return refuse('Enter the price or the total');
+  if (typed.field === 'total') {
+    const total = checked(format.parseMoney(typed.text), field.amount);
+    return total.ok ? {ok: true, value: {unitCost, total: total.value}} : total;
+  }
+  const price = format.parsePrice(typed.text);
+  if (!price.ok) return price;
+  const cost = checked(
+    {ok: true, value: price.value.div(measure.qty).toNumber()},
+    field.unitCost,
+  );
+  return cost.ok ? {ok: true, value: {unitCost: cost.value}} : cost;
+}
+
+export function readLine(values: LineValues, format: Format): ReadLine {
+  const {itemId, measure, typed} = values;
+  const qty = values.qty.trim()
+    ? checked(format.parseQuantity(values.qty, measure.qty), field.quantity)
+    : refuse('Enter a quantity');
+  const cost = readCost(values, format);
+  const line =
+    qty.ok && cost.ok
+      ? priceLine({itemId, qty: qty.value, pack: measure, ...cost.value})
+      : undefined;
+  const quoted = cost.ok && typed?.field !== 'total' ? cost.value : undefined;
+  const unitCost = (line ?? quoted)?.unitCost;
+
+  const errors: LineErrors = {};
+  if (!qty.ok) errors.qty = qty.message;
+  if (!cost.ok) errors[typed?.field ?? 'total'] = cost.message;
+  else if ((unitCost ?? 0) > maxPrice(format.currency)) {
+    errors.price = 'This price is too high';
+  } else if ((line?.total ?? 0) > LIMITS.amount) {
+    errors.total = 'This amount is too large';
+  }
+  return {
+    price:
+      unitCost === undefined
+        ? ''
+        : priceText(unitCost, measure, format.currency),
+    total: line ? format.moneyText(line.total) : '',
+    ...(typed && {[typed.field]: typed.text}),
+    unitCost,
+    line: Object.keys(errors).length === 0 ? line : undefined,
+    errors,
+  };
+}

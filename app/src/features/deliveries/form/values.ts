@@ -1,0 +1,153 @@
+import {
+  deliveryInput,
+  deliveryTotal,
+  fieldErrors,
+  lastDeliveryFrom,
+  lastPurchaseOf,
+  totalProblem,
+  type Delivery,
+  type DeliveryInput,
+  type Purchasing,
+  type StockItem,
+} from '@coffee/domain';
+import type {Format} from '../../../components';
+import {newId} from '../../../utils/newId';
+import {presetLine, readLine, savedLine, type LineValues} from './lines';
+
+/** The form as typed, which is also its draft. */
+export interface DeliveryValues {
+  /** Made with the form, so that a draft that was already sent cannot be booked twice. */
+  id: string;
+  supplier: string;
+  date: string;
+  lines: LineValues[];
+  otherCharges: string;
+  photoUrl: string | null;
+}
+
+/** What the form is filled from. */
+export interface Known {
+  items: ReadonlyMap<string, StockItem>;
+  purchasing: Purchasing;
+}
+
+export type Order = NonNullable<StackRoutes['DeliveryForm']>;
+
+export const isBlank = (values: DeliveryValues): boolean =>
+  !values.supplier.trim() &&
+  values.lines.length === 0 &&
+  !values.otherCharges.trim() &&
+  !values.photoUrl;
+
+const chargesText = ({otherCharges}: Delivery, format: Format): string =>
+  otherCharges === 0 ? '' : format.moneyText(otherCharges);
+
+/** A new delivery, empty or from a suggested order. */
+export function newValues(
+  {supplier = '', lines = []}: Order,
+  {items, purchasing}: Known,
+  today: string,
+): DeliveryValues {
+  return {
+    id: newId(),
+    supplier,
+    date: today,
+    lines: lines.flatMap(({itemId, qty}) => {
+      const item = items.get(itemId);
+      const last = lastPurchaseOf(purchasing, itemId, supplier);
+      return item ? presetLine(item, last, qty) : [];
+    }),
+    otherCharges: '',
+    photoUrl: null,
+  };
+}
+
+export const savedValues = (
+  delivery: Delivery,
+  {items}: Known,
+  format: Format,
+): DeliveryValues => ({
+  id: delivery.id,
+  supplier: delivery.supplier,
+  date: delivery.date,
+  lines: delivery.lines.map(line =>
+    savedLine(line, items.get(line.itemId)?.unit ?? 'pcs', format),
+  ),
+  otherCharges: chargesText(delivery, format),
+  photoUrl: delivery.photoUrl,
+});
+
+/** The lines and charges of an earlier delivery, less any item archived since. */
+export const repeatedValues = (
+  delivery: Delivery,
+  {items}: Known,
+  format: Format,
+): Partial<DeliveryValues> => ({
+  supplier: delivery.supplier,
+  lines: delivery.lines.flatMap(line => {
+    const item = items.get(line.itemId);
+    return item && !item.archived ? presetLine(item, line, line.qty) : [];
+  }),
+  otherCharges: chargesText(delivery, format),
+});
+
+export interface ReadDelivery {
+  /** The running total of what can be read so far. */
+  total: number;
+  errors: Partial<Record<keyof DeliveryValues, string>>;
+  /** The first thing to mend, in words that stand alone. */
+  problem?: string;
+  /** Missing while there is a problem. */
+  input?: DeliveryInput;
+}
+
+export function readDelivery(
+  values: DeliveryValues,
+  {items, purchasing}: Known,
+  format: Format,
+): ReadDelivery {
+  const read = values.lines.map(line => readLine(line, format));
+  const lines = read.flatMap(({line}) => line ?? []);
+  const charges = format.parseMoney(values.otherCharges.trim() || '0');
+  const otherCharges = charges.ok ? charges.value : 0;
+  const usual = lastDeliveryFrom(purchasing, values.supplier);
+  const parsed = deliveryInput.safeParse({
+    ...values,
+    // An earlier spelling is kept, so that one supplier reads the same everywhere.
+    supplier:
+      usual && usual.id !== values.id ? usual.supplier : values.supplier,
+    lines,
+    otherCharges,
+  });
+
+  const errors: ReadDelivery['errors'] = parsed.error
+    ? fieldErrors(parsed.error)
+    : {};
+  if (values.date > format.today) {
+    errors.date = 'A delivery cannot be dated in the future';
+  }
+  if (!charges.ok) errors.otherCharges = charges.message;
+  const unread = read.findIndex(({line}) => !line);
+  const tooMuch = totalProblem(lines, otherCharges);
+  if (unread >= 0) delete errors.lines;
+  else if (tooMuch) errors[tooMuch.field] ??= tooMuch.message;
+
+  const problem = [
+    ['Supplier', errors.supplier],
+    ['Date', errors.date],
+    [
+      items.get(values.lines[unread]?.itemId ?? '')?.name ?? 'Item',
+      Object.values(read[unread]?.errors ?? {})[0],
+    ],
+    ['Items', errors.lines],
+    ['Other charges', errors.otherCharges],
+  ]
+    .find(([, message]) => message)
+    ?.join(': ');
+  return {
+    total: deliveryTotal(lines, otherCharges),
+    errors,
+    problem,
+    input: problem ? undefined : parsed.data,
+  };
+}
