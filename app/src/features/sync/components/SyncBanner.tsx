@@ -1,8 +1,9 @@
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Icon, Text, Touchable, type IconName} from '../../../components';
-import {useOnline, useSession, useWaitingEdits} from '../../../store';
+import {useOnline, useOptionalShop, useWaitingEdits} from '../../../store';
 import {useLastUpdated} from '../../../store/lastUpdated';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
@@ -17,6 +18,8 @@ interface Message {
   detail?: string;
   icon: IconName;
   tone: Tone;
+  /** Whether a tap leads to the waiting edits. */
+  opens: boolean;
 }
 
 const edits = (count: number): string => plural(count, 'edit');
@@ -37,6 +40,9 @@ function useMessage(): Message | undefined {
   const online = useOnline();
   const updated = useLastUpdated(!online);
   const all = useWaitingEdits();
+  const listed = useRoute().name === 'WaitingEdits';
+  const inShop = useOptionalShop() !== undefined;
+  const opens = all.length > 0 && inShop && !listed;
   const stuck = all.filter(edit => edit.problem).length;
   const queued = all.length - stuck;
   const slow = useLasting(queued > 0);
@@ -49,24 +55,25 @@ function useMessage(): Message | undefined {
       detail: [waiting, attention].filter(Boolean).join(', '),
       icon: 'cloud-off',
       tone: 'warning',
+      opens,
     };
   }
+  if (listed) return undefined;
   if (attention) {
     return {
       title: attention,
       detail: waiting,
       icon: 'error-outline',
-      tone: 'negative',
+      tone: 'negative', opens,
     };
   }
   if (!slow) return undefined;
-  return {title: `Sending ${edits(queued)}`, icon: 'sync', tone: 'accent'};
+  return {title: `Sending ${edits(queued)}`, icon: 'sync', tone: 'accent', opens};
 }
 
-function Strip({title, detail, icon, tone}: Message): ReactElement {
+function Strip({title, detail, icon, tone, opens}: Message): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const opens = useWaitingEdits().length > 0;
   const content = (
     <>
       <Icon name={icon} tone={tone} size={20} />
@@ -96,7 +103,8 @@ function Strip({title, detail, icon, tone}: Message): ReactElement {
   );
 }
 
-function SlidingBanner(): ReactElement {
+/** Slides out under the header while the server is away or edits are waiting. */
+export function SyncBanner(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const message = useMessage();
@@ -122,11 +130,6 @@ function SlidingBanner(): ReactElement {
       )}
     </Animated.View>
   );
-}
-
-/** Slides out under the header while the server is away or edits are waiting. */
-export function SyncBanner(): ReactElement | null {
-  return useSession().signedIn ? <SlidingBanner /> : null;
 }
 
 const useStyles = themedStyles(() => ({

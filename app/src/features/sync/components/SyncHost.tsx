@@ -4,6 +4,7 @@ import {Sheet, Text} from '../../../components';
 import type {Edit} from '../../../services/sync/edit';
 import {useWaitingEdits} from '../../../store';
 import {useWorkspace} from '../../../store/session';
+import {dismissToast} from '../../../utils/toast';
 import {useAlerts} from '../useAlerts';
 import {useWords} from '../useWords';
 import {subjectOf, wordingOf} from '../wording';
@@ -17,7 +18,11 @@ function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
   const words = useWords(edit);
   const [due, setDue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDue(true), AFTER_FORM);
+    const timer = setTimeout(() => {
+      // The form has just said "saved", which is not yet so.
+      dismissToast();
+      setDue(true);
+    }, AFTER_FORM);
     return () => clearTimeout(timer);
   }, []);
   if (!due) return null;

@@ -11,6 +11,7 @@ const item = (
   icon: 'inventory-2',
   action,
   subject: ({name}) => name,
+  openForm: (navigation, id) => navigation.navigate('ItemForm', {id}),
   facts: ({name, unit, minLevel = 0, packs = [], archived = false}) => [
     {label: 'Name', text: name},
     {label: 'Unit', text: unit},
