@@ -1,0 +1,140 @@
+import {readFile} from 'node:fs/promises';
+import {stockOf, workbook} from '../../server/test/spreadsheets/files';
+import {
+  button,
+  checkScreen,
+  dialog,
+  expect,
+  figure,
+  pick,
+  radio,
+  test,
+  text,
+  textbox,
+} from '../support';
+
+async function chooseFile(page, content, name = 'stock.csv') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose file').click();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({name, mimeType: 'text/csv', buffer});
+}
+
+const openImport = page =>
+  button(page, /Import from a spreadsheet/)
+    .first()
+    .click();
+
+test('a till’s export is checked, corrected and imported', async ({
+  page,
+  open,
+  shop,
+}) => {
+  await shop.addItem({name: 'Sugar', unit: 'g'});
+  await open('Stock');
+  await openImport(page);
+  await checkScreen(page, 'import-start');
+  await chooseFile(page, '%PDF-1.7', 'invoice.pdf');
+  await expect(text(page, /not a CSV/)).toBeVisible();
+  await chooseFile(
+    page,
+    [
+      'Handle,Name,Option 1 value,Cost,Track stock,In stock [Main],Low stock [Main]',
+      'syrup,Barista syrup in the large glass bottle,Vanilla,4.50,Y,5,2',
+      'syrup,,Caramel,4.75,Y,-2,',
+      'latte,Latte,,0.80,N,,',
+      'beans,Beans,,18.00,Y,2.5,1',
+      'cups,Cups,,0.08,Y,lots,',
+      'sugar,Sugar,,1.00,Y,3,',
+    ].join('\n'),
+  );
+  await expect(text(page, 'Balance: “lots” is not a number')).toBeVisible();
+  await checkScreen(page, 'import-preview');
+
+  await button(page, /^Beans/).click();
+  await radio(page, 'kg').click();
+  await checkScreen(page, 'import-row');
+  await button(page, 'Use this row').click();
+  await expect(button(page, /^Beans.*2,500 g/)).toBeVisible();
+
+  await button(page, 'Import 3 items').click();
+  await button(dialog(page, 'Leave out 1 row?'), 'Go back').click();
+  await button(page, /^Cups/).click();
+  await textbox(page, 'Balance').fill('1,200');
+  await button(page, 'Use this row').click();
+  await expect(figure(page, 'Stock value: €154.00')).toBeVisible();
+  await button(page, 'Import 4 items').click();
+
+  await expect(text(page, 'Imported 4 items')).toBeVisible();
+  await expect(button(page, 'Register delivery')).toBeVisible();
+  await expect(button(page, /^Beans.*2,500 g/)).toBeVisible();
+  expect(await stockOf(shop)).toMatchObject([
+    {balance: -2},
+    {balance: 5},
+    {name: 'Beans', unit: 'g', balance: 2500, minLevel: 1000, value: 4500},
+    {name: 'Cups', balance: 1200},
+    {name: 'Sugar', balance: 0},
+  ]);
+});
+
+test('an empty shop takes a workbook once its columns are chosen', async ({
+  page,
+  open,
+  shop,
+}) => {
+  await open('Stock');
+  await openImport(page);
+  const sheets = {
+    Zapasy: [
+      ['Tovar', 'Mera', 'Balenie', 'Cena'],
+      ['Cheddar', 'grams', 500, 7.45],
+    ],
+    Notes: [['Ask about oat milk']],
+  };
+  await chooseFile(page, await workbook(sheets), 'stock.xlsx');
+  await expect(button(page, 'Nothing new to import')).toBeDisabled();
+  await checkScreen(page, 'import-unknown');
+  await button(page, 'Choose columns').click();
+  await pick(page, 'Name', 'Tovar');
+  await pick(page, 'Unit', 'Mera');
+  await pick(page, 'Pack size', 'Balenie');
+  await pick(page, 'Cost', 'Cena');
+  await checkScreen(page, 'import-columns');
+  await button(page, 'Done').click();
+  await expect(text(page, /€14.90 \/ kg · pack of 500 g/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await page.route('**/confirm*', route => route.abort(), {times: 1});
+  await button(page, 'Import 1 item').click();
+  await button(page, 'Retry').last().click();
+  await expect(text(page, 'Imported 1 item')).toBeVisible();
+  expect(await stockOf(shop)).toMatchObject([{name: 'Cheddar', avgCost: 1.49}]);
+});
+
+test.describe('export', () => {
+  test.use({serverOptions: {now: '2026-03-10T09:00:00Z'}});
+
+  test('the month’s transactions download', async ({page, open, shop}) => {
+    const expense = {amount: 1250, category: 'Café', note: '=1+1'};
+    await shop.create('createExpense', {...expense, date: '2026-03-02'});
+    await shop.create('createExpense', {...expense, date: '2026-02-28'});
+    await open();
+    await button(page, 'Settings').click();
+    await button(page, /^Export/).click();
+    await checkScreen(page, 'export');
+    await pick(page, 'Write numbers as', '12,50');
+    const started = page.waitForEvent('download');
+    await button(page, 'Export CSV').click();
+    const download = await started;
+    expect(download.suggestedFilename()).toBe(
+      'transactions_2026-03-01_2026-03-31.csv',
+    );
+    const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
+    expect(lines).toEqual([
+      expect.stringMatching(/^\uFEFFDate;/),
+      "2026-03-02;;expense;-12,50;EUR;Café;'=1+1;;",
+      '',
+    ]);
+  });
+});
