@@ -38,7 +38,9 @@ export function Problem({
       <Notice tone="warning" message={reasonOf(edit)} />
       {conflict ? (
         <Versions
-          rows={compare(edit, words).filter(row => row.differs || row.mine !== NONE)}
+          rows={compare(edit, words).filter(
+            row => row.differs || row.mine !== NONE,
+          )}
           mineLabel={isDelete(edit) ? 'When you deleted it' : 'Yours'}
         />
       ) : (

@@ -64,11 +64,17 @@ function useMessage(): Message | undefined {
       title: attention,
       detail: waiting,
       icon: 'error-outline',
-      tone: 'negative', opens,
+      tone: 'negative',
+      opens,
     };
   }
   if (!slow) return undefined;
-  return {title: `Sending ${edits(queued)}`, icon: 'sync', tone: 'accent', opens};
+  return {
+    title: `Sending ${edits(queued)}`,
+    icon: 'sync',
+    tone: 'accent',
+    opens,
+  };
 }
 
 function Strip({title, detail, icon, tone, opens}: Message): ReactElement {
