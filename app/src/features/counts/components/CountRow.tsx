@@ -90,7 +90,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: space.sm,
   },
-  name: {flexGrow: 100, flexShrink: 1, flexBasis: 120},
+  name: {flexGrow: 100, maxWidth: '100%'},
   nameAbove: {
     width: '100%',
     flexDirection: 'row',

@@ -12,14 +12,13 @@ import {
   ListPage,
   ListRow,
   Notice,
-  StatusChip,
+  WaitingChip,
   useFormat,
 } from '../../../components';
 import {useAll, useRead, type Marked} from '../../../store';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {toneOfSign} from '../../../utils/theme';
-import {WAITING} from '../../stock/components/ItemChips';
 
 const HEADINGS: Record<CountOutcome, string> = {
   short: 'Short, biggest loss first',
@@ -50,7 +49,7 @@ function Totals({count}: {count: Marked<InventorySession>}): ReactElement {
           value={format.signedMoney(variance)}
           tone={toneOfSign(variance)}
           note={`${format.dayTime(finishedAt ?? startedAt)} · ${format.number(countedCount)} of ${format.number(itemCount)} counted`}>
-          {count.waiting && <StatusChip {...WAITING} />}
+          {count.waiting && <WaitingChip />}
         </FigureCard>
         {side('Short', 'short')}
         {side('Over', 'over')}

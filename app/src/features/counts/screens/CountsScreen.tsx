@@ -6,13 +6,13 @@ import {
   ListRow,
   Row,
   StatusChip,
+  WaitingChip,
   UnderlinedTabs,
   useFormat,
 } from '../../../components';
 import {useAll, usePaged, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
-import {WAITING} from '../../stock/components/ItemChips';
 
 const ORDERS = [
   {value: false, label: 'Newest'},
@@ -42,7 +42,7 @@ function SessionRow({count}: {count: Marked<InventorySession>}): ReactElement {
           {corrected && (
             <StatusChip label="Corrected" icon="history" tone="muted" />
           )}
-          {waiting && <StatusChip {...WAITING} />}
+          {waiting && <WaitingChip />}
         </Row>
       )}
     </ListRow>

@@ -33,12 +33,12 @@ export const BalanceChart = memo(function BalanceChart({
         <Text bold role="heading" aria-level={2}>
           Balance by day, {unit}
         </Text>
-        <FilterChips
-          label="Chart range"
-          options={RANGES}
-          value={range}
-          onChange={setRange}
-        />
+        {minLevel > 0 && (
+          <Text
+            variant="caption"
+            bold
+            tone="warning">{`- - Min. ${minimum}`}</Text>
+        )}
       </Row>
       <View style={styles.plot}>
         <LoadState query={query}>
@@ -56,15 +56,17 @@ export const BalanceChart = memo(function BalanceChart({
               formatValue={value =>
                 format.number(value, {maximumFractionDigits: 3})
               }
-              level={
-                minLevel > 0
-                  ? {value: minLevel, label: `Min. ${minimum}`}
-                  : undefined
-              }
+              level={minLevel > 0 ? {value: minLevel, label: ''} : undefined}
             />
           )}
         </LoadState>
       </View>
+      <FilterChips
+        label="Chart range"
+        options={RANGES}
+        value={range}
+        onChange={setRange}
+      />
     </Card>
   );
 });

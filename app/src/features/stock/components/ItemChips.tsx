@@ -1,14 +1,8 @@
 import type {StockItem} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Row, StatusChip, type Status} from '../../../components';
+import {Row, StatusChip, WaitingChip} from '../../../components';
 import type {Marked} from '../../../store';
 import type {TextTone} from '../../../utils/theme';
-
-export const WAITING: Status = {
-  label: 'Waiting',
-  icon: 'schedule',
-  tone: 'muted',
-};
 
 export function balanceTone({balance, low, archived}: StockItem): TextTone {
   if (balance < 0) return 'negative';
@@ -32,7 +26,7 @@ export function ItemChips({
         )
       )}
       {archived && <StatusChip label="Archived" icon="archive" tone="muted" />}
-      {waiting && <StatusChip {...WAITING} />}
+      {waiting && <WaitingChip />}
     </Row>
   );
 }

@@ -7,12 +7,17 @@ import {
   type Unit,
 } from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {ListRow, StatusChip, Text, useFormat} from '../../../components';
+import {
+  ListRow,
+  StatusChip,
+  WaitingChip,
+  Text,
+  useFormat,
+} from '../../../components';
 import type {Marked} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {describeMovement} from '../wording';
-import {WAITING} from './ItemChips';
 
 const SOURCES = {
   delivery: 'DeliveryDetail',
@@ -90,7 +95,7 @@ export function MovementRow({
           tone="muted"
         />
       )}
-      {movement.waiting && <StatusChip {...WAITING} />}
+      {movement.waiting && <WaitingChip />}
     </ListRow>
   );
 }

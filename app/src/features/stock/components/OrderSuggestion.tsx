@@ -74,7 +74,7 @@ export function OrderSuggestion({order, typed, onType}: Props): ReactElement {
             <Text bold>{line.item.name}</Text>
             <Text variant="label" tone={qty.ok ? 'muted' : 'negative'}>
               {qty.ok
-                ? `${format.quantity(line.item.balance, line.item.unit)} now, ${format.signedQuantity(qty.value, line.item.unit)}`
+                ? `Adds ${format.quantity(qty.value, line.item.unit)}`
                 : qty.message}
             </Text>
           </View>
@@ -125,7 +125,7 @@ export function OrderSuggestion({order, typed, onType}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: {flexGrow: 100, flexShrink: 1, flexBasis: 120},
+  name: {flexGrow: 100, maxWidth: '100%'},
   count: {flexGrow: 1, flexBasis: 116},
   buttons: {paddingTop: space.xs},
   button: {flexGrow: 1, maxWidth: '100%'},

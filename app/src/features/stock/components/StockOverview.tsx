@@ -91,6 +91,7 @@ export function StockOverview({
       </Card>
       <Row wrap>
         <Button
+          variant={items.length > 0 ? 'solid' : 'outline'}
           icon="add"
           label="Register delivery"
           style={layout.whole}
@@ -122,7 +123,7 @@ const useStyles = themedStyles(colors => ({
   shortcut: {
     flexGrow: 1,
     minHeight: size.target,
-    minWidth: size.target,
+    minWidth: 60,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,

@@ -2,12 +2,12 @@ import type {StockReport} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
   Button,
-  FilterChips,
   ListPage,
   ListRow,
   PeriodSelector,
   SectionHeading,
   Sheet,
+  UnderlinedTabs,
   useFormat,
   usePeriod,
 } from '../../../components';
@@ -74,7 +74,7 @@ export function StockReportScreen(): ReactElement {
             {!!lines?.length && (
               <>
                 <SectionHeading title="By item" />
-                <FilterChips
+                <UnderlinedTabs
                   label="Show for each item"
                   options={RANKINGS}
                   value={ranking.value}

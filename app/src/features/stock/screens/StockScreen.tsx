@@ -51,7 +51,6 @@ export function StockScreen(): ReactElement {
   if (items?.length === 0) {
     return (
       <Page onRefresh={query.refetch}>
-        <StockOverview items={items} />
         <EmptyState
           icon="inventory-2"
           title="No stock items yet"
@@ -59,6 +58,7 @@ export function StockScreen(): ReactElement {
           action={addItem}
         />
         <Button variant="plain" {...importItems} />
+        <StockOverview items={items} />
       </Page>
     );
   }
