@@ -13,7 +13,7 @@ const subscribe = (notify: () => void): (() => void) =>
 function oldestInUse(): number {
   return Math.min(
     ...cache
-      .findAll({type: 'active'})
+      .findAll({type: 'active', predicate: ({meta}) => !!meta?.read})
       .map(query => (query.state.data as Snapshot | undefined)?.at || Infinity),
   );
 }
