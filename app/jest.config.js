@@ -35,7 +35,7 @@ module.exports = {
   maxWorkers: 2,
   projects: [
     project('ios', []),
-    // The sync engine has no platform in it, so once is enough.
-    project('android', ['/test/sync/']),
+    // These do not depend on the preset, so once is enough.
+    project('android', ['/test/sync/', '/test/native/']),
   ],
 };

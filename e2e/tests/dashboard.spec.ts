@@ -36,3 +36,59 @@ test('the dashboard follows orders as they arrive, and opens them', async ({
   await expect(figure(page, 'Completed: Today, 11:00')).toBeVisible();
   await checkScreen(page, 'order');
 });
+
+test('the open shift and new negative feedback show live', async ({
+  page,
+  open,
+  shop,
+  server,
+}) => {
+  const {id: staffId} = await shop.create('createStaff', {displayName: 'Mia'});
+  await open();
+  await expect(figure(page, 'Negative feedback: 0')).toBeVisible();
+  await shop.call('sendShifts', {
+    body: {
+      shifts: [
+        {id: 's1', staffId, openedAt: '2026-03-11T06:30:00Z', cashOpen: 10000},
+      ],
+    },
+  });
+  const order = await shop.sell(await shop.addProduct());
+  await shop.call('sendFeedback', {
+    body: {
+      feedback: [
+        {
+          id: 'f1',
+          orderId: order.id,
+          rating: 2,
+          createdAt: '2026-03-11T10:00:00Z',
+        },
+      ],
+    },
+  });
+  await expect(button(page, 'Open shift: Mia, Since 07:30')).toBeVisible();
+  await expect(figure(page, 'Negative feedback: 1')).toBeVisible();
+
+  server.clock.set('2026-03-11T23:30:00Z');
+  await button(page, 'Refresh').click();
+  await expect(
+    button(page, 'Open shift: Mia, Since 07:30 (Yesterday), Not closed'),
+  ).toBeVisible();
+  await expect(figure(page, 'Revenue: €0.00')).toBeVisible();
+  await checkScreen(page, 'dashboard-shift');
+});
+
+test('the browser’s Back closes a sheet, then a screen, and stays in the app', async ({
+  page,
+  open,
+}) => {
+  await open();
+  await button(page, 'Orders: 0').click();
+  await page.getByRole('radio', {name: 'Custom'}).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(heading(page, 'Orders')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Orders: 0')).toBeVisible();
+});

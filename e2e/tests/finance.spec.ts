@@ -65,7 +65,7 @@ test('bad input is named beside its field, and typed text is not lost unasked', 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await expect(textbox(page, 'Amount')).toHaveValue('1.234,50');
-  await button(page, 'Back').click();
+  await page.goBack();
   await button(page, 'Discard').click();
   await expect(figure(page, 'Net: €0.00')).toBeVisible();
   expect(await expenses(shop)).toEqual([]);

@@ -9,6 +9,7 @@ import {SyncHost} from '../features/sync/components/SyncHost';
 import {selectShop, useOptionalShop, useSession} from '../store';
 import type {StackParams} from '../utils/navigation';
 import {useColors} from '../utils/theme';
+import {BrowserBack} from './BrowserBack';
 import {FocusedOnly} from './FocusedOnly';
 import {MainTabs} from './MainTabs';
 import {screens} from './screens';
@@ -69,6 +70,7 @@ export function RootStack(): ReactElement {
             );
           })}
         </Stack.Navigator>
+        <BrowserBack />
         {shopId ? <SyncHost /> : null}
         {signedIn && <LinkFollowUp />}
       </NavigationContainer>

@@ -40,6 +40,7 @@ jest.mock('expo-localization', () => {
     getCalendars: () => [{timeZone: 'Europe/Berlin'}],
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-font', () => ({useFonts: () => [true], isLoaded: () => true}));
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),

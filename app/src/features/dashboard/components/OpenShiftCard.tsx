@@ -1,11 +1,13 @@
-import type {Shift} from '@coffee/domain';
+import {isNotClosed, type Shift} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {FigureCard, useFormat} from '../../../components';
+import {useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 
 export function OpenShiftCard({shift}: {shift: Shift | null}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
+  const {now} = useShop();
   if (!shift) {
     return (
       <FigureCard
@@ -28,7 +30,7 @@ export function OpenShiftCard({shift}: {shift: Shift | null}): ReactElement {
       value={shift.staffName}
       note={since}
       status={
-        shift.notClosed
+        isNotClosed(shift, now())
           ? {label: 'Not closed', icon: 'warning-amber', tone: 'warning'}
           : undefined
       }

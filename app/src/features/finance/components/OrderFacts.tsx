@@ -7,7 +7,7 @@ import {
   StatusChip,
   useFormat,
 } from '../../../components';
-import {useRead} from '../../../store';
+import {useAll, useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {orderStatuses, paymentMethods} from '../wording';
 import {OrderLines} from './OrderLines';
@@ -16,10 +16,12 @@ export function OrderFacts({id}: {id: string}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const query = useRead('getOrder', {id});
+  const staff = useAll('listStaff').data;
   return (
     <LoadState query={query}>
       {order => {
         const {shiftId, completedAt, refundedAt} = order;
+        const barista = staff?.find(one => one.id === order.staffId);
         return (
           <>
             <OrderLines order={order} />
@@ -39,6 +41,9 @@ export function OrderFacts({id}: {id: string}): ReactElement {
                 label="Payment"
                 value={paymentMethods[order.paymentMethod]}
               />
+              {barista && (
+                <KeyValue label="Barista" value={barista.displayName} />
+              )}
               <KeyValue label="Order" value={order.id} />
             </Card>
             {shiftId && (
