@@ -18,6 +18,10 @@ const isRefundBooked = (order?: OrderRow): boolean =>
   order.completedAt !== null &&
   order.refundedAt !== null;
 
+/** Led by its time, so that new ids fall at the end of the index and not all over it. */
+const paymentId = (type: string, at: number, orderId: string): string =>
+  `${type}:${at.toString(36)}:${orderId}`;
+
 /** Takes in a batch of orders, booking each sale, refund and write-off exactly once. */
 export async function takeOrders(
   scope: WriteScope,
@@ -65,7 +69,7 @@ export async function takeOrders(
     if (ingredients) {
       sales.push({orderId, at, day, lines: order.lines, ingredients});
       money.push({
-        id: `sale:${orderId}`,
+        id: paymentId('sale', at, orderId),
         type: 'sale',
         amount,
         date: day,
@@ -76,7 +80,7 @@ export async function takeOrders(
     if (refundedAt !== null && isRefundBooked(row) && !isRefundBooked(before)) {
       const date = localDate(refundedAt, shop.timeZone);
       money.push({
-        id: `refund:${orderId}`,
+        id: paymentId('refund', refundedAt, orderId),
         type: 'refund',
         amount,
         date,
