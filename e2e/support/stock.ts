@@ -23,16 +23,3 @@ export const balanceOf = (shop, item) => async () =>
 /** Waits until the app would start again without a network. */
 export const offlineReady = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-
-/** Waits for the writes that the browser's storage has begun: a read queues behind them. */
-export const written = (page: Page) =>
-  page.evaluate(async () => {
-    for (const {name} of await indexedDB.databases()) {
-      const opening = indexedDB.open(name);
-      await new Promise(resolve => (opening.onsuccess = resolve));
-      const db = opening.result;
-      const read = db.transaction([...db.objectStoreNames]);
-      await new Promise(resolve => (read.oncomplete = resolve));
-      db.close();
-    }
-  });
