@@ -4,3 +4,12 @@ import {Platform} from 'react-native';
 export const DEFAULT_SERVER_URL: string =
   process.env.EXPO_PUBLIC_SERVER_URL ??
   (Platform.OS === 'web' ? window.location.origin : '');
+
+// These reads are also kept ready for when there is no network, so screens must ask for them just so.
+export const RATING_DAYS = 30;
+export const FEEDBACK_PAGE = 50;
+export const TO_REVIEW = {
+  negative: true,
+  reviewed: false,
+  limit: FEEDBACK_PAGE,
+};

@@ -1,4 +1,5 @@
-import {localDate, periodAround} from '@coffee/domain';
+import {lastDays, localDate, periodAround} from '@coffee/domain';
+import {FEEDBACK_PAGE, RATING_DAYS, TO_REVIEW} from '../config';
 import type {ArgsOf, ReadRoute} from './api/routes';
 import {engine} from './engine';
 import {queryClient} from './queries';
@@ -9,7 +10,7 @@ import type {Workspace} from './sync/workspace';
 /** Only reads that have gone out of date are made again, and no more often than this. */
 const EVERY = 10_000;
 
-/** What a delivery, a count, an expense or a menu edit needs when there is no network. */
+/** What a delivery, a count, an expense, a menu edit or a review needs when there is no network. */
 function neededOffline(shopId: string, today: string): Read[] {
   const read = <N extends ReadRoute>(
     route: N,
@@ -30,6 +31,11 @@ function neededOffline(shopId: string, today: string): Read[] {
       read('listTransactions', periodAround(kind, today)),
     ]),
     read('listTransactions', {type: 'expense'}),
+    read('listStaff', {}, true),
+    read('listFeedback', TO_REVIEW),
+    read('listFeedback', {limit: FEEDBACK_PAGE}),
+    read('listShifts', {}),
+    read('getBaristasReport', lastDays(RATING_DAYS, today)),
   ];
 }
 

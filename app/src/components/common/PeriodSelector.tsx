@@ -69,7 +69,7 @@ export function usePeriod(initial: PeriodKind | Period): PeriodState {
   };
 }
 
-function RangeSheet({
+export function RangeSheet({
   initial,
   onChoose,
   onClose,

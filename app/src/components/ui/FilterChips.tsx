@@ -11,6 +11,8 @@ interface ChipProps {
   selected: boolean;
   onPress: () => unknown;
   role?: 'checkbox' | 'radio';
+  /** Makes it a button, named "menu: label", that opens a list of choices. */
+  menu?: string;
 }
 
 /** A filter that is on or off. It has the role "checkbox". */
@@ -19,17 +21,18 @@ export function FilterChip({
   selected,
   onPress,
   role = 'checkbox',
+  menu,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
-      aria-checked={selected}
-      aria-label={label}
+      role={menu ? 'button' : role}
+      aria-checked={menu ? undefined : selected}
+      aria-label={menu ? `${menu}: ${label}` : label}
       onPress={() => onPress()}
       style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
-        {selected && <Icon name="check" tone="accent" size={16} />}
+        {selected && !menu && <Icon name="check" tone="accent" size={16} />}
         <Text
           variant="label"
           bold={selected}
@@ -37,6 +40,13 @@ export function FilterChip({
           numberOfLines={1}>
           {label}
         </Text>
+        {menu && (
+          <Icon
+            name="expand-more"
+            tone={selected ? 'accent' : 'muted'}
+            size={18}
+          />
+        )}
       </View>
     </Touchable>
   );

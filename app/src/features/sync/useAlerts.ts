@@ -43,9 +43,8 @@ export function useAlerts(): void {
       if (kind === 'low_stock') {
         if (id) navigation.navigate('ItemDetail', {id});
         else navigation.navigate('LowStock');
-      } else if (id) navigation.navigate('FeedbackDetail', {id});
-      else
-        navigation.navigate('FeedbackList', {negative: true, unreviewed: true});
+      } else if (id) navigation.push('FeedbackDetail', {id});
+      else navigation.push('FeedbackList', {negative: true, unreviewed: true});
     });
     return () => clearTimeout(timer);
   }, [tapped, shopId, shops, navigation]);

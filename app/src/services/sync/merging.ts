@@ -10,6 +10,7 @@ const TWINS: Record<string, {create: EditRoute; update: EditRoute}> = {
   'stock-items': {create: 'createStockItem', update: 'updateStockItem'},
   deliveries: {create: 'createDelivery', update: 'updateDelivery'},
   categories: {create: 'createCategory', update: 'updateCategory'},
+  staff: {create: 'createStaff', update: 'updateStaff'},
   products: {create: 'createProduct', update: 'updateProduct'},
 };
 

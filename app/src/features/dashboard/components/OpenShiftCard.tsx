@@ -16,7 +16,9 @@ export function OpenShiftCard({shift}: {shift: Shift | null}): ReactElement {
         label="Open shift"
         value="None"
         tone="muted"
-        onPress={() => navigation.popTo('Tabs', {screen: 'Staff'})}
+        onPress={() =>
+          navigation.popTo('Tabs', {screen: 'Staff', params: {view: 'shifts'}})
+        }
       />
     );
   }

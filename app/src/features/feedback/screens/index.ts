@@ -1,3 +1,8 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {FeedbackDetailScreen} from './FeedbackDetailScreen';
+import {FeedbackListScreen} from './FeedbackListScreen';
 
-export const feedbackScreens: ScreenList = {};
+export const feedbackScreens: ScreenList = {
+  FeedbackList: () => FeedbackListScreen,
+  FeedbackDetail: () => FeedbackDetailScreen,
+};

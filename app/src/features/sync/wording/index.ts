@@ -6,6 +6,7 @@ import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
 import {stockWordings} from './stock';
+import {teamWordings} from './team';
 import {NONE, type Fact, type Wording, type Wordings} from './words';
 import type {Words} from './words';
 
@@ -13,6 +14,7 @@ const WORDINGS: Wordings = {
   ...moneyWordings,
   ...stockWordings,
   ...menuWordings,
+  ...teamWordings,
 };
 
 export const wordingOf = ({route}: Edit): Wording<EditRoute> =>

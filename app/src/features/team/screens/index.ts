@@ -1,3 +1,16 @@
 import type {ScreenList} from '../../../utils/navigation';
+import {BaristaDetailScreen} from './BaristaDetailScreen';
+import {BaristaShiftsScreen} from './BaristaShiftsScreen';
+import {DrinkDetailScreen} from './DrinkDetailScreen';
+import {ShiftDetailScreen} from './ShiftDetailScreen';
+import {StaffScreen} from './StaffScreen';
+import {TeamComparisonScreen} from './TeamComparisonScreen';
 
-export const teamScreens: ScreenList = {};
+export const teamScreens: ScreenList = {
+  Staff: () => StaffScreen,
+  ShiftDetail: () => ShiftDetailScreen,
+  BaristaShifts: () => BaristaShiftsScreen,
+  BaristaDetail: () => BaristaDetailScreen,
+  DrinkDetail: () => DrinkDetailScreen,
+  TeamComparison: () => TeamComparisonScreen,
+};

@@ -7,6 +7,7 @@ import {menuAreas} from './menu';
 import {moneyAreas} from './money';
 import {stockAreas} from './stock';
 import {stockReportArea} from './stockReport';
+import {teamAreas} from './team';
 
 export const AREAS: readonly Area[] = [
   ...moneyAreas,
@@ -15,6 +16,7 @@ export const AREAS: readonly Area[] = [
   ...deliveryAreas,
   ...countAreas,
   ...menuAreas,
+  ...teamAreas,
 ];
 
 export const rulesOf = ({route}: Edit): EditRules<EditRoute> =>

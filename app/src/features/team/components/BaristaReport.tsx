@@ -1,0 +1,143 @@
+import {FEWEST_TO_COMPARE} from '@coffee/domain';
+import type {BaristaFigures, DrinkFigures, Period} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {
+  Button,
+  Card,
+  FigureCard,
+  FigureGrid,
+  KeyValue,
+  RowGroup,
+  SectionHeading,
+  Text,
+  useFormat,
+} from '../../../components';
+import {useAppNavigation} from '../../../utils/navigation';
+import {plural} from '../../../utils/plural';
+import {Chips} from '../../feedback/components/Chips';
+import {SpreadCard} from '../../feedback/components/SpreadCard';
+import {oneDecimal} from '../../feedback/wording';
+import {
+  explainStanding,
+  NEEDS_HELP,
+  standingStatuses,
+  TOO_FEW,
+  VERDICTS,
+} from '../wording';
+import {DayParts} from './DayParts';
+import {ScoreRow} from './ScoreRow';
+import {TrendCard} from './TrendCard';
+
+interface Props {
+  barista: BaristaFigures;
+  drinks: DrinkFigures[];
+  period: Period;
+}
+
+function Drinks({barista, drinks, period}: Props): ReactElement | null {
+  const navigation = useAppNavigation();
+  const made = drinks
+    .flatMap(drink =>
+      drink.baristas
+        .filter(({staffId}) => staffId === barista.staffId)
+        .map(own => ({drink, own, small: own.ratingCount < FEWEST_TO_COMPARE})),
+    )
+    .sort(
+      (a, b) =>
+        Number(a.small) - Number(b.small) ||
+        (a.own.averageRating ?? 0) - (b.own.averageRating ?? 0),
+    );
+  if (made.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="By drink" />
+      <RowGroup>
+        {made.map(({drink: {productId, name, verdict}, own, small}) => (
+          <ScoreRow
+            key={productId}
+            title={name}
+            score={own}
+            others={own.others}
+            statuses={[
+              ...(verdict === 'weak' ? VERDICTS.weak : []),
+              ...(own.needsHelp ? [NEEDS_HELP] : []),
+              ...(small ? [TOO_FEW] : []),
+            ]}
+            onPress={() =>
+              navigation.navigate('DrinkDetail', {productId, period})
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+/** One barista's ratings, pace and cash in a period. */
+export function BaristaReport(props: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const {barista, period} = props;
+  const {staffId, cash} = barista;
+  return (
+    <>
+      <SpreadCard ratings={barista}>
+        <Chips statuses={standingStatuses(barista)} />
+        <Text variant="label" tone="muted">
+          {explainStanding(barista)}
+        </Text>
+        {barista.ratingCount > 0 && (
+          <Button
+            variant="outline"
+            label="Read the feedback"
+            onPress={() => navigation.push('FeedbackList', {staffId, period})}
+          />
+        )}
+      </SpreadCard>
+      <SectionHeading title="Weekly trend" />
+      <TrendCard name={barista.displayName} trend={barista.trend} />
+      <SectionHeading
+        title="On shift"
+        action={{
+          label: 'Shifts',
+          onPress: () => navigation.navigate('BaristaShifts', {staffId}),
+        }}
+      />
+      <FigureGrid>
+        <FigureCard
+          label="Orders per hour"
+          value={oneDecimal(barista.ordersPerHour)}
+          note={`${plural(barista.orderCount, 'order')} in all`}
+        />
+        <FigureCard
+          label="Revenue per hour"
+          value={format.money(barista.revenuePerHour)}
+          note={`${format.money(barista.revenue)} in all`}
+        />
+      </FigureGrid>
+      <Card>
+        <KeyValue label="Shifts" value={format.number(barista.shiftCount)} />
+        <KeyValue label="Hours" value={oneDecimal(barista.hours)} />
+        <KeyValue
+          label="Till short"
+          value={`${cash.shortShifts} of ${plural(cash.countedShifts, 'count')}`}
+        />
+        <KeyValue
+          label="Short in all"
+          value={format.money(cash.short)}
+          tone={cash.short < 0 ? 'negative' : 'text'}
+        />
+        <KeyValue label="Over in all" value={format.signedMoney(cash.over)} />
+        {cash.uncountedShifts > 0 && (
+          <KeyValue
+            label="Closed without a count"
+            value={format.number(cash.uncountedShifts)}
+            tone="warning"
+          />
+        )}
+      </Card>
+      <Drinks {...props} />
+      <DayParts ofBarista parts={barista.dayParts} />
+    </>
+  );
+}

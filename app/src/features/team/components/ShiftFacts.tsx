@@ -1,0 +1,105 @@
+import {expectedCash, isNotClosed, type Shift} from '@coffee/domain';
+import {Divider} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {
+  Card,
+  FigureCard,
+  FigureGrid,
+  KeyValue,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionHeading,
+  useFormat,
+} from '../../../components';
+import {useShop} from '../../../store';
+import {useAppNavigation} from '../../../utils/navigation';
+import {Chips} from '../../feedback/components/Chips';
+import {durationText, scoreText} from '../../feedback/wording';
+import {shiftStatuses} from '../wording';
+
+export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const now = useShop().now();
+  const {openedAt, closedAt, cashDifference} = shift;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="person"
+          title={shift.staffName}
+          onPress={() =>
+            navigation.navigate('BaristaDetail', {id: shift.staffId})
+          }>
+          <Chips statuses={shiftStatuses(shift, now)} />
+        </ListRow>
+      </RowGroup>
+      {isNotClosed(shift, now) && (
+        <Notice
+          tone="warning"
+          message="This shift has been open for more than 16 hours. It ends when it is closed in the barista tool, or when the next one opens."
+        />
+      )}
+      <FigureGrid>
+        <FigureCard
+          label="Orders served"
+          value={format.number(shift.ordersServed)}
+        />
+        <FigureCard label="Revenue" value={format.money(shift.revenue)} />
+      </FigureGrid>
+      <Card>
+        <KeyValue label="Opened" value={format.dayTime(openedAt)} />
+        <KeyValue
+          label="Closed"
+          value={closedAt ? format.dayTime(closedAt) : '—'}
+        />
+        <KeyValue
+          label={closedAt ? 'Length' : 'Open for'}
+          value={durationText(openedAt, closedAt ?? now)}
+        />
+        <KeyValue label="Average rating" value={scoreText(shift)} />
+      </Card>
+      <SectionHeading title="Cash" />
+      <Card>
+        <KeyValue
+          label="Counted at open"
+          value={format.money(shift.cashOpen)}
+        />
+        <KeyValue
+          label="Cash orders"
+          value={format.signedMoney(shift.cashTaken)}
+        />
+        <KeyValue
+          label="Cash refunds"
+          value={format.money(0 - shift.cashRefunds)}
+        />
+        <Divider width={1} />
+        <KeyValue
+          label="Expected in the till"
+          value={format.money(expectedCash(shift))}
+        />
+        <KeyValue
+          label="Counted at close"
+          value={format.money(shift.cashClose)}
+        />
+        <Divider width={1} />
+        <KeyValue
+          strong
+          label="Cash difference"
+          value={
+            cashDifference === null ? '—' : format.signedMoney(cashDifference)
+          }
+          tone={(cashDifference ?? 0) < 0 ? 'negative' : 'text'}
+        />
+      </Card>
+      {shift.closedWithoutCount && (
+        <Notice
+          tone="muted"
+          message="The difference appears once the barista tool sends the closing count."
+        />
+      )}
+      <SectionHeading title="Feedback" />
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import type {Staff} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
+import {
+  Button,
+  EmptyState,
+  LoadState,
+  Notice,
+  Page,
+  Row,
+} from '../../../components';
+import {useAll, useSave} from '../../../store';
+import {confirm} from '../../../utils/dialog';
+import {useParams} from '../../../utils/navigation';
+import {toast} from '../../../utils/toast';
+import {useAction} from '../../../utils/useAction';
+import {Chips} from '../../feedback/components/Chips';
+import {PeriodMenu} from '../../feedback/components/PeriodMenu';
+import {WAITING} from '../../finance/wording';
+import {BaristaReport} from '../components/BaristaReport';
+import {StaffSheet} from '../components/StaffSheet';
+import {useTeamReport} from '../useTeamReport';
+import {DEACTIVATED} from '../wording';
+
+function ActiveButton({barista}: {barista: Staff}): ReactElement {
+  const save = useSave();
+  const action = useAction();
+  const {active, displayName} = barista;
+
+  async function toggle(): Promise<void> {
+    const agreed =
+      !active ||
+      (await confirm({
+        title: `Deactivate ${displayName}?`,
+        message:
+          'They leave the barista tool’s list. Their shifts and ratings stay, and you can reactivate them.',
+        confirmLabel: 'Deactivate',
+        destructive: true,
+      }));
+    if (!agreed) return;
+    await action.run(async () => {
+      await save('updateStaff', {active: !active}, barista);
+      toast(`${displayName} is ${active ? 'deactivated' : 'active again'}`);
+    });
+  }
+
+  return (
+    <>
+      <Button
+        variant="plain"
+        destructive={active}
+        label={active ? 'Deactivate' : 'Reactivate'}
+        busy={action.busy}
+        onPress={toggle}
+      />
+      {action.error && (
+        <Notice
+          tone="negative"
+          message={action.error}
+          action={{label: 'Retry', onPress: action.retry}}
+        />
+      )}
+    </>
+  );
+}
+
+export function BaristaDetailScreen(): ReactElement {
+  const params = useParams<'BaristaDetail'>();
+  const {report, period, setPeriod} = useTeamReport(params.period);
+  const barista = useAll('listStaff').data?.find(({id}) => id === params.id);
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <Page
+      title={barista?.displayName ?? 'Barista'}
+      onRefresh={report.refetch}
+      actions={
+        barista && [
+          {icon: 'edit', label: 'Rename', onPress: () => setRenaming(true)},
+        ]
+      }>
+      <Row spread wrap>
+        <PeriodMenu period={period} onChange={setPeriod} />
+        {barista && <ActiveButton barista={barista} />}
+      </Row>
+      <Chips
+        statuses={[
+          ...(barista?.active === false ? [DEACTIVATED] : []),
+          ...(barista?.waiting ? [WAITING] : []),
+        ]}
+      />
+      <LoadState query={report}>
+        {({baristas, drinks}) => {
+          const figures = baristas.find(({staffId}) => staffId === params.id);
+          return figures ? (
+            <BaristaReport barista={figures} drinks={drinks} period={period} />
+          ) : (
+            <EmptyState
+              icon="event-busy"
+              title="No work in this period"
+              message="Choose another period to see their shifts and ratings."
+            />
+          );
+        }}
+      </LoadState>
+      {renaming && (
+        <StaffSheet barista={barista} onClose={() => setRenaming(false)} />
+      )}
+    </Page>
+  );
+}

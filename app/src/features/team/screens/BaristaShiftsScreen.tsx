@@ -1,0 +1,8 @@
+import type {ReactElement} from 'react';
+import {useParams} from '../../../utils/navigation';
+import {ShiftList} from '../components/ShiftList';
+
+export function BaristaShiftsScreen(): ReactElement {
+  const {staffId} = useParams<'BaristaShifts'>();
+  return <ShiftList key={staffId} title="Shifts" initialStaffId={staffId} />;
+}
