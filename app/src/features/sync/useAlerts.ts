@@ -1,4 +1,5 @@
 import type {Alert} from '@coffee/domain';
+import {StackActions} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {create} from 'zustand';
 import {notifier} from '../../services/alerts/notifier';
@@ -43,8 +44,12 @@ export function useAlerts(): void {
       if (kind === 'low_stock') {
         if (id) navigation.navigate('ItemDetail', {id});
         else navigation.navigate('LowStock');
-      } else if (id) navigation.push('FeedbackDetail', {id});
-      else navigation.push('FeedbackList', {negative: true, unreviewed: true});
+      } else if (id)
+        navigation.dispatch(StackActions.push('FeedbackDetail', {id}));
+      else
+        navigation.dispatch(
+          StackActions.push('FeedbackList', {negative: true, unreviewed: true}),
+        );
     });
     return () => clearTimeout(timer);
   }, [tapped, shopId, shops, navigation]);

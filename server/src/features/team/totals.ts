@@ -36,6 +36,13 @@ export const encodeProducts = (ids: Iterable<string>): string =>
 const decodeProducts = (text: string): string[] =>
   (text.match(/\S+/g) ?? []).map(decodeURIComponent);
 
+interface TotalsTable {
+  table: 'shiftTotals' | 'staffDays' | 'ratingTotals';
+  rows: (ShiftTotalRow | StaffDayRow | RatingTotalRow)[];
+  key: readonly string[];
+  add: readonly string[];
+}
+
 function entry<T>(rows: Map<string, T>, key: string, blank: () => T): T {
   let row = rows.get(key);
   if (!row) rows.set(key, (row = blank()));
@@ -120,19 +127,32 @@ export class TeamTotals {
     for (const id of decodeProducts(feedback.products)) count('product', id);
   }
 
+  tables(): TotalsTable[] {
+    return [
+      {
+        table: 'shiftTotals',
+        rows: [...this.shifts.values()],
+        key: ['shop', 'id'],
+        add: SHIFT_COLUMNS,
+      },
+      {
+        table: 'staffDays',
+        rows: [...this.days.values()],
+        key: ['shop', 'day', 'staffId'],
+        add: ['orderCount', 'revenue'],
+      },
+      {
+        table: 'ratingTotals',
+        rows: [...this.ratings.values()],
+        key: ['shop', 'facet', 'scale', 'day', 'subject', 'staffId'],
+        add: STAR_COLUMNS,
+      },
+    ];
+  }
+
   async save(): Promise<void> {
-    const {db} = this.scope;
-    await insertRows(db, 'shiftTotals', [...this.shifts.values()], {
-      key: ['shop', 'id'],
-      add: SHIFT_COLUMNS,
-    });
-    await insertRows(db, 'staffDays', [...this.days.values()], {
-      key: ['shop', 'day', 'staffId'],
-      add: ['orderCount', 'revenue'],
-    });
-    await insertRows(db, 'ratingTotals', [...this.ratings.values()], {
-      key: ['shop', 'facet', 'scale', 'day', 'subject', 'staffId'],
-      add: STAR_COLUMNS,
-    });
+    for (const {table, rows, key, add} of this.tables()) {
+      await insertRows(this.scope.db, table, rows, {key, add} as never);
+    }
   }
 }
