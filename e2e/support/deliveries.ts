@@ -1,0 +1,28 @@
+import type {Page} from '@playwright/test';
+import {button, dialog, radio, textbox} from './screens';
+
+export const CASE = {name: 'case', qty: 12000};
+
+export const deliveriesOf = async shop =>
+  (await shop.call('listDeliveries')).items;
+
+export const expensesOf = async shop =>
+  (await shop.call('listTransactions', {query: {type: 'expense'}})).items;
+
+export const register = (page: Page) =>
+  button(page, 'Register delivery').first().click();
+
+export async function addLine(page: Page, item: string, qty: string, total?) {
+  await button(page, 'Add item').click();
+  await radio(dialog(page, 'Add item'), new RegExp(`^${item}`)).click();
+  await textbox(page, `Quantity of ${item}`).fill(qty);
+  if (total) await textbox(page, `Line total of ${item}`).fill(total);
+}
+
+/** From the Stock tab. */
+export async function openDelivery(page: Page, supplier: string) {
+  await button(page, /^Deliveries/).click();
+  await button(page, new RegExp(`^${supplier}`))
+    .first()
+    .click();
+}
