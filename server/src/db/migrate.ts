@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {Database, Db, Engine} from './database';
 import {initialFormat} from './migrations/initial';
+import {fixStatistics} from './migrations/statistics';
 
 type Migration = (db: Db, engine: Engine) => Promise<void>;
 
@@ -39,6 +40,7 @@ export async function migrate(database: Database): Promise<void> {
     if (format === MIGRATIONS.length) return;
     for (const step of MIGRATIONS.slice(format))
       await step(db, database.engine);
+    if (database.engine === 'sqlite') await fixStatistics(db);
     const value = String(MIGRATIONS.length);
     await db
       .insertInto('meta')

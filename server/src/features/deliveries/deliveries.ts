@@ -1,11 +1,11 @@
 import {
   defaultReceivedAt,
   deliveryTotal,
-  LIMITS,
   localDate,
   nameKey,
   priceLine,
   toIso,
+  totalProblem,
 } from '@coffee/domain';
 import type {BodyOf, Delivery, DeliveryInput} from '@coffee/domain';
 import type {DeliveryRow} from '../../db/tables';
@@ -48,10 +48,8 @@ async function checkContents(
   );
   const otherCharges = input.otherCharges ?? 0;
   const total = deliveryTotal(lines, otherCharges);
-  if (total < 0)
-    throw invalid('otherCharges', 'The discount is more than the goods cost');
-  if (Math.max(total, total - otherCharges) > LIMITS.amount)
-    throw invalid('lines', 'The total is too large');
+  const problem = totalProblem(lines, otherCharges);
+  if (problem) throw invalid(problem.field, problem.message);
   const savedBefore = input.date > localDate(savedAt, shop.timeZone);
   return {
     supplier: input.supplier,
