@@ -133,7 +133,7 @@ async function shopClient(server, owner, record) {
 
 /** A signed-in owner, who signs in again when the test's clock outruns the token. */
 async function ownerClient(server, email) {
-  const {id} = await addOwner(server.services, {email, password: PASSWORD});
+  const {id} = await server.register({email, password: PASSWORD});
   const owner = {
     id,
     email,
@@ -173,6 +173,15 @@ async function ownerClient(server, email) {
   return owner;
 }
 
+/** Adds the client's methods to a server, which has a `url`, a `clock` and a way to `register` an owner. */
+export const clientOf = server =>
+  Object.assign(server, {
+    attempt: (name, request?) => send(server.url, null, name, request),
+    addOwner: (email = `${randomUUID()}@example.com`) =>
+      ownerClient(server, email),
+    addShop: async (fields?) => (await server.addOwner()).addShop(fields),
+  });
+
 /** The real server on a free loopback port, with its own empty database. */
 export async function startTestServer({now, env = {}, ...options} = {}) {
   const storage = await emptyStorage();
@@ -195,10 +204,7 @@ export async function startTestServer({now, env = {}, ...options} = {}) {
     get services() {
       return running.services;
     },
-    attempt: (name, request?) => send(server.url, null, name, request),
-    addOwner: (email = `${randomUUID()}@example.com`) =>
-      ownerClient(server, email),
-    addShop: async (fields?) => (await server.addOwner()).addShop(fields),
+    register: credentials => addOwner(running.services, credentials),
     /** Stops and starts again on the same port and data. */
     async restart() {
       await running.stop();
@@ -209,5 +215,5 @@ export async function startTestServer({now, env = {}, ...options} = {}) {
       await storage.remove();
     },
   };
-  return server;
+  return clientOf(server);
 }

@@ -1,7 +1,7 @@
 const BY_SYSCALL: Record<string, string> = {
   listen: 'Cannot listen there. Check HOST and PORT.',
   getaddrinfo: 'A host name is unknown. Check HOST and DATABASE_URL.',
-  mkdir: 'Cannot make the data folder. Check DATA_DIR.',
+  mkdir: 'Cannot make a folder. Check DATA_DIR, or the path given.',
 };
 
 const BY_CODE: Record<string, string> = {

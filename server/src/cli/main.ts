@@ -36,6 +36,28 @@ program
     (await import('./owner')).addOwnerCommand(settings(), email),
   );
 
+program
+  .command('backup <path>')
+  .description(
+    'copy the SQLite database, photos included, to a file or into a folder',
+  )
+  .action(async (target: string) =>
+    (await import('./backup')).backup(settings(), target),
+  );
+
+program
+  .command('restore <path>')
+  .description('bring a backup back, while the server is stopped')
+  .option('--replace', 'overwrite a database that holds data', false)
+  .action(async (source: string, {replace}: {replace: boolean}) =>
+    (await import('./backup')).restore(settings(), source, replace),
+  );
+
+program
+  .command('verify')
+  .description('check balances, values and daily totals against the ledger')
+  .action(async () => (await import('./verify')).verify(settings()));
+
 // The database and its backups are for this user alone.
 process.umask(0o077);
 // A full disk or a closed pipe under the log must not stop the server.

@@ -18,10 +18,10 @@ export function requireDatabase(settings: Settings): void {
 }
 
 async function connect(settings: Settings): Promise<Database> {
+  mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
   if (settings.DATABASE_URL) {
     return (await import('./postgres')).openPostgres(settings.DATABASE_URL);
   }
-  mkdirSync(settings.DATA_DIR, {recursive: true, mode: 0o700});
   return openSqlite(sqliteFile(settings));
 }
 
