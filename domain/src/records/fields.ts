@@ -43,7 +43,8 @@ export const date = z.iso
   .refine(inCentury, OUT_OF_RANGE);
 export const instant = z.iso
   .datetime({offset: true, error: 'Use a time such as 2026-03-31T09:30:00Z'})
-  .refine(inCentury, OUT_OF_RANGE);
+  // It is answered in UTC, where the year may differ.
+  .refine(value => inCentury(new Date(value).toJSON() ?? ''), OUT_OF_RANGE);
 
 export const signedAmount = z
   .int('Use a whole number of minor units, such as cents')

@@ -77,10 +77,6 @@ async function prepareCopy(draft: string): Promise<void> {
       .updateTable('shops')
       .set(eb => ({revision: eb('revision', '+', REVISION_LEAP)}))
       .execute();
-  } catch (error) {
-    throw new Error(
-      `This is not a usable backup, and nothing was changed. (${(error as Error).message})`,
-    );
   } finally {
     await copy.close();
   }
@@ -116,7 +112,11 @@ export async function restore(
   await writeWhole(file, async draft => {
     fs.copyFileSync(source, draft);
     fs.chmodSync(draft, 0o600);
-    await prepareCopy(draft);
+    await prepareCopy(draft).catch(({message}: Error) => {
+      throw new Error(
+        `This is not a usable backup, and nothing was changed. (${message})`,
+      );
+    });
     if (holdsData(file) && !replace) {
       throw new Error(
         `${file} holds data. Add --replace to overwrite it, or set DATA_DIR to an empty folder.`,

@@ -21,19 +21,35 @@ SMTP_URL and others. See docs/deployment.md.`,
   );
 
 program
+  .command('demo')
+  .description(
+    'run a sample shop, with live orders, in a data folder of its own',
+  )
+  .action(async () => (await import('./demo')).demo(process.env, webRoot));
+
+program
   .command('serve')
   .description('run the server and the web app')
   .action(async () => (await import('./serve')).serve(settings(), webRoot));
 
-program
-  .command('owner')
-  .description('manage owners')
+const owner = program.command('owner').description('manage owners');
+
+owner
   .command('add <email>')
   .description(
     'add an owner; asks for the password, or reads it from standard input',
   )
   .action(async (email: string) =>
     (await import('./owner')).addOwnerCommand(settings(), email),
+  );
+
+owner
+  .command('password <email>')
+  .description(
+    'set a new password in the same way, and end that owner’s sign-ins',
+  )
+  .action(async (email: string) =>
+    (await import('./owner')).setPasswordCommand(settings(), email),
   );
 
 program

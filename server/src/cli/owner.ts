@@ -1,7 +1,13 @@
 import {text} from 'node:stream/consumers';
 import prompt from '@inquirer/password';
-import {openDatabase} from '../db/open';
-import {addOwner} from '../features/auth/owners';
+import {openDatabase, requireDatabase} from '../db/open';
+import {
+  addOwner,
+  checkNewCredentials,
+  findOwner,
+  hashPassword,
+} from '../features/auth/owners';
+import {replacePassword} from '../features/auth/passwords';
 import type {Settings} from '../settings';
 
 async function readPassword(): Promise<string> {
@@ -9,7 +15,7 @@ async function readPassword(): Promise<string> {
     return (await text(process.stdin)).replace(/\r?\n$/, '');
   const password = await prompt({message: 'Password', mask: true});
   if (password !== (await prompt({message: 'Password again', mask: true}))) {
-    throw new Error('The two passwords differ. No owner was added.');
+    throw new Error('The two passwords differ. Nothing was changed.');
   }
   return password;
 }
@@ -29,4 +35,25 @@ export async function addOwnerCommand(
   } finally {
     await database.close();
   }
+}
+
+export async function setPasswordCommand(
+  settings: Settings,
+  given: string,
+): Promise<void> {
+  requireDatabase(settings);
+  const {email, password} = checkNewCredentials({
+    email: given,
+    password: await readPassword(),
+  });
+  const passwordHash = await hashPassword(password);
+  const database = await openDatabase(settings);
+  await database
+    .write(async db => {
+      const owner = await findOwner(db, 'email', email);
+      if (!owner) throw new Error(`No owner has the address ${email}.`);
+      await replacePassword(db, owner.id, passwordHash);
+    })
+    .finally(database.close);
+  console.log(`Set a new password for ${email}.`);
 }

@@ -1,9 +1,12 @@
 import {once} from 'node:events';
+import {readdirSync} from 'node:fs';
 import {request} from 'node:http';
 import {expect, test} from 'vitest';
-import {PASSWORD} from '../harness';
+import {PASSWORD, send} from '../harness';
+import {onPostgres} from '../storage';
 import {fullShop} from './fullShop';
 import {
+  launch,
   listen,
   PATIENTLY,
   runCli,
@@ -48,6 +51,55 @@ test('owner add refuses a short password, a bad address and a repeat', async () 
     output: expect.stringMatching(/exists/),
   });
 });
+
+test('owner password lets a locked-out owner back in, and ends the old sign-ins', async () => {
+  const env = await storageForTest();
+  const server = await serveProcess(env);
+  const {email, tokens} = await server.addOwner();
+  const password = 'a new password';
+  expect(
+    (await runCli(['owner', 'password', 'nobody@example.com'], env, password))
+      .code,
+  ).toBe(1);
+  expect((await runCli(['owner', 'password', email], env, password)).code).toBe(
+    0,
+  );
+  expect((await server.attempt('refresh', {body: tokens})).status).toBe(401);
+  expect(
+    (await server.attempt('login', {body: {email, password}})).status,
+  ).toBe(200);
+});
+
+test.skipIf(onPostgres)(
+  'the demo prints its sign-in and links, and leaves real data alone',
+  {timeout: 300_000},
+  async () => {
+    const {DATA_DIR} = await storageForTest();
+    const demo = launch(['demo'], {
+      DATA_DIR,
+      DATABASE_URL: 'postgres://localhost/real?host=/nonexistent',
+    });
+    const [url, email, password] = await Promise.all(
+      ['Open', 'E-mail', 'Password'].map(label =>
+        demo.printed(new RegExp(`${label}: +(.+)\n`)),
+      ),
+    );
+    const {body} = await send(url, null, 'login', {body: {email, password}});
+    expect(
+      (await send(url, body.accessToken, 'listShops')).body.items,
+    ).toHaveLength(1);
+    await send(url, null, 'requestMagicLink', {body: {email}});
+    const token = await demo.printed(/#magic=(\S+)\n/);
+    expect(
+      (await send(url, null, 'verifyMagicLink', {body: {token}})).status,
+    ).toBe(200);
+    expect(await demo.stop('SIGINT')).toBe(0);
+    expect(readdirSync(DATA_DIR)).toEqual(['demo']);
+    expect(
+      await runCli(['verify'], {DATA_DIR: `${DATA_DIR}/demo`}),
+    ).toMatchObject({code: 0});
+  },
+);
 
 test('serve starts empty, says what is missing, and serves the app and the reference', async () => {
   const env = await storageForTest();

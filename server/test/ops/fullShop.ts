@@ -46,9 +46,14 @@ export async function fullShop(server, mark = 'Sample') {
     staffId: staff.id,
     openedAt: at,
     cashOpen: 10_000,
+    closedAt: at,
+    cashClose: 11_050,
   };
   await shop.call('sendShifts', {body: {shifts: [shift]}});
-  const order = await shop.sell(product, 3, {paymentMethod: 'cash'});
+  const order = await shop.sell(product, 3, {
+    paymentMethod: 'cash',
+    shiftId: shift.id,
+  });
   const rating = {
     id: `${mark}-rating`,
     orderId: order.id,

@@ -19,7 +19,7 @@ export function plausible(schema, name, shop) {
     currency: 'EUR',
     timeZone: 'Europe/Berlin',
     email: 'nobody@example.com',
-    reason: 'spilled',
+    reason: 'opening',
     password: 'a long password',
   };
   if (schema.anyOf) return plausible(schema.anyOf[0], name, shop);
@@ -28,7 +28,7 @@ export function plausible(schema, name, shop) {
     const wanted = key =>
       schema.required?.includes(key) ||
       key in shop.ids ||
-      ['lines', 'recipe', 'total'].includes(key);
+      ['lines', 'recipe', 'total', 'unitCost'].includes(key);
     return Object.fromEntries(
       Object.entries(schema.properties ?? {})
         .filter(([key]) => wanted(key))

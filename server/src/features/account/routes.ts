@@ -1,5 +1,4 @@
 import {nameKey, toIso} from '@coffee/domain';
-import type {Db} from '../../db/database';
 import {markForScrub, scrubIfMarked} from '../../db/scrub';
 import type {OwnerRow} from '../../db/tables';
 import {found, invalid} from '../../errors';
@@ -7,6 +6,7 @@ import {writeAccount} from '../../http/call';
 import type {BaseCall, Handlers} from '../../http/call';
 import {clientAddress} from '../../http/clientAddress';
 import {hashPassword} from '../auth/owners';
+import {endSessions, replacePassword} from '../auth/passwords';
 import {tryPassword} from '../auth/throttle';
 
 async function signedIn(
@@ -21,20 +21,6 @@ async function signedIn(
     .executeTakeFirst();
   const {resetUntil, ...owner} = found(row, 'account');
   return {...owner, canReset: resetUntil > call.services.clock()};
-}
-
-async function endSessions(
-  db: Db,
-  ownerId: string,
-  except = '',
-): Promise<string[]> {
-  const ended = await db
-    .deleteFrom('sessions')
-    .where('ownerId', '=', ownerId)
-    .where('id', '<>', except)
-    .returning('id')
-    .execute();
-  return ended.map(session => session.id);
 }
 
 export const accountHandlers = {
@@ -62,18 +48,9 @@ export const accountHandlers = {
       throw invalid('currentPassword', 'This is not your current password');
     }
     const passwordHash = await hashPassword(body.password);
-    const ended = await writeAccount(call, async db => {
-      await db
-        .updateTable('owners')
-        .set({passwordHash})
-        .where('id', '=', ownerId)
-        .execute();
-      await db
-        .deleteFrom('magicLinks')
-        .where('ownerId', '=', ownerId)
-        .execute();
-      return endSessions(db, ownerId, sessionId);
-    });
+    const ended = await writeAccount(call, db =>
+      replacePassword(db, ownerId, passwordHash, sessionId),
+    );
     services.events.emit('signedOut', ended);
     return {ok: true};
   },

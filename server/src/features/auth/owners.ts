@@ -26,13 +26,22 @@ export const findOwner = (
 ): Promise<OwnerRow | undefined> =>
   db.selectFrom('owners').selectAll().where(by, '=', value).executeTakeFirst();
 
-export async function addOwner(
-  {database, clock}: Pick<Services, 'database' | 'clock'>,
-  given: {email: string; password: string},
-): Promise<OwnerRow> {
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export function checkNewCredentials(given: Credentials): Credentials {
   const checked = credentials.extend({password: newPassword}).safeParse(given);
   if (!checked.success) throw invalidFields(fieldErrors(checked.error));
-  const {email, password} = checked.data;
+  return checked.data;
+}
+
+export async function addOwner(
+  {database, clock}: Pick<Services, 'database' | 'clock'>,
+  given: Credentials,
+): Promise<OwnerRow> {
+  const {email, password} = checkNewCredentials(given);
   const owner = await database.db
     .insertInto('owners')
     .values({
