@@ -1,4 +1,3 @@
-/* global self, caches */
 // Lets the app open with no network. The build puts its version and files in the next line.
 const BUILD = {version: 'development', files: []};
 

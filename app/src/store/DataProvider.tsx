@@ -10,8 +10,12 @@ import {keepReady} from '../services/prefetch';
 import {queryClient} from '../services/queries';
 import {useAll} from './reads';
 import {useWorkspace, WorkspaceContext} from './session';
-import {CHOSEN_SHOP, ShopContext, SurroundingsContext} from './shop';
-import {useOptionalShop} from './shop';
+import {
+  CHOSEN_SHOP,
+  ShopContext,
+  SurroundingsContext,
+  useOptionalShop,
+} from './shop';
 import {setSurroundings} from './writes';
 
 interface Props {

@@ -3,9 +3,14 @@ import {useQuery} from '@tanstack/react-query';
 import {useContext, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {failedWith} from '../services/api/ApiError';
-import {isAboutShop} from '../services/api/routes';
-import type {Args, ArgsOf, ItemOf, ListRoute} from '../services/api/routes';
-import type {ReadRoute} from '../services/api/routes';
+import {
+  isAboutShop,
+  type Args,
+  type ArgsOf,
+  type ItemOf,
+  type ListRoute,
+  type ReadRoute,
+} from '../services/api/routes';
 import {engine} from '../services/engine';
 import {queryClient} from '../services/queries';
 import {queryKeyOf, readQuery} from '../services/readQuery';

@@ -211,3 +211,17 @@ test('a form is told when the disk cannot take its edit, and nothing is sent', a
   await phone.sync();
   expect(await amountsOn(shop)).toEqual([]);
 });
+
+test('an edit that a restored server no longer has is not shown as if it had', async () => {
+  const {phone} = world;
+  await phone.save('createExpense', expense(1250));
+  phone.failOnce(
+    async send => {
+      const answer = await send();
+      answer.headers['x-revision'] = String(answer.headers['x-revision'] - 1);
+      return {...answer, data: JSON.stringify({items: [], nextCursor: null})};
+    },
+    () => true,
+  );
+  expect((await phone.load('listTransactions')).items).toEqual([]);
+});

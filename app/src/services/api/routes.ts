@@ -1,6 +1,16 @@
-import {fillPath, ROUTES} from '@coffee/domain';
-import type {BodyOf, ParamsOf, QueryOf, ReplyOf} from '@coffee/domain';
-import type {Page, RouteName, Routes, RouteSpec, Topic} from '@coffee/domain';
+import {
+  fillPath,
+  ROUTES,
+  type BodyOf,
+  type ParamsOf,
+  type QueryOf,
+  type ReplyOf,
+  type Page,
+  type RouteName,
+  type Routes,
+  type RouteSpec,
+  type Topic,
+} from '@coffee/domain';
 
 export interface Upload {
   name: string;

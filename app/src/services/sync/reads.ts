@@ -57,6 +57,7 @@ export function createReads(parts: Parts): Reads {
       const undone = done.filter(
         edit =>
           edit.shopId === args.shopId &&
+          answer.revision > 0 &&
           (edit.done?.revision ?? 0) > answer.revision,
       );
       if (undone.length > 0) {

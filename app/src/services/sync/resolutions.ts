@@ -1,8 +1,14 @@
 import type {InventorySession} from '@coffee/domain';
 import type {Args} from '../api/routes';
 import {disputedItems, isCountEdit, mergedLines} from './areas/counts';
-import {collectionOf, fieldsOf, isCreate, targetOf} from './edit';
-import {withArgs, type Edit} from './edit';
+import {
+  collectionOf,
+  fieldsOf,
+  isCreate,
+  targetOf,
+  withArgs,
+  type Edit,
+} from './edit';
 import {bodyFieldsOf, rebased, twinsOf} from './merging';
 import type {Queue} from './queue';
 

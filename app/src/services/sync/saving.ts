@@ -8,8 +8,15 @@ import type {Args, ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 import type {Surroundings} from './area';
 import {rulesOf} from './areas';
 import {deliveryAfter} from './areas/effects';
-import {collectionOf, fieldsOf, isDelete} from './edit';
-import {targetOf, withArgs, type Edit, type SeenItem} from './edit';
+import {
+  collectionOf,
+  fieldsOf,
+  isDelete,
+  targetOf,
+  withArgs,
+  type Edit,
+  type SeenItem,
+} from './edit';
 import {twinsOf} from './merging';
 import type {Queue} from './queue';
 import type {Sender} from './sender';

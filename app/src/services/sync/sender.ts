@@ -3,8 +3,14 @@ import {createBackOff, type Waits} from '../api/backOff';
 import type {Connection} from '../api/connection';
 import type {Send} from '../api/transport';
 import {rulesOf} from './areas';
-import {isDelete, photoOf, stuckKeys, targetOf} from './edit';
-import {withChainedVersion, type Edit} from './edit';
+import {
+  isDelete,
+  photoOf,
+  stuckKeys,
+  targetOf,
+  withChainedVersion,
+  type Edit,
+} from './edit';
 import {mergesQuietly, rebased} from './merging';
 import type {Photos} from './photos';
 import type {Queue} from './queue';
@@ -164,8 +170,7 @@ export function createSender(parts: Parts): Sender {
   }
 
   const unsubscribe = connection.state.subscribe(({online}) => {
-    // A server that answers the probe but drops an edit must not be tried in a tight loop.
-    if (online && !running) flush();
+    if (online) flush();
   });
 
   return {

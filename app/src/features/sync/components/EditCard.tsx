@@ -1,6 +1,14 @@
 import type {ReactElement} from 'react';
-import {Card, Fill, IconBadge, IconButton, Row} from '../../../components';
-import {StatusChip, Text, type Status} from '../../../components';
+import {
+  Card,
+  Fill,
+  IconBadge,
+  IconButton,
+  Row,
+  StatusChip,
+  Text,
+  type Status,
+} from '../../../components';
 import type {Edit} from '../../../services/sync/edit';
 import {canDiscard} from '../../../services/sync/resolutions';
 import {useWorkspace} from '../../../store/session';

@@ -7,8 +7,13 @@ import {menuWordings} from './menu';
 import {moneyWordings} from './money';
 import {stockWordings} from './stock';
 import {teamWordings} from './team';
-import {NONE, type Fact, type Wording, type Wordings} from './words';
-import type {Words} from './words';
+import {
+  NONE,
+  type Fact,
+  type Wording,
+  type Wordings,
+  type Words,
+} from './words';
 
 const WORDINGS: Wordings = {
   ...moneyWordings,

@@ -1,6 +1,12 @@
-import {COST_CORRECTION, deliveryTotal, formatDate} from '@coffee/domain';
-import {formatQuantity, OPENING, priceLine} from '@coffee/domain';
-import type {Delivery} from '@coffee/domain';
+import {
+  COST_CORRECTION,
+  deliveryTotal,
+  formatDate,
+  formatQuantity,
+  OPENING,
+  priceLine,
+  type Delivery,
+} from '@coffee/domain';
 import {locale} from '../../../utils/locale';
 import {plural} from '../../../utils/plural';
 import {NONE, photoFact, yesOrNo, type Wording, type Wordings} from './words';

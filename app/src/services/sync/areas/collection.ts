@@ -1,6 +1,11 @@
 import type {Page} from '@coffee/domain';
-import type {Args, ArgsOf, ItemOf} from '../../api/routes';
-import type {ListRoute, ReadRoute} from '../../api/routes';
+import type {
+  Args,
+  ArgsOf,
+  ItemOf,
+  ListRoute,
+  ReadRoute,
+} from '../../api/routes';
 import type {Area, StandIn, Surroundings} from '../area';
 import {fieldsOf, type Edit} from '../edit';
 

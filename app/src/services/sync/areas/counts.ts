@@ -1,10 +1,22 @@
-import {addQuantities, summarizeCount, toIso} from '@coffee/domain';
-import {uncountedLine} from '@coffee/domain';
-import type {CountLine, InventorySession} from '@coffee/domain';
+import {
+  addQuantities,
+  summarizeCount,
+  toIso,
+  uncountedLine,
+  type CountLine,
+  type InventorySession,
+} from '@coffee/domain';
 import type {Area, EditRules, Surroundings} from '../area';
 import {withArgs, type Edit} from '../edit';
-import {added, ascending, collection, newRecord, removed} from './collection';
-import {versioned, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  newRecord,
+  removed,
+  versioned,
+  type Change,
+} from './collection';
 import {countLine, isBefore, linesAfter, movesOf} from './effects';
 import type {CountEdit} from './effects';
 import {touchesStock} from './stock';

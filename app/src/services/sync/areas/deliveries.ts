@@ -1,10 +1,26 @@
-import {addQuantities, defaultReceivedAt, inPeriod} from '@coffee/domain';
-import {nameKey, toIso} from '@coffee/domain';
-import type {DeliveriesReport, Delivery, Purchase, Shop} from '@coffee/domain';
+import {
+  addQuantities,
+  defaultReceivedAt,
+  inPeriod,
+  nameKey,
+  toIso,
+  type DeliveriesReport,
+  type Delivery,
+  type Purchase,
+  type Shop,
+} from '@coffee/domain';
 import type {Area} from '../area';
 import {fieldsOf, withArgs, type Edit} from '../edit';
-import {added, ascending, collection, emptyPage, inRange} from './collection';
-import {removed, versioned, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  emptyPage,
+  inRange,
+  removed,
+  versioned,
+  type Change,
+} from './collection';
 import {deliveriesOf} from './effects';
 
 function changes(edit: Edit): Change<Delivery>[] {

@@ -1,7 +1,18 @@
-import {countedLine, DELIVERY_EDIT_WINDOW, priceLine} from '@coffee/domain';
-import {deliveryTotal, toIso, worthOf} from '@coffee/domain';
-import {toMilli, toNano, uncountedLine, valueAt} from '@coffee/domain';
-import type {CountLine, Delivery, MovementKind} from '@coffee/domain';
+import {
+  countedLine,
+  DELIVERY_EDIT_WINDOW,
+  priceLine,
+  deliveryTotal,
+  toIso,
+  worthOf,
+  toMilli,
+  toNano,
+  uncountedLine,
+  valueAt,
+  type CountLine,
+  type Delivery,
+  type MovementKind,
+} from '@coffee/domain';
 import {fieldsOf, type Edit} from '../edit';
 import {newRecord} from './collection';
 

@@ -2,8 +2,15 @@ import {searchKey} from '@coffee/domain';
 import type {MenuCategory, Product} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
 import {fieldsOf, withArgs, type Edit} from '../edit';
-import {added, ascending, collection, newRecord, patched} from './collection';
-import {removed, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  newRecord,
+  patched,
+  removed,
+  type Change,
+} from './collection';
 
 function categoryChanges(
   edit: Edit,

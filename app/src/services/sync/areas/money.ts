@@ -1,10 +1,27 @@
-import {averageCheck, daysIn, inPeriod, netOf} from '@coffee/domain';
-import {DELIVERY_EXPENSE_CATEGORY, sumBy, toIso} from '@coffee/domain';
-import type {Delivery, FinanceReport, Transaction} from '@coffee/domain';
+import {
+  averageCheck,
+  daysIn,
+  inPeriod,
+  netOf,
+  DELIVERY_EXPENSE_CATEGORY,
+  sumBy,
+  toIso,
+  type Delivery,
+  type FinanceReport,
+  type Transaction,
+} from '@coffee/domain';
 import type {Area} from '../area';
 import {fieldsOf, type Edit} from '../edit';
-import {added, ascending, collection, inRange, newRecord} from './collection';
-import {patched, removed, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  inRange,
+  newRecord,
+  patched,
+  removed,
+  type Change,
+} from './collection';
 import {deliveriesOf} from './effects';
 
 const BARE = {

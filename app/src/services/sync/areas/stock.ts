@@ -1,10 +1,25 @@
-import {addQuantities, afterMovement, eachDay, localDate} from '@coffee/domain';
-import {OPENING, searchKey, toIso} from '@coffee/domain';
-import type {Movement, StockItem} from '@coffee/domain';
+import {
+  addQuantities,
+  afterMovement,
+  eachDay,
+  localDate,
+  OPENING,
+  searchKey,
+  toIso,
+  type Movement,
+  type StockItem,
+} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
 import {fieldsOf, targetOf, withArgs, type Edit} from '../edit';
-import {added, ascending, collection, inRange, newRecord} from './collection';
-import {patched, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  inRange,
+  newRecord,
+  patched,
+  type Change,
+} from './collection';
 import {isBefore, movesOf, valueOf, type Move} from './effects';
 
 function moved(item: StockItem, move: Move): StockItem {

@@ -2,8 +2,15 @@ import {isNewNegative, matchesFeedback, searchKey, toIso} from '@coffee/domain';
 import type {Feedback, Staff} from '@coffee/domain';
 import type {Area} from '../area';
 import {fieldsOf, type Edit} from '../edit';
-import {added, ascending, collection, inRange, newRecord} from './collection';
-import {patched, type Change} from './collection';
+import {
+  added,
+  ascending,
+  collection,
+  inRange,
+  newRecord,
+  patched,
+  type Change,
+} from './collection';
 
 function staffChanges(edit: Edit): Change<Staff>[] {
   if (edit.route === 'updateStaff') return [patched(edit)];
