@@ -1,71 +1,59 @@
 import Sqlite from 'better-sqlite3';
-import {CompiledQuery, Kysely, SqliteDialect, SqliteDriver} from 'kysely';
-import type {
-  DatabaseConnection,
-  Driver,
-  SqliteDialectConfig,
-  TransactionSettings,
-} from 'kysely';
-import {LRUCache} from 'lru-cache';
-import type {Database} from './database';
-import type {Tables} from './tables';
+import {Kysely, SqliteDialect} from 'kysely';
+import type {Driver} from 'kysely';
+import type {Database, Db} from './database';
+import {CachingDriver} from './sqliteDriver';
 
-/** Takes the write lock at the start, so that a write never fails halfway for want of it. */
-class LockingDriver extends SqliteDriver {
-  constructor(
-    config: SqliteDialectConfig,
-    private readonly sqlite: Sqlite.Database,
-  ) {
-    super(config);
-  }
+const PRAGMAS = [
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+  'cache_size = -8000',
+  // At the default of 1,000 pages, every full batch of orders would be written twice.
+  'wal_autocheckpoint = 8000',
+  'journal_size_limit = 67108864',
+];
 
-  /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
-  override async rollbackTransaction(
-    connection: DatabaseConnection,
-  ): Promise<void> {
-    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
-  }
-
-  override async beginTransaction(
-    connection: DatabaseConnection,
-    settings?: TransactionSettings,
-  ): Promise<void> {
-    const readOnly = settings?.accessMode === 'read only';
-    await connection.executeQuery(
-      CompiledQuery.raw(readOnly ? 'begin' : 'begin immediate'),
-    );
-  }
-}
-
-export function openSqlite(file: string): Database {
+function connect(file: string): Db {
   const sqlite = new Sqlite(file);
-  sqlite.pragma('journal_size_limit = 67108864');
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
-  sqlite.pragma('secure_delete = ON');
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: text => sqlite.prepare(text),
-  });
-  const config = {
-    database: {
-      prepare: (text: string) => statements.memo(text),
-      close: () => void sqlite.close(),
-    },
-  };
-  const db = new Kysely<Tables>({
+  for (const pragma of PRAGMAS) sqlite.pragma(pragma);
+  return new Kysely({
     dialect: new (class extends SqliteDialect {
       override createDriver(): Driver {
-        return new LockingDriver(config, sqlite);
+        return new CachingDriver(sqlite);
       }
-    })(config),
+    })({database: sqlite}),
   });
+}
+
+/** Waits for the transaction under way. */
+const disconnect = (db: Db): Promise<void> =>
+  db.connection().execute(() => db.destroy());
+
+/** One connection serves everything and keeps its pages warm. A second takes the reads that arrive during a write. */
+export function openSqlite(file: string): Database {
+  const db = connect(file);
+  let spare: Db | undefined;
+  let writes = 0;
   return {
     engine: 'sqlite',
     db,
-    read: work => db.transaction().setAccessMode('read only').execute(work),
-    write: work => db.transaction().execute(work),
-    // Waits for the transaction under way.
-    close: () => db.connection().execute(() => db.destroy()),
+    read: work =>
+      (writes > 0 ? (spare ??= connect(file)) : db)
+        .transaction()
+        .setAccessMode('read only')
+        .execute(work),
+    write: work => {
+      writes++;
+      return db
+        .transaction()
+        .execute(work)
+        .finally(() => writes--);
+    },
+    close: async () => {
+      if (spare) await disconnect(spare);
+      await disconnect(db);
+    },
   };
 }

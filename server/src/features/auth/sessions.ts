@@ -32,18 +32,20 @@ export async function authenticateOwner(
   services: Services,
   token: string,
 ): Promise<AccessClaims> {
-  const {db} = services.database;
+  const {database} = services;
   const claims = readAccessToken(services, token);
   if (!claims) throw signInAgain();
-  const session = await db
-    .selectFrom('sessions')
-    .select('received')
-    .where('id', '=', claims.sid)
-    .executeTakeFirst();
+  const session = await database.read(db =>
+    db
+      .selectFrom('sessions')
+      .select('received')
+      .where('id', '=', claims.sid)
+      .executeTakeFirst(),
+  );
   if (!session) throw signInAgain();
   if (session.received < claims.gen) {
     // A later request notes it if this one cannot, so that reading works on a full disk.
-    await db
+    await database.db
       .updateTable('sessions')
       .set({received: claims.gen})
       .where('id', '=', claims.sid)
