@@ -103,6 +103,21 @@ describe('an owner’s own sheet', () => {
     expect(preview.skipped.map(({row}) => row)).toEqual([2, 12]);
   });
 
+  test('says when a value is missing or in another currency', () => {
+    const preview = read([
+      'Name|Unit|Balance|Cost',
+      '||-|€',
+      'Oat\u00A0milk|L|n/a|$2',
+      'Tea|kg|1|',
+    ]);
+    expect(preview.rows).toMatchObject([{name: 'Oat milk'}, {name: 'Tea'}]);
+    expect(messages(preview)).toEqual([
+      '3 Balance: “n/a” is taken as 0',
+      '4 Cost: none is given, so this stock has no value',
+    ]);
+    expect(preview.notes).toEqual([expect.stringContaining('marked $')]);
+  });
+
   test('asks for columns that it cannot tell', () => {
     const lines = ['Tovar|Mera|Zapas', 'Milk|L|2'];
     expect(read(lines)).toMatchObject({rows: [], problems: [{field: 'name'}]});
@@ -134,9 +149,15 @@ describe('a till’s export', () => {
   });
 
   test('another location brings its minimum, and a row’s unit can change', () => {
-    expect(read(loyverse, {balance: 9}, {6: {unit: 'kg'}}).rows[2]).toMatchObject(
-      {unit: 'g', balance: 7000, minLevel: 3000, avgCost: 1.8, value: 12_600},
-    );
+    expect(
+      read(loyverse, {balance: 9}, {6: {unit: 'kg'}}).rows[2],
+    ).toMatchObject({
+      unit: 'g',
+      balance: 7000,
+      minLevel: 3000,
+      avgCost: 1.8,
+      value: 12_600,
+    });
   });
 
   test('Square: its price is no cost', () => {

@@ -60,9 +60,10 @@ function readAmount(
   parse: Parse,
   unitAtEnd: RegExp,
 ): Parsed<Amount> {
-  const notANumber = refuse(`${quoted(cell)} is not a number`);
+  const notANumber = (): Parsed<never> =>
+    refuse(`${quoted(cell)} is not a number`);
   const whole = textOf(cell);
-  if (whole.length > LONGEST_NUMBER) return notANumber;
+  if (whole.length > LONGEST_NUMBER) return notANumber();
   const [suffix = '', word = ''] = unitAtEnd.exec(whole) ?? [];
   const unit = word ? unitNamed(word) : undefined;
   const text = (unit ? whole.slice(0, -suffix.length) : whole)
@@ -74,9 +75,9 @@ function readAmount(
     ? parse(toInputText(text.replace(',', '.')), '.')
     : parse(text, mark);
   if (parsed.ok) return {ok: true, value: {value: parsed.value, unit}};
-  if (!parse(text, '.').ok) return notANumber;
+  if (!parse(text, '.').ok) return notANumber();
   return refuse(
-    `${quoted(cell)} could be a decimal or thousands. Choose the file’s decimal mark`,
+    `${quoted(cell)} could be a decimal or thousands. Set the decimal mark under Columns`,
   );
 }
 

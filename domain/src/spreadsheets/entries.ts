@@ -23,12 +23,15 @@ const UNTRACKED = 'Its stock is not tracked';
 const VARIANT = /^(?:variation name|option \d value)$/;
 const TOTAL = /^(?:(?:grand |sub ?)?totals?|sum|summe|gesamt):?$/i;
 
+/** A currency sign or a rule of dashes. */
+const isOrnament = (cell: Cell): boolean =>
+  /^[-–—=_*%$€£¥]*$/.test(textOf(cell));
+
 /** Why a row of the owner's own sheet is there only for the eye. */
 function decoration(
   {name, unit, ...others}: Fields,
   {columns, keys}: Layout,
 ): string | undefined {
-  if (TOTAL.test(textOf(name)) && isBlank(unit)) return 'A total';
   if (headingKey(name) === keys[columns.name - 1]) return 'The header again';
   const onlyName = [unit, ...Object.values(others)].every(isBlank);
   return onlyName && columns.unit
@@ -56,7 +59,11 @@ export function entriesOf(rows: readonly SheetRow[], layout: Layout): Entry[] {
 
     let name = textOf(fields.name);
     let skip: string | undefined;
-    if (source === 'loyverse') {
+    if (TOTAL.test(name || textOf(cells[0])) && isBlank(fields.unit)) {
+      skip = 'A total';
+    } else if (!name && cells.every(isOrnament)) {
+      skip = 'It has no name and no numbers';
+    } else if (source === 'loyverse') {
       const handle = textOf(under('handle'));
       const tracked = under('track stock');
       if (name) parents.set(handle, {name, tracked});

@@ -56,7 +56,9 @@ export function readItem(
   layout: Layout,
 ): Reading {
   const {currency, decimal, headingUnits} = layout;
-  const name = textOf(fields.name).replace(/\s*[\r\n\t]\s*/g, ' ');
+  const written = textOf(fields.name);
+  const name =
+    layout.source === 'export' ? written : written.replace(/\s+/g, ' ');
   const problems: ImportProblem[] = [];
   const report = (field: ImportField, text: string, blocking = true): void => {
     const message = `${FIELD_LABELS[field]}: ${text}`;
@@ -146,6 +148,10 @@ export function readItem(
     report('packSize', `none is given, so a pack is 1 ${rowUnit.name}`, false);
   if (!named && layout.columns.unit)
     report('unit', 'none is given, so it is counted in pcs', false);
+  if (isBlank(fields.balance) && /[a-z]/i.test(textOf(fields.balance)))
+    report('balance', `${quoted(fields.balance)} is taken as 0`, false);
+  if (balance > 0 && !price && layout.columns.cost)
+    report('cost', 'none is given, so this stock has no value', false);
   if (balance < 0)
     report('balance', 'it is below zero. Count it after the import', false);
   return {item, problems, unitAssumed: !named};

@@ -1,4 +1,4 @@
-import {isCurrency} from '../numbers/money';
+import {formatMoney, isCurrency} from '../numbers/money';
 import type {DecimalSeparator} from '../numbers/parse';
 import {decimalMarkIn} from './cells';
 import {guessColumns, headingKey} from './header';
@@ -82,6 +82,22 @@ function unitInHeading(key: string): SheetUnit | undefined {
   return unit?.unit === 'pcs' ? undefined : unit;
 }
 
+/** A code in the heading, or a sign anywhere in the column, that is not the shop's. */
+function foreignCurrency(
+  heading: string,
+  costs: string,
+  currency: string,
+): string | undefined {
+  const code = /\(([A-Z]{3})\)/.exec(heading)?.[1];
+  if (code && isCurrency(code) && code !== currency) return code;
+  const own = formatMoney(0, currency, 'en');
+  // Many currencies that English writes by code are written with $ at home.
+  const signs = own.includes(currency) ? ['€', '£'] : ['€', '£', '$', '¥'];
+  return signs.find(
+    sign => !own.includes(sign) && (heading + costs).includes(sign),
+  );
+}
+
 export function layoutOf(
   {headings, rows}: Table,
   shop: {name: string; currency: string},
@@ -129,10 +145,14 @@ export function layoutOf(
       `The file covers several locations. Balances come from “${headings[columns.balance - 1] ?? 'none'}”.`,
     );
   }
-  const code = /\(([A-Z]{3})\)/.exec(headings[columns.cost - 1] ?? '')?.[1];
-  if (code && isCurrency(code) && code !== shop.currency) {
+  const foreign = foreignCurrency(
+    headings[columns.cost - 1] ?? '',
+    rows.map(({cells}) => cells[columns.cost - 1]).join(),
+    shop.currency,
+  );
+  if (foreign) {
     notes.push(
-      `The costs are headed ${code}, and are read as ${shop.currency} without conversion.`,
+      `Costs are marked ${foreign}, and are read as ${shop.currency} without conversion.`,
     );
   }
 

@@ -33,13 +33,21 @@ export function nameMatcher(
   };
 }
 
-/** Reads a sheet as a stock list. `entries` holds each row's cells as they were taken. */
-export function previewStock(
+interface SheetReading {
+  preview: StockPreview;
+  /** Each row's cells, as they were taken. */
+  entries: Entry[];
+}
+
+const ROWS_PER_STEP = 200;
+
+/** Reads a sheet as a stock list, pausing now and then so that a server can answer others. */
+export function* previewInSteps(
   sheet: readonly SheetRow[],
   shop: ImportTarget,
   choices: ImportChoices = {},
   edits: RowEdits = {},
-): {preview: StockPreview; entries: Entry[]} {
+): Generator<void, SheetReading> {
   const table = findTable(sheet);
   const layout = layoutOf(table, shop, choices);
   const {columns, costPer, countIn, notes} = layout;
@@ -80,7 +88,8 @@ export function previewStock(
   const exists = nameMatcher(shop.itemNames);
   const firstRows = new Map<string, number>();
   let anyUnitAssumed = false;
-  for (const entry of entries) {
+  for (const [i, entry] of entries.entries()) {
+    if (i % ROWS_PER_STEP === 0) yield;
     const {row, skip} = entry;
     const name = textOf(entry.fields.name);
     const block = (field: 'name' | null, message: string): void =>
@@ -112,4 +121,14 @@ export function previewStock(
     );
   }
   return {preview, entries};
+}
+
+export function previewStock(
+  ...args: Parameters<typeof previewInSteps>
+): SheetReading {
+  const steps = previewInSteps(...args);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

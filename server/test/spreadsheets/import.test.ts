@@ -10,6 +10,20 @@ const TODAY = {from: '2026-07-15', to: '2026-07-15'};
 const CREAM = 'Stock list\n\nName;Unit;Balance;Cost\nCrème;L;2,5;3,50\n';
 const cream = {name: 'Crème', unit: 'ml', balance: 2500, value: 875};
 
+const withSheet = async change => {
+  const parts = unzipSync(
+    await workbook({
+      Stock: [
+        ['Name', 'Balance'],
+        ['Tea', 1],
+      ],
+    }),
+  );
+  const path = 'xl/worksheets/sheet1.xml';
+  const xml = change(Buffer.from(parts[path]).toString());
+  return zipSync({...parts, [path]: strToU8(xml)}, {level: 1});
+};
+
 describe('files as people save them', () => {
   test.each([
     ['UTF-8', CREAM],
@@ -60,6 +74,16 @@ describe('files as people save them', () => {
     expect(notes.rows).toMatchObject([{name: 'Ask about oat milk'}]);
   });
 
+  test('an error in a workbook’s cell is not taken for 0', async () => {
+    const bytes = await withSheet(xml =>
+      xml.replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#DIV/0!</v></c>'),
+    );
+    expect(await preview(await server.addShop(), bytes)).toMatchObject({
+      rows: [],
+      problems: [{row: 2, message: 'Balance: “#DIV/0!” is not a number'}],
+    });
+  });
+
   const ingredients = new URL(
     '../../../../shared/data/cafe-week/ingredients.csv',
     import.meta.url,
@@ -72,7 +96,10 @@ describe('files as people save them', () => {
     const stock = await stockOf(shop);
     const named = name => stock.find(item => item.name === name);
     expect(stock).toHaveLength(18);
-    expect(named('Cheddar')).toMatchObject({avgCost: 1.49, packs: [{qty: 500}]});
+    expect(named('Cheddar')).toMatchObject({
+      avgCost: 1.49,
+      packs: [{qty: 500}],
+    });
     expect(named('Panini Bread')).toMatchObject({unit: 'pcs', avgCost: 33.75});
   });
 });
@@ -146,19 +173,16 @@ describe('limits', () => {
     expect(report.closingValue).toBe(3_000_000);
   });
 
-  const withSheet = async change => {
-    const parts = unzipSync(await workbook({Stock: [['Name'], ['Tea']]}));
-    const path = 'xl/worksheets/sheet1.xml';
-    const xml = change(Buffer.from(parts[path]).toString());
-    return zipSync({...parts, [path]: strToU8(xml)}, {level: 1});
-  };
-
   test.each([
     [413, /more than 10,000 rows/, () => listOf(10_001)],
     [413, /larger than 5 MB/, () => 'x'.repeat(5 * 1024 * 1024 + 1)],
     [413, /once unpacked/, () => withSheet(xml => xml + ' '.repeat(4e7))],
     [413, /once unpacked/, () => withSheet(x => x.replace('A2', 'XFD900000'))],
-    [400, /not a readable/, async () => (await withSheet(x => x)).slice(0, 600)],
+    [
+      400,
+      /not a readable/,
+      async () => (await withSheet(x => x)).slice(0, 600),
+    ],
     [400, /old \.xls/, () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     [400, /not a CSV/, () => '%PDF-1.7\n'],
     [400, /no rows/, () => ''],

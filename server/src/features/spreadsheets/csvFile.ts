@@ -31,7 +31,12 @@ export function openCsv(bytes: Buffer, chosenEncoding?: string): OpenedFile {
   if (!iconv.encodingExists(encoding))
     throw invalid('encoding', 'Use a name such as UTF-8 or windows-1252');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-  if (text.includes('\0') || /^\s*(?:%PDF|<[?!a-z]|\{)/i.test(text))
+  if (text.includes('\0')) {
+    throw unreadable(
+      'This is not a CSV or .xlsx file: it holds NUL characters. Save it as one.',
+    );
+  }
+  if (/^\s*(?:%PDF|<[?!a-z]|\{)/i.test(text))
     throw unreadable('This is not a CSV or .xlsx file. Save it as one.');
 
   const cells: SheetRow[] = [];

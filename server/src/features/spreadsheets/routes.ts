@@ -1,7 +1,8 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
   EXPORT_NAMES,
   exportFileName,
-  previewStock,
+  previewInSteps,
   SHEET_LIMITS,
 } from '@coffee/domain';
 import {found} from '../../errors';
@@ -20,7 +21,12 @@ export const spreadsheetHandlers = {
     }));
     const {bytes} = await readUpload(call.request, SHEET_LIMITS.bytes);
     const file = await openFile(bytes, call.query);
-    return {...previewStock(file.cells, shop, call.query).preview, file};
+    const steps = previewInSteps(file.cells, shop, call.query);
+    for (;;) {
+      const step = steps.next();
+      if (step.done) return {...step.value.preview, file};
+      await nextTurn();
+    }
   },
 
   confirmStockImport: call =>

@@ -94,8 +94,17 @@ async function readSheets(
   try {
     const parts = await unpack(bytes);
     let extent = 0;
-    for (const part of Object.values(parts))
-      extent += extentOf(part.toString('latin1'));
+    for (const [name, part] of Object.entries(parts)) {
+      const xml = part.toString('latin1');
+      extent += extentOf(xml);
+      // The reader takes #DIV/0! for an empty cell, which would import as 0. As text it is reported.
+      if (xml.includes(' t="e"')) {
+        const asText = xml.replace(ROW_OR_CELL, tag =>
+          tag.replace(' t="e"', ' t="str"'),
+        );
+        parts[name] = Buffer.from(asText, 'latin1');
+      }
+    }
     if (extent > MOST_CELLS) throw tooLarge();
     // The reader gets the parts that were checked, and nothing else.
     return await readWorkbook(zipSync(parts, {level: 0}).buffer as ArrayBuffer);

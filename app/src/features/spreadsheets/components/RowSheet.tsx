@@ -12,6 +12,7 @@ import type {
 } from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
+  Column,
   FilterChips,
   FormSheet,
   NumberField,
@@ -92,7 +93,12 @@ export function RowSheet({
         </Text>
       ))}
       <TextField {...bind('name')} />
-      <FilterChips {...unitField} options={UNIT_OPTIONS} value={unit} />
+      <Column gap="xs">
+        <Text variant="label" bold>
+          {unitField.label}
+        </Text>
+        <FilterChips {...unitField} options={UNIT_OPTIONS} value={unit} />
+      </Column>
       <NumberField signed trailing={counted} {...bind('balance')} />
       <NumberField trailing={counted} {...bind('minLevel')} />
       <NumberField trailing={`${format.currency} / ${per}`} {...bind('cost')} />

@@ -57,6 +57,8 @@ function csvOptions(
     delimiter: decimal === ',' ? ';' : ',',
     record_delimiter: 'windows',
     quote_record_delimiter: true,
+    // Some programs split at any of these, which would start a cell in mid-text.
+    quoted_match: decimal === ',' ? /\t|,(?!\d+$)/ : /[\t;]/,
     escape_formulas: true,
     cast: {
       number(value, {index}) {
