@@ -83,6 +83,12 @@ test('ratings of no barista are not among the others’', () => {
 test.each([
   ['low from both', {a: POOR, b: POOR}, {a: GOOD, b: GOOD}, 'weak'],
   ['low from one', {a: POOR, b: GOOD}, {a: GOOD, b: GOOD}, 'barista'],
+  [
+    'low from two of three',
+    {a: POOR, b: POOR, c: GOOD},
+    {a: GOOD, b: GOOD, c: GOOD},
+    'barista',
+  ],
   ['made by one alone', {a: POOR}, {a: GOOD, b: GOOD}, 'unclear'],
   [
     'low from one who is low at everything',

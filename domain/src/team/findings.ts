@@ -71,8 +71,14 @@ export function judgeDrink(
       z: PLAIN.z,
     }) === 'below';
 
+  const someoneMakesItWell = makers.some(
+    ([id, own]) =>
+      standingOf(own, othersRatings(drink, id), STRICT) === 'above' &&
+      meanOf(restOf(id)) - meanOf(own) < STRICT.stars / 2,
+  );
+
   let verdict: DrinkFigures['verdict'] = 'fine';
-  if (standing === 'below' && staysLow) verdict = 'weak';
+  if (standing === 'below' && staysLow && !someoneMakesItWell) verdict = 'weak';
   else if (baristas.some(barista => barista.needsHelp)) verdict = 'barista';
   else if (standing === 'below') verdict = 'unclear';
   else if (standing === 'too_few') verdict = 'too_few';

@@ -81,6 +81,7 @@ export function Header({title, actions, backDisabled}: Props): ReactElement {
               align="center"
               role="heading"
               numberOfLines={2}
+              style={styles.title}
               maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
@@ -120,6 +121,7 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     paddingLeft: space.md,
   },
+  title: {minWidth: 0},
   side: {flexGrow: 1, minWidth: size.target, flexDirection: 'row'},
   balanced: {flexBasis: 0},
   end: {justifyContent: 'flex-end'},

@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
-import {StatusChip} from '../ui/StatusChip';
+import {StatusChip, type Status} from '../ui/StatusChip';
+
+export const WAITING: Status = {
+  label: 'Waiting',
+  icon: 'schedule',
+  tone: 'muted',
+};
 
 /** Marks a record with an edit that has not reached the server. */
 export function WaitingChip(): ReactElement {
-  return <StatusChip label="Waiting" icon="schedule" tone="muted" />;
+  return <StatusChip {...WAITING} />;
 }

@@ -5,11 +5,10 @@ import {
   type Feedback,
   type Score,
 } from '@coffee/domain';
-import type {Status} from '../../components';
+import {WAITING, type Status} from '../../components';
 import type {Marked} from '../../store';
 import {locale} from '../../utils/locale';
 import {plural} from '../../utils/plural';
-import {WAITING} from '../finance/wording';
 
 export const oneDecimal = (value: number | null): string =>
   value === null

@@ -45,6 +45,9 @@ export const standingStatuses = ({
   ratingCount: number;
 }): Status[] => (ratingCount > 0 ? STANDINGS[standing] : []);
 
+export const hasWorked = (barista: BaristaFigures): boolean =>
+  barista.orderCount + barista.shiftCount + barista.ratingCount > 0;
+
 export const isSlipping = ({standing, shared}: Trend): boolean =>
   standing === 'below' && !shared;
 

@@ -49,7 +49,7 @@ export function StaffSheet({
             ? namesake.active
               ? 'Another barista has this name. Add an initial to tell them apart.'
               : 'A deactivated barista has this name. If they are back, reactivate them to keep their history.'
-            : 'As it appears in the barista tool.'
+            : 'The barista tool shows this name.'
         }
         {...name}
       />

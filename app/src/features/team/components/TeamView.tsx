@@ -9,6 +9,7 @@ import {
   Row,
   RowGroup,
   SectionHeading,
+  WAITING,
 } from '../../../components';
 import {useAll, useRead, type Marked} from '../../../store';
 import {messageOf} from '../../../utils/errors';
@@ -17,7 +18,6 @@ import {plural} from '../../../utils/plural';
 import {Chips} from '../../feedback/components/Chips';
 import {PeriodMenu} from '../../feedback/components/PeriodMenu';
 import {scoreText} from '../../feedback/wording';
-import {WAITING} from '../../finance/wording';
 import type {TeamReport} from '../useTeamReport';
 import {baristaStatuses} from '../wording';
 import {Findings} from './Findings';

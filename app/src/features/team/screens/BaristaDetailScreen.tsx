@@ -7,6 +7,7 @@ import {
   Notice,
   Page,
   Row,
+  WAITING,
 } from '../../../components';
 import {useAll, useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
@@ -15,11 +16,10 @@ import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
 import {Chips} from '../../feedback/components/Chips';
 import {PeriodMenu} from '../../feedback/components/PeriodMenu';
-import {WAITING} from '../../finance/wording';
 import {BaristaReport} from '../components/BaristaReport';
 import {StaffSheet} from '../components/StaffSheet';
 import {useTeamReport} from '../useTeamReport';
-import {DEACTIVATED} from '../wording';
+import {DEACTIVATED, hasWorked} from '../wording';
 
 function ActiveButton({barista}: {barista: Staff}): ReactElement {
   const save = useSave();
@@ -46,7 +46,7 @@ function ActiveButton({barista}: {barista: Staff}): ReactElement {
   return (
     <>
       <Button
-        variant="plain"
+        variant="outline"
         destructive={active}
         label={active ? 'Deactivate' : 'Reactivate'}
         busy={action.busy}
@@ -77,9 +77,8 @@ export function BaristaDetailScreen(): ReactElement {
           {icon: 'edit', label: 'Rename', onPress: () => setRenaming(true)},
         ]
       }>
-      <Row spread wrap>
+      <Row>
         <PeriodMenu period={period} onChange={setPeriod} />
-        {barista && <ActiveButton barista={barista} />}
       </Row>
       <Chips
         statuses={[
@@ -90,17 +89,18 @@ export function BaristaDetailScreen(): ReactElement {
       <LoadState query={report}>
         {({baristas, drinks}) => {
           const figures = baristas.find(({staffId}) => staffId === params.id);
-          return figures ? (
+          return figures && hasWorked(figures) ? (
             <BaristaReport barista={figures} drinks={drinks} period={period} />
           ) : (
             <EmptyState
               icon="event-busy"
               title="No work in this period"
-              message="Choose another period to see their shifts and ratings."
+              message="Their shifts and ratings appear here once the pre-order service sends them."
             />
           );
         }}
       </LoadState>
+      {barista && <ActiveButton barista={barista} />}
       {renaming && (
         <StaffSheet barista={barista} onClose={() => setRenaming(false)} />
       )}

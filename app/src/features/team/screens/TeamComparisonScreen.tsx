@@ -17,7 +17,7 @@ import {plural} from '../../../utils/plural';
 import {PeriodMenu} from '../../feedback/components/PeriodMenu';
 import {oneDecimal, percent, scoreText} from '../../feedback/wording';
 import {useTeamReport} from '../useTeamReport';
-import {standingStatuses} from '../wording';
+import {hasWorked, standingStatuses} from '../wording';
 
 interface Measure {
   title: string;
@@ -95,9 +95,7 @@ export function TeamComparisonScreen(): ReactElement {
   const {report, period, setPeriod} = useTeamReport(
     useParams<'TeamComparison'>().period,
   );
-  const worked = (report.data?.baristas ?? []).filter(
-    one => one.orderCount + one.shiftCount + one.ratingCount > 0,
-  );
+  const worked = (report.data?.baristas ?? []).filter(hasWorked);
   return (
     <Page title="Side by side" onRefresh={report.refetch}>
       <Row>
