@@ -9,7 +9,7 @@ import {NONE, type Words} from '../wording/words';
 import {Versions} from './Versions';
 
 function reasonOf(edit: Edit): string {
-  const {code, message = ''} = edit.problem ?? {};
+  const {code, message = '', fields} = edit.problem ?? {};
   if (code === 'version_conflict') {
     return isCountEdit(edit)
       ? 'These items were also counted on another device. Choose which counts stand; your other counts are kept either way.'
@@ -19,7 +19,8 @@ function reasonOf(edit: Edit): string {
   if (edit.record && (code === 'not_found' || code === 'deleted')) {
     return 'This was deleted on another device before your edit arrived.';
   }
-  return message;
+  // The server's own message names fields as a program knows them.
+  return fields ? [...new Set(Object.values(fields))].join('\n') : message;
 }
 
 /** Why an edit waits for the owner, what it holds, and what can be done with it. */
