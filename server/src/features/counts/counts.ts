@@ -134,7 +134,7 @@ export async function finishCount(
   const draft = await editableDraft(scope, id, version);
   const counted = await mergeLines(scope, draftLinesOf(draft), last);
   const sheet = await countSheet(scope, counted);
-  const {entries} = await postMovements(scope, {
+  const {adjustments} = await postMovements(scope, {
     add: counted.map((line): NewMovement => ({
       ...line,
       kind: 'inventory_adjust',
@@ -143,7 +143,7 @@ export async function finishCount(
     items: new Map(sheet.map(({item}) => [item.id, item])),
   });
   const lines = sheet.map(({item}) => {
-    const ledger = entries.get(item.id);
+    const ledger = adjustments.get(item.id);
     return ledger
       ? lineFromLedger(item.id, id, ledger)
       : uncountedLine(item.id, fromMilli(item.balance));

@@ -8,11 +8,9 @@ import type {Rewrite} from '../ledger/rewrite';
 export function lineFromLedger(
   itemId: string,
   countId: string,
-  entries: readonly LedgerEntry[],
+  adjustments: readonly LedgerEntry[],
 ): CountLine {
-  const parts = entries.filter(
-    e => e.kind === 'inventory_adjust' && e.refId === countId,
-  );
+  const parts = adjustments.filter(entry => entry.refId === countId);
   return countedLine(
     itemId,
     {counted: parts[0]?.counted ?? 0, at: parts[0]?.at ?? 0},
@@ -27,13 +25,13 @@ export async function restateCounts(
   rewrites: readonly Rewrite[],
 ): Promise<CorrectedCount[]> {
   const restated = new Map<string, Map<string, CountLine>>();
-  for (const {item, entries, dirty} of rewrites) {
-    for (const {kind, refId} of dirty) {
-      if (kind !== 'inventory_adjust' || refId === null) continue;
+  for (const {item, adjustments} of rewrites) {
+    for (const {refId} of adjustments) {
+      if (refId === null) continue;
       const lines = restated.get(refId) ?? new Map<string, CountLine>();
       restated.set(
         refId,
-        lines.set(item.id, lineFromLedger(item.id, refId, entries)),
+        lines.set(item.id, lineFromLedger(item.id, refId, adjustments)),
       );
     }
   }

@@ -1,7 +1,7 @@
 import {EMPTY_HOLDING} from '@coffee/domain';
 import type {Holding, LedgerEntry} from '@coffee/domain';
 import {sql} from 'kysely';
-import type {SqlBool} from 'kysely';
+import type {RawBuilder, SqlBool} from 'kysely';
 import type {MovementRow, StockItemRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 
@@ -60,6 +60,14 @@ export interface Position {
   seq: number;
 }
 
+export const isBefore = (a: Position, b: Position): boolean =>
+  (a.at - b.at || a.seq - b.seq) < 0;
+
+const lies = (
+  relation: '<' | '>' | '>=',
+  {at, seq}: Position,
+): RawBuilder<SqlBool> => sql`(at, seq) ${sql.raw(relation)} (${at}, ${seq})`;
+
 /** Whether nothing in the item's ledger lies at or after a position. */
 export const isAtEnd = (item: StockItemRow, {at}: Position): boolean =>
   item.lastMovedAt === null || item.lastMovedAt < at;
@@ -76,7 +84,7 @@ export async function holdingBefore(
     .select(['balance', 'avgCost'])
     .where('shop', '=', item.shop)
     .where('itemId', '=', item.id)
-    .where(sql<SqlBool>`(at, seq) < (${position.at}, ${position.seq})`)
+    .where(lies('<', position))
     .where('state', '<>', 'reversed')
     .orderBy('at', 'desc')
     .orderBy('seq', 'desc')
@@ -86,22 +94,31 @@ export async function holdingBefore(
   return row ? holdingOf(row) : EMPTY_HOLDING;
 }
 
-/** An item's entries from a position on, in ledger order. */
-export async function entriesFrom(
+const STRETCH_LENGTH = 2000;
+
+/** An item's next entries from a position on, in ledger order, and where the rest begin. No entry is parted from its corrections. */
+export async function stretchFrom(
   {db}: ShopScope,
   item: StockItemRow,
-  position: Position,
-): Promise<LedgerEntry[]> {
-  if (isAtEnd(item, position)) return [];
-  const rows = await db
+  from: Position,
+): Promise<{stored: LedgerEntry[]; rest?: Position}> {
+  if (isAtEnd(item, from)) return {stored: []};
+  const ledger = db
     .selectFrom('movements')
-    .selectAll()
     .where('shop', '=', item.shop)
     .where('itemId', '=', item.id)
-    .where(sql<SqlBool>`(at, seq) >= (${position.at}, ${position.seq})`)
     .orderBy('at')
     .orderBy('seq')
-    .orderBy('part')
-    .execute();
-  return rows.map(toEntry);
+    .orderBy('part');
+  const rest = await ledger
+    .select(['at', 'seq'])
+    .where(lies('>', from))
+    .limit(1)
+    .offset(STRETCH_LENGTH)
+    .executeTakeFirst();
+  const stretch = ledger.selectAll().where(lies('>=', from));
+  const rows = await (
+    rest ? stretch.where(lies('<', rest)) : stretch
+  ).execute();
+  return {stored: rows.map(toEntry), rest};
 }

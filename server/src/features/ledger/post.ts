@@ -39,10 +39,13 @@ export interface Posting {
 }
 
 export interface Posted {
-  /** For each item, its entries from the earliest change on. */
-  entries: Map<string, LedgerEntry[]>;
+  /** For each item, the adjustments of the counts that were added or have changed. */
+  adjustments: Map<string, LedgerEntry[]>;
   correctedCounts: CorrectedCount[];
 }
+
+/** Bounds the memory that revaluing years of movements takes. */
+const MOST_UNWRITTEN = 5000;
 
 const toNewEntry = (
   {shop, nextSeq}: WriteScope,
@@ -106,13 +109,22 @@ export async function postMovements(
   for (const movement of add)
     changeOf(movement.itemId).add.push(toNewEntry(scope, movement));
   for (const row of reverse) changeOf(row.itemId).reverse.push(toEntry(row));
-  if (changes.size === 0) return {entries: new Map(), correctedCounts: []};
+  if (changes.size === 0) return {adjustments: new Map(), correctedCounts: []};
 
   const before = items ?? (await findRows(scope, 'stockItems', changes.keys()));
   const rewrites: Rewrite[] = [];
+  const unwritten: MovementRow[] = [];
+  const flush = (): Promise<void> =>
+    insertRows(scope.db, 'movements', unwritten.splice(0), {
+      key: ['shop', 'at', 'seq', 'part'],
+      set: ['state', 'value', 'balance', 'avgCost'],
+    });
   for (const [itemId, change] of changes) {
     const item = found(before.get(itemId), 'stock item');
-    const rewrite = await rewriteItem(scope, item, change);
+    const rewrite = await rewriteItem(scope, item, change, async entries => {
+      for (const entry of entries) unwritten.push(toMovementRow(item, entry));
+      if (unwritten.length > MOST_UNWRITTEN) await flush();
+    });
     if (Math.abs(rewrite.item.balance) > toMilli(LIMITS.balance)) {
       throw invalid('qty', `The balance of ${item.name} would be too large`);
     }
@@ -120,17 +132,7 @@ export async function postMovements(
     await alertIfLow(scope, item, rewrite.item);
   }
 
-  await insertRows(
-    scope.db,
-    'movements',
-    rewrites.flatMap(({item, dirty}) =>
-      dirty.map(entry => toMovementRow(item, entry)),
-    ),
-    {
-      key: ['shop', 'at', 'seq', 'part'],
-      set: ['state', 'value', 'balance', 'avgCost'],
-    },
-  );
+  await flush();
   await insertRows(
     scope.db,
     'stockItems',
@@ -153,7 +155,9 @@ export async function postMovements(
     new Map(rewrites.map(({item, days}) => [item.id, days])),
   );
   return {
-    entries: new Map(rewrites.map(({item, entries}) => [item.id, entries])),
+    adjustments: new Map(
+      rewrites.map(({item, adjustments}) => [item.id, adjustments]),
+    ),
     correctedCounts: await restateCounts(scope, rewrites),
   };
 }

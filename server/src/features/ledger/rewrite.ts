@@ -6,11 +6,11 @@ import {
   replay,
   totalsByDay,
 } from '@coffee/domain';
-import type {LedgerEntry, Opening} from '@coffee/domain';
+import type {Holding, LedgerEntry, Opening} from '@coffee/domain';
 import type {StockItemRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 import type {DayChanges} from './days';
-import {entriesFrom, holdingBefore} from './entries';
+import {holdingBefore, holdingOf, isBefore, stretchFrom} from './entries';
 import type {Position} from './entries';
 
 export interface ItemChange {
@@ -20,10 +20,8 @@ export interface ItemChange {
 
 export interface Rewrite {
   item: StockItemRow;
-  /** The item's entries from the earliest change on. */
-  entries: LedgerEntry[];
-  /** Those of them that are new, or differ from what is stored. */
-  dirty: LedgerEntry[];
+  /** The adjustments, corrections included, of each count that was added or has changed. */
+  adjustments: LedgerEntry[];
   days: DayChanges;
 }
 
@@ -58,65 +56,104 @@ function withReversals(
   });
 }
 
-const isSame = (a: LedgerEntry, b: LedgerEntry): boolean =>
-  a.balance === b.balance &&
-  a.avgCost === b.avgCost &&
-  a.value === b.value &&
-  a.state === b.state;
+const holdsSame = (a: Holding, b: Holding): boolean =>
+  a.balance === b.balance && a.avgCost === b.avgCost;
 
-const standingStock = (entry: LedgerEntry): number =>
-  entry.kind === 'delivery' || entry.kind === 'inventory_adjust' ? 1 : 0;
+/** The entries that are new, or differ from what is stored. Both lists are in ledger order. */
+function differing(
+  entries: LedgerEntry[],
+  stored: LedgerEntry[],
+): LedgerEntry[] {
+  let next = 0;
+  return entries.filter(entry => {
+    const old = stored[next];
+    if (!old || inLedgerOrder(old, entry) !== 0) return true;
+    next++;
+    return (
+      !holdsSame(old, entry) ||
+      old.value !== entry.value ||
+      old.state !== entry.state
+    );
+  });
+}
 
-/** Works out, without writing, what a change does to one item. Only entries after it are read. */
+function mergeDays(days: DayChanges, more: DayChanges, sign: 1 | -1): void {
+  for (const [day, totals] of more)
+    days.set(day, addTotals(days.get(day) ?? NO_TOTALS, totals, sign));
+}
+
+const isAdjustment = (entry: LedgerEntry): boolean =>
+  entry.kind === 'inventory_adjust';
+const stockingsIn = (entries: LedgerEntry[]): number =>
+  entries.filter(entry => entry.kind === 'delivery' || isAdjustment(entry))
+    .length;
+const latest = (known: number | null, entries: LedgerEntry[]): number | null =>
+  entries.reduce((last, {at}) => Math.max(last ?? at, at), known);
+
+/**
+ * Works a change through one item's ledger, a stretch at a time, handing `store` the entries
+ * to write. It starts at the earliest change, and stops where the old ledger is right again.
+ */
 export async function rewriteItem(
   scope: ShopScope,
   item: StockItemRow,
   change: ItemChange,
+  store: (entries: LedgerEntry[]) => Promise<void>,
 ): Promise<Rewrite> {
-  const touched = [...change.add, ...change.reverse];
-  // Opening stock decides whether every earlier sale counts.
-  const from: Position = touched.some(isOpening)
-    ? {at: 0, seq: 0}
-    : touched.reduce((a, b) => (inLedgerOrder(a, b) < 0 ? a : b));
-  const start = await holdingBefore(scope, item, from);
-  const stored = await entriesFrom(scope, item, from);
+  const touched = [...change.add, ...change.reverse].sort(inLedgerOrder);
   const opening = openingAfter(item, change);
-  const {entries, holding} = replay(
-    start,
-    [...withReversals(stored, change.reverse), ...change.add].sort(
-      inLedgerOrder,
-    ),
-    opening,
-  );
-
-  let next = 0;
-  const dirty = entries.filter(entry => {
-    const old = stored[next];
-    if (!old || inLedgerOrder(old, entry) !== 0) return true;
-    next++;
-    return !isSame(old, entry);
-  });
-  const days = totalsByDay(start, entries);
-  for (const [day, totals] of totalsByDay(start, stored)) {
-    days.set(day, addTotals(days.get(day) ?? NO_TOTALS, totals, -1));
+  const days: DayChanges = new Map();
+  const adjustments: LedgerEntry[] = [];
+  // Opening stock decides whether every earlier sale counts.
+  let from: Position = (!touched.some(isOpening) && touched[0]) || {
+    at: 0,
+    seq: 0,
+  };
+  let was = await holdingBefore(scope, item, from);
+  let held = was;
+  for (;;) {
+    const {stored, rest} = await stretchFrom(scope, item, from);
+    const added = change.add.filter(
+      entry => !isBefore(entry, from) && (!rest || isBefore(entry, rest)),
+    );
+    const {entries, holding} = replay(
+      held,
+      [...withReversals(stored, change.reverse), ...added].sort(inLedgerOrder),
+      opening,
+    );
+    const dirty = differing(entries, stored);
+    await store(dirty);
+    const recounted = new Set(
+      dirty.filter(isAdjustment).map(entry => entry.seq),
+    );
+    adjustments.push(...entries.filter(entry => recounted.has(entry.seq)));
+    mergeDays(days, totalsByDay(held, entries), 1);
+    mergeDays(days, totalsByDay(was, stored), -1);
+    was = stored.findLast(entry => entry.state === 'live') ?? was;
+    held = holding;
+    if (!rest) break;
+    if (holdsSame(held, was) && touched.every(entry => isBefore(entry, rest))) {
+      held = holdingOf(item);
+      break;
+    }
+    from = rest;
   }
-  const count = (list: LedgerEntry[]): number =>
-    list.reduce((n, e) => n + standingStock(e), 0);
   return {
     item: {
       ...item,
-      balance: holding.balance,
-      avgCost: holding.avgCost.toString(),
-      lastMovedAt: entries.at(-1)?.at ?? item.lastMovedAt,
-      lastCountedAt:
-        entries.findLast(entry => entry.counted !== null)?.at ??
+      balance: held.balance,
+      avgCost: held.avgCost.toString(),
+      lastMovedAt: latest(item.lastMovedAt, change.add),
+      lastCountedAt: latest(
         item.lastCountedAt,
+        change.add.filter(isAdjustment),
+      ),
       openingAt: opening?.at ?? null,
       openingSeq: opening?.seq ?? null,
-      stockings: item.stockings + count(change.add) - count(change.reverse),
+      stockings:
+        item.stockings + stockingsIn(change.add) - stockingsIn(change.reverse),
     },
-    entries,
-    dirty,
+    adjustments,
     days,
   };
 }
