@@ -119,7 +119,7 @@ test('a review and its note survive a repeat, and a changed rating is rejected',
 test('every filter pages newest first, and the spread covers the same ratings', async () => {
   const shop = await open();
   const days = Array.from({length: 40}, (_, i) =>
-    at('09:00', addDays(DATE, -3 * i)),
+    at('09:00', addDays(DATE, -i * i)),
   );
   const drinks = ['latte', 'Latte', 'flat white%'];
   await shop.send(
@@ -150,6 +150,8 @@ test('every filter pages newest first, and the spread covers the same ratings', 
     {from: '2026-04-15', to: '2026-07-02'},
     {from: '2026-05-01', to: '2026-05-31'},
     {from: '2026-06-29'},
+    {from: '2023-10-09', to: '2026-03-20'},
+    {from: '2024-01-01', to: '2024-12-31'},
   ];
   for (const query of [
     ...whose,

@@ -27,10 +27,9 @@ export const othersRatings = (
   ratings: ByBarista | undefined,
   id: string,
 ): Spread =>
-  addSpreads(
-    [...(ratings ?? [])].flatMap(([other, spread]) =>
-      other && other !== id ? [spread] : [],
-    ),
+  without(
+    addSpreads(ratings?.values() ?? []),
+    addSpreads([ownRatings(ratings, id), ownRatings(ratings, '')]),
   );
 
 /** Tells a drink that is low whoever makes it from a barista who needs help with it. */

@@ -13,11 +13,14 @@ const sumOf = (spread: Spread, weigh: (stars: number) => number): number =>
 
 export const countOf = (spread: Spread): number => sumOf(spread, () => 1);
 
-export const addSpreads = (spreads: Iterable<Spread>): Spread =>
-  [...spreads].reduce(
-    (sum, spread) => sum.map((count, i) => count + (spread[i] ?? 0)),
-    NO_RATINGS,
-  );
+export function addSpreads(spreads: Iterable<Spread>): Spread {
+  const sum = [...NO_RATINGS];
+  for (const spread of spreads) {
+    for (let i = 0; i < sum.length; i++)
+      sum[i] = (sum[i] ?? 0) + (spread[i] ?? 0);
+  }
+  return sum;
+}
 
 export const without = (all: Spread, part: Spread): Spread =>
   all.map((count, i) => count - (part[i] ?? 0));

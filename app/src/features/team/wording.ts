@@ -83,7 +83,7 @@ export function explainTrend({standing, shared}: Trend): string {
   if (standing === 'level') return 'No change beyond what chance explains.';
   const move = standing === 'below' ? 'fallen' : 'risen';
   return shared
-    ? `Ratings have ${move}, but so have the others’: look for a cause that the whole shop shares.`
+    ? `Ratings have ${move}, but so have the others’ taken together, so the cause may lie elsewhere.`
     : `Ratings have ${move} by more than chance explains.`;
 }
 

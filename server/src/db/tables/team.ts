@@ -70,12 +70,12 @@ export interface StaffDayRow {
 
 export type Facet = 'all' | 'product' | 'dayPart';
 
-/** How many ratings of each kind one barista had in a day or a month. */
+/** How many ratings of each kind one barista had in a day, month or year. */
 export interface RatingTotalRow {
   shop: number;
   facet: Facet;
-  scale: 'day' | 'month';
-  /** The day, or the first day of the month. */
+  scale: 'day' | 'month' | 'year';
+  /** The day, or the first day of the month or year. */
   day: string;
   /** The product's id or the part of the day; empty for `all`. */
   subject: string;

@@ -109,8 +109,7 @@ export async function newNegativeCount({db, shop}: ShopScope): Promise<number> {
     .selectFrom('feedback')
     .select(rowCount.as('count'))
     .where('shop', '=', shop.key)
-    // Literals and a range of days lead the planner to the index of just these rows.
-    .where(within('day', {}))
+    // Only literals let the planner use the index of just these rows.
     .where('rating', '<=', sql.lit(HIGHEST_NEGATIVE))
     .where('reviewed', '=', sql.lit(0))
     .executeTakeFirstOrThrow();

@@ -102,10 +102,13 @@ export class TeamTotals {
     }
     const staffId = feedback.servedBy ?? '';
     const column = `stars${rating}` as (typeof STAR_COLUMNS)[number];
+    const starts = [
+      ['day', feedback.day],
+      ['month', `${feedback.day.slice(0, 7)}-01`],
+      ['year', `${feedback.day.slice(0, 4)}-01-01`],
+    ] as const;
     const count = (facet: Facet, subject: string): void => {
-      for (const scale of ['day', 'month'] as const) {
-        const day =
-          scale === 'day' ? feedback.day : `${feedback.day.slice(0, 8)}01`;
+      for (const [scale, day] of starts) {
         const key = [facet, scale, day, subject, staffId].join('\0');
         entry(this.ratings, key, () => ({
           shop,

@@ -76,7 +76,7 @@ export const teamTables: Record<string, TableSpec> = {
       order: {on: ['shop', 'orderId']},
       shift: {on: ['shop', 'servedIn', ...NEWEST]},
       unreviewed: {
-        on: ['shop', ...NEWEST],
+        on: ['shop', ...NEWEST, 'rating', 'reviewed'],
         where: 'rating <= 3 and reviewed = 0',
       },
     },
