@@ -50,6 +50,8 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      // Two short imports from one file may stand for one of many lines.
+      'import/no-duplicates': 'off',
       // A zod schema and its type share a name.
       '@typescript-eslint/no-redeclare': 'off',
     },

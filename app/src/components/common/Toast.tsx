@@ -40,7 +40,11 @@ export function Toast(): ReactElement | null {
         role="status"
         pointerEvents={action ? 'auto' : 'none'}
         style={styles.toast}>
-        <Text variant="label" tone="card" style={styles.message}>
+        <Text
+          variant="label"
+          tone="card"
+          onPress={dismissToast}
+          style={styles.message}>
           {message}
         </Text>
         {action && (

@@ -12,7 +12,7 @@ export interface Format {
   money: (minor: number | null) => string;
   /** "+€12.50", "−€12.50". */
   signedMoney: (minor: number) => string;
-  /** "€1.2K", for a chart's axis. */
+  /** "€1.2K", for a chart. It is shortened only where that loses nothing. */
   shortMoney: (minor: number) => string;
   /** "€1.19 / L". */
   unitCost: (cost: number, measure: domain.Unit | domain.Measure) => string;
@@ -51,13 +51,17 @@ function formatFor(currency: string, timeZone: string, today: string): Format {
     money: minor =>
       minor === null ? '—' : domain.formatMoney(minor, currency, locale),
     signedMoney: minor => plus(minor) + format.money(minor),
-    shortMoney: minor =>
-      format.number(domain.toMajor(minor, currency).toNumber(), {
+    shortMoney: minor => {
+      const major = domain.toMajor(minor, currency);
+      if (!major.isInteger() || major.precision() > 3)
+        return format.money(minor);
+      return format.number(major.toNumber(), {
         style: 'currency',
         currency,
         notation: 'compact',
         maximumSignificantDigits: 3,
-      }),
+      });
+    },
     unitCost: (cost, measure) =>
       domain.formatUnitCost(cost, measure, currency, locale),
     quantity: (qty, unit) => domain.formatQuantity(qty, unit, locale),

@@ -6,7 +6,7 @@ import {
   View,
   type DimensionValue,
 } from 'react-native';
-import {fontSize, space, type TextTone} from '../../utils/theme';
+import {fontSize, size, space, type TextTone} from '../../utils/theme';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Fill, Row} from './Layout';
@@ -27,7 +27,10 @@ interface Props {
 }
 
 const NARROWEST = 132;
-const DIGIT_WIDTH = 0.58;
+
+/** A figure's rough width, in multiples of its font size. */
+const emsOf = (figure: string): number =>
+  [...figure].reduce((sum, sign) => sum + (/[.,\s]/.test(sign) ? 0.3 : 0.6), 0);
 
 /** A label over a big figure. Its accessible name is "label: value", then the note and status. */
 export function FigureCard({
@@ -41,11 +44,12 @@ export function FigureCard({
   onPress,
   children,
 }: Props): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  const variant = wide || value.length <= 9 ? 'figure' : 'title';
+  const {width, fontScale} = useWindowDimensions();
+  const room = (Math.min(width, size.content) - space.md) / 2 - 3 * space.lg;
+  const variant =
+    wide || emsOf(value) * fontSize.figure <= room ? 'figure' : 'title';
   // A figure never breaks across lines: a card too narrow for it takes the whole row.
-  const needed =
-    value.length * fontSize[variant] * DIGIT_WIDTH * fontScale + 2 * space.lg;
+  const needed = emsOf(value) * fontSize[variant] * fontScale + 2 * space.lg;
   const minWidth =
     Platform.OS === 'web'
       ? ('min-content' as DimensionValue)

@@ -18,28 +18,49 @@ interface Props<T> {
   disabled?: boolean;
 }
 
-/** Underlined tabs that switch what a screen shows. Each has the role "tab". */
-export function UnderlinedTabs<T>({
+function Choices<T>({
   label,
   options,
   value,
   onChange,
   disabled,
-}: Props<T>): ReactElement {
+  tabs,
+}: Props<T> & {tabs: boolean}): ReactElement {
   const styles = useStyles();
+  const look = tabs
+    ? ({
+        group: 'tablist',
+        role: 'tab',
+        state: 'aria-selected',
+        tone: 'accent',
+        frame: styles.tabs,
+        chosen: styles.selectedTab,
+      } as const)
+    : ({
+        group: 'radiogroup',
+        role: 'radio',
+        state: 'aria-checked',
+        tone: 'onAccent',
+        frame: styles.segments,
+        chosen: styles.selectedSegment,
+      } as const);
   return (
-    <View role="tablist" aria-label={label} style={styles.tabs}>
+    <View role={look.group} aria-label={label} style={look.frame}>
       {options.map(option => {
         const selected = option.value === value;
         return (
           <Touchable
             key={option.label}
-            role="tab"
-            aria-selected={selected}
+            role={look.role}
+            {...{[look.state]: selected}}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.option, styles.tab, selected && styles.selectedTab]}>
-            <Text variant="label" bold tone={selected ? 'accent' : 'muted'}>
+            style={[
+              styles.option,
+              tabs && styles.tab,
+              selected && look.chosen,
+            ]}>
+            <Text variant="label" bold tone={selected ? look.tone : 'muted'}>
               {option.label}
             </Text>
           </Touchable>
@@ -49,35 +70,14 @@ export function UnderlinedTabs<T>({
   );
 }
 
+/** Underlined tabs that switch what a screen shows. Each has the role "tab". */
+export function UnderlinedTabs<T>(props: Props<T>): ReactElement {
+  return <Choices tabs {...props} />;
+}
+
 /** One choice among a few, side by side. Each has the role "radio". */
-export function Segments<T>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: Props<T>): ReactElement {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map(option => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={selected}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.option, selected && styles.selectedSegment]}>
-            <Text variant="label" bold tone={selected ? 'onAccent' : 'muted'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
+export function Segments<T>(props: Props<T>): ReactElement {
+  return <Choices tabs={false} {...props} />;
 }
 
 const useStyles = themedStyles(colors => ({

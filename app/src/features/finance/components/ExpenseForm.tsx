@@ -71,7 +71,7 @@ export function ExpenseForm({expense}: {expense?: Transaction}): ReactElement {
     toast(
       values.date === format.today
         ? 'Expense saved'
-        : `Expense saved under ${format.day(values.date)}`,
+        : `Expense saved (${format.day(values.date)})`,
     );
     navigation.goBack();
   });

@@ -44,7 +44,7 @@ export function OrderFacts({id}: {id: string}): ReactElement {
               {barista && (
                 <KeyValue label="Barista" value={barista.displayName} />
               )}
-              <KeyValue label="Order" value={order.id} />
+              <KeyValue label="Reference" value={order.id} />
             </Card>
             {shiftId && (
               <Button

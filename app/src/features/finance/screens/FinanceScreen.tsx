@@ -62,7 +62,6 @@ export function FinanceScreen(): ReactElement {
       empty={{
         icon: 'receipt-long',
         title: `No ${type ?? 'transaction'}s ${inPeriod(format.today, period) ? 'yet' : 'in this period'}`,
-        message: 'Sales and refunds arrive from your pre-order service.',
         action: takesExpenses
           ? {...addExpense, label: 'Add an expense'}
           : {label: 'Show all', onPress: () => setType(undefined)},
