@@ -90,7 +90,10 @@ export function ListPage<T>({
           data={items}
           keyExtractor={keyOf}
           renderItem={row}
-          initialNumToRender={15}
+          initialNumToRender={10}
+          // A list stays mounted behind the next screen, where every row it holds slows that screen.
+          windowSize={7}
+          maxToRenderPerBatch={6}
           // Clipping would take the focus from a field in the list.
           removeClippedSubviews={false}
           onEndReached={() =>

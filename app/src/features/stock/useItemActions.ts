@@ -4,7 +4,7 @@ import {useAll, useSave} from '../../store';
 import {confirm, inform} from '../../utils/dialog';
 import {messageOf} from '../../utils/errors';
 import {toast} from '../../utils/toast';
-import {describeMovement, nameList} from './wording';
+import {nameList} from './wording';
 
 export interface ItemActions {
   /** The names of the products whose recipes use the item; missing until the menu has loaded. */
@@ -75,7 +75,7 @@ export function useItemActions(item: StockItem): ItemActions {
           ? reply.correctedCounts?.[0]?.countedAt
           : countedSince && lastCountedAt;
         if (!countedAt) {
-          return toast(`${describeMovement(movement).title} undone`);
+          return toast('Undone');
         }
         await inform(
           'Undone, and a count corrected',

@@ -1,11 +1,10 @@
 import type {CountLine, StockItem} from '@coffee/domain';
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {Row, Text, useFormat} from '../../../components';
 import {toneOfSign} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
-import {progressOf} from '../entries';
+import {progressOf, type Entries} from '../entries';
 
 interface Props {
   items: readonly StockItem[];
@@ -13,6 +12,25 @@ interface Props {
   sheet: CountSheet;
   /** The Finish button. */
   children: ReactNode;
+}
+
+/** The totals wait for the end of a number, which keeps them out of each key's frame. */
+const SETTLE = 400;
+
+function useSettledEntries({entries}: CountSheet): Entries {
+  const [settled, setSettled] = useState(entries.getState);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = entries.subscribe(state => {
+      clearTimeout(timer);
+      timer = setTimeout(setSettled, SETTLE, state);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [entries]);
+  return settled;
 }
 
 export function CountFooter({
@@ -25,7 +43,7 @@ export function CountFooter({
   const {uncounted, variance} = progressOf(
     items,
     lines,
-    useStore(sheet.entries),
+    useSettledEntries(sheet),
   );
   const counted = format.number(items.length - uncounted.length);
   return (

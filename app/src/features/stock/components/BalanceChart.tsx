@@ -10,23 +10,34 @@ import {
   Text,
   useFormat,
 } from '../../../components';
-import {useRead} from '../../../store';
+import {failedWith, useRead} from '../../../store';
 
-const RANGES = [7, 30, 90].map(days => ({value: days, label: `${days} days`}));
+const USUAL_RANGE = 30;
+const RANGES = [7, USUAL_RANGE, 90].map(days => ({
+  value: days,
+  label: `${days} days`,
+}));
 const HEIGHT = 180;
 
 export const BalanceChart = memo(function BalanceChart({
   id,
   unit,
   minLevel,
-}: Pick<StockItem, 'id' | 'unit' | 'minLevel'>): ReactElement {
+}: Pick<StockItem, 'id' | 'unit' | 'minLevel'>): ReactElement | null {
   const format = useFormat();
-  const [range, setRange] = useState(30);
+  const [range, setRange] = useState(USUAL_RANGE);
   const query = useRead('getBalanceHistory', {
     id,
     ...lastDays(range, format.today),
   });
   const minimum = format.quantity(minLevel, unit);
+  // Offline, the history below already says that it has not been loaded.
+  if (
+    !query.data &&
+    failedWith(query.error, 'offline') &&
+    range === USUAL_RANGE
+  )
+    return null;
   return (
     <Card>
       <Row spread wrap gap="xs">

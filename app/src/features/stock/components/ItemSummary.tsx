@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import {useRead, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {dismissToast} from '../../../utils/toast';
 import type {ItemActions} from '../useItemActions';
 import {daysLeftText} from '../wording';
 import {CostCorrectionSheet, OpeningSheet} from './CostSheets';
@@ -29,6 +30,11 @@ export function ItemSummary({item, actions}: Props): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<'waste' | 'opening' | 'cost'>();
+  function open(next: typeof sheet): void {
+    // The last action's toast would cover the field.
+    dismissToast();
+    setSheet(next);
+  }
   const close = (): void => setSheet(undefined);
   const {id, unit, balance, archived} = item;
   const dailyUse = useRead('getUsageReport').data?.items.find(
@@ -79,21 +85,21 @@ export function ItemSummary({item, actions}: Props): ReactElement {
             <Button
               label="Add opening stock"
               style={styles.action}
-              onPress={() => setSheet('opening')}
+              onPress={() => open('opening')}
             />
           )}
           <Button
             variant={item.canOpen ? 'outline' : 'solid'}
             label="Record waste"
             style={styles.action}
-            onPress={() => setSheet('waste')}
+            onPress={() => open('waste')}
           />
           {!item.canOpen && (
             <Button
               variant="outline"
               label="Correct cost"
               style={styles.action}
-              onPress={() => setSheet('cost')}
+              onPress={() => open('cost')}
             />
           )}
         </Row>
