@@ -4,8 +4,10 @@ import {createStore, type StoreApi} from 'zustand';
 import {newId, type Save} from '../../store';
 import {entryFor, unsentLines, type Entries, type Tally} from './entries';
 
-/** Counts go to the outbox in a pause, so that sending never slows typing. The device keeps each key at once. */
+/** Counts go to the outbox in a pause, so that sending never slows typing. */
 const PAUSE = 1500;
+/** The device stores each key just after the frame that shows it. */
+const AFTER_FRAME = 40;
 
 export interface CountSheet {
   entries: StoreApi<Entries>;
@@ -31,7 +33,12 @@ interface Parts {
 export function createCountSheet(parts: Parts): CountSheet {
   const {shopId, keep, save, now} = parts;
   const entries = createStore<Entries>(() => parts.kept ?? {});
-  entries.subscribe(state => keep(state).catch(parts.onUnkept));
+  entries.subscribe(() =>
+    setTimeout(
+      () => keep(entries.getState()).catch(parts.onUnkept),
+      AFTER_FRAME,
+    ),
+  );
   let draft: InventorySession | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
