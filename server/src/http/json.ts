@@ -9,7 +9,7 @@ export const BODY_LIMITS = {
   depth: 16,
   listEntries: LIMITS.countLines,
   /** Lists, objects and their entries, over the whole body. */
-  values: 100_000,
+  values: 250_000,
 };
 
 const tooLarge = (what: string): Refusal =>

@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
+import {checkTeamTotals} from '../features/team/verify';
 import {verifyMoney} from './money';
 import type {Report} from './rows';
 import {verifyStock} from './stock';
-import {verifyTeam} from './team';
 
 export interface Verdict {
   shopCount: number;
@@ -45,9 +45,10 @@ export async function verifyBooks(database: Database): Promise<Verdict> {
         .where('key', '=', key)
         .executeTakeFirst();
       if (!shop) return;
-      for (const verify of [verifyStock, verifyMoney, verifyTeam]) {
-        await verify({db, shop, now: 0}, reportOn(shop.name));
-      }
+      const [scope, report] = [{db, shop, now: 0}, reportOn(shop.name)];
+      await verifyStock(scope, report);
+      await verifyMoney(scope, report);
+      (await checkTeamTotals(scope)).forEach(report);
     });
   }
   return verdict;

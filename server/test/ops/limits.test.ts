@@ -28,8 +28,8 @@ test.each([
   ['a long list', `{"orders": ${list(10_001, 0)}}`, /^413 .*10000 entries/],
   [
     'very many values',
-    `{"orders": ${list(500, list(500, 0))}}`,
-    /^413 .*100000 values/,
+    `{"orders": ${list(500, list(600, 0))}}`,
+    /^413 .*250000 values/,
   ],
   ['a batch of 501', `{"orders": ${list(501, '{}')}}`, /^400 .*at most 500/],
   ['a prototype', '{"__proto__": {"a": 1}, "orders": []}', /^400/],

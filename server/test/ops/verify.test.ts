@@ -38,9 +38,9 @@ test.each([
   ['moneyDays', 'expenses', /Money on 2026-07-15: expenses/],
   ['transactions', 'amount', /Money on 2026-07-15: sales/],
   ['orders', 'total', /Orders booked on 2026-07-15/],
-  ['shiftTotals', 'cashTaken', /Shift Sample-shift: cashTaken/],
-  ['staffDays', 'revenue', /Barista .* revenue/],
-  ['ratingTotals', 'stars2', /Ratings .* stars2/],
+  ['shiftTotals', 'cashTaken', /shiftTotals of Sample-shift/],
+  ['staffDays', 'revenue', /staffDays of 2026-07-15/],
+  ['ratingTotals', 'stars2', /ratingTotals of/],
 ])('finds %s.%s off by one', async (table, column, problem) => {
   expect(await problems()).toEqual([]);
   expect((await whileOffByOne(table, column, problems)).join('\n')).toMatch(

@@ -3,7 +3,6 @@ import type {Tokens} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import {Refusal} from '../../errors';
 import type {SendMagicLink, Services} from '../../services';
-import {findOwner} from './owners';
 import {startSession} from './sessions';
 import {digest, randomToken} from './tokens';
 
@@ -20,7 +19,13 @@ export async function mailMagicLink(
   const token = randomToken();
   const now = services.clock();
   const stored = await services.database.write(async db => {
-    const owner = await findOwner(db, 'email', email);
+    // Touching the owner's row makes requests take turns at the count.
+    const owner = await db
+      .updateTable('owners')
+      .set({email})
+      .where('email', '=', email)
+      .returning('id')
+      .executeTakeFirst();
     if (!owner) return false;
     const {live} = await db
       .selectFrom('magicLinks')

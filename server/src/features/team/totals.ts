@@ -26,7 +26,7 @@ export const NO_SHIFT_TOTALS = {
   ratingCount: 0,
   ratingSum: 0,
 };
-export const SHIFT_COLUMNS = Object.keys(
+const SHIFT_COLUMNS = Object.keys(
   NO_SHIFT_TOTALS,
 ) as (keyof typeof NO_SHIFT_TOTALS)[];
 
@@ -54,9 +54,9 @@ function entry<T>(rows: Map<string, T>, key: string, blank: () => T): T {
  * is taken out as it was and put in as it is, so the totals never depend on arrival order.
  */
 export class TeamTotals {
-  readonly shifts = new Map<string, ShiftTotalRow>();
-  readonly days = new Map<string, StaffDayRow>();
-  readonly ratings = new Map<string, RatingTotalRow>();
+  private readonly shifts = new Map<string, ShiftTotalRow>();
+  private readonly days = new Map<string, StaffDayRow>();
+  private readonly ratings = new Map<string, RatingTotalRow>();
 
   constructor(private readonly scope: ShopScope) {}
 
