@@ -24,7 +24,7 @@ test('an expense added in airplane mode survives the app being killed, and syncs
   expect(await expenses()).toEqual([]);
 
   await phone.setOnline(true);
-  await waitFor(() => expect(screen.queryByText(/waiting/i)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/waiting/i).length).toBe(0));
   expect(await expenses()).toMatchObject([{amount: 1250}]);
   await screen.findByLabelText('Net: −€12.50');
 });
