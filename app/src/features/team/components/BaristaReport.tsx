@@ -1,6 +1,6 @@
 import {FEWEST_TO_COMPARE} from '@coffee/domain';
 import type {BaristaFigures, DrinkFigures, Period} from '@coffee/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {
   Button,
   Card,
@@ -34,8 +34,11 @@ interface Props {
   period: Period;
 }
 
+const DRINKS_AT_FIRST = 5;
+
 function Drinks({barista, drinks, period}: Props): ReactElement | null {
   const navigation = useAppNavigation();
+  const [all, setAll] = useState(false);
   const made = drinks
     .flatMap(drink =>
       drink.baristas
@@ -44,31 +47,41 @@ function Drinks({barista, drinks, period}: Props): ReactElement | null {
     )
     .sort(
       (a, b) =>
+        Number(b.own.needsHelp) - Number(a.own.needsHelp) ||
         Number(a.small) - Number(b.small) ||
         (a.own.averageRating ?? 0) - (b.own.averageRating ?? 0),
     );
   if (made.length === 0) return null;
   return (
     <>
-      <SectionHeading title="By drink" />
+      <SectionHeading title="By drink, lowest first" />
       <RowGroup>
-        {made.map(({drink: {productId, name, verdict}, own, small}) => (
-          <ScoreRow
-            key={productId}
-            title={name}
-            score={own}
-            others={own.others}
-            statuses={[
-              ...(verdict === 'weak' ? VERDICTS.weak : []),
-              ...(own.needsHelp ? [NEEDS_HELP] : []),
-              ...(small ? [TOO_FEW] : []),
-            ]}
-            onPress={() =>
-              navigation.navigate('DrinkDetail', {productId, period})
-            }
-          />
-        ))}
+        {(all ? made : made.slice(0, DRINKS_AT_FIRST)).map(
+          ({drink: {productId, name, verdict}, own, small}) => (
+            <ScoreRow
+              key={productId}
+              title={name}
+              score={own}
+              others={own.others}
+              statuses={[
+                ...(verdict === 'weak' ? VERDICTS.weak : []),
+                ...(own.needsHelp ? [NEEDS_HELP] : []),
+                ...(small ? [TOO_FEW] : []),
+              ]}
+              onPress={() =>
+                navigation.navigate('DrinkDetail', {productId, period})
+              }
+            />
+          ),
+        )}
       </RowGroup>
+      {!all && made.length > DRINKS_AT_FIRST && (
+        <Button
+          variant="plain"
+          label={`Show all ${made.length}`}
+          onPress={() => setAll(true)}
+        />
+      )}
     </>
   );
 }

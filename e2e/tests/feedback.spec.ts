@@ -1,0 +1,151 @@
+import {at, order, rating, withTeam} from '../../server/test/teamShop';
+import {
+  button,
+  checkScreen,
+  expect,
+  figure,
+  pick,
+  tab,
+  test,
+  text,
+  textbox,
+} from '../support';
+import {goOffline} from '../support/offline';
+
+const NOW = '2026-07-14T14:00:00Z';
+test.use({serverOptions: {now: NOW}});
+
+const back = page => button(page, 'Back').click();
+const cards = page => button(page, /of 5 stars/);
+
+test('feedback shows as typed, and is reviewed one after another, with a note and undo', async ({
+  page,
+  open,
+  shop,
+}) => {
+  const team = await withTeam(shop);
+  const comment = '<b>Cold</b> <img src=x onerror=alert(1)> 🥶';
+  const arabic = 'القهوة باردة جدا!';
+  await team.send(
+    'orders',
+    ...['a', 'b', 'c'].map(id =>
+      order(id, at('09:00'), {staffId: team.mia, completedAt: at('09:12')}),
+    ),
+  );
+  await team.send(
+    'feedback',
+    rating('a', 1, at('12:00'), {comment, customerFirstName: 'Anna Kowalczyk'}),
+    rating('b', 1, at('11:00'), {comment: arabic}),
+    rating('c', 1, at('10:00')),
+    rating('d', 5, at('09:30'), {staffId: team.theo}),
+  );
+  await open();
+  await button(page, /^Negative feedback: 3/).click();
+  await expect(cards(page)).toHaveCount(3);
+  await expect(figure(page, '1 star: 3')).toBeVisible();
+  await checkScreen(page, 'feedback-list');
+  await cards(page).first().click();
+  await expect(figure(page, 'Time to completion: 12 min')).toBeVisible();
+  await expect(figure(page, '1 × Latte: €3.50')).toBeVisible();
+  await expect(text(page, comment)).toHaveText(comment);
+  await expect(text(page, 'Anna')).toHaveText('Anna');
+  await checkScreen(page, 'feedback');
+
+  await textbox(page, 'Private note').fill('Spoke to Mia');
+  await button(page, 'Mark reviewed').click();
+  await expect(text(page, arabic)).toHaveCSS('direction', 'rtl');
+  await expect(textbox(page, 'Private note')).toHaveValue('');
+  await button(page, 'Mark reviewed').click();
+  await expect(text(page, 'No comment')).toBeVisible();
+  await button(page, 'Undo').click();
+  await back(page);
+  await expect(cards(page)).toHaveCount(2);
+  expect(await team.feedback('on-a')).toMatchObject({
+    reviewed: true,
+    note: 'Spoke to Mia',
+  });
+
+  await page.getByRole('checkbox', {name: 'Not reviewed'}).click();
+  await pick(page, 'Rating', 'All ratings');
+  await expect(cards(page)).toHaveCount(4);
+  await pick(page, 'Barista', 'Theo');
+  await expect(cards(page)).toHaveCount(1);
+  await pick(page, 'Period', 'Today');
+  await pick(page, 'Rating', '2 stars');
+  await button(page, 'Show all feedback').click();
+  await expect(cards(page)).toHaveCount(4);
+  await back(page);
+  await tab(page, 'Staff').click();
+  await expect(
+    button(page, /^Mia: 1.0 from 3 ratings, Too few to compare/),
+  ).toBeVisible();
+});
+
+test('an alert opens its feedback', async ({page, open, shop}) => {
+  const team = await withTeam(shop);
+  await open();
+  await expect(button(page, /^Negative feedback: 0/)).toBeVisible();
+  await team.send('feedback', rating('a', 2, NOW, {comment: 'Burnt'}));
+  await button(page, 'Open').click();
+  await expect(text(page, 'has not sent this order yet')).toBeVisible();
+  await button(page, 'Mark reviewed').click();
+  await expect(button(page, /^Negative feedback: 0/)).toBeVisible();
+});
+
+test('feedback is reviewed offline, on screens never opened before', async ({
+  page,
+  open,
+  shop,
+}) => {
+  const team = await withTeam(shop);
+  await team.rate(team.mia, [2], at('09:00'));
+  await team.rate(team.mia, [3], at('10:00'));
+  const prefetched = page.waitForResponse(/reports\/baristas/);
+  await open();
+  await prefetched;
+  await goOffline(page);
+  await button(page, /^Negative feedback: 2/).click();
+  await cards(page).first().click();
+  await textbox(page, 'Private note').fill('New grinder');
+  await button(page, 'Mark reviewed').click();
+  await expect(page.getByRole('img', {name: '2 of 5 stars'})).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Mark reviewed').click();
+  await expect(page.getByRole('img', {name: '3 of 5 stars'})).toBeVisible();
+  await expect(textbox(page, 'Private note')).toHaveValue('New grinder');
+  await button(page, 'Mark reviewed').click();
+  await expect(text(page, 'Nothing left to review')).toBeVisible();
+  await back(page);
+  await expect(button(page, /^Negative feedback: 0/)).toBeVisible();
+
+  // A note from another phone is no conflict with marking it reviewed.
+  const [, {id}] = await team.list('listFeedback');
+  await team.call('updateFeedback', {
+    params: {id},
+    body: {version: 1, note: 'Refunded'},
+  });
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => team.list('listFeedback'))
+    .toMatchObject([
+      {reviewed: true, note: 'New grinder'},
+      {reviewed: true, note: 'Refunded'},
+    ]);
+});
+
+test('an alert raised while the app was closed arrives at the next opening', async ({
+  page,
+  open,
+  shop,
+  server,
+}) => {
+  const team = await withTeam(shop);
+  const caughtUp = page.waitForResponse(/\/alerts/);
+  const prefetched = page.waitForResponse(/reports\/baristas/);
+  await open();
+  await Promise.all([caughtUp, prefetched]);
+  await page.goto('about:blank');
+  await team.send('feedback', rating('a', 1, NOW, {staffId: team.mia}));
+  await page.goto(server.url);
+  await expect(text(page, '1-star rating for Mia')).toBeVisible();
+});
