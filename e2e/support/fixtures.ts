@@ -2,7 +2,9 @@ import {fileURLToPath} from 'node:url';
 import {test as base, expect, type Page} from '@playwright/test';
 import {startTestServer} from '../../server/test/harness';
 
-const webRoot = fileURLToPath(new URL('../../app/dist', import.meta.url));
+export const webRoot = fileURLToPath(
+  new URL('../../app/dist', import.meta.url),
+);
 
 type Server = Awaited<ReturnType<typeof startTestServer>>;
 type Owner = Awaited<ReturnType<Server['addOwner']>>;

@@ -15,7 +15,8 @@ export function FloatingTabBar({
     <View
       role="navigation"
       pointerEvents="box-none"
-      style={[styles.place, {bottom: insets.bottom + space.sm}]}>
+      style={[styles.place, {paddingBottom: insets.bottom + space.sm}]}>
+      <View style={styles.backing} />
       <View role="tablist" aria-label="Sections" style={styles.bar}>
         {state.routes.map(({key, name}, index) => {
           const selected = index === state.index;
@@ -48,9 +49,20 @@ export function FloatingTabBar({
 const useStyles = themedStyles(colors => ({
   place: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.sm,
     alignItems: 'center',
+  },
+  // Rows scroll out of sight behind the bar, instead of showing again under it.
+  backing: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: size.tabBar / 2,
+    backgroundColor: colors.page,
   },
   bar: {
     width: '100%',

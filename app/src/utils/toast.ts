@@ -7,6 +7,8 @@ interface ToastAction {
 
 export const useToast = create<{
   current?: {message: string; action?: ToastAction};
+  /** The add button on screen, which a toast stays above. */
+  above?: string;
 }>(() => ({}));
 
 /** Shows a short message for a few seconds, with an optional action such as Undo. */

@@ -12,6 +12,7 @@ export function Toast(): ReactElement | null {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const shown = useToast(state => state.current);
+  const lift = useToast(state => (state.above ? size.addButton + space.sm : 0));
 
   useEffect(() => {
     if (!shown) return;
@@ -35,7 +36,7 @@ export function Toast(): ReactElement | null {
   return (
     <View
       pointerEvents="box-none"
-      style={[styles.place, {bottom: bottom + size.tabBar + space.xl}]}>
+      style={[styles.place, {bottom: bottom + size.tabBar + space.xl + lift}]}>
       <View
         role="status"
         pointerEvents={action ? 'auto' : 'none'}
@@ -60,15 +61,15 @@ export function Toast(): ReactElement | null {
 }
 
 const useStyles = themedStyles(colors => ({
-  // Clear of the round add button.
   place: {
     position: 'absolute',
     left: space.lg,
-    right: size.addButton + space.xl,
-    alignItems: 'flex-start',
+    right: space.lg,
+    alignItems: 'center',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: size.content - 2 * space.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -76,7 +77,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.text,
   },
-  message: {paddingVertical: space.md},
+  message: {flex: 1, paddingVertical: space.md},
   action: {
     minHeight: size.target,
     minWidth: size.target,

@@ -1,5 +1,7 @@
-import type {ReactElement} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useId, type ReactElement} from 'react';
 import {radius, size, space, themedStyles} from '../../utils/theme';
+import {useToast} from '../../utils/toast';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
@@ -15,6 +17,16 @@ export function AddButton({
   bottom,
 }: AddAction & {bottom: number}): ReactElement {
   const styles = useStyles();
+  const id = useId();
+  useFocusEffect(
+    useCallback(() => {
+      useToast.setState({above: id});
+      return () =>
+        useToast.setState(({above}) =>
+          above === id ? {above: undefined} : {},
+        );
+    }, [id]),
+  );
   return (
     <Touchable
       aria-label={label}
