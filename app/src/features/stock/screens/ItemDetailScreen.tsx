@@ -1,5 +1,5 @@
 import type {MovementKind, StockItem} from '@coffee/domain';
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {
   FilterChips,
   ListPage,
@@ -46,7 +46,12 @@ function ItemDetail({item}: {item: Marked<StockItem>}): ReactElement {
   const [tab, setTab] = useState<Tab>('history');
   const [kind, setKind] = useState<MovementKind>();
   const {id, unit, minLevel} = item;
-  const history = usePaged('listMovements', {itemId: id, kind});
+  // The figures and buttons answer the tap; the chart and the history follow.
+  const settled = useDeferredValue(true, false);
+  const history = usePaged(
+    'listMovements',
+    settled ? {itemId: id, kind} : null,
+  );
   const prices = usePaged('listPurchases', tab === 'prices' ? {id} : null);
   const purchases = prices.data ?? [];
   const movements = history.data ?? [];
@@ -118,7 +123,9 @@ function ItemDetail({item}: {item: Marked<StockItem>}): ReactElement {
       header={
         <>
           <ItemSummary {...{item, actions}} />
-          {item.hasMovements && <BalanceChart {...{id, unit, minLevel}} />}
+          {settled && item.hasMovements && (
+            <BalanceChart {...{id, unit, minLevel}} />
+          )}
           <UnderlinedTabs
             label="About this item"
             options={TABS}
