@@ -218,3 +218,28 @@ test('a failed read offers Retry', async ({page, open}) => {
   await button(page, 'Retry').click();
   await expect(text(page, 'No orders in this period')).toBeVisible();
 });
+
+test('a save with no answer in 15 seconds keeps the form, and Retry saves once', async ({
+  page,
+  open,
+  shop,
+}) => {
+  await open('Finance');
+  await page.route('**/transactions', route =>
+    route.request().method() === 'POST' ? undefined : route.fallback(),
+  );
+  await button(page, 'Add expense').click();
+  await textbox(page, 'Amount').fill('7');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+  await expect(
+    page.getByRole('alert').filter({hasText: 'took too long'}),
+  ).toBeVisible({timeout: 40_000});
+  await expect(textbox(page, 'Amount')).toHaveValue('7');
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(figure(page, 'Net: −€7.00')).toBeVisible();
+  await expect
+    .poll(() => expenses(shop), {timeout: 40_000})
+    .toMatchObject([{amount: 700}]);
+});

@@ -137,3 +137,19 @@ test('an owner of several shops picks one, adds another and switches', async ({
   await page.reload();
   await expect(figure(page, 'Revenue: €7.00')).toBeVisible();
 });
+
+test('a sign-in that the server has ended returns to Sign in', async ({
+  page,
+  open,
+  owner,
+}) => {
+  await open();
+  await expect(figure(page, 'Revenue: €0.00')).toBeVisible();
+  await owner.call('setPassword', {
+    body: {currentPassword: owner.password, password: 'a brand new secret'},
+  });
+  await page.reload();
+  await expect(text(page, 'Your sign-in has ended')).toBeVisible();
+  await signIn(page, {email: owner.email, password: 'a brand new secret'});
+  await expect(tab(page, 'Dashboard')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import {
   ListPage,
   ListRow,
   Notice,
+  Spinner,
   Text,
   useFormat,
 } from '../../../components';
@@ -58,6 +59,7 @@ export function ServiceKeysScreen(): ReactElement {
               With a key, your pre-order service reads this shop’s menu and
               sends its orders, shifts and feedback.
             </Text>
+            {action.busy && <Spinner />}
             {action.error ? (
               <Notice
                 tone="negative"
