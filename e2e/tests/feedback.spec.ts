@@ -58,6 +58,7 @@ test('feedback shows as typed, and is reviewed one after another, with a note an
   await button(page, 'Mark reviewed').click();
   await expect(text(page, 'No comment')).toBeVisible();
   await button(page, 'Undo').click();
+  await expect(text(page, arabic)).toBeVisible();
   await back(page);
   await expect(cards(page)).toHaveCount(2);
   expect(await team.feedback('on-a')).toMatchObject({
@@ -110,9 +111,9 @@ test('feedback is reviewed offline, on screens never opened before', async ({
   await button(page, 'Mark reviewed').click();
   await expect(page.getByRole('img', {name: '2 of 5 stars'})).toBeVisible();
   await button(page, 'Undo').click();
-  await button(page, 'Mark reviewed').click();
-  await expect(page.getByRole('img', {name: '3 of 5 stars'})).toBeVisible();
   await expect(textbox(page, 'Private note')).toHaveValue('New grinder');
+  await button(page, 'Mark reviewed').click();
+  await expect(page.getByRole('img', {name: '2 of 5 stars'})).toBeVisible();
   await button(page, 'Mark reviewed').click();
   await expect(text(page, 'Nothing left to review')).toBeVisible();
   await back(page);

@@ -4,7 +4,7 @@ import {FormPage, LoadState, Page, TextField} from '../../../components';
 import {TO_REVIEW} from '../../../config';
 import {usePaged, useRead, useSave, type Marked} from '../../../store';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
-import {toast} from '../../../utils/toast';
+import {dismissToast, toast} from '../../../utils/toast';
 import {FeedbackFacts} from '../components/FeedbackFacts';
 
 /** The next older one that is not reviewed, or else the newest that was passed over. */
@@ -42,7 +42,11 @@ function Review({
     const saved = await store(true);
     toast(next ? 'Reviewed. Here is the next one.' : 'Marked reviewed', {
       label: 'Undo',
-      onPress: () => save('updateFeedback', {reviewed: false}, saved),
+      onPress: async () => {
+        await save('updateFeedback', {reviewed: false}, saved);
+        if (next && navigation.isFocused())
+          navigation.setParams({id: saved.id});
+      },
     });
     if (next) navigation.setParams({id: next.id});
     else navigation.goBack();
@@ -72,7 +76,11 @@ function Review({
         hint="Optional. Only you see it."
         value={typed?.text ?? feedback.note ?? ''}
         error={note.error?.issues[0]?.message}
-        onChange={text => setTyped({text, on: typed?.on ?? feedback})}
+        onChange={text => {
+          // Undo goes back to the one before, which would drop this note.
+          dismissToast();
+          setTyped({text, on: typed?.on ?? feedback});
+        }}
       />
     </FormPage>
   );
