@@ -19,6 +19,12 @@ jest.mock('expo-notifications', () => require('./standIns/notifications'));
 jest.mock('@react-native-community/netinfo', () =>
   require('./standIns/network'),
 );
+jest.mock('expo-camera', () => require('./standIns/photos').camera);
+jest.mock('expo-image-picker', () => require('./standIns/photos').picker);
+jest.mock(
+  'expo-image-manipulator',
+  () => require('./standIns/photos').manipulator,
+);
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
