@@ -25,7 +25,11 @@ export async function scrubIfMarked({db, engine}: Database): Promise<void> {
     .executeTakeFirst();
   if (!mark) return;
   await db.connection().execute(async alone => {
-    await sql`vacuum`.execute(alone);
+    // The rewrite makes a whole copy, which must not be held in memory.
+    await sql`pragma temp_store = file`.execute(alone);
+    await sql`vacuum`
+      .execute(alone)
+      .finally(() => sql`pragma temp_store = memory`.execute(alone));
     const {rows} = await sql<{
       busy: number;
     }>`pragma wal_checkpoint(truncate)`.execute(alone);
