@@ -31,18 +31,22 @@ export async function deliveriesReport(
     suppliers.set(supplierKey, bySupplier);
     days.set(date, byDay);
   }
-  const bought = db
-    .selectFrom('purchases')
-    .select(['itemId', total('qty').as('qty'), total('total').as('total')])
-    .where('shop', '=', shop.key)
-    .where(within('date', period))
-    .groupBy('itemId');
+  // Items first, so that each one's purchases are a run of the index and need no sorting.
   const items = await db
-    .selectFrom(bought.as('p'))
-    .innerJoin('stockItems as i', join =>
-      join.on('i.shop', '=', shop.key).onRef('i.id', '=', 'p.itemId'),
-    )
-    .select(['itemId', 'name', 'unit', 'qty', 'total'])
+    .selectFrom('stockItems as i')
+    .crossJoin('purchases as p')
+    .select([
+      'i.id as itemId',
+      'name',
+      'unit',
+      total('qty').as('qty'),
+      total('total').as('total'),
+    ])
+    .where('i.shop', '=', shop.key)
+    .whereRef('p.shop', '=', 'i.shop')
+    .whereRef('p.itemId', '=', 'i.id')
+    .where(within('date', period))
+    .groupBy(['i.shop', 'i.id'])
     .orderBy('total', 'desc')
     .orderBy('sortKey')
     .execute();

@@ -112,7 +112,9 @@ export const stockTables: Record<string, TableSpec> = {
     },
     key: ['shop', 'date', 'seq', 'line'],
     clustered: true,
-    indexes: {item: {on: ['shop', 'itemId', 'date', 'seq', 'line']}},
+    indexes: {
+      item: {on: ['shop', 'itemId', 'date', 'seq', 'line', 'qty', 'total']},
+    },
   },
   counts: {
     columns: {
