@@ -15,6 +15,10 @@ export async function bundleCli(outdir) {
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,
     splitting: true,
+    // Less text to read at start-up and to hold. Names stay, for stack traces.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 200,
     platform: 'node',
     target: 'node20.19',
     format: 'esm',

@@ -10,8 +10,6 @@ const PRAGMAS = [
   'secure_delete = ON',
   'temp_store = MEMORY',
   'cache_size = -8000',
-  // At the default of 1,000 pages, every full batch of orders would be written twice.
-  'wal_autocheckpoint = 8000',
   'journal_size_limit = 67108864',
 ];
 

@@ -11,6 +11,12 @@ import {LRUCache} from 'lru-cache';
 /** A write gives other requests a turn this often, in milliseconds. */
 const LONGEST_TURN = 10;
 
+/**
+ * The log's length in pages at which a commit empties it. Short writes sync fastest on a short
+ * log, which they overwrite; at that length, every batch of orders would be written twice.
+ */
+const LOG_PAGES = {short: 1000, long: 8000};
+
 type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
 
 function prepare(sqlite: Sqlite.Database, text: string): Run {
@@ -40,7 +46,7 @@ class Connection implements DatabaseConnection {
   turnStart: number | null = null;
   readonly statements: LRUCache<string, Run>;
 
-  constructor(sqlite: Sqlite.Database) {
+  constructor(private readonly sqlite: Sqlite.Database) {
     this.statements = new LRUCache({
       max: 500,
       memoMethod: text => prepare(sqlite, text),
@@ -55,6 +61,7 @@ class Connection implements DatabaseConnection {
       this.turnStart !== null &&
       performance.now() - this.turnStart > LONGEST_TURN
     ) {
+      this.sqlite.pragma(`wal_autocheckpoint = ${LOG_PAGES.long}`);
       await nextTurn();
       this.turnStart = performance.now();
     }
@@ -93,7 +100,9 @@ export class CachingDriver extends SqliteDriver {
     await connection.executeQuery(
       CompiledQuery.raw(readOnly ? 'begin' : 'begin immediate'),
     );
-    if (!readOnly) this.connection.turnStart = performance.now();
+    if (readOnly) return;
+    this.sqlite.pragma(`wal_autocheckpoint = ${LOG_PAGES.short}`);
+    this.connection.turnStart = performance.now();
   }
 
   /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
