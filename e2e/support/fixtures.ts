@@ -25,7 +25,8 @@ interface Fixtures {
 }
 
 /** The browser reports each refused or cut request itself, and tests cause both on purpose. */
-const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+const NETWORK_NOISE =
+  /^Failed to load resource|^WebSocket (connection to|is already in CLOS)/;
 
 /** Opens the app with a sign-in already on the device. */
 export async function openSignedIn(

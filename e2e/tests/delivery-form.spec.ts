@@ -31,6 +31,7 @@ test('check 3: 10,000 ml at 0.10 raises the balance and books 1,000.00', async (
   const milk = await shop.addItem();
   await open('Stock');
   await register(page);
+  await expect(textbox(page, 'Supplier')).toBeVisible();
   await checkScreen(page, 'delivery-empty');
   await textbox(page, 'Supplier').fill('Dairy');
   await addLine(page, 'Milk', '10,000');
