@@ -24,7 +24,9 @@ test(
     expect(stock.costShare).toBeLessThan(0.35);
     expect(stock.wasted).toBeGreaterThan(0);
     expect(stock.countVariance).toBeLessThan(0);
-    expect((await read('getDashboard')).lowStockCount).toBeGreaterThanOrEqual(3);
+    expect((await read('getDashboard')).lowStockCount).toBeGreaterThanOrEqual(
+      3,
+    );
 
     server.clock.advance(3 * DAY);
     expect(await prepareDemo(server.services)).toMatchObject({

@@ -62,6 +62,10 @@ export function measureToEnter(
   return measures.find(one => decimalsIn(one) === 0) ?? own;
 }
 
+/** Why a delivery cannot have this date. */
+export const dateProblem = (date: string, today: string): string | null =>
+  date > today ? 'A delivery cannot be dated in the future' : null;
+
 /** Why a delivery's total cannot be booked, and the field at fault. */
 export function totalProblem(
   lines: readonly {total: number}[],

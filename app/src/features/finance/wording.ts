@@ -27,12 +27,6 @@ export const paymentMethods: Record<PaymentMethod, string> = {
   online: 'Online',
 };
 
-export const WAITING: Status = {
-  label: 'Waiting',
-  icon: 'schedule',
-  tone: 'muted',
-};
-
 /** Positive for money in, negative for money out. */
 export const flowOf = ({type, amount}: Transaction): number =>
   type === 'sale' ? amount : -amount;

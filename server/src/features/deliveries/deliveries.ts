@@ -1,4 +1,5 @@
 import {
+  dateProblem,
   defaultReceivedAt,
   deliveryTotal,
   localDate,
@@ -34,9 +35,8 @@ async function checkContents(
   savedAt: number,
 ): Promise<Contents> {
   const {shop, now} = scope;
-  if (input.date > localDate(now, shop.timeZone)) {
-    throw invalid('date', 'A delivery cannot be dated in the future');
-  }
+  const badDate = dateProblem(input.date, localDate(now, shop.timeZone));
+  if (badDate) throw invalid('date', badDate);
   await checkItems(
     scope,
     input.lines.map(({itemId}, i) => [`lines.${i}.itemId`, itemId]),

@@ -1,4 +1,5 @@
 import {
+  dateProblem,
   deliveryInput,
   deliveryTotal,
   fieldErrors,
@@ -123,9 +124,8 @@ export function readDelivery(
   const errors: ReadDelivery['errors'] = parsed.error
     ? fieldErrors(parsed.error)
     : {};
-  if (values.date > format.today) {
-    errors.date = 'A delivery cannot be dated in the future';
-  }
+  const badDate = dateProblem(values.date, format.today);
+  if (badDate) errors.date = badDate;
   if (!charges.ok) errors.otherCharges = charges.message;
   const unread = read.findIndex(({line}) => !line);
   const tooMuch = totalProblem(lines, otherCharges);

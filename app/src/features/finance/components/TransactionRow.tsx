@@ -1,10 +1,10 @@
 import type {Transaction} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {ListRow, StatusChip, useFormat} from '../../../components';
+import {ListRow, useFormat, WaitingChip} from '../../../components';
 import type {Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
-import {flowOf, titleOf, transactionTypes, WAITING} from '../wording';
+import {flowOf, titleOf, transactionTypes} from '../wording';
 
 export function TransactionRow({
   transaction,
@@ -27,7 +27,7 @@ export function TransactionRow({
       value={format.signedMoney(flow)}
       valueTone={toneOfSign(flow)}
       onPress={() => navigation.navigate('TransactionDetail', {id})}>
-      {waiting && <StatusChip {...WAITING} />}
+      {waiting && <WaitingChip />}
     </ListRow>
   );
 }

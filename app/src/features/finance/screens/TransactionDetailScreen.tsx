@@ -8,13 +8,14 @@ import {
   SectionHeading,
   Text,
   useFormat,
+  WAITING,
 } from '../../../components';
 import {useRead, type Marked} from '../../../store';
 import {useParams} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
 import {ExpenseFacts} from '../components/ExpenseFacts';
 import {OrderFacts} from '../components/OrderFacts';
-import {flowOf, titleOf, transactionTypes, WAITING} from '../wording';
+import {flowOf, titleOf, transactionTypes} from '../wording';
 
 export function TransactionDetailScreen(): ReactElement {
   const {id} = useParams<'TransactionDetail'>();

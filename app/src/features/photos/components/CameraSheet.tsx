@@ -2,6 +2,7 @@ import {CameraView} from 'expo-camera';
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Notice, Sheet} from '../../../components';
+import {space} from '../../../utils/theme';
 import {useAction} from '../../../utils/useAction';
 
 interface Props {
@@ -57,4 +58,4 @@ export function CameraSheet({title, onTaken, onClose}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({camera: {flex: 1}});
+const styles = StyleSheet.create({camera: {flex: 1, marginBottom: space.md}});

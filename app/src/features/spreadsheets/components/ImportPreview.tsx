@@ -38,7 +38,12 @@ const GROUPS: Record<Group, string> = {
   skipped: 'Left out',
 };
 
-const LOADED = {data: true, isPending: false, error: null, refetch: (): void => undefined};
+const LOADED = {
+  data: true,
+  isPending: false,
+  error: null,
+  refetch: (): void => undefined,
+};
 
 export function ImportPreview({
   opened: {upload, file},

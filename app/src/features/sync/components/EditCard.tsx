@@ -7,6 +7,7 @@ import {
   Row,
   StatusChip,
   Text,
+  WAITING,
   type Status,
 } from '../../../components';
 import type {Edit} from '../../../services/sync/edit';
@@ -17,7 +18,6 @@ import {useWords} from '../useWords';
 import {subjectOf, wordingOf} from '../wording';
 import {Problem} from './Problem';
 
-const WAITING: Status = {label: 'Waiting', icon: 'schedule', tone: 'muted'};
 const HELD: Status = {
   label: 'Held back by an earlier edit',
   icon: 'pause',
