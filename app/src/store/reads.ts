@@ -19,7 +19,7 @@ import {
   type Read,
   type Snapshot,
 } from '../services/sync/snapshot';
-import {shownEdits, viewOf} from '../services/sync/view';
+import {viewSelector} from '../services/sync/view';
 import {messageOf} from '../utils/errors';
 import {toast} from '../utils/toast';
 import {useWorkspace} from './session';
@@ -41,8 +41,6 @@ export interface Loaded<T> {
   error: Error | null;
   /** Whether `data` includes an edit that has not reached the server. */
   waiting: boolean;
-  /** Whether `data` is from an earlier visit, with the server still being asked. */
-  isRefreshing: boolean;
   refetch: () => Promise<void>;
 }
 
@@ -69,7 +67,6 @@ function useView(
   const workspace = useWorkspace();
   const shopId = useOptionalShop()?.id;
   const surroundings = useContext(SurroundingsContext);
-  const queueState = useStore(workspace.queue.state);
   const json = JSON.stringify({...(isAboutShop(route) && {shopId}), ...given});
   const read = useMemo(
     (): Read => ({route, args: JSON.parse(json) as Args, all}),
@@ -83,11 +80,11 @@ function useView(
   });
   const gone = failedWith(query.error, 'not_found');
   const snapshot = enabled && !gone ? query.data : undefined;
-  const view = useMemo(
-    () =>
-      snapshot && viewOf(read, snapshot, shownEdits(queueState), surroundings),
-    [read, snapshot, queueState, surroundings],
+  const selectView = useMemo(
+    () => viewSelector(read, snapshot, surroundings),
+    [read, snapshot, surroundings],
   );
+  const view = useStore(workspace.queue.state, selectView);
   const data = view?.data;
   const hidden = data !== undefined && failedWith(query.error, 'offline');
   return {
@@ -96,7 +93,6 @@ function useView(
     data,
     waiting: view?.waiting ?? false,
     isPending: enabled && data === undefined && !query.error,
-    isRefreshing: query.isStale && query.isFetching,
     error: hidden ? null : query.error,
     async refetch() {
       if (!enabled) return;

@@ -1,4 +1,5 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {Appearance, StyleSheet} from 'react-native';
+import {create} from 'zustand';
 
 const light = {
   header: '#340E5C',
@@ -74,9 +75,14 @@ export const size = {
   content: 720,
 } as const;
 
-export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
-}
+const currentColors = (): Colors =>
+  Appearance.getColorScheme() === 'dark' ? dark : light;
+
+// One listener serves the app: in the browser, `useColorScheme` subscribes anew at each render.
+const usePalette = create(currentColors);
+Appearance.addChangeListener(() => usePalette.setState(currentColors(), true));
+
+export const useColors = (): Colors => usePalette();
 
 /** `StyleSheet.create` for styles that need colours. Returns a hook. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(

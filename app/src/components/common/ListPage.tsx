@@ -90,7 +90,7 @@ export function ListPage<T>({
           data={items}
           keyExtractor={keyOf}
           renderItem={row}
-          initialNumToRender={10}
+          initialNumToRender={header ? 6 : 10}
           // A list stays mounted behind the next screen, where every row it holds slows that screen.
           windowSize={7}
           maxToRenderPerBatch={6}

@@ -64,3 +64,20 @@ export function viewOf(
   const data = pages.length > 1 ? joined(pages as Page<object>[]) : pages[0];
   return {data, waiting};
 }
+
+/** Gives the same view until an edit changes it, so that a save redraws only the screens that it touches. */
+export function viewSelector(
+  read: Read,
+  snapshot: Snapshot | undefined,
+  surroundings: Surroundings | undefined,
+): (queue: QueueState) => View | undefined {
+  let seen: QueueState | undefined;
+  let view: View | undefined;
+  return queue => {
+    if (!snapshot || queue === seen) return view;
+    seen = queue;
+    const next = viewOf(read, snapshot, shownEdits(queue), surroundings);
+    if (next.data !== view?.data || next.waiting !== view?.waiting) view = next;
+    return view;
+  };
+}

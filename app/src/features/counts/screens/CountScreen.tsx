@@ -1,7 +1,7 @@
 import {matchesSearch} from '@coffee/domain';
 import type {InventorySession, StockItem} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, Platform, type ViewStyle} from 'react-native';
 import {
   Button,
   EmptyState,
@@ -27,6 +27,9 @@ import {useCountSheet} from '../useCountSheet';
 
 const TITLE = 'Inventory';
 const MOST_NAMED = 5;
+
+/** As a flex column, the browser would lay out every row of the list at each key. */
+const STACKED = Platform.select<object>({web: {display: 'block'}}) as ViewStyle;
 
 const names = (items: readonly StockItem[]): string =>
   nameList(
@@ -160,6 +163,8 @@ function Counting({
       {scroll => (
         <FlatList
           {...scroll}
+          style={STACKED}
+          contentContainerStyle={[scroll.contentContainerStyle, STACKED]}
           data={shown}
           keyExtractor={item => item.id}
           renderItem={({item}) => (
