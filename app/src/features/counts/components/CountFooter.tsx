@@ -1,10 +1,11 @@
 import type {CountLine, StockItem} from '@coffee/domain';
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row, Text, useFormat} from '../../../components';
 import {toneOfSign} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
-import {progressOf, type Entries} from '../entries';
+import {progressOf} from '../entries';
+import {useSettled} from '../useSettled';
 
 interface Props {
   items: readonly StockItem[];
@@ -17,22 +18,6 @@ interface Props {
 /** The totals wait for the end of a number, which keeps them out of each key's frame. */
 const SETTLE = 400;
 
-function useSettledEntries({entries}: CountSheet): Entries {
-  const [settled, setSettled] = useState(entries.getState);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = entries.subscribe(state => {
-      clearTimeout(timer);
-      timer = setTimeout(setSettled, SETTLE, state);
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [entries]);
-  return settled;
-}
-
 export function CountFooter({
   items,
   lines,
@@ -43,7 +28,7 @@ export function CountFooter({
   const {uncounted, variance} = progressOf(
     items,
     lines,
-    useSettledEntries(sheet),
+    useSettled(sheet, SETTLE),
   );
   const counted = format.number(items.length - uncounted.length);
   return (

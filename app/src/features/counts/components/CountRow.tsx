@@ -6,6 +6,7 @@ import {NumberField, Text, useFormat} from '../../../components';
 import {radius, space, themedStyles, toneOfSign} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
 import {LOOSE, tallyOf, textIn} from '../entries';
+import {useSettled} from '../useSettled';
 
 interface Props {
   item: StockItem;
@@ -14,32 +15,47 @@ interface Props {
   disabled: boolean;
 }
 
-/** Listens to its own entry alone, so a key redraws one row however long the list is. */
-export const CountRow = memo(function CountRow({
+/** The difference follows a key by a few frames, so that the digit itself shows first. */
+const AFTER_KEY = 60;
+
+/** Listens to its own entry alone, so a key redraws one row's fields however long the list is. */
+const CountInput = memo(function CountInput({
   item,
   line,
   sheet,
   disabled,
-}: Props): ReactElement {
+  slot,
+  measure,
+  invalid,
+}: Props & {slot: string; measure: string; invalid: boolean}): ReactElement {
+  const styles = useStyles();
+  const entry = useStore(sheet.entries, entries => entries[item.id]);
+  const {texts} = tallyOf(item, line, entry);
+  return (
+    <NumberField
+      hideLabel
+      label={`${item.name}, ${measure}`}
+      trailing={measure}
+      value={textIn(texts, slot)}
+      disabled={disabled}
+      aria-invalid={invalid}
+      onChange={text => sheet.type(item, {...texts, [slot]: text})}
+      style={styles.input}
+    />
+  );
+});
+
+export const CountRow = memo(function CountRow(props: Props): ReactElement {
+  const {item, line, sheet} = props;
   const styles = useStyles();
   const format = useFormat();
-  const entry = useStore(sheet.entries, entries => entries[item.id]);
-  const {texts, counted, expected, value, error} = tallyOf(item, line, entry);
+  const entry = useSettled(sheet, AFTER_KEY, item.id)[item.id];
+  const {counted, expected, value, error} = tallyOf(item, line, entry);
   const {name, unit, packs} = item;
   const difference = addQuantities(counted ?? expected, -expected);
 
-  const input = (key: string, measure: string): ReactElement => (
-    <NumberField
-      key={key}
-      hideLabel
-      label={`${name}, ${measure}`}
-      trailing={measure}
-      value={textIn(texts, key)}
-      disabled={disabled}
-      aria-invalid={!!error}
-      onChange={text => sheet.type(item, {...texts, [key]: text})}
-      style={styles.input}
-    />
+  const input = (slot: string, measure: string): ReactElement => (
+    <CountInput key={slot} {...props} {...{slot, measure}} invalid={!!error} />
   );
 
   return (
