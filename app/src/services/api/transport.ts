@@ -7,8 +7,8 @@ import {multipart} from './multipart';
 import {placeArgs, specOf, type Args} from './routes';
 
 const TIME_OUT = 15_000;
-/** A file on a weak uplink needs longer. */
-const FILE_TIME_OUT = 60_000;
+/** A file on a weak uplink needs longer, and so does deleting years of records. */
+const LONG_TIME_OUT = 60_000;
 
 export interface Extras {
   idempotencyKey?: string;
@@ -76,7 +76,10 @@ export function createTransport(options: Options): Send {
         ...(form && {data: form.data}),
         method,
         baseURL: options.serverUrl(),
-        timeout: form || produces ? FILE_TIME_OUT : TIME_OUT,
+        timeout:
+          form || produces || route === 'deleteAccount'
+            ? LONG_TIME_OUT
+            : TIME_OUT,
         responseType: produces ? 'arraybuffer' : 'json',
         headers: {
           'content-type':
