@@ -1,10 +1,11 @@
+import {readdirSync} from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import {defineConfig, globalIgnores} from 'eslint/config';
 
 const sources = ['{domain,server,app}/src/**/*.{ts,tsx}', 'app/*.{ts,tsx}'];
 
-// In the app, a layer imports only from those after it.
-const layers = [
+// A layer imports only from those after it.
+const appLayers = [
   'navigation',
   'features',
   'components',
@@ -12,10 +13,47 @@ const layers = [
   'services',
   'utils',
 ];
-const upwardImports = layers.slice(1).map((layer, index) => ({
-  target: `app/src/${layer}`,
-  from: layers.slice(0, index + 1).map(above => `app/src/${above}`),
-  message: `Imports run ${layers.join(' → ')}.`,
+const serverLayers = ['features', 'books', 'scope', 'db'];
+const upwardImports = (root, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: layers.slice(0, index + 1).map(above => `${root}/${above}`),
+    message: `Imports run ${layers.join(' → ')}.`,
+  }));
+
+const foldersIn = path =>
+  readdirSync(new URL(path, import.meta.url), {withFileTypes: true})
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+
+const appFeatures = foldersIn('app/src/features');
+const importsPastAnIndex = appFeatures.map(feature => ({
+  target: `app/src/features/${feature}`,
+  from: 'app/src/features',
+  except: [`./${feature}`, ...appFeatures.map(other => `./${other}/index.ts`)],
+  message: 'Import another feature through its index.ts.',
+}));
+
+// On the server, other features may import only these, and each of these only those after it.
+const sharedFeatures = [
+  'deliveries',
+  'feedback',
+  'shifts',
+  'menu',
+  'feed',
+  'staff',
+  'stock',
+  'photos',
+  'auth',
+];
+const cyclesOfFeatures = foldersIn('server/src/features').map(feature => ({
+  target: `server/src/features/${feature}`,
+  from: 'server/src/features',
+  except: [
+    feature,
+    ...sharedFeatures.slice(sharedFeatures.indexOf(feature) + 1),
+  ].map(name => `./${name}`),
+  message: `Features import each other only along ${sharedFeatures.join(' → ')}.`,
 }));
 
 export default defineConfig([
@@ -75,7 +113,10 @@ export default defineConfig([
         {
           basePath: import.meta.dirname,
           zones: [
-            ...upwardImports,
+            ...upwardImports('app/src', appLayers),
+            ...upwardImports('server/src', serverLayers),
+            ...importsPastAnIndex,
+            ...cyclesOfFeatures,
             {target: 'app', from: 'server'},
             {target: 'server', from: 'app'},
             {target: 'domain', from: ['app', 'server']},

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {MINUTE, toIso} from '@coffee/domain';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {checkTeamTotals} from '../src/features/team/verify';
+import {checkTeamTotals} from '../src/verify/sales';
 import {viewShop} from '../src/scope/shop';
 import {serveForTests} from './serve';
 import {at, line, withTeam} from './teamShop';

@@ -2,7 +2,6 @@ import {authScreens} from '../features/auth/screens';
 import {countsScreens} from '../features/counts/screens';
 import {dashboardScreens} from '../features/dashboard/screens';
 import {deliveriesScreens} from '../features/deliveries/screens';
-import {feedbackScreens} from '../features/feedback/screens';
 import {financeScreens} from '../features/finance/screens';
 import {menuScreens} from '../features/menu/screens';
 import {photosScreens} from '../features/photos/screens';
@@ -19,7 +18,6 @@ export const screens: ScreenList = {
   ...countsScreens,
   ...dashboardScreens,
   ...deliveriesScreens,
-  ...feedbackScreens,
   ...financeScreens,
   ...menuScreens,
   ...photosScreens,

@@ -1,8 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {isCurrency} from '../numbers/money';
-import {isTimeZone} from '../periods';
-import {anyId, instant, name, note, text, uuid, version} from './fields';
+import {anyId, instant, text, uuid, version} from './fields';
 
 export const email = z
   .string('Enter your e-mail address')
@@ -63,35 +61,6 @@ export const pushTokenInput = z.object({
   token: text(4096).min(1),
   platform: text(20).min(1),
 });
-
-const shopFields = z.object({
-  name,
-  address: note,
-  currency: z
-    .string('Choose a currency')
-    .trim()
-    .toUpperCase()
-    .refine(isCurrency, 'Choose a currency by its ISO code, such as EUR'),
-  timeZone: z
-    .string('Choose a time zone')
-    .max(64)
-    .refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
-  lowStockAlerts: z.boolean(),
-  feedbackAlerts: z.boolean(),
-});
-export const shopInput = shopFields
-  .partial({address: true, lowStockAlerts: true, feedbackAlerts: true})
-  .extend({id: uuid});
-export const shopPatch = shopFields.partial().extend({version});
-export const shopSchema = shopFields.extend({
-  id: uuid,
-  ownerId: uuid,
-  /** True once the shop has a money record. */
-  currencyLocked: z.boolean(),
-  createdAt: instant,
-  version,
-});
-export type Shop = z.infer<typeof shopSchema>;
 
 export const serviceKeySchema = z.object({
   id: anyId,

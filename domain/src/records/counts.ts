@@ -6,6 +6,7 @@ import {
   instant,
   level,
   shopRecord,
+  typedUnit,
   uuid,
   version,
 } from './fields';
@@ -14,6 +15,7 @@ const countedLine = z.object({
   itemId: anyId,
   /** Null takes the count back. */
   counted: level.nullable(),
+  unit: typedUnit,
   countedAt: instant.nullish(),
 });
 export type CountLineInput = z.infer<typeof countedLine>;

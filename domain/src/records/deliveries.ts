@@ -10,6 +10,8 @@ import {
   quantity,
   shopRecord,
   signedAmount,
+  typedCurrency,
+  typedUnit,
   unitCost,
   uuid,
   version,
@@ -21,6 +23,7 @@ export const deliveryLineInput = z
     itemId: anyId,
     /** In the item's unit, whatever it was entered in. */
     qty: quantity,
+    unit: typedUnit,
     unitCost: unitCost.optional(),
     total: amount.optional(),
     /** The pack or measure that the invoice counts in. */
@@ -42,6 +45,7 @@ const deliveryFields = z.object({
   otherCharges: signedAmount.optional(),
   receivedAt: instant.optional(),
   photoUrl: photoUrl.nullish(),
+  currency: typedCurrency,
 });
 export const deliveryInput = deliveryFields.extend({id: uuid});
 export type DeliveryInput = z.infer<typeof deliveryInput>;

@@ -17,6 +17,9 @@ export const ERROR_STATUS = {
   count_finished: 409,
   category_not_empty: 409,
   has_history: 409,
+  /** The shop's currency, or an item's unit, is no longer the one that the figures were typed in. */
+  currency_changed: 409,
+  unit_changed: 409,
   total_changed: 409,
   links_unavailable: 409,
   too_large: 413,

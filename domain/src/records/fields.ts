@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {hasThreeDecimalsAtMost} from '../numbers/quantity';
+import {hasThreeDecimalsAtMost, UNITS} from '../numbers/quantity';
 import {daysIn} from '../periods';
 
 /** NUL and half a surrogate pair cannot be stored as text. */
@@ -65,6 +65,18 @@ export const signedQuantity = z
   .refine(hasThreeDecimalsAtMost, 'Use at most 3 decimals');
 export const level = signedQuantity.min(0, 'This cannot be negative');
 export const quantity = signedQuantity.positive('Enter more than 0');
+
+export const unit = z.enum(UNITS, 'Choose g, ml or pcs');
+
+/** Beside an `itemId`: the unit that its quantity was typed in. The write is refused if the item has another by now. */
+export const typedUnit = unit.optional();
+/** The currency that a write's amounts were typed in. It is refused if the shop has another by now. */
+export const typedCurrency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .length(3)
+  .optional();
 
 export const photoUrl = z
   .string()

@@ -10,6 +10,7 @@ import {
   photoUrl,
   quantity,
   shopRecord,
+  typedCurrency,
   uuid,
   version,
 } from './fields';
@@ -55,9 +56,11 @@ const productFields = z.object({
 export const productInput = productFields
   .partial()
   .required({categoryId: true, name: true, price: true})
-  .extend({id: uuid});
+  .extend({id: uuid, currency: typedCurrency});
 export type ProductInput = z.infer<typeof productInput>;
-export const productPatch = productFields.partial().extend({version});
+export const productPatch = productFields
+  .partial()
+  .extend({version, currency: typedCurrency});
 export const productSchema = shopRecord.extend(productFields.shape);
 export type Product = z.infer<typeof productSchema>;
 

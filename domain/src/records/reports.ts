@@ -1,34 +1,7 @@
 import {z} from 'zod';
-import {anyId, date} from './fields';
-import {unit} from './stock';
-import {shiftSchema} from './team';
+import {anyId, date, unit} from './fields';
 
 const figure = z.number();
-
-export const dashboardSchema = z.object({
-  date,
-  revenue: figure,
-  orderCount: figure,
-  averageCheck: figure.nullable(),
-  openShift: shiftSchema.nullable(),
-  lowStockCount: figure,
-  newNegativeFeedbackCount: figure,
-});
-export type Dashboard = z.infer<typeof dashboardSchema>;
-
-const money = z.object({
-  sales: figure,
-  refunds: figure,
-  expenses: figure,
-  net: figure,
-  orderCount: figure,
-});
-export const financeReportSchema = money.extend({
-  averageCheck: figure.nullable(),
-  /** One entry for every day of the period. */
-  days: z.array(money.extend({date})),
-});
-export type FinanceReport = z.infer<typeof financeReportSchema>;
 
 /** Amounts: openingValue + received − used − wasted + countVariance + other = closingValue. */
 const stockValues = z.object({

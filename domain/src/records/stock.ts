@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
-import {UNITS} from '../numbers/quantity';
 import {
   COST_CORRECTION,
   MOVEMENT_KINDS,
@@ -19,12 +18,14 @@ import {
   quantity,
   shopRecord,
   signedQuantity,
+  typedCurrency,
+  typedUnit,
+  unit,
   unitCost,
   uuid,
   version,
 } from './fields';
 
-export const unit = z.enum(UNITS, 'Choose g, ml or pcs');
 export const packSchema = z.object({name, qty: quantity});
 
 const itemFields = z.object({
@@ -81,6 +82,8 @@ export const manualMovementInput = z
     note: note.nullish(),
     at: instant.optional(),
     unitCost: unitCost.optional(),
+    unit: typedUnit,
+    currency: typedCurrency,
   })
   .superRefine(({qty, reason, unitCost: cost}, context) => {
     const fail = (field: string, message: string): void =>

@@ -9,6 +9,7 @@ import {
   positiveAmount,
   shopRecord,
   text,
+  typedCurrency,
   uuid,
   version,
 } from './fields';
@@ -25,6 +26,7 @@ const expenseFields = z.object({
   date,
   note: note.nullish(),
   photoUrl: photoUrl.nullish(),
+  currency: typedCurrency,
 });
 export const expenseInput = expenseFields.extend({id: uuid});
 export type ExpenseInput = z.infer<typeof expenseInput>;

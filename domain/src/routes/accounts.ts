@@ -8,9 +8,6 @@ import {
   pushTokenInput,
   secretToken,
   serviceKeySchema,
-  shopInput,
-  shopPatch,
-  shopSchema,
   tokensSchema,
 } from '../records/accounts';
 import {alertSchema} from '../records/alerts';
@@ -124,38 +121,6 @@ export const accountRoutes = defineRoutes({
     auth: 'none',
     produces: 'image/jpeg',
     response: z.unknown(),
-  },
-  listShops: {
-    method: 'GET',
-    path: '/shops',
-    summary: 'The shops of the owner',
-    topics: ['shop'],
-    query: pageQuery,
-    response: pageOf(shopSchema),
-  },
-  createShop: {
-    method: 'POST',
-    path: '/shops',
-    summary: 'Create a shop',
-    topics: ['shop'],
-    body: shopInput,
-    status: 201,
-    response: shopSchema,
-  },
-  getShop: {
-    method: 'GET',
-    path: SHOP,
-    summary: 'One shop',
-    topics: ['shop'],
-    response: shopSchema,
-  },
-  updateShop: {
-    method: 'PATCH',
-    path: SHOP,
-    summary: 'Change the details or alert toggles of a shop',
-    topics: ['shop'],
-    body: shopPatch,
-    response: shopSchema,
   },
   listServiceKeys: {
     method: 'GET',

@@ -9,6 +9,8 @@ import {
 import {date, flag, pageOf, pageQuery, versionQuery} from '../records/fields';
 import {defineRoutes, SHOP} from './define';
 
+const names = {item: ['lines.*.itemId']};
+
 export const countRoutes = defineRoutes({
   listCounts: {
     method: 'GET',
@@ -33,6 +35,7 @@ export const countRoutes = defineRoutes({
     path: `${SHOP}/inventory-sessions`,
     summary: 'Start a count; a shop has one draft at most',
     topics: ['counts'],
+    edit: {does: 'create', record: 'count', names},
     body: countInput,
     status: 201,
     response: countSchema,
@@ -42,6 +45,7 @@ export const countRoutes = defineRoutes({
     path: `${SHOP}/inventory-sessions/:id`,
     summary: 'Merge counted lines into a draft',
     topics: ['counts'],
+    edit: {does: 'act', record: 'count', names},
     body: countPatch,
     response: countSchema,
   },
@@ -50,6 +54,7 @@ export const countRoutes = defineRoutes({
     path: `${SHOP}/inventory-sessions/:id/finish`,
     summary: 'Finish a count and write its adjustments',
     topics: ['counts', 'stock'],
+    edit: {does: 'act', record: 'count', names},
     body: countFinish,
     response: countSchema,
   },
@@ -58,6 +63,7 @@ export const countRoutes = defineRoutes({
     path: `${SHOP}/inventory-sessions/:id`,
     summary: 'Discard a draft',
     topics: ['counts'],
+    edit: {does: 'delete', record: 'count'},
     query: versionQuery,
     response: countSchema,
   },

@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import type {EditSpec} from './edits';
 
 /** What a write changes and a read depends on. Socket events name them. */
 export type Topic =
@@ -12,6 +13,7 @@ export type Topic =
   | 'staff'
   | 'shifts'
   | 'feedback'
+  | 'feed'
   | 'keys'
   | 'alerts';
 
@@ -22,6 +24,8 @@ export interface RouteSpec {
   /** Who may call it. The default is the owner. */
   auth?: 'none' | 'service';
   topics?: readonly Topic[];
+  /** Set on every write that can wait in the app's outbox. */
+  edit?: EditSpec;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The body is a multipart form with one `file`. */

@@ -7,6 +7,8 @@ import {
 import {datedPageQuery, name, pageOf, versionQuery} from '../records/fields';
 import {defineRoutes, SHOP} from './define';
 
+const names = {item: ['lines.*.itemId']};
+
 export const deliveryRoutes = defineRoutes({
   listDeliveries: {
     method: 'GET',
@@ -28,6 +30,7 @@ export const deliveryRoutes = defineRoutes({
     path: `${SHOP}/deliveries`,
     summary: 'Register a delivery and its expense',
     topics: ['deliveries', 'stock', 'money', 'counts'],
+    edit: {does: 'create', record: 'delivery', names},
     body: deliveryInput,
     status: 201,
     response: deliverySchema,
@@ -37,6 +40,7 @@ export const deliveryRoutes = defineRoutes({
     path: `${SHOP}/deliveries/:id`,
     summary: 'Edit a delivery within 24 hours, replacing its expense',
     topics: ['deliveries', 'stock', 'money', 'counts'],
+    edit: {does: 'patch', record: 'delivery', names},
     body: deliveryPatch,
     response: deliverySchema,
   },
@@ -45,6 +49,7 @@ export const deliveryRoutes = defineRoutes({
     path: `${SHOP}/deliveries/:id`,
     summary: 'Delete a delivery and its expense within 24 hours',
     topics: ['deliveries', 'stock', 'money', 'counts'],
+    edit: {does: 'delete', record: 'delivery', names},
     query: versionQuery,
     response: deliverySchema,
   },

@@ -11,6 +11,11 @@ import {
 } from '../records/menu';
 import {defineRoutes, SHOP} from './define';
 
+const names = {
+  category: ['categoryId'],
+  item: ['recipe.*.itemId', 'sizes.*.recipe.*.itemId'],
+};
+
 export const menuRoutes = defineRoutes({
   listCategories: {
     method: 'GET',
@@ -32,6 +37,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/categories`,
     summary: 'Add a category',
     topics: ['menu'],
+    edit: {does: 'create', record: 'category'},
     body: categoryInput,
     status: 201,
     response: categorySchema,
@@ -41,6 +47,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/categories/:id`,
     summary: 'Rename or move a category',
     topics: ['menu'],
+    edit: {does: 'patch', record: 'category'},
     body: categoryPatch,
     response: categorySchema,
   },
@@ -49,6 +56,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/categories/:id`,
     summary: 'Delete a category that holds no products',
     topics: ['menu'],
+    edit: {does: 'delete', record: 'category'},
     query: versionQuery,
     response: categorySchema,
   },
@@ -58,6 +66,7 @@ export const menuRoutes = defineRoutes({
     summary:
       'Put categories in this order; others follow, and no version changes',
     topics: ['menu'],
+    edit: {does: 'act', record: 'category', names: {category: ['ids.*']}},
     body: categoryOrder,
     response: pageOf(categorySchema),
   },
@@ -81,6 +90,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/products`,
     summary: 'Add a product',
     topics: ['menu'],
+    edit: {does: 'create', record: 'product', names},
     body: productInput,
     status: 201,
     response: productSchema,
@@ -90,6 +100,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/products/:id`,
     summary: 'Edit a product',
     topics: ['menu'],
+    edit: {does: 'patch', record: 'product', names},
     body: productPatch,
     response: productSchema,
   },
@@ -98,6 +109,7 @@ export const menuRoutes = defineRoutes({
     path: `${SHOP}/products/:id`,
     summary: 'Delete a product',
     topics: ['menu'],
+    edit: {does: 'delete', record: 'product', names},
     query: versionQuery,
     response: productSchema,
   },

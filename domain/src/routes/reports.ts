@@ -1,8 +1,7 @@
 import {periodQuery} from '../records/fields';
+import {dashboardSchema, financeReportSchema} from '../records/finance';
 import {
-  dashboardSchema,
   deliveriesReportSchema,
-  financeReportSchema,
   stockReportSchema,
   usageReportSchema,
 } from '../records/reports';

@@ -19,6 +19,8 @@ import {
 import {MOVEMENT_KINDS} from '../stock/ledger';
 import {defineRoutes, SHOP} from './define';
 
+const names = {item: ['itemId']};
+
 export const stockRoutes = defineRoutes({
   listStockItems: {
     method: 'GET',
@@ -40,6 +42,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/stock-items`,
     summary: 'Add a stock item',
     topics: ['stock'],
+    edit: {does: 'create', record: 'item'},
     body: stockItemInput,
     status: 201,
     response: stockItemSchema,
@@ -49,6 +52,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/stock-items/:id`,
     summary: 'Edit, archive or restore a stock item',
     topics: ['stock'],
+    edit: {does: 'patch', record: 'item'},
     body: stockItemPatch,
     response: stockItemSchema,
   },
@@ -91,6 +95,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/movements`,
     summary: 'Record opening stock, waste or a cost correction',
     topics: ['stock', 'counts'],
+    edit: {does: 'create', record: 'movement', names},
     body: manualMovementInput,
     status: 201,
     response: movementSchema,
@@ -100,6 +105,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/movements/:id`,
     summary: 'Undo a manual movement by reversing it',
     topics: ['stock', 'counts'],
+    edit: {does: 'delete', record: 'movement', names},
     response: movementSchema,
   },
 });

@@ -3,9 +3,12 @@ import {accountRoutes} from './accounts';
 import {countRoutes} from './counts';
 import type {PathParams} from './define';
 import {deliveryRoutes} from './deliveries';
+import {feedbackRoutes} from './feedback';
 import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
 import {reportRoutes} from './reports';
+import {shiftRoutes} from './shifts';
+import {shopRoutes} from './shops';
 import {spreadsheetRoutes} from './spreadsheets';
 import {stockRoutes} from './stock';
 import {teamRoutes} from './team';
@@ -15,9 +18,12 @@ export const ROUTES = {
   ...accountRoutes,
   ...countRoutes,
   ...deliveryRoutes,
+  ...feedbackRoutes,
   ...menuRoutes,
   ...moneyRoutes,
   ...reportRoutes,
+  ...shiftRoutes,
+  ...shopRoutes,
   ...spreadsheetRoutes,
   ...stockRoutes,
   ...teamRoutes,

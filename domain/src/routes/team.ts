@@ -1,25 +1,7 @@
-import {z} from 'zod';
-import {
-  anyId,
-  datedPageQuery,
-  pageOf,
-  pageQuery,
-  periodQuery,
-} from '../records/fields';
-import {batchOf, batchResult} from '../records/orders';
+import {pageOf, pageQuery, periodQuery} from '../records/fields';
+import {ratingsQuery} from '../records/feedback';
 import {baristasReportSchema, ratingsSchema} from '../records/ratings';
-import {
-  feedbackInput,
-  feedbackPatch,
-  feedbackQuery,
-  feedbackSchema,
-  ratingsQuery,
-  shiftInput,
-  shiftSchema,
-  staffInput,
-  staffPatch,
-  staffSchema,
-} from '../records/team';
+import {staffInput, staffPatch, staffSchema} from '../records/team';
 import {defineRoutes, SHOP} from './define';
 
 export const teamRoutes = defineRoutes({
@@ -43,6 +25,7 @@ export const teamRoutes = defineRoutes({
     path: `${SHOP}/staff`,
     summary: 'Add a barista',
     topics: ['staff'],
+    edit: {does: 'create', record: 'staff'},
     body: staffInput,
     status: 201,
     response: staffSchema,
@@ -52,46 +35,9 @@ export const teamRoutes = defineRoutes({
     path: `${SHOP}/staff/:id`,
     summary: 'Rename, deactivate or reactivate a barista',
     topics: ['staff'],
+    edit: {does: 'patch', record: 'staff'},
     body: staffPatch,
     response: staffSchema,
-  },
-  listShifts: {
-    method: 'GET',
-    path: `${SHOP}/shifts`,
-    summary: 'Shifts, newest first',
-    topics: ['shifts', 'staff'],
-    query: datedPageQuery.safeExtend({staffId: anyId.optional()}),
-    response: pageOf(shiftSchema),
-  },
-  getShift: {
-    method: 'GET',
-    path: `${SHOP}/shifts/:id`,
-    summary: 'One shift',
-    topics: ['shifts', 'staff'],
-    response: shiftSchema,
-  },
-  listFeedback: {
-    method: 'GET',
-    path: `${SHOP}/feedback`,
-    summary: 'Feedback, newest first',
-    topics: ['feedback', 'staff'],
-    query: feedbackQuery,
-    response: pageOf(feedbackSchema),
-  },
-  getFeedback: {
-    method: 'GET',
-    path: `${SHOP}/feedback/:id`,
-    summary: 'One piece of feedback, with its order',
-    topics: ['feedback', 'staff'],
-    response: feedbackSchema,
-  },
-  updateFeedback: {
-    method: 'PATCH',
-    path: `${SHOP}/feedback/:id`,
-    summary: 'Mark feedback reviewed or not, and keep a private note',
-    topics: ['feedback'],
-    body: feedbackPatch,
-    response: feedbackSchema,
   },
   getRatingsReport: {
     method: 'GET',
@@ -116,23 +62,5 @@ export const teamRoutes = defineRoutes({
     auth: 'service',
     topics: ['staff'],
     response: pageOf(staffSchema),
-  },
-  sendShifts: {
-    method: 'POST',
-    path: '/service/shifts',
-    summary: 'Send the current state of shifts',
-    auth: 'service',
-    topics: ['shifts', 'orders', 'feedback', 'shop'],
-    body: z.object({shifts: batchOf(shiftInput)}),
-    response: batchResult,
-  },
-  sendFeedback: {
-    method: 'POST',
-    path: '/service/feedback',
-    summary: 'Send customers’ feedback',
-    auth: 'service',
-    topics: ['feedback', 'shifts'],
-    body: z.object({feedback: batchOf(feedbackInput)}),
-    response: batchResult,
   },
 });

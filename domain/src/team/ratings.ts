@@ -1,5 +1,5 @@
 import type {Comparison, Ratings, Score, Standing} from '../records/ratings';
-import {HIGHEST_NEGATIVE} from './feedback';
+import {HIGHEST_NEGATIVE} from '../feedback/feedback';
 
 /** How many ratings gave 1, 2, 3, 4 and 5 stars. */
 export type Spread = readonly number[];

@@ -1,12 +1,12 @@
 import {sql} from 'kysely';
-import type {Database, Db, Engine} from './database';
+import type {Database, Db} from './database';
 import {initialFormat} from './migrations/initial';
+import {secondFormat} from './migrations/second';
 import {fixStatistics} from './migrations/statistics';
-
-type Migration = (db: Db, engine: Engine) => Promise<void>;
+import type {Migration} from './migrations/table';
 
 /** Format N is the first N of these. A released one is never edited. */
-const MIGRATIONS: Migration[] = [initialFormat];
+const MIGRATIONS: Migration[] = [initialFormat, secondFormat];
 
 const MIGRATION_LOCK = 0xc0ffee;
 

@@ -2,6 +2,7 @@ import type {Handlers} from '../http/call';
 import {accountHandlers} from './account/routes';
 import {alertHandlers} from './alerts/routes';
 import {authHandlers} from './auth/routes';
+import {baristaHandlers} from './baristas/routes';
 import {countHandlers} from './counts/routes';
 import {deliveryHandlers} from './deliveries/routes';
 import {feedbackHandlers} from './feedback/routes';
@@ -11,15 +12,17 @@ import {menuHandlers} from './menu/routes';
 import {orderHandlers} from './orders/routes';
 import {photoHandlers} from './photos/routes';
 import {reportHandlers} from './reports/routes';
+import {shiftHandlers} from './shifts/routes';
 import {shopHandlers} from './shops/routes';
 import {spreadsheetHandlers} from './spreadsheets/routes';
+import {staffHandlers} from './staff/routes';
 import {stockHandlers} from './stock/routes';
-import {teamHandlers} from './team/routes';
 
 export const handlers: Handlers = {
   ...accountHandlers,
   ...alertHandlers,
   ...authHandlers,
+  ...baristaHandlers,
   ...countHandlers,
   ...deliveryHandlers,
   ...feedbackHandlers,
@@ -29,8 +32,9 @@ export const handlers: Handlers = {
   ...orderHandlers,
   ...photoHandlers,
   ...reportHandlers,
+  ...shiftHandlers,
   ...shopHandlers,
   ...spreadsheetHandlers,
+  ...staffHandlers,
   ...stockHandlers,
-  ...teamHandlers,
 };

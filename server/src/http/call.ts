@@ -9,6 +9,7 @@ import type {
 } from '@coffee/domain';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Db} from '../db/database';
+import {checkEdit} from '../scope/named';
 import {changeShop, viewShop} from '../scope/shop';
 import type {ShopScope, WriteScope} from '../scope/shop';
 import type {Services} from '../services';
@@ -62,7 +63,10 @@ export const writeShop = <T>(
   work: (scope: WriteScope) => Promise<T>,
 ): Promise<T> =>
   changeShop(call.services, call, call.route.topics ?? [], scope =>
-    once(scope.db, call, scope.shop.revision, () => work(scope)),
+    once(scope.db, call, scope.shop.revision, async () => {
+      await checkEdit(scope, call.route.edit, call.request.body);
+      return work(scope);
+    }),
   );
 
 /** A write outside any shop. Touching the owner's row makes such writes take turns. */

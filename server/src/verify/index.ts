@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Database} from '../db/database';
-import {checkTeamTotals} from '../features/team/verify';
+import {checkTeamTotals} from './sales';
 import {verifyMoney} from './money';
 import type {Report} from './rows';
 import {verifyStock} from './stock';

@@ -7,8 +7,8 @@ import {
 } from '@coffee/domain';
 import type {LedgerEntry, StockTotals} from '@coffee/domain';
 import type {StockItemRow} from '../db/tables';
-import {toTotals} from '../features/ledger/days';
-import {holdingOf, toEntry} from '../features/ledger/entries';
+import {toTotals} from '../books/ledger/days';
+import {holdingOf, toEntry} from '../books/ledger/entries';
 import type {ShopScope} from '../scope/shop';
 import {compare, inPages} from './rows';
 import type {Report} from './rows';

@@ -1,4 +1,3 @@
-// Other areas import from here.
 export {PhotoCard} from './components/PhotoCard';
 export {PhotoField} from './components/PhotoField';
 export {Photo} from './components/Photo';

@@ -3,7 +3,6 @@ import {
   measuresOf,
   nameKey,
   stockItemInput,
-  unit as unitRule,
   type StockItem,
   type Unit,
 } from '@coffee/domain';
@@ -37,7 +36,7 @@ export interface ItemForm {
 }
 
 const RESERVED = new Set(
-  unitRule.options
+  field.unit.options
     .flatMap(unit => measuresOf({unit, packs: []}))
     .map(({name}) => nameKey(name))
     .concat('pc'),
@@ -69,7 +68,7 @@ function itemRule(
           : 'You already have an item with this name',
       );
     }),
-    unit: unitRule,
+    unit: field.unit,
     minLevel: z
       .string()
       .transform(text => text.trim() || '0')

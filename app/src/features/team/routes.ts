@@ -1,4 +1,4 @@
-import type {Period} from '@coffee/domain';
+import type {FeedbackQuery, Period} from '@coffee/domain';
 
 declare global {
   interface TabRoutes {
@@ -10,5 +10,16 @@ declare global {
     BaristaDetail: {id: string; period?: Period};
     DrinkDetail: {productId: string; period: Period};
     TeamComparison: {period: Period};
+    FeedbackList:
+      | {
+          negative?: boolean;
+          unreviewed?: boolean;
+          staffId?: string;
+          drink?: {productId: string; name: string};
+          period?: Period;
+        }
+      | undefined;
+    /** `among` is the list that the next one to review is taken from. */
+    FeedbackDetail: {id: string; among?: FeedbackQuery};
   }
 }

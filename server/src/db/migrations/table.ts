@@ -6,6 +6,8 @@ import type {
 } from 'kysely';
 import type {Db, Engine} from '../database';
 
+export type Migration = (db: Db, engine: Engine) => Promise<void>;
+
 type Type = 'text' | 'int' | 'blob';
 /** `?` allows null. `shop`, `owner` and `session` refer to that row, and go when it does. */
 type Column = Type | `${Type}?` | keyof typeof PARENTS | 'serial';
@@ -52,6 +54,38 @@ function describe(
   return [type, c => (column.endsWith('?') ? c : c.notNull())];
 }
 
+export async function createIndexes(
+  db: Db,
+  name: string,
+  indexes: TableSpec['indexes'] = {},
+): Promise<void> {
+  for (const [label, {on, unique, where}] of Object.entries(indexes)) {
+    let index = db.schema.createIndex(`${name}_${label}`).on(name).columns(on);
+    if (unique) index = index.unique();
+    if (where) index = index.where(sql.raw<SqlBool>(where));
+    await index.execute();
+  }
+}
+
+/** Adds columns to a table. One that allows no null starts as 0, or as empty text. */
+export async function addColumns(
+  db: Db,
+  engine: Engine,
+  table: string,
+  columns: Record<string, 'text' | 'int' | 'text?' | 'int?'>,
+): Promise<void> {
+  for (const [column, kind] of Object.entries(columns)) {
+    const [type, refine] = describe(kind, engine);
+    const blank = kind === 'int' ? 0 : '';
+    await db.schema
+      .alterTable(table)
+      .addColumn(column, sql.raw(type), c =>
+        kind.endsWith('?') ? c : refine(c).defaultTo(blank),
+      )
+      .execute();
+  }
+}
+
 /** Creates tables and their indexes on either engine. */
 export async function createTables(
   db: Db,
@@ -71,16 +105,6 @@ export async function createTables(
       );
     }
     await table.execute();
-    for (const [label, {on, unique, where}] of Object.entries(
-      spec.indexes ?? {},
-    )) {
-      let index = db.schema
-        .createIndex(`${name}_${label}`)
-        .on(name)
-        .columns(on);
-      if (unique) index = index.unique();
-      if (where) index = index.where(sql.raw<SqlBool>(where));
-      await index.execute();
-    }
+    await createIndexes(db, name, spec.indexes);
   }
 }

@@ -1,10 +1,14 @@
 import type {Selectable} from 'kysely';
 import type {AccountTables, ShopTable} from './accounts';
+import type {FeedbackTables} from './feedback';
+import type {MenuTables} from './menu';
 import type {SalesTables} from './sales';
 import type {StockTables} from './stock';
 import type {TeamTables} from './team';
 
 export type * from './accounts';
+export type * from './feedback';
+export type * from './menu';
 export type * from './sales';
 export type * from './stock';
 export type * from './team';
@@ -15,7 +19,13 @@ export type * from './team';
  * as text, since they outgrow 64 bits. Lists are JSON.
  */
 export interface Tables
-  extends AccountTables, SalesTables, StockTables, TeamTables {
+  extends
+    AccountTables,
+    FeedbackTables,
+    MenuTables,
+    SalesTables,
+    StockTables,
+    TeamTables {
   meta: {name: string; value: string};
 }
 

@@ -1,28 +1,5 @@
 import type {OrderStatus, PaymentMethod, TransactionType} from '@coffee/domain';
 
-export interface CategoryRow {
-  shop: number;
-  id: string;
-  name: string;
-  position: number;
-  version: number;
-}
-
-export interface ProductRow {
-  shop: number;
-  id: string;
-  categoryId: string;
-  name: string;
-  sortKey: string;
-  description: string;
-  price: number;
-  sizes: string;
-  recipe: string;
-  photoUrl: string | null;
-  available: number;
-  version: number;
-}
-
 export interface OrderRow {
   shop: number;
   id: string;
@@ -73,21 +50,47 @@ export interface MoneyDayRow {
   orderCount: number;
 }
 
-/** What one product sold on one day without a recipe. */
-export interface UnrecipedDayRow {
+export interface ShiftRow {
+  shop: number;
+  id: string;
+  staffId: string;
+  day: string;
+  openedAt: number;
+  /** The close that the service reported. */
+  closedAt: number | null;
+  /** That close or the next opening, whichever is first. Null while it is open. */
+  endedAt: number | null;
+  cashOpen: number;
+  cashClose: number | null;
+  version: number;
+}
+
+/** Kept apart from the shift, since an order may name a shift that has not arrived. */
+export interface ShiftTotalRow {
+  shop: number;
+  id: string;
+  orderCount: number;
+  revenue: number;
+  cashTaken: number;
+  cashRefunds: number;
+  ratingCount: number;
+  ratingSum: number;
+}
+
+/** The completed orders of one barista on one day. `staffId` is empty for those of none. */
+export interface StaffDayRow {
   shop: number;
   day: string;
-  productId: string;
-  name: string;
-  qty: number;
-  sales: number;
+  staffId: string;
+  orderCount: number;
+  revenue: number;
 }
 
 export interface SalesTables {
-  categories: CategoryRow;
-  products: ProductRow;
   orders: OrderRow;
   transactions: TransactionRow;
   moneyDays: MoneyDayRow;
-  unrecipedDays: UnrecipedDayRow;
+  shifts: ShiftRow;
+  shiftTotals: ShiftTotalRow;
+  staffDays: StaffDayRow;
 }

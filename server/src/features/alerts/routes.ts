@@ -3,7 +3,7 @@ import {found} from '../../errors';
 import {readShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
-import {toAlert} from './alerts';
+import {toAlert} from '../../books/alerts';
 
 export const alertHandlers = {
   listAlerts: call =>

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {DAY, HOUR, MINUTE} from '@coffee/domain';
 import type {AlertRow} from '../../db/tables';
 import type {Services} from '../../services';
-import {toAlert} from './alerts';
+import {toAlert} from '../../books/alerts';
 
 const TIMEOUT = 10_000;
 const FIRST_WAIT = MINUTE / 2;

@@ -17,10 +17,10 @@ import {
   updateRow,
 } from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {postMovements} from '../ledger/post';
-import type {NewMovement} from '../ledger/post';
+import {postMovements} from '../../books/ledger/post';
+import type {NewMovement} from '../../books/ledger/post';
 import {countSheet, draftLinesOf, mergeLines, previewLines} from './draft';
-import {lineFromLedger} from './restate';
+import {lineFromLedger} from '../../books/ledger/counts';
 
 export async function toCount(
   scope: ShopScope,

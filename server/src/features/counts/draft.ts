@@ -9,8 +9,7 @@ import type {CountLine, CountLineInput} from '@coffee/domain';
 import type {CountRow, StockItemRow} from '../../db/tables';
 import {happenedAt} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {holdingBefore} from '../ledger/entries';
-import {checkItems} from '../stock/items';
+import {holdingBefore} from '../../books/ledger/entries';
 
 /** What was typed for an item. `at` and `seq` hold its place in the ledger until the finish. */
 export interface DraftLine {
@@ -29,10 +28,6 @@ export async function mergeLines(
   known: DraftLine[],
   input: readonly CountLineInput[],
 ): Promise<DraftLine[]> {
-  await checkItems(
-    scope,
-    input.map(({itemId}, i) => [`lines.${i}.itemId`, itemId]),
-  );
   const lines = new Map(known.map(line => [line.itemId, line]));
   input.forEach(({itemId, counted: typed, countedAt}, index) => {
     if (typed === null) return void lines.delete(itemId);

@@ -20,7 +20,6 @@ import {
 } from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {checkPhoto} from '../photos/photos';
-import {checkItems} from '../stock/items';
 import {replaceEffects} from './effects';
 import {deliveryRow, toDelivery} from './queries';
 
@@ -37,10 +36,6 @@ async function checkContents(
   const {shop, now} = scope;
   const badDate = dateProblem(input.date, localDate(now, shop.timeZone));
   if (badDate) throw invalid('date', badDate);
-  await checkItems(
-    scope,
-    input.lines.map(({itemId}, i) => [`lines.${i}.itemId`, itemId]),
-  );
   await checkPhoto(scope, input.photoUrl);
   const lines = input.lines.map(priceLine);
   lines.forEach((line, i) =>

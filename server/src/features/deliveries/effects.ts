@@ -4,9 +4,9 @@ import {insertRows} from '../../db/bulk';
 import type {DeliveryRow, MovementRow} from '../../db/tables';
 import {findRow} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {bookTransactions, rebookExpense} from '../finance/book';
-import {postMovements} from '../ledger/post';
-import type {NewMovement} from '../ledger/post';
+import {bookTransactions, rebookExpense} from '../../books/money';
+import {postMovements} from '../../books/ledger/post';
+import type {NewMovement} from '../../books/ledger/post';
 import {linesOf} from './queries';
 
 function movementsOf(delivery: DeliveryRow | null): NewMovement[] {

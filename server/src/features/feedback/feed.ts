@@ -4,8 +4,8 @@ import type {FeedbackRow} from '../../db/tables';
 import {Batch, checkNotFuture, fillIn} from '../../scope/batch';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {storeFeedback} from '../team/attribution';
-import {allStaff, checkKnownStaff} from '../team/staff';
+import {storeFeedback} from '../../books/sales/ratings';
+import {allStaff, checkKnownStaff} from '../staff/staff';
 import {alertLowRatings} from './lowRatings';
 
 const toFeedbackRow = (

@@ -9,9 +9,9 @@ import type {FeedbackRow} from '../../db/tables';
 import {checkVersion, found} from '../../errors';
 import {findRows, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {toOrder} from '../orders/rows';
-import {allStaff} from '../team/staff';
-import {encodeProducts} from '../team/totals';
+import {toOrder} from '../../books/sales/orderRows';
+import {allStaff} from '../staff/staff';
+import {encodeProducts} from '../../books/sales/ratingTotals';
 
 async function toFeedback(
   scope: ShopScope,

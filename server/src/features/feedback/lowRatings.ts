@@ -1,7 +1,7 @@
 import {DAY, isNegative, localDate} from '@coffee/domain';
 import type {FeedbackRow, StaffRow} from '../../db/tables';
 import type {WriteScope} from '../../scope/shop';
-import {raiseAlert} from '../alerts/alerts';
+import {raiseAlert} from '../../books/alerts';
 
 /** A batch with more fresh low ratings than this is a backlog, and gets one alert. */
 const MOST_SINGLE_ALERTS = 10;

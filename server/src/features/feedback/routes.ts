@@ -2,7 +2,6 @@ import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {takeFeedback} from './feed';
 import {getFeedback, listFeedback, updateFeedback} from './feedback';
-import {ratingsReport} from './spreads';
 
 export const feedbackHandlers = {
   listFeedback: call =>
@@ -11,8 +10,6 @@ export const feedbackHandlers = {
     readShop(call, scope => getFeedback(scope, call.params.id)),
   updateFeedback: call =>
     writeShop(call, scope => updateFeedback(scope, call.params.id, call.body)),
-  getRatingsReport: call =>
-    readShop(call, scope => ratingsReport(scope, call.query)),
   sendFeedback: call =>
     writeShop(call, scope => takeFeedback(scope, call.body.feedback)),
 } satisfies Partial<Handlers>;

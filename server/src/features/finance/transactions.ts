@@ -14,7 +14,7 @@ import {checkVersion, found, Refusal} from '../../errors';
 import {findCreated, findRow, findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
 import {checkPhoto} from '../photos/photos';
-import {bookTransactions, rebookExpense} from './book';
+import {bookTransactions, rebookExpense} from '../../books/money';
 
 async function toTransactions(
   scope: ShopScope,

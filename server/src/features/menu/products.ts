@@ -20,7 +20,6 @@ import {
 } from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 import {checkPhoto} from '../photos/photos';
-import {checkItems} from '../stock/items';
 
 export const toProduct = ({shop}: ShopScope, row: ProductRow): Product => ({
   id: row.id,
@@ -61,9 +60,6 @@ export async function listProducts(
   return mapPage(page, row => toProduct(scope, row));
 }
 
-const namedItems = (path: string, recipe: RecipeLine[]): [string, string][] =>
-  recipe.map(({itemId}, i) => [`${path}.${i}.itemId`, itemId]);
-
 async function checkedRow(
   scope: ShopScope,
   input: ProductInput,
@@ -76,12 +72,6 @@ async function checkedRow(
   checkPrice(scope, 'price', input.price);
   sizes.forEach((size, i) => checkPrice(scope, `sizes.${i}.price`, size.price));
   await checkPhoto(scope, input.photoUrl);
-  await checkItems(scope, [
-    ...namedItems('recipe', recipe),
-    ...sizes.flatMap((size, i) =>
-      namedItems(`sizes.${i}.recipe`, size.recipe ?? []),
-    ),
-  ]);
   return {
     shop: scope.shop.key,
     id: input.id,

@@ -5,13 +5,13 @@ import {Refusal} from '../../errors';
 import {Batch, checkNotFuture} from '../../scope/batch';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {bookTransactions} from '../finance/book';
-import type {NewTransaction} from '../finance/book';
-import {storeOrders} from '../team/attribution';
-import type {Change} from '../team/attribution';
-import {toOrderRow, toOrderState} from './rows';
-import {ingredientsOf, loadRecipes, writeOff} from './writeOffs';
-import type {Sale} from './writeOffs';
+import {bookTransactions} from '../../books/money';
+import type {NewTransaction} from '../../books/money';
+import {storeOrders} from '../../books/sales/orders';
+import type {Change} from '../../books/sales/runningTotals';
+import {toOrderRow, toOrderState} from '../../books/sales/orderRows';
+import {ingredientsOf, loadRecipes, writeOff} from '../menu/writeOffs';
+import type {Sale} from '../menu/writeOffs';
 
 const isRefundBooked = (order?: OrderRow): boolean =>
   order !== undefined &&

@@ -5,7 +5,7 @@ import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
 import {takeOrders} from './feed';
-import {toOrder} from './rows';
+import {toOrder} from '../../books/sales/orderRows';
 
 export const orderHandlers = {
   listOrders: call =>

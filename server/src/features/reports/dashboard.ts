@@ -3,7 +3,7 @@ import type {Dashboard} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
 import {newNegativeCount} from '../feedback/feedback';
-import {openShift} from '../team/shifts';
+import {openShift} from '../shifts/shifts';
 import {moneyTotals} from './finance';
 
 export async function dashboard(scope: ShopScope): Promise<Dashboard> {

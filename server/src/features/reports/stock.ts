@@ -15,7 +15,7 @@ import type {
 } from '@coffee/domain';
 import {total, within} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
-import {totalsAt} from '../ledger/days';
+import {totalsAt} from '../../books/ledger/days';
 import {moneyTotals} from './finance';
 
 const USAGE_DAYS = 28;

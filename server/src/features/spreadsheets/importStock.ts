@@ -6,8 +6,8 @@ import {bit} from '../../db/database';
 import type {StockItemRow} from '../../db/tables';
 import {checkPrice} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {postMovements} from '../ledger/post';
-import type {NewMovement} from '../ledger/post';
+import {postMovements} from '../../books/ledger/post';
+import type {NewMovement} from '../../books/ledger/post';
 import {newItemRow} from '../stock/items';
 import {manualMovement} from '../stock/manual';
 

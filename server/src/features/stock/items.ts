@@ -18,9 +18,9 @@ import {bit} from '../../db/database';
 import {mapPage, pageRows} from '../../db/paging';
 import type {StockItemRow} from '../../db/tables';
 import {checkVersion, found, invalid} from '../../errors';
-import {findRow, findRows, updateRow} from '../../scope/records';
+import {findRow, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {holdingOf} from '../ledger/entries';
+import {holdingOf} from '../../books/ledger/entries';
 
 export const canOpen = (row: StockItemRow): boolean =>
   row.openingAt === null && row.stockings === 0;
@@ -57,21 +57,6 @@ export const getStockItem = async (
     scope,
     found(await findRow(scope, 'stockItems', id), 'stock item'),
   );
-
-/** The items that a request names, by field. One that is not this shop's is refused. */
-export async function checkItems(
-  scope: ShopScope,
-  named: readonly (readonly [field: string, itemId: string])[],
-): Promise<Map<string, StockItemRow>> {
-  const items = await findRows(
-    scope,
-    'stockItems',
-    named.map(([, id]) => id),
-  );
-  const unknown = named.find(([, id]) => !items.has(id));
-  if (unknown) throw invalid(unknown[0], 'This stock item does not exist');
-  return items;
-}
 
 export async function listStockItems(
   scope: ShopScope,

@@ -1,11 +1,11 @@
 import {OPENING, toMilli, toNano} from '@coffee/domain';
 import type {ManualMovementInput, Movement} from '@coffee/domain';
 import {found, Refusal} from '../../errors';
-import {checkPrice, happenedAt} from '../../scope/records';
+import {checkPrice, findRows, happenedAt} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {postMovements} from '../ledger/post';
-import type {NewMovement, Posting} from '../ledger/post';
-import {canOpen, checkItems} from './items';
+import {postMovements} from '../../books/ledger/post';
+import type {NewMovement, Posting} from '../../books/ledger/post';
+import {canOpen} from './items';
 import {findMovement, toMovement} from './movements';
 
 async function postAndRead(
@@ -40,7 +40,7 @@ export async function createMovement(
 ): Promise<Movement> {
   const existing = await findMovement(scope, input.id);
   if (existing) return toMovement(scope, existing);
-  const items = await checkItems(scope, [['itemId', input.itemId]]);
+  const items = await findRows(scope, 'stockItems', [input.itemId]);
   checkPrice(scope, 'unitCost', input.unitCost ?? 0);
   const movement = manualMovement(scope, input);
   const item = found(items.get(input.itemId), 'stock item');

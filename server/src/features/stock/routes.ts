@@ -4,7 +4,7 @@ import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import type {ShopScope} from '../../scope/shop';
-import {daysFrom} from '../ledger/days';
+import {daysFrom} from '../../books/ledger/days';
 import {
   createStockItem,
   getStockItem,

@@ -5,7 +5,7 @@ import type {Edit} from '../../../services/sync/edit';
 import {useWaitingEdits} from '../../../store';
 import {useWorkspace} from '../../../store/session';
 import {dismissToast} from '../../../utils/toast';
-import {useAlerts} from '../useAlerts';
+import {useAlerts} from '../../alerts';
 import {useWords} from '../useWords';
 import {subjectOf, wordingOf} from '../wording';
 import {Problem} from './Problem';

@@ -3,6 +3,7 @@ import type {EditRoute} from '../../../services/api/routes';
 import {specOf} from '../../../services/api/routes';
 import {disputedItems, isCountEdit} from '../../../services/sync/areas/counts';
 import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
+import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
 import {stockWordings} from './stock';
@@ -20,6 +21,7 @@ const WORDINGS: Wordings = {
   ...stockWordings,
   ...menuWordings,
   ...teamWordings,
+  ...feedbackWordings,
 };
 
 export const wordingOf = ({route}: Edit): Wording<EditRoute> =>

@@ -1,4 +1,4 @@
-import {NONE, yesOrNo, type Wording, type Wordings} from './words';
+import {yesOrNo, type Wording, type Wordings} from './words';
 
 const barista = (action: string): Wording<'createStaff' | 'updateStaff'> => ({
   icon: 'person',
@@ -13,14 +13,4 @@ const barista = (action: string): Wording<'createStaff' | 'updateStaff'> => ({
 export const teamWordings: Wordings = {
   createStaff: barista('Add barista'),
   updateStaff: barista('Edit barista'),
-  updateFeedback: {
-    icon: 'feedback',
-    action: 'Review feedback',
-    subject: ({rating, createdAt}, {time}) =>
-      `${rating}-star rating, ${time(createdAt)}`,
-    facts: ({reviewed, note}) => [
-      {label: 'Reviewed', text: yesOrNo(reviewed)},
-      {label: 'Note', text: note || NONE},
-    ],
-  },
 };

@@ -14,16 +14,16 @@ import {
 } from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
-import {Chips} from '../../feedback/components/Chips';
-import {SpreadCard} from '../../feedback/components/SpreadCard';
-import {oneDecimal} from '../../feedback/wording';
+import {Chips} from './Chips';
+import {SpreadCard} from './SpreadCard';
+import {oneDecimal} from '../wording/scores';
 import {
   explainStanding,
   NEEDS_HELP,
   standingStatuses,
   TOO_FEW,
   VERDICTS,
-} from '../wording';
+} from '../wording/findings';
 import {DayParts} from './DayParts';
 import {ScoreRow} from './ScoreRow';
 import {TrendCard} from './TrendCard';

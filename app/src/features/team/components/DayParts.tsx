@@ -1,7 +1,7 @@
 import type {BaristaFigures} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {RowGroup, SectionHeading} from '../../../components';
-import {DAY_PART_NAMES, standingStatuses} from '../wording';
+import {DAY_PART_NAMES, standingStatuses} from '../wording/findings';
 import {ScoreRow} from './ScoreRow';
 
 interface Props {

@@ -7,9 +7,9 @@ import {
   SectionHeading,
 } from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
-import {PeriodMenu} from '../../feedback/components/PeriodMenu';
+import {PeriodMenu} from './PeriodMenu';
 import type {TeamReport} from '../useTeamReport';
-import {VERDICTS} from '../wording';
+import {VERDICTS} from '../wording/findings';
 import {DayParts} from './DayParts';
 import {ScoreRow} from './ScoreRow';
 

@@ -2,8 +2,8 @@ import type {BaristasReport, Period} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, RowGroup, SectionHeading} from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
-import {scoreText} from '../../feedback/wording';
-import {isSlipping, nameOf} from '../wording';
+import {scoreText} from '../wording/scores';
+import {isSlipping, nameOf} from '../wording/findings';
 
 /** The few things in a report that chance does not explain and the owner can act on. */
 export function Findings({

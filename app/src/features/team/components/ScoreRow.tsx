@@ -2,8 +2,8 @@ import {FEWEST_TO_COMPARE, type Score} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, type Status} from '../../../components';
 import {plural} from '../../../utils/plural';
-import {Chips} from '../../feedback/components/Chips';
-import {oneDecimal, scoreText} from '../../feedback/wording';
+import {Chips} from './Chips';
+import {oneDecimal, scoreText} from '../wording/scores';
 
 interface Props {
   title: string;

@@ -14,9 +14,9 @@ import {
 } from '../../../components';
 import {useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
-import {Chips} from '../../feedback/components/Chips';
-import {durationText, scoreText} from '../../feedback/wording';
-import {shiftStatuses} from '../wording';
+import {Chips} from './Chips';
+import {durationText, scoreText} from '../wording/scores';
+import {shiftStatuses} from '../wording/findings';
 
 export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
   const navigation = useAppNavigation();

@@ -11,11 +11,11 @@ import {
 import {usePaged, useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
-import {BaristaMenu} from '../../feedback/components/BaristaMenu';
-import {Chips} from '../../feedback/components/Chips';
-import {PeriodMenu} from '../../feedback/components/PeriodMenu';
-import {scoreText} from '../../feedback/wording';
-import {shiftStatuses} from '../wording';
+import {BaristaMenu} from './BaristaMenu';
+import {Chips} from './Chips';
+import {PeriodMenu} from './PeriodMenu';
+import {scoreText} from '../wording/scores';
+import {shiftStatuses} from '../wording/findings';
 
 function ShiftRow({shift}: {shift: Shift}): ReactElement {
   const navigation = useAppNavigation();

@@ -1,9 +1,9 @@
 import {formatDate, type Trend} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {Button, Card, KeyValue, LineChart, Text} from '../../../components';
-import {Chips} from '../../feedback/components/Chips';
-import {oneDecimal, scoreText} from '../../feedback/wording';
-import {explainTrend, trendStatuses} from '../wording';
+import {Chips} from './Chips';
+import {oneDecimal, scoreText} from '../wording/scores';
+import {explainTrend, trendStatuses} from '../wording/findings';
 
 /** A barista's weekly average beside that of the others. */
 export function TrendCard({

@@ -14,12 +14,12 @@ import {confirm} from '../../../utils/dialog';
 import {useParams} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
-import {Chips} from '../../feedback/components/Chips';
-import {PeriodMenu} from '../../feedback/components/PeriodMenu';
+import {Chips} from '../components/Chips';
+import {PeriodMenu} from '../components/PeriodMenu';
 import {BaristaReport} from '../components/BaristaReport';
 import {StaffSheet} from '../components/StaffSheet';
 import {useTeamReport} from '../useTeamReport';
-import {DEACTIVATED, hasWorked} from '../wording';
+import {DEACTIVATED, hasWorked} from '../wording/findings';
 
 function ActiveButton({barista}: {barista: Staff}): ReactElement {
   const save = useSave();

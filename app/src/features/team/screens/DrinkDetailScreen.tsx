@@ -13,12 +13,18 @@ import {
   Text,
 } from '../../../components';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
-import {Chips} from '../../feedback/components/Chips';
-import {PeriodMenu} from '../../feedback/components/PeriodMenu';
-import {scoreText} from '../../feedback/wording';
+import {Chips} from '../components/Chips';
+import {PeriodMenu} from '../components/PeriodMenu';
+import {scoreText} from '../wording/scores';
 import {ScoreRow} from '../components/ScoreRow';
 import {useTeamReport} from '../useTeamReport';
-import {explainDrink, nameOf, NEEDS_HELP, TOO_FEW, VERDICTS} from '../wording';
+import {
+  explainDrink,
+  nameOf,
+  NEEDS_HELP,
+  TOO_FEW,
+  VERDICTS,
+} from '../wording/findings';
 
 export function DrinkDetailScreen(): ReactElement {
   const navigation = useAppNavigation();

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {ListPage} from '../../../components';
 import {usePaged, useRead} from '../../../store';
 import {useParams} from '../../../utils/navigation';
-import {FeedbackCard} from '../../feedback/components/FeedbackCard';
+import {FeedbackCard} from '../components/FeedbackCard';
 import {ShiftFacts} from '../components/ShiftFacts';
 
 export function ShiftDetailScreen(): ReactElement {

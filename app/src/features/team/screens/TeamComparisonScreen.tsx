@@ -14,10 +14,10 @@ import {
 } from '../../../components';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
-import {PeriodMenu} from '../../feedback/components/PeriodMenu';
-import {oneDecimal, percent, scoreText} from '../../feedback/wording';
+import {PeriodMenu} from '../components/PeriodMenu';
+import {oneDecimal, percent, scoreText} from '../wording/scores';
 import {useTeamReport} from '../useTeamReport';
-import {hasWorked, standingStatuses} from '../wording';
+import {hasWorked, standingStatuses} from '../wording/findings';
 
 interface Measure {
   title: string;

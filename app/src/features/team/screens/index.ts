@@ -2,6 +2,8 @@ import type {ScreenList} from '../../../utils/navigation';
 import {BaristaDetailScreen} from './BaristaDetailScreen';
 import {BaristaShiftsScreen} from './BaristaShiftsScreen';
 import {DrinkDetailScreen} from './DrinkDetailScreen';
+import {FeedbackDetailScreen} from './FeedbackDetailScreen';
+import {FeedbackListScreen} from './FeedbackListScreen';
 import {ShiftDetailScreen} from './ShiftDetailScreen';
 import {StaffScreen} from './StaffScreen';
 import {TeamComparisonScreen} from './TeamComparisonScreen';
@@ -13,4 +15,6 @@ export const teamScreens: ScreenList = {
   BaristaDetail: () => BaristaDetailScreen,
   DrinkDetail: () => DrinkDetailScreen,
   TeamComparison: () => TeamComparisonScreen,
+  FeedbackList: () => FeedbackListScreen,
+  FeedbackDetail: () => FeedbackDetailScreen,
 };

@@ -3,8 +3,10 @@ import type {Area, EditRules} from '../area';
 import type {Edit} from '../edit';
 import {countAreas} from './counts';
 import {deliveryAreas} from './deliveries';
+import {feedbackAreas} from './feedback';
 import {menuAreas} from './menu';
 import {moneyAreas} from './money';
+import {shiftAreas} from './shifts';
 import {stockAreas} from './stock';
 import {stockReportArea} from './stockReport';
 import {teamAreas} from './team';
@@ -17,6 +19,8 @@ export const AREAS: readonly Area[] = [
   ...countAreas,
   ...menuAreas,
   ...teamAreas,
+  ...shiftAreas,
+  ...feedbackAreas,
 ];
 
 export const rulesOf = ({route}: Edit): EditRules<EditRoute> =>

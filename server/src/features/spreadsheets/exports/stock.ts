@@ -3,8 +3,8 @@ import type {Measure, Nano, Period, STOCK_HEADINGS} from '@coffee/domain';
 import {mapPage, pageRows} from '../../../db/paging';
 import type {MovementRow, StockItemRow} from '../../../db/tables';
 import {findRows} from '../../../scope/records';
-import {daysFrom} from '../../ledger/days';
-import {holdingBefore} from '../../ledger/entries';
+import {daysFrom} from '../../../books/ledger/days';
+import {holdingBefore} from '../../../books/ledger/entries';
 import {upTo, yesOrNo} from './table';
 import type {ExportRequest, ExportTable, Kind, Value} from './table';
 

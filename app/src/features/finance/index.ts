@@ -1,0 +1,2 @@
+export {describeLine, OrderLines} from './components/OrderLines';
+export {orderStatuses} from './wording';

@@ -1,0 +1,32 @@
+import {z} from 'zod';
+import {anyId, datedPageQuery, pageOf} from '../records/fields';
+import {shiftInput, shiftSchema} from '../records/shifts';
+import {batchOf, batchResult} from '../records/orders';
+import {defineRoutes, SHOP} from './define';
+
+export const shiftRoutes = defineRoutes({
+  listShifts: {
+    method: 'GET',
+    path: `${SHOP}/shifts`,
+    summary: 'Shifts, newest first',
+    topics: ['shifts', 'staff'],
+    query: datedPageQuery.safeExtend({staffId: anyId.optional()}),
+    response: pageOf(shiftSchema),
+  },
+  getShift: {
+    method: 'GET',
+    path: `${SHOP}/shifts/:id`,
+    summary: 'One shift',
+    topics: ['shifts', 'staff'],
+    response: shiftSchema,
+  },
+  sendShifts: {
+    method: 'POST',
+    path: '/service/shifts',
+    summary: 'Send the current state of shifts',
+    auth: 'service',
+    topics: ['shifts', 'orders', 'feedback', 'shop'],
+    body: z.object({shifts: batchOf(shiftInput)}),
+    response: batchResult,
+  },
+});

@@ -1,0 +1,85 @@
+import type {
+  FeedbackRow,
+  OrderRow,
+  ShiftTotalRow,
+  StaffDayRow,
+} from '../../db/tables';
+import {entry, RunningTotals} from './runningTotals';
+import type {Sign, TotalsTable} from './runningTotals';
+
+export const NO_SHIFT_TOTALS = {
+  orderCount: 0,
+  revenue: 0,
+  cashTaken: 0,
+  cashRefunds: 0,
+  ratingCount: 0,
+  ratingSum: 0,
+};
+const SHIFT_COLUMNS = Object.keys(
+  NO_SHIFT_TOTALS,
+) as (keyof typeof NO_SHIFT_TOTALS)[];
+
+/** What a write changes in the totals of shifts and of baristas' days. */
+export class SalesTotals extends RunningTotals {
+  private readonly shifts = new Map<string, ShiftTotalRow>();
+  private readonly days = new Map<string, StaffDayRow>();
+
+  private shift(id: string): ShiftTotalRow {
+    return entry(this.shifts, id, () => ({
+      shop: this.scope.shop.key,
+      id,
+      ...NO_SHIFT_TOTALS,
+    }));
+  }
+
+  countOrder(order: OrderRow | undefined, sign: Sign): void {
+    if (!order || order.completedAt === null) return;
+    const {shop, day, servedIn, refundedIn} = order;
+    const staffId = order.servedBy ?? '';
+    const amount = sign * order.total;
+    const cash = order.paymentMethod === 'cash' ? amount : 0;
+    const staffDay = entry(this.days, day + staffId, () => ({
+      shop,
+      day,
+      staffId,
+      orderCount: 0,
+      revenue: 0,
+    }));
+    staffDay.orderCount += sign;
+    staffDay.revenue += amount;
+    if (servedIn) {
+      const shift = this.shift(servedIn);
+      shift.orderCount += sign;
+      shift.revenue += amount;
+      shift.cashTaken += cash;
+    }
+    if (refundedIn) this.shift(refundedIn).cashRefunds += cash;
+  }
+
+  countFeedback(feedback: FeedbackRow | undefined, sign: Sign): void {
+    if (!feedback) return;
+    const {rating, servedIn} = feedback;
+    if (servedIn) {
+      const shift = this.shift(servedIn);
+      shift.ratingCount += sign;
+      shift.ratingSum += sign * rating;
+    }
+  }
+
+  tables(): TotalsTable[] {
+    return [
+      {
+        table: 'shiftTotals',
+        rows: [...this.shifts.values()],
+        key: ['shop', 'id'],
+        add: SHIFT_COLUMNS,
+      },
+      {
+        table: 'staffDays',
+        rows: [...this.days.values()],
+        key: ['shop', 'day', 'staffId'],
+        add: ['orderCount', 'revenue'],
+      },
+    ];
+  }
+}

@@ -1,0 +1,28 @@
+import {byOpening} from '@coffee/domain';
+import type {ShiftRow} from '../../db/tables';
+import type {ShopScope} from '../../scope/shop';
+
+/** The shifts that opened between two moments, with the nearest on either side, in order. */
+export async function shiftsAround(
+  {db, shop}: ShopScope,
+  moments: readonly number[],
+): Promise<ShiftRow[]> {
+  if (moments.length === 0) return [];
+  const [first, last] = [Math.min(...moments), Math.max(...moments)];
+  const shifts = db.selectFrom('shifts').where('shop', '=', shop.key);
+  const openings = shifts.select('openedAt').limit(1);
+  const before = await openings
+    .where('openedAt', '<', first)
+    .orderBy('openedAt', 'desc')
+    .executeTakeFirst();
+  const after = await openings
+    .where('openedAt', '>', last)
+    .orderBy('openedAt')
+    .executeTakeFirst();
+  const rows = await shifts
+    .selectAll()
+    .where('openedAt', '>=', before?.openedAt ?? first)
+    .where('openedAt', '<=', after?.openedAt ?? last)
+    .execute();
+  return rows.sort(byOpening);
+}
