@@ -21,8 +21,10 @@ const money = z.object({
   expenses: figure,
   net: figure,
   orderCount: figure,
+  /** No part of sales or net. */
+  tips: figure,
 });
-export const financeReportSchema = money.extend({
+export const financeReportSchema = money.partial({tips: true}).extend({
   averageCheck: figure.nullable(),
   /** One entry for every day of the period. */
   days: z.array(money.extend({date})),

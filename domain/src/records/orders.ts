@@ -17,13 +17,31 @@ export type OrderStatus = z.infer<typeof orderStatus>;
 const paymentMethod = z.enum(['cash', 'card', 'online']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 
+/** Of any record from the service. A higher one corrects what a lower one said. */
+export const serviceRevision = z
+  .int('Use a whole number from 1')
+  .min(1)
+  .nullish();
+
+const portions = z.int().min(1).max(LIMITS.portions);
+
+const MOST_LINE_OPTIONS = 50;
+const lineOption = z.object({
+  optionId: serviceId,
+  name: note,
+  /** In each portion. 1 if left out. */
+  qty: portions.nullish(),
+});
+export type LineOption = z.infer<typeof lineOption>;
+
 const orderLine = z.object({
   productId: serviceId,
   name: note,
   size: note.nullish(),
-  qty: z.int().min(1).max(LIMITS.portions),
-  /** Of one portion. */
+  qty: portions,
+  /** Of one portion, with its options. */
   price: amount,
+  options: z.array(lineOption).max(MOST_LINE_OPTIONS).nullish(),
 });
 export type OrderLine = z.infer<typeof orderLine>;
 

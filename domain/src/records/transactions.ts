@@ -35,6 +35,12 @@ export const expensePatch = expenseFields.partial().extend({version});
 export const transactionSchema = shopRecord.extend({
   type: transactionType,
   amount: z.number(),
+  /** Within the amount, where it is known. */
+  tax: z.number().nullish(),
+  /** Given with a sale, and no part of its amount. */
+  tip: z.number().nullish(),
+  /** Of a sale or refund. */
+  paymentMethod: z.string().nullish(),
   category: z.string().nullable(),
   date,
   note: z.string().nullable(),

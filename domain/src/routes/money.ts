@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import {feedResult, messagesOf} from '../records/feed';
 import {datedPageQuery, pageOf, versionQuery} from '../records/fields';
-import {batchOf, batchResult, orderInput, orderSchema} from '../records/orders';
+import {orderInput, orderSchema} from '../records/orders';
 import {
   expenseInput,
   expensePatch,
@@ -73,8 +74,8 @@ export const moneyRoutes = defineRoutes({
     path: '/service/orders',
     summary: 'Send the current state of orders',
     auth: 'service',
-    topics: ['orders', 'money', 'stock', 'shifts', 'feedback'],
-    body: z.object({orders: batchOf(orderInput)}),
-    response: batchResult,
+    topics: ['orders', 'money', 'stock', 'shifts', 'feedback', 'feed'],
+    body: z.looseObject({orders: messagesOf(orderInput)}),
+    response: feedResult,
   },
 });

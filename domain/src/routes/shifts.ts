@@ -1,7 +1,7 @@
 import {z} from 'zod';
+import {feedResult, messagesOf} from '../records/feed';
 import {anyId, datedPageQuery, pageOf} from '../records/fields';
 import {shiftInput, shiftSchema} from '../records/shifts';
-import {batchOf, batchResult} from '../records/orders';
 import {defineRoutes, SHOP} from './define';
 
 export const shiftRoutes = defineRoutes({
@@ -25,8 +25,8 @@ export const shiftRoutes = defineRoutes({
     path: '/service/shifts',
     summary: 'Send the current state of shifts',
     auth: 'service',
-    topics: ['shifts', 'orders', 'feedback', 'shop'],
-    body: z.object({shifts: batchOf(shiftInput)}),
-    response: batchResult,
+    topics: ['shifts', 'orders', 'feedback', 'shop', 'feed'],
+    body: z.looseObject({shifts: messagesOf(shiftInput)}),
+    response: feedResult,
   },
 });

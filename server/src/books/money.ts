@@ -1,5 +1,7 @@
+import {countBooking, MONEY_FIGURES} from '@coffee/domain';
+import type {MoneyDays} from '@coffee/domain';
 import {insertRows} from '../db/bulk';
-import type {MoneyDayRow, TransactionRow} from '../db/tables';
+import type {TransactionRow} from '../db/tables';
 import {deleteRow} from '../scope/records';
 import type {WriteScope} from '../scope/shop';
 
@@ -9,31 +11,19 @@ export type NewTransaction = Pick<
 > &
   Partial<Omit<TransactionRow, 'shop'>>;
 
-const COLUMN = {sale: 'sales', refund: 'refunds', expense: 'expenses'} as const;
-
 async function addToDays(
   {db, shop}: WriteScope,
   rows: readonly TransactionRow[],
   sign: 1 | -1,
 ): Promise<void> {
-  const days = new Map<string, MoneyDayRow>();
-  for (const {date, type, amount} of rows) {
-    const day = days.get(date) ?? {
-      shop: shop.key,
-      day: date,
-      sales: 0,
-      refunds: 0,
-      expenses: 0,
-      orderCount: 0,
-    };
-    day[COLUMN[type]] += sign * amount;
-    if (type === 'sale') day.orderCount += sign;
-    days.set(date, day);
-  }
-  await insertRows(db, 'moneyDays', [...days.values()], {
-    key: ['shop', 'day'],
-    add: ['sales', 'refunds', 'expenses', 'orderCount'],
-  });
+  const days: MoneyDays = new Map();
+  for (const row of rows) countBooking(days, row, sign);
+  await insertRows(
+    db,
+    'moneyDays',
+    [...days].map(([day, totals]) => ({shop: shop.key, day, ...totals})),
+    {key: ['shop', 'day'], add: MONEY_FIGURES},
+  );
 }
 
 /** The one way in which money is booked: the transactions and their days' totals together. */
@@ -46,6 +36,8 @@ export async function bookTransactions(
     id: given.id,
     type: given.type,
     amount: given.amount,
+    tax: given.tax ?? null,
+    tip: given.tip ?? null,
     category: given.category || null,
     date: given.date,
     note: given.note || null,

@@ -1,13 +1,9 @@
-import type {TransactionType} from '@coffee/domain';
-import {sql} from 'kysely';
-import type {RawBuilder} from 'kysely';
+import {countBooking, MONEY_FIGURES} from '@coffee/domain';
+import type {MoneyDays} from '@coffee/domain';
 import {rowCount, total} from '../db/expressions';
 import type {ShopScope} from '../scope/shop';
-import {compareTotals} from './rows';
+import {compareTotals, inPages} from './rows';
 import type {Report} from './rows';
-
-const sumOf = (type: TransactionType): RawBuilder<number> =>
-  sql`coalesce(sum(amount) filter (where type = ${type}), 0)`;
 
 /** Sums the transactions against the daily totals, and the completed orders against the sales. */
 export async function verifyMoney(
@@ -19,23 +15,21 @@ export async function verifyMoney(
     .selectAll()
     .where('shop', '=', shop.key)
     .execute();
-  const booked = await db
+  const transactions = db
     .selectFrom('transactions')
-    .select([
-      'date as day',
-      sumOf('sale').as('sales'),
-      sumOf('refund').as('refunds'),
-      sumOf('expense').as('expenses'),
-      sql<number>`count(*) filter (where type = 'sale')`.as('orderCount'),
-    ])
-    .where('shop', '=', shop.key)
-    .groupBy('date')
-    .execute();
+    .select(['type', 'amount', 'tip', 'date', 'createdAt', 'seq'])
+    .where('shop', '=', shop.key);
+  const days: MoneyDays = new Map();
+  const order = {date: 'text', createdAt: 'int', seq: 'int'} as const;
+  for await (const page of inPages(transactions, order)) {
+    for (const transaction of page) countBooking(days, transaction, 1);
+  }
+  const booked = [...days].map(([day, totals]) => ({day, ...totals}));
   compareTotals(
     ({day}) => `Money on ${day}`,
     stored,
     booked,
-    ['sales', 'refunds', 'expenses', 'orderCount'],
+    MONEY_FIGURES,
     report,
   );
   const sold = await db

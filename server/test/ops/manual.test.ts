@@ -27,7 +27,9 @@ test('the commands of docs/connecting.md book a day’s trade, once', async () =
     {env},
   );
 
-  expect(stdout.match(/\{"accepted":1,"rejected":\[\]\}/g)).toHaveLength(10);
+  expect(
+    stdout.match(/\{"accepted":1,"rejected":\[\],"warnings":\[\]\}/g),
+  ).toHaveLength(10);
   expect((await shop.item(milk)).balance).toBe(-400);
   expect(
     (await shop.call('listTransactions')).items

@@ -1,7 +1,7 @@
 import {localDate, toIso, toIsoOrNull} from '@coffee/domain';
 import type {Order, OrderLine, OrderState} from '@coffee/domain';
 import type {OrderRow} from '../../db/tables';
-import type {ShopScope} from '../../scope/shop';
+import type {ShopScope, WriteScope} from '../../scope/shop';
 
 export const toOrderState = (row: OrderRow): OrderState => ({
   id: row.id,
@@ -17,7 +17,7 @@ export const toOrderState = (row: OrderRow): OrderState => ({
 });
 
 export function toOrderRow(
-  {shop}: ShopScope,
+  {shop, nextSeq}: WriteScope,
   order: OrderState,
   stored: OrderRow | undefined,
 ): OrderRow {
@@ -39,6 +39,7 @@ export function toOrderRow(
     servedBy: null,
     refundedIn: null,
     total: order.total,
+    bookedSeq: wasBooked ? stored.bookedSeq : order.completedAt ? nextSeq() : 0,
     version: (stored?.version ?? 0) + 1,
     lines: JSON.stringify(order.lines),
   };

@@ -1,4 +1,10 @@
-import type {OrderStatus, PaymentMethod, TransactionType} from '@coffee/domain';
+import type {
+  FeedMatch,
+  FeedName,
+  OrderStatus,
+  PaymentMethod,
+  TransactionType,
+} from '@coffee/domain';
 
 export interface OrderRow {
   shop: number;
@@ -20,6 +26,8 @@ export interface OrderRow {
   /** The shift that was open at `refundedAt`. */
   refundedIn: string | null;
   total: number;
+  /** Where its sale stands in the shop's order of entry. 0 until it is booked. */
+  bookedSeq: number;
   version: number;
   lines: string;
 }
@@ -29,6 +37,8 @@ export interface TransactionRow {
   id: string;
   type: TransactionType;
   amount: number;
+  tax: number | null;
+  tip: number | null;
   category: string | null;
   date: string;
   note: string | null;
@@ -47,6 +57,7 @@ export interface MoneyDayRow {
   sales: number;
   refunds: number;
   expenses: number;
+  tips: number;
   orderCount: number;
 }
 
@@ -86,7 +97,40 @@ export interface StaffDayRow {
   revenue: number;
 }
 
+/** When a record of one kind was last accepted. */
+export interface FeedArrivalRow {
+  shop: number;
+  feed: FeedName;
+  at: number;
+}
+
+/** The rejections, or the warnings, that have one cause. */
+export interface FeedNoticeRow {
+  shop: number;
+  /** A digest of the cause. */
+  id: string;
+  feed: FeedName;
+  rejected: number;
+  code: string;
+  message: string;
+  subject: string;
+  productId: string | null;
+  name: string | null;
+  count: number;
+  recordIds: string;
+  lastAt: number;
+  dismissed: number;
+}
+
+export interface FeedMatchRow extends FeedMatch {
+  shop: number;
+  createdAt: number;
+}
+
 export interface SalesTables {
+  feedArrivals: FeedArrivalRow;
+  feedNotices: FeedNoticeRow;
+  feedMatches: FeedMatchRow;
   orders: OrderRow;
   transactions: TransactionRow;
   moneyDays: MoneyDayRow;

@@ -1,8 +1,9 @@
 import {formatMoney, localDate, mergeOrder, orderInput} from '@coffee/domain';
-import type {BatchResult, Milli, OrderState} from '@coffee/domain';
+import type {FeedResult, Milli, OrderState} from '@coffee/domain';
 import type {OrderRow} from '../../db/tables';
 import {Refusal} from '../../errors';
-import {Batch, checkNotFuture} from '../../scope/batch';
+import {Intake} from '../../books/feed/intake';
+import {checkNotFuture} from '../../scope/batch';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {bookTransactions} from '../../books/money';
@@ -26,9 +27,9 @@ const paymentId = (type: string, at: number, orderId: string): string =>
 export async function takeOrders(
   scope: WriteScope,
   sent: readonly unknown[],
-): Promise<BatchResult> {
+): Promise<FeedResult> {
   const {shop, now} = scope;
-  const batch = new Batch(orderInput, sent);
+  const batch = new Intake(scope, 'orders', orderInput, sent);
   const stored = await findRows(
     scope,
     'orders',
@@ -92,5 +93,5 @@ export async function takeOrders(
   await storeOrders(scope, rows);
   await bookTransactions(scope, money);
   await writeOff(scope, sales, recipes);
-  return batch.result;
+  return batch.finish();
 }

@@ -1,15 +1,18 @@
-import {averageCheck, localDate} from '@coffee/domain';
+import {localDate} from '@coffee/domain';
 import type {Dashboard} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
 import {newNegativeCount} from '../feedback/feedback';
 import {openShift} from '../shifts/shifts';
-import {moneyTotals} from './finance';
+import {financeReport} from './finance';
 
 export async function dashboard(scope: ShopScope): Promise<Dashboard> {
   const {db, shop, now} = scope;
   const date = localDate(now, shop.timeZone);
-  const {sales, orderCount} = await moneyTotals(scope, {from: date, to: date});
+  const {sales, orderCount, averageCheck} = await financeReport(scope, {
+    from: date,
+    to: date,
+  });
   const {lowStockCount} = await db
     .selectFrom('stockItems')
     .select(rowCount.as('lowStockCount'))
@@ -21,7 +24,7 @@ export async function dashboard(scope: ShopScope): Promise<Dashboard> {
     date,
     revenue: sales,
     orderCount,
-    averageCheck: averageCheck(sales, orderCount),
+    averageCheck,
     openShift: await openShift(scope),
     lowStockCount,
     newNegativeFeedbackCount: await newNegativeCount(scope),

@@ -7,14 +7,15 @@ import {
   shiftInput,
   toIso,
 } from '@coffee/domain';
-import type {BatchResult, ShiftInput} from '@coffee/domain';
+import type {FeedResult, ShiftInput} from '@coffee/domain';
 import type {SelectQueryBuilder} from 'kysely';
 import {insertRows} from '../../db/bulk';
 import {within} from '../../db/expressions';
 import {pageRows} from '../../db/paging';
 import type {Ordering} from '../../db/paging';
 import type {OrderRow, ShiftRow, Tables} from '../../db/tables';
-import {Batch, checkNotFuture, fillIn} from '../../scope/batch';
+import {Intake} from '../../books/feed/intake';
+import {checkNotFuture, fillIn} from '../../scope/batch';
 import {findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 import {storeOrders} from '../../books/sales/orders';
@@ -123,8 +124,8 @@ async function claimOrders(
 export async function takeShifts(
   scope: ShopScope,
   sent: readonly unknown[],
-): Promise<BatchResult> {
-  const batch = new Batch(shiftInput, sent);
+): Promise<FeedResult> {
+  const batch = new Intake(scope, 'shifts', shiftInput, sent);
   const staff = await allStaff(scope);
   const stored = await findRows(
     scope,
@@ -146,7 +147,7 @@ export async function takeShifts(
     ]);
     if (next !== known) changed.set(row.id, next);
   });
-  if (changed.size === 0) return batch.result;
+  if (changed.size === 0) return batch.finish();
 
   const before = await shiftsAround(
     scope,
@@ -173,5 +174,5 @@ export async function takeShifts(
     [...changed.keys()],
     windowsOf(scope, taken, before),
   );
-  return batch.result;
+  return batch.finish();
 }
