@@ -1,7 +1,7 @@
 import {LIMITS} from '../limits';
-import {formatLocal} from '../periods';
+import {formatLocal, localDate} from '../periods';
 import type {DayPart} from '../records/ratings';
-import type {Feedback, FeedbackQuery} from '../records/feedback';
+import type {Feedback, ReasonOrNone} from '../records/feedback';
 
 export const HIGHEST_NEGATIVE = 3;
 export const isNegative = (rating: number): boolean =>
@@ -31,20 +31,20 @@ export function dayPartOf(at: number, zone: string): DayPart {
   return hour < DAY_PART_STARTS.evening ? 'afternoon' : 'evening';
 }
 
-/** Whether the feedback list, asked with this query, holds a piece of feedback. */
-export function matchesFeedback(item: Feedback, query: FeedbackQuery): boolean {
-  const allows = <T>(wanted: T | undefined, value: T): boolean =>
-    wanted === undefined || wanted === value;
-  const {from = item.date, to = item.date, productId} = query;
-  return (
-    from <= item.date &&
-    item.date <= to &&
-    allows(query.rating, item.rating) &&
-    allows(query.negative, isNegative(item.rating)) &&
-    allows(query.reviewed, item.reviewed) &&
-    allows<string | null>(query.staffId, item.staffId) &&
-    allows<string | null>(query.shiftId, item.shiftId) &&
-    (!productId ||
-      (item.order?.lines ?? []).some(line => line.productId === productId))
-  );
+/** Minutes since midnight on the shop's clock. */
+export function minuteOf(at: number, zone: string): number {
+  const time = formatLocal(at, zone, 'HHmm');
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(2));
+}
+
+export const isWeekend = (at: number, zone: string): boolean =>
+  new Date(localDate(at, zone)).getUTCDay() % 6 === 0;
+
+/** The reasons that a rating is counted and found under. */
+export function filedUnder({
+  rating,
+  reasons,
+}: Pick<Feedback, 'rating' | 'reasons'>): ReasonOrNone[] {
+  if (!isNegative(rating)) return [];
+  return reasons.length > 0 ? reasons : ['none'];
 }

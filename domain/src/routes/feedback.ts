@@ -1,10 +1,15 @@
 import {z} from 'zod';
-import {pageOf} from '../records/fields';
+import {pageOf, versionQuery} from '../records/fields';
 import {
   feedbackInput,
   feedbackPatch,
   feedbackQuery,
   feedbackSchema,
+  feedbackSummarySchema,
+  reasonsQuery,
+  reasonsReportSchema,
+  reviewInput,
+  reviewSchema,
 } from '../records/feedback';
 import {batchOf, batchResult} from '../records/orders';
 import {defineRoutes, SHOP} from './define';
@@ -28,11 +33,47 @@ export const feedbackRoutes = defineRoutes({
   updateFeedback: {
     method: 'PATCH',
     path: `${SHOP}/feedback/:id`,
-    summary: 'Mark feedback reviewed or not, and keep a private note',
+    summary:
+      'Mark feedback reviewed or not, set its reasons, and keep a private note',
     topics: ['feedback'],
     edit: {does: 'patch', record: 'feedback'},
     body: feedbackPatch,
     response: feedbackSchema,
+  },
+  createReview: {
+    method: 'POST',
+    path: `${SHOP}/reviews`,
+    summary: 'Mark several ratings reviewed',
+    topics: ['feedback'],
+    edit: {does: 'create', record: 'feedback'},
+    body: reviewInput,
+    status: 201,
+    response: reviewSchema,
+  },
+  deleteReview: {
+    method: 'DELETE',
+    path: `${SHOP}/reviews/:id`,
+    summary: 'Undo the marking of several ratings',
+    topics: ['feedback'],
+    edit: {does: 'delete', record: 'feedback'},
+    query: versionQuery,
+    response: reviewSchema,
+  },
+  getRatingsReport: {
+    method: 'GET',
+    path: `${SHOP}/reports/ratings`,
+    summary: 'How many ratings match a filter, with their average and spread',
+    topics: ['feedback'],
+    query: feedbackQuery,
+    response: feedbackSummarySchema,
+  },
+  getReasonsReport: {
+    method: 'GET',
+    path: `${SHOP}/reports/reasons`,
+    summary: 'The reasons for negative ratings, beside the period before',
+    topics: ['feedback'],
+    query: reasonsQuery,
+    response: reasonsReportSchema,
   },
   sendFeedback: {
     method: 'POST',

@@ -1,57 +1,92 @@
-import {dayPartOf, LIMITS} from '@coffee/domain';
+import {
+  dayPartOf,
+  isNegative,
+  isWeekend,
+  LIMITS,
+  minuteOf,
+} from '@coffee/domain';
 import type {OrderLine} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
+import {bit} from '../../db/database';
 import type {FeedbackRow, OrderRow, RatedProductRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
+import {FeedbackTotals} from './feedbackTotals';
+import {indexWords} from './feedbackWords';
+import {encodeProducts} from './ratingRows';
+import {RatingTotals} from './ratingTotals';
 import type {Change} from './runningTotals';
 import {SalesTotals} from './salesTotals';
-import {encodeProducts, RatingTotals} from './ratingTotals';
 
-/** Stores feedback under the barista, shift, products and time of day of its order. */
+/** The one way in which ratings are written, with every total. One without a `row` is removed. */
+export async function writeFeedback(
+  scope: ShopScope,
+  changes: readonly Partial<Change<FeedbackRow>>[],
+): Promise<void> {
+  const {db, shop} = scope;
+  const rows = changes.flatMap(({row}) => row ?? []);
+  const columns = Object.keys(rows[0] ?? {}) as (keyof FeedbackRow)[];
+  await insertRows(db, 'feedback', rows, {
+    key: ['shop', 'id'],
+    set: columns.filter(column => column !== 'shop' && column !== 'id'),
+  });
+  const removed = changes.flatMap(({row, before}) =>
+    row ? [] : (before?.id ?? []),
+  );
+  if (removed.length > 0) {
+    await db
+      .deleteFrom('feedback')
+      .where('shop', '=', shop.key)
+      .where('id', 'in', removed)
+      .execute();
+  }
+  await indexWords(scope, changes);
+  for (const Totals of [SalesTotals, RatingTotals, FeedbackTotals]) {
+    const totals = new Totals(scope);
+    for (const {row, before} of changes) {
+      totals.countFeedback(before, -1);
+      totals.countFeedback(row, 1);
+    }
+    await totals.save();
+  }
+}
+
+/** Stores feedback under its reasons, and the barista, shift, products and time of its order. */
 export async function storeFeedback(
   scope: ShopScope,
   changes: readonly Change<FeedbackRow>[],
   orders: ReadonlyMap<string, OrderRow>,
 ): Promise<FeedbackRow[]> {
   const {db, shop} = scope;
-  const totals = [new SalesTotals(scope), new RatingTotals(scope)];
   const named = new Map<string, RatedProductRow>();
-  const rows = changes.map(({row, before}): FeedbackRow => {
+  const placed = changes.map(({row, before}): Change<FeedbackRow> => {
     const order = orders.get(row.orderId);
     const lines = order ? (JSON.parse(order.lines) as OrderLine[]) : [];
     for (const {productId: id, name} of lines)
-      named.set(id, {shop: shop.key, id, name});
-    const next = {
-      ...row,
-      servedBy: row.staffId ?? order?.servedBy ?? null,
-      servedIn: order?.servedIn ?? null,
-      dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
-      products: encodeProducts(new Set(lines.map(line => line.productId))),
+      if (id) named.set(id, {shop: shop.key, id, name});
+    return {
+      before,
+      row: {
+        ...row,
+        reasons: isNegative(row.rating)
+          ? (row.ownReasons ?? row.sentReasons ?? 0)
+          : 0,
+        servedBy: row.staffId ?? order?.servedBy ?? null,
+        servedIn: order?.servedIn ?? null,
+        dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
+        minute: order ? minuteOf(order.at, shop.timeZone) : null,
+        weekend: order ? bit(isWeekend(order.at, shop.timeZone)) : null,
+        products: encodeProducts(
+          new Set(lines.flatMap(line => line.productId ?? [])),
+        ),
+      },
     };
-    for (const kept of totals) {
-      kept.countFeedback(before, -1);
-      kept.countFeedback(next, 1);
-    }
-    return next;
   });
-  await insertRows(db, 'feedback', rows, {
-    key: ['shop', 'id'],
-    set: [
-      'comment',
-      'firstName',
-      'staffId',
-      'servedBy',
-      'servedIn',
-      'dayPart',
-      'products',
-    ],
-  });
+  await writeFeedback(scope, placed);
   await insertRows(db, 'ratedProducts', [...named.values()], {
     key: ['shop', 'id'],
     set: ['name'],
   });
-  for (const kept of totals) await kept.save();
-  return rows;
+  return placed.map(({row}) => row);
 }
 
 /** Brings the ratings of some orders into line with them. */

@@ -1,4 +1,4 @@
-import type {DayPart} from '@coffee/domain';
+import type {DayPart, ReasonOrNone} from '@coffee/domain';
 
 export interface FeedbackRow {
   shop: number;
@@ -11,13 +11,24 @@ export interface FeedbackRow {
   staffId: string | null;
   day: string;
   createdAt: number;
+  revision: number;
+  /** The shop's tick when the service last sent something new about it. */
+  arrival: number;
+  /** The reasons that count, as bits, then those that the service and the owner gave. */
+  reasons: number;
+  sentReasons: number | null;
+  ownReasons: number | null;
   reviewed: number;
+  reviewId: string | null;
   note: string | null;
   version: number;
   /** From here on, what follows from its order. */
   servedBy: string | null;
   servedIn: string | null;
   dayPart: DayPart | null;
+  /** Since midnight on the shop's clock. */
+  minute: number | null;
+  weekend: number | null;
   /** The ids of the order's products, each URI-encoded and between spaces. */
   products: string;
 }
@@ -29,7 +40,29 @@ export interface RatedProductRow {
   name: string;
 }
 
+/** How many ratings gave each number of stars, by all that the feedback list filters on. */
+export interface FeedbackTotalRow extends Record<
+  `stars${1 | 2 | 3 | 4 | 5}`,
+  number
+> {
+  shop: number;
+  /** Empty for any product, as `reason` is for any reason. */
+  productId: string;
+  reason: ReasonOrNone | '';
+  scale: 'day' | 'month' | 'year';
+  /** The date, or the first of the month or year. */
+  day: string;
+  staffId: string;
+  reviewed: number;
+}
+
 export interface FeedbackTables {
+  feedbackTotals: FeedbackTotalRow;
+  /** The words that a rating is found by. */
+  feedbackWords: {shop: number; word: string; day: string; id: string};
+  reviews: {shop: number; id: string; count: number};
+  /** All that is kept of a withdrawn rating, so that a late message cannot bring it back. */
+  withdrawnRatings: {shop: number; id: string; revision: number};
   feedback: FeedbackRow;
   ratedProducts: RatedProductRow;
 }

@@ -1,5 +1,6 @@
 import {feedbackInput, firstNameOf, localDate} from '@coffee/domain';
 import type {BatchResult, FeedbackInput} from '@coffee/domain';
+import {encodeReasons} from '../../db/reasonBits';
 import type {FeedbackRow} from '../../db/tables';
 import {Batch, checkNotFuture, fillIn} from '../../scope/batch';
 import {findRows} from '../../scope/records';
@@ -21,12 +22,20 @@ const toFeedbackRow = (
   staffId: input.staffId ?? null,
   day: localDate(Date.parse(input.createdAt), shop.timeZone),
   createdAt: Date.parse(input.createdAt),
+  revision: input.revision ?? 1,
+  arrival: shop.revision,
+  reasons: 0,
+  sentReasons: input.reasons ? encodeReasons(input.reasons) : null,
+  ownReasons: null,
   reviewed: 0,
+  reviewId: null,
   note: null,
   version: 1,
   servedBy: null,
   servedIn: null,
   dayPart: null,
+  minute: null,
+  weekend: null,
   products: '',
 });
 

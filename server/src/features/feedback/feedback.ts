@@ -1,17 +1,25 @@
-import {HIGHEST_NEGATIVE, toIso} from '@coffee/domain';
+import {HIGHEST_NEGATIVE, isNegative, toIso} from '@coffee/domain';
 import type {BodyOf, Feedback, FeedbackQuery, Page} from '@coffee/domain';
-import {sql} from 'kysely';
-import type {SqlBool} from 'kysely';
-import {bit} from '../../db/database';
-import {rowCount, within} from '../../db/expressions';
-import {pageRows} from '../../db/paging';
-import type {FeedbackRow} from '../../db/tables';
-import {checkVersion, found} from '../../errors';
-import {findRows, updateRow} from '../../scope/records';
-import type {ShopScope} from '../../scope/shop';
 import {toOrder} from '../../books/sales/orderRows';
+import {writeFeedback} from '../../books/sales/ratings';
+import {bit} from '../../db/database';
+import {pageRows} from '../../db/paging';
+import {decodeReasons, encodeReasons} from '../../db/reasonBits';
+import type {FeedbackRow} from '../../db/tables';
+import {checkVersion, found, invalid, Refusal} from '../../errors';
+import {findRow, findRows} from '../../scope/records';
+import type {ShopScope} from '../../scope/shop';
 import {allStaff} from '../staff/staff';
-import {encodeProducts} from '../../books/sales/ratingTotals';
+import {matching} from './filters';
+
+export {newNegativeCount} from './summary';
+
+function reasonsFrom(row: FeedbackRow): Feedback['reasonsFrom'] {
+  if (!isNegative(row.rating)) return null;
+  if (row.ownReasons !== null) return 'owner';
+  if (row.sentReasons) return 'service';
+  return row.reasons ? 'suggested' : null;
+}
 
 async function toFeedback(
   scope: ShopScope,
@@ -38,7 +46,11 @@ async function toFeedback(
       customerFirstName: row.firstName,
       date: row.day,
       createdAt: toIso(row.createdAt),
+      reasons: decodeReasons(row.reasons),
+      reasonsFrom: reasonsFrom(row),
+      arrival: row.arrival,
       reviewed: row.reviewed === 1,
+      reviewId: row.reviewId,
       note: row.note,
       order: order ? toOrder(scope, order) : null,
     };
@@ -49,29 +61,10 @@ export async function listFeedback(
   scope: ShopScope,
   query: FeedbackQuery,
 ): Promise<Page<Feedback>> {
-  const {rating, negative, reviewed, staffId, shiftId, productId} = query;
-  let rows = scope.db
+  const rows = scope.db
     .selectFrom('feedback')
     .selectAll()
-    .where('shop', '=', scope.shop.key)
-    .where(within('day', query));
-  if (rating) rows = rows.where('rating', '=', rating);
-  if (negative !== undefined)
-    rows = rows.where(
-      'rating',
-      negative ? '<=' : '>',
-      sql.lit(HIGHEST_NEGATIVE),
-    );
-  if (reviewed !== undefined)
-    rows = rows.where('reviewed', '=', sql.lit(bit(reviewed)));
-  if (staffId) rows = rows.where('servedBy', '=', staffId);
-  if (shiftId) rows = rows.where('servedIn', '=', shiftId);
-  if (productId) {
-    // LIKE would ignore letter case on one engine and not on the other.
-    rows = rows.where(
-      sql<SqlBool>`replace(products, ${encodeProducts([productId])}, '') <> products`,
-    );
-  }
+    .where(matching(scope, query));
   const page = await pageRows(rows, query, {
     by: {day: 'text', createdAt: 'int', id: 'text'},
     direction: 'desc',
@@ -79,39 +72,45 @@ export async function listFeedback(
   return {...page, items: await toFeedback(scope, page.items)};
 }
 
+async function storedFeedback(
+  scope: ShopScope,
+  id: string,
+): Promise<FeedbackRow> {
+  const row = await findRow(scope, 'feedback', id);
+  if (!row && (await findRow(scope, 'withdrawnRatings', id)))
+    throw new Refusal('not_found', 'The customer withdrew this rating.');
+  return found(row, 'feedback');
+}
+
 export async function getFeedback(
   scope: ShopScope,
   id: string,
 ): Promise<Feedback> {
-  const rows = await findRows(scope, 'feedback', [id]);
-  const [feedback] = await toFeedback(scope, [...rows.values()]);
+  const [feedback] = await toFeedback(scope, [await storedFeedback(scope, id)]);
   return found(feedback, 'feedback');
 }
 
 export async function updateFeedback(
   scope: ShopScope,
   id: string,
-  patch: BodyOf<'updateFeedback'>,
+  {version, reviewed, note, reasons}: BodyOf<'updateFeedback'>,
 ): Promise<Feedback> {
-  const current = await getFeedback(scope, id);
-  checkVersion(current, patch.version);
-  const next = {...current, ...patch};
-  const changes = {note: next.note || null, version: current.version + 1};
-  await updateRow(scope, 'feedback', id, {
-    ...changes,
-    reviewed: bit(next.reviewed),
-  });
-  return {...next, ...changes};
-}
-
-export async function newNegativeCount({db, shop}: ShopScope): Promise<number> {
-  const {count} = await db
-    .selectFrom('feedback')
-    .select(rowCount.as('count'))
-    .where('shop', '=', shop.key)
-    // Only literals let the planner use the index of just these rows.
-    .where('rating', '<=', sql.lit(HIGHEST_NEGATIVE))
-    .where('reviewed', '=', sql.lit(0))
-    .executeTakeFirstOrThrow();
-  return count;
+  checkVersion(await getFeedback(scope, id), version);
+  const before = await storedFeedback(scope, id);
+  const row = {...before, version: version + 1};
+  if (note !== undefined) row.note = note || null;
+  if (reviewed !== undefined) {
+    row.reviewed = bit(reviewed);
+    row.reviewId = null;
+  }
+  if (reasons && isNegative(row.rating)) {
+    row.reasons = row.ownReasons = encodeReasons(reasons);
+  } else if (reasons?.length) {
+    throw invalid(
+      'reasons',
+      `Only a rating of ${HIGHEST_NEGATIVE} stars or less has reasons`,
+    );
+  }
+  await writeFeedback(scope, [{row, before}]);
+  return getFeedback(scope, id);
 }

@@ -1,0 +1,12 @@
+import {REASONS} from '@coffee/domain';
+import type {Reason} from '@coffee/domain';
+
+/** Reasons are stored as one number, with a bit for each. Any other text counts for nothing. */
+export const encodeReasons = (reasons: readonly string[]): number =>
+  REASONS.reduce(
+    (bits, reason, i) => (reasons.includes(reason) ? bits | (1 << i) : bits),
+    0,
+  );
+
+export const decodeReasons = (bits: number): Reason[] =>
+  REASONS.filter((_, i) => bits & (1 << i));
