@@ -20,6 +20,7 @@ export interface Answer<T> {
   data: T;
   /** How many of the shop's writes the answer reflects. */
   revision: number;
+  tick: number;
   appliedKeys: string[];
 }
 
@@ -112,6 +113,7 @@ export function createTransport(options: Options): Send {
     return {
       data: response.data,
       revision: Number(header(HEADERS.revision)),
+      tick: Number(header(HEADERS.revision)),
       appliedKeys: header(HEADERS.appliedKeys).split(',').filter(Boolean),
     };
   };
