@@ -4,6 +4,8 @@ export const ERROR_STATUS = {
   invalid: 400,
   unauthorized: 401,
   wrong_credentials: 401,
+  /** The token's account was deleted, so a device should drop what it holds of it. */
+  account_deleted: 401,
   forbidden: 403,
   not_found: 404,
   /** The version is stale; `current` holds the record. */
