@@ -1,1 +1,5 @@
+export * from './categories';
+export * from './history';
+export * from './options';
 export * from './recipes';
+export * from './writeOffs';

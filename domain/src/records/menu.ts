@@ -4,6 +4,7 @@ import {nameKey} from '../text';
 import {
   amount,
   anyId,
+  date,
   distinct,
   name,
   note,
@@ -11,6 +12,7 @@ import {
   quantity,
   shopRecord,
   typedCurrency,
+  typedUnit,
   uuid,
   version,
 } from './fields';
@@ -29,14 +31,34 @@ export const categoryOrder = z.object({ids: z.array(anyId).max(LIMITS.page)});
 export const categorySchema = shopRecord.extend({name, position});
 export type MenuCategory = z.infer<typeof categorySchema>;
 
-const recipeLine = z.object({itemId: anyId, qtyPerPortion: quantity});
+const listedOnce = distinct(
+  (line: {itemId: string}) => line.itemId,
+  'itemId',
+  'This item is listed twice',
+);
+
+const recipeLine = z.object({
+  itemId: anyId,
+  qtyPerPortion: quantity,
+  unit: typedUnit,
+});
 export type RecipeLine = z.infer<typeof recipeLine>;
 const recipe = z
   .array(recipeLine)
   .max(LIMITS.recipeLines)
-  .superRefine(distinct(l => l.itemId, 'itemId', 'This item is listed twice'));
+  .superRefine(listedOnce);
 
 const size = z.object({label: name, price: amount, recipe: recipe.nullish()});
+
+const applyFrom = date.meta({
+  description:
+    'Redoes the write-offs of sales from this date on, by the recipes that this edit changes. An edit that changes nothing redoes them by the present recipes.',
+});
+const patchFields = {
+  version,
+  currency: typedCurrency,
+  applyFrom: applyFrom.optional(),
+};
 
 const productFields = z.object({
   categoryId: anyId,
@@ -58,11 +80,60 @@ export const productInput = productFields
   .required({categoryId: true, name: true, price: true})
   .extend({id: uuid, currency: typedCurrency});
 export type ProductInput = z.infer<typeof productInput>;
-export const productPatch = productFields
-  .partial()
-  .extend({version, currency: typedCurrency});
+export const productPatch = productFields.partial().extend(patchFields);
 export const productSchema = shopRecord.extend(productFields.shape);
 export type Product = z.infer<typeof productSchema>;
+
+/** A null `withItemId` removes the item. */
+const replacement = z
+  .object({itemId: anyId, withItemId: anyId.nullable()})
+  .refine(({itemId, withItemId}) => itemId !== withItemId, {
+    path: ['withItemId'],
+    message: 'Choose another item',
+  });
+export type Replacement = z.infer<typeof replacement>;
+
+const optionFields = z.object({
+  group: name,
+  name,
+  price: amount,
+  available: z.boolean(),
+  productIds: z.array(anyId).max(LIMITS.page),
+  add: recipe,
+  replace: z.array(replacement).max(LIMITS.recipeLines).superRefine(listedOnce),
+});
+export const optionInput = optionFields
+  .partial()
+  .required({group: true, name: true, price: true})
+  .extend({id: uuid, currency: typedCurrency});
+export type OptionInput = z.infer<typeof optionInput>;
+export const optionPatch = optionFields.partial().extend(patchFields);
+export const optionSchema = shopRecord.extend(optionFields.shape);
+export type MenuOption = z.infer<typeof optionSchema>;
+
+export const productRedo = productFields
+  .pick({recipe: true, sizes: true})
+  .partial()
+  .extend({applyFrom});
+export const optionRedo = optionFields
+  .pick({add: true, replace: true})
+  .partial()
+  .extend({applyFrom});
+/** How many sales have their write-offs redone. */
+export const redoSchema = z.object({saleCount: z.number()});
+
+/** What on the menu is meant by a product id, size or option id that the service sends. */
+export const matchSchema = z.object({
+  kind: z.enum(['product', 'size', 'option']),
+  /** For a size, the product that it is a size of. */
+  productId: anyId.optional(),
+  sent: anyId,
+  /** What the service calls it. */
+  name: note,
+  /** A product's id, a size's label or an option's id. Null says that it makes no difference to stock. */
+  to: anyId.nullable(),
+});
+export type Match = z.infer<typeof matchSchema>;
 
 /** The menu as customers may see it: no costs or recipes. */
 export const serviceMenuSchema = z.object({
@@ -75,5 +146,8 @@ export const serviceMenuSchema = z.object({
       photoUrl: z.string().nullable(),
       sizes: z.array(size.omit({recipe: true})),
     }),
+  ),
+  options: z.array(
+    optionFields.omit({add: true, replace: true}).extend({id: anyId}),
   ),
 });

@@ -4,9 +4,16 @@ import {
   categoryOrder,
   categoryPatch,
   categorySchema,
+  matchSchema,
+  optionInput,
+  optionPatch,
+  optionRedo,
+  optionSchema,
   productInput,
   productPatch,
+  productRedo,
   productSchema,
+  redoSchema,
   serviceMenuSchema,
 } from '../records/menu';
 import {defineRoutes, SHOP} from './define';
@@ -15,6 +22,14 @@ const names = {
   category: ['categoryId'],
   item: ['recipe.*.itemId', 'sizes.*.recipe.*.itemId'],
 };
+
+const optionNames = {
+  product: ['productIds.*'],
+  item: ['add.*.itemId', 'replace.*.itemId', 'replace.*.withItemId'],
+};
+
+/** A write that can redo past sales' write-offs. */
+const REDOES = ['menu', 'stock', 'counts', 'feed'] as const;
 
 export const menuRoutes = defineRoutes({
   listCategories: {
@@ -99,7 +114,7 @@ export const menuRoutes = defineRoutes({
     method: 'PATCH',
     path: `${SHOP}/products/:id`,
     summary: 'Edit a product',
-    topics: ['menu'],
+    topics: REDOES,
     edit: {does: 'patch', record: 'product', names},
     body: productPatch,
     response: productSchema,
@@ -112,6 +127,79 @@ export const menuRoutes = defineRoutes({
     edit: {does: 'delete', record: 'product', names},
     query: versionQuery,
     response: productSchema,
+  },
+  previewProductRedo: {
+    method: 'POST',
+    path: `${SHOP}/products/:id/redo-preview`,
+    summary: 'How many sales an edit with applyFrom would redo; writes nothing',
+    body: productRedo,
+    response: redoSchema,
+  },
+  listOptions: {
+    method: 'GET',
+    path: `${SHOP}/options`,
+    summary: 'Options by group and name',
+    topics: ['menu'],
+    query: pageQuery,
+    response: pageOf(optionSchema),
+  },
+  getOption: {
+    method: 'GET',
+    path: `${SHOP}/options/:id`,
+    summary: 'One option',
+    topics: ['menu'],
+    response: optionSchema,
+  },
+  createOption: {
+    method: 'POST',
+    path: `${SHOP}/options`,
+    summary: 'Add an option, such as oat milk or an extra shot',
+    topics: ['menu'],
+    edit: {does: 'create', record: 'option', names: optionNames},
+    body: optionInput,
+    status: 201,
+    response: optionSchema,
+  },
+  updateOption: {
+    method: 'PATCH',
+    path: `${SHOP}/options/:id`,
+    summary: 'Edit an option',
+    topics: REDOES,
+    edit: {does: 'patch', record: 'option', names: optionNames},
+    body: optionPatch,
+    response: optionSchema,
+  },
+  deleteOption: {
+    method: 'DELETE',
+    path: `${SHOP}/options/:id`,
+    summary: 'Delete an option',
+    topics: ['menu'],
+    edit: {does: 'delete', record: 'option', names: optionNames},
+    query: versionQuery,
+    response: optionSchema,
+  },
+  previewOptionRedo: {
+    method: 'POST',
+    path: `${SHOP}/options/:id/redo-preview`,
+    summary: 'How many sales an edit with applyFrom would redo; writes nothing',
+    body: optionRedo,
+    response: redoSchema,
+  },
+  listMatches: {
+    method: 'GET',
+    path: `${SHOP}/matches`,
+    summary: "The service's own names for products, sizes and options",
+    topics: ['menu'],
+    query: pageQuery,
+    response: pageOf(matchSchema),
+  },
+  setMatch: {
+    method: 'POST',
+    path: `${SHOP}/matches`,
+    summary: "Say what one of the service's names means, and redo its sales",
+    topics: REDOES,
+    body: matchSchema,
+    response: matchSchema.extend(redoSchema.shape),
   },
   getServiceMenu: {
     method: 'GET',

@@ -1,3 +1,5 @@
+import type {Match} from '@coffee/domain';
+
 export interface CategoryRow {
   shop: number;
   id: string;
@@ -21,6 +23,42 @@ export interface ProductRow {
   version: number;
 }
 
+export interface OptionRow {
+  shop: number;
+  id: string;
+  group: string;
+  groupKey: string;
+  name: string;
+  sortKey: string;
+  price: number;
+  available: number;
+  /** May still hold products that have been deleted. */
+  productIds: string;
+  /** JSON: what it adds and replaces. */
+  usage: string;
+  version: number;
+}
+
+/** A `RecipeVersion`. It outlives its product, size or option. */
+export interface RecipeVersionRow {
+  shop: number;
+  id: string;
+  size: string;
+  seq: number;
+  applyFrom: string | null;
+  usage: string;
+}
+
+export interface MatchRow {
+  shop: number;
+  kind: Match['kind'];
+  /** Empty unless it is a size's. */
+  productId: string;
+  sent: string;
+  name: string;
+  to: string | null;
+}
+
 /** What one product sold on one day without a recipe. */
 export interface UnrecipedDayRow {
   shop: number;
@@ -34,5 +72,8 @@ export interface UnrecipedDayRow {
 export interface MenuTables {
   categories: CategoryRow;
   products: ProductRow;
+  options: OptionRow;
+  recipeVersions: RecipeVersionRow;
+  matches: MatchRow;
   unrecipedDays: UnrecipedDayRow;
 }

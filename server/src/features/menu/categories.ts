@@ -1,11 +1,11 @@
-import {LIMITS} from '@coffee/domain';
+import {LIMITS, CATEGORY_EXISTS, takesCategoryName} from '@coffee/domain';
 import type {BodyOf, MenuCategory, Page} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import {rowCount} from '../../db/expressions';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
 import type {CategoryRow} from '../../db/tables';
-import {checkVersion, found, Refusal} from '../../errors';
+import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {deleteRow, findCreated, findRow, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 
@@ -59,9 +59,10 @@ export async function createCategory(
   input: BodyOf<'createCategory'>,
 ): Promise<MenuCategory> {
   if (!(await findCreated(scope, 'categories', input.id))) {
-    const position =
-      input.position ??
-      ((await allCategories(scope)).at(-1)?.position ?? -1) + 1;
+    const others = await allCategories(scope);
+    if (takesCategoryName(others, input))
+      throw invalid('name', CATEGORY_EXISTS);
+    const position = input.position ?? (others.at(-1)?.position ?? -1) + 1;
     await scope.db
       .insertInto('categories')
       .values({...input, shop: scope.shop.key, position, version: 1})
@@ -76,6 +77,10 @@ export async function updateCategory(
   patch: BodyOf<'updateCategory'>,
 ): Promise<MenuCategory> {
   checkVersion(await getCategory(scope, id), patch.version);
+  const {name} = patch;
+  if (name && takesCategoryName(await allCategories(scope), {id, name})) {
+    throw invalid('name', CATEGORY_EXISTS);
+  }
   return toCategory(
     scope,
     await updateRow(scope, 'categories', id, {

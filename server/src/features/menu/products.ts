@@ -1,11 +1,6 @@
-import {LIMITS, searchKey} from '@coffee/domain';
-import type {
-  BodyOf,
-  Page,
-  Product,
-  ProductInput,
-  RecipeLine,
-} from '@coffee/domain';
+import {bareRecipe, LIMITS, searchKey} from '@coffee/domain';
+import type {BodyOf, Page, Product, ProductInput} from '@coffee/domain';
+import {toRecipes} from '../../books/recipes/itemsUsed';
 import {bit} from '../../db/database';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
@@ -18,8 +13,9 @@ import {
   findRow,
   updateRow,
 } from '../../scope/records';
-import type {ShopScope} from '../../scope/shop';
+import type {ShopScope, WriteScope} from '../../scope/shop';
 import {checkPhoto} from '../photos/photos';
+import {putInForce} from './recipes';
 
 export const toProduct = ({shop}: ShopScope, row: ProductRow): Product => ({
   id: row.id,
@@ -29,10 +25,9 @@ export const toProduct = ({shop}: ShopScope, row: ProductRow): Product => ({
   name: row.name,
   description: row.description,
   price: row.price,
-  sizes: JSON.parse(row.sizes) as Product['sizes'],
   photoUrl: row.photoUrl,
   available: row.available === 1,
-  recipe: JSON.parse(row.recipe) as RecipeLine[],
+  ...toRecipes(row),
 });
 
 export const getProduct = async (
@@ -80,8 +75,13 @@ async function checkedRow(
     sortKey: searchKey(input.name),
     description: input.description ?? '',
     price: input.price,
-    sizes: JSON.stringify(sizes),
-    recipe: JSON.stringify(recipe),
+    sizes: JSON.stringify(
+      sizes.map(size => ({
+        ...size,
+        recipe: size.recipe && bareRecipe(size.recipe),
+      })),
+    ),
+    recipe: JSON.stringify(bareRecipe(recipe)),
     photoUrl: input.photoUrl ?? null,
     available: bit(input.available ?? true),
     version,
@@ -89,31 +89,30 @@ async function checkedRow(
 }
 
 export async function createProduct(
-  scope: ShopScope,
+  scope: WriteScope,
   input: ProductInput,
 ): Promise<Product> {
-  if (!(await findCreated(scope, 'products', input.id))) {
-    await scope.db
-      .insertInto('products')
-      .values(await checkedRow(scope, input, 1))
-      .execute();
-  }
-  return getProduct(scope, input.id);
+  const created = await findCreated(scope, 'products', input.id);
+  if (created) return toProduct(scope, created);
+  const row = await checkedRow(scope, input, 1);
+  await scope.db.insertInto('products').values(row).execute();
+  return putInForce(scope, {after: toProduct(scope, row)});
 }
 
 export async function updateProduct(
-  scope: ShopScope,
+  scope: WriteScope,
   id: string,
-  patch: BodyOf<'updateProduct'>,
+  {applyFrom, ...patch}: BodyOf<'updateProduct'>,
 ): Promise<Product> {
-  const current = await getProduct(scope, id);
-  checkVersion(current, patch.version);
+  const before = await getProduct(scope, id);
+  checkVersion(before, patch.version);
   const row = await checkedRow(
     scope,
-    {...current, ...patch},
-    current.version + 1,
+    {...before, ...patch},
+    before.version + 1,
   );
-  return toProduct(scope, await updateRow(scope, 'products', id, row));
+  const after = toProduct(scope, await updateRow(scope, 'products', id, row));
+  return putInForce(scope, {before, after, applyFrom});
 }
 
 export async function deleteProduct(

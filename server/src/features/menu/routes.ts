@@ -1,9 +1,6 @@
-import type {ReplyOf} from '@coffee/domain';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
-import type {ShopScope} from '../../scope/shop';
 import {
-  allCategories,
   createCategory,
   deleteCategory,
   getCategory,
@@ -11,58 +8,23 @@ import {
   orderCategories,
   updateCategory,
 } from './categories';
+import {listMatches, setMatch} from './matches';
+import {
+  createOption,
+  deleteOption,
+  getOption,
+  listOptions,
+  updateOption,
+} from './options';
 import {
   createProduct,
   deleteProduct,
   getProduct,
   listProducts,
-  toProduct,
   updateProduct,
 } from './products';
-
-async function serviceMenu(
-  scope: ShopScope,
-): Promise<ReplyOf<'getServiceMenu'>> {
-  const rows = await scope.db
-    .selectFrom('products')
-    .selectAll()
-    .where('shop', '=', scope.shop.key)
-    .orderBy('sortKey')
-    .execute();
-  return {
-    categories: (await allCategories(scope)).map(({id, name, position}) => ({
-      id,
-      name,
-      position,
-    })),
-    products: rows.map(row => {
-      const {
-        id,
-        categoryId,
-        name,
-        description,
-        price,
-        sizes,
-        photoUrl,
-        available,
-      } = toProduct(scope, row);
-      const prices = sizes.map(size => ({
-        label: size.label,
-        price: size.price,
-      }));
-      return {
-        id,
-        categoryId,
-        name,
-        description,
-        price,
-        sizes: prices,
-        photoUrl,
-        available,
-      };
-    }),
-  };
-}
+import {previewRedo} from './recipes';
+import {serviceMenu} from './serviceMenu';
 
 export const menuHandlers = {
   listCategories: call =>
@@ -91,5 +53,25 @@ export const menuHandlers = {
     writeShop(call, scope =>
       deleteProduct(scope, call.params.id, call.query.version),
     ),
+  previewProductRedo: call =>
+    readShop(call, async scope =>
+      previewRedo(scope, await getProduct(scope, call.params.id), call.body),
+    ),
+  listOptions: call => readShop(call, scope => listOptions(scope, call.query)),
+  getOption: call => readShop(call, scope => getOption(scope, call.params.id)),
+  createOption: call =>
+    writeShop(call, scope => createOption(scope, call.body)),
+  updateOption: call =>
+    writeShop(call, scope => updateOption(scope, call.params.id, call.body)),
+  deleteOption: call =>
+    writeShop(call, scope =>
+      deleteOption(scope, call.params.id, call.query.version),
+    ),
+  previewOptionRedo: call =>
+    readShop(call, async scope =>
+      previewRedo(scope, await getOption(scope, call.params.id), call.body),
+    ),
+  listMatches: call => readShop(call, scope => listMatches(scope, call.query)),
+  setMatch: call => writeShop(call, scope => setMatch(scope, call.body)),
   getServiceMenu: call => readShop(call, serviceMenu),
 } satisfies Partial<Handlers>;
