@@ -5,6 +5,6 @@ import {useWorkspace} from './session';
 
 /** The owner's edits that the server does not have, oldest first. One with a `problem` needs the owner. */
 export function useWaitingEdits(): Edit[] {
-  const edits = useStore(useWorkspace().queue.state, state => state.edits);
+  const edits = useStore(useWorkspace().outbox.state, state => state.edits);
   return useMemo(() => edits.filter(edit => !edit.done), [edits]);
 }

@@ -1,6 +1,6 @@
 import {MINUTE, type Page, type ReplyOf} from '@coffee/domain';
 import {useQuery} from '@tanstack/react-query';
-import {useContext, useMemo, useState} from 'react';
+import {useContext, useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {failedWith} from '../services/api/ApiError';
 import {
@@ -59,11 +59,19 @@ type ReadArgs<N extends ReadRoute> =
 /** Figures that move with the clock alone, such as a shift left open, are no older than this. */
 const REFRESH_EVERY = MINUTE;
 
+/** A form waits this long for the server's record, and then opens with the cached one. */
+const WAIT_FOR_FRESH = 2000;
+
 function useView(
   route: ReadRoute,
   given: object | null | undefined,
   all: boolean,
-): Loaded<unknown> & {read: Read; snapshot: Snapshot | undefined} {
+): Loaded<unknown> & {
+  read: Read;
+  snapshot: Snapshot | undefined;
+  /** A function, so that only a caller who asks is drawn again when it changes. */
+  isFetching: () => boolean;
+} {
   const workspace = useWorkspace();
   const shopId = useOptionalShop()?.id;
   const surroundings = useContext(SurroundingsContext);
@@ -84,13 +92,14 @@ function useView(
     () => viewSelector(read, snapshot, surroundings),
     [read, snapshot, surroundings],
   );
-  const view = useStore(workspace.queue.state, selectView);
+  const view = useStore(workspace.outbox.state, selectView);
   const data = view?.data;
   const hidden = data !== undefined && failedWith(query.error, 'offline');
   return {
     read,
     snapshot,
     data,
+    isFetching: () => query.isFetching,
     waiting: view?.waiting ?? false,
     isPending: enabled && data === undefined && !query.error,
     error: hidden ? null : query.error,
@@ -109,6 +118,33 @@ export function useRead<N extends ReadRoute>(
   ...[args]: ReadArgs<N>
 ): Loaded<Shown<ReplyOf<N>>> {
   return useView(route, args, false) as Loaded<Shown<ReplyOf<N>>>;
+}
+
+/**
+ * The record that a form opens with: the server's present one where that can be had, and the same
+ * from then on, so that saving can tell what the owner changed from what another device did.
+ */
+export function useOpened<N extends ReadRoute>(
+  route: N,
+  ...[args]: ReadArgs<N>
+): Loaded<Shown<ReplyOf<N>>> {
+  const view = useView(route, args, false);
+  const [opened, setOpened] = useState<{read: Read; data: unknown}>();
+  const [waited, setWaited] = useState(false);
+  const isOpen = opened?.read === view.read;
+  if (!isOpen && view.data !== undefined && (waited || !view.isFetching())) {
+    setOpened(view);
+  }
+  useEffect(() => {
+    if (isOpen) return;
+    const timer = setTimeout(() => setWaited(true), WAIT_FOR_FRESH);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+  return {
+    ...view,
+    data: (isOpen ? opened.data : undefined) as Shown<ReplyOf<N>> | undefined,
+    isPending: args !== null && !isOpen && !view.error,
+  };
 }
 
 /** Every record of a list that stays small: stock items, products, categories, staff, shops. */

@@ -44,7 +44,7 @@ export async function startDevice(server, shop, options = {}) {
     viewOf(
       read,
       snapshot,
-      shownEdits(device.workspace.queue.state.getState()),
+      shownEdits(device.workspace.outbox.state.getState()),
       {
         shop,
         items,
@@ -69,7 +69,7 @@ export async function startDevice(server, shop, options = {}) {
     },
     /** The edits that the server does not have. */
     get waiting() {
-      return device.workspace.queue.edits().filter(edit => !edit.done);
+      return device.workspace.outbox.edits().filter(edit => !edit.done);
     },
     failOnce(fault, matches = config => config.method !== 'get') {
       device.faultOf = config => {

@@ -133,7 +133,7 @@ test('a refused product is corrected in its form, and what it held back follows'
   await phone.sync();
   expect(await phone.show('getProduct', {id})).toBeUndefined();
 
-  phone.workspace.queue.state.setState({correcting: phone.waiting[0].key});
+  phone.workspace.outbox.state.setState({correcting: phone.waiting[0].key});
   const refused = await phone.show('getProduct', {id});
   expect(refused).toMatchObject({name: 'Chai', categoryId: tea.id});
   await phone.save('updateProduct', {categoryId: hot.id}, refused);

@@ -111,11 +111,11 @@ test(`${EDITS} edits from two devices under faults: each is applied once or wait
     )
     .map(({config, response}) => ({
       request: `${config.method} ${config.url} ${config.data}`,
-      revision: response.headers['x-revision'],
+      tick: response.headers['x-revision'],
     }));
   const misfits = made.filter(({mark, device, mayBeVoid}) => {
     const applied = new Set(
-      writes.filter(({request}) => request.includes(mark)).map(w => w.revision),
+      writes.filter(({request}) => request.includes(mark)).map(w => w.tick),
     ).size;
     const waits = device.waiting.some(edit =>
       JSON.stringify(edit.args).includes(mark),

@@ -1,3 +1,4 @@
+import {currencyDigits, toMajor} from '../numbers/money';
 import type {Unit} from '../numbers/quantity';
 
 export type RecordKind =
@@ -63,4 +64,40 @@ export function recordsNamed(
       follow(kind as RecordKind, value, path.split('.'), '');
   }
   return named;
+}
+
+/** The fields that hold money, wherever they stand in a request. */
+const AMOUNTS = new Set([
+  'amount',
+  'otherCharges',
+  'price',
+  'tax',
+  'total',
+  'unitCost',
+]);
+
+/** An amount with the same face value in another currency: 500.00 dollars become 500 yen. */
+export const atFaceValue = (
+  minor: number,
+  from: string,
+  to: string,
+  decimals = 0,
+): number =>
+  toMajor(minor, from)
+    .times(10 ** currencyDigits(to))
+    .toDecimalPlaces(decimals)
+    .toNumber();
+
+/** A request with every amount in it at its face value in another currency. */
+export function retyped(value: unknown, from: string, to: string): unknown {
+  if (Array.isArray(value)) return value.map(one => retyped(one, from, to));
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([name, inner]) => [
+      name,
+      AMOUNTS.has(name) && typeof inner === 'number'
+        ? atFaceValue(inner, from, to, name === 'unitCost' ? 9 : 0)
+        : retyped(inner, from, to),
+    ]),
+  );
 }

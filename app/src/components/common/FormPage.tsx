@@ -1,6 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useAppNavigation} from '../../utils/navigation';
+import {useUnsaved} from '../../utils/unsaved';
 import {useAction} from '../../utils/useAction';
 import {useHoldScreen} from '../../utils/useHoldScreen';
 import {Button} from '../ui/Button';
@@ -29,6 +30,7 @@ export function FormPage({
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   const action = useAction();
+  useUnsaved(dirty);
   useHoldScreen({busy: action.busy, dirty});
   usePreventRemove(dirty, async ({data}) => {
     if (action.isRunning() || (await confirmDiscard()))

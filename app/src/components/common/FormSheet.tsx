@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useUnsaved} from '../../utils/unsaved';
 import {useAction} from '../../utils/useAction';
 import {confirmDiscard, SaveBar, type Saving} from './SaveBar';
 import {Sheet, type SheetProps} from './Sheet';
@@ -12,6 +13,7 @@ export function FormSheet({
   ...saving
 }: Saving & Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
   const action = useAction();
+  useUnsaved(dirty);
   async function close(): Promise<void> {
     if (!action.busy && (!dirty || (await confirmDiscard()))) onClose();
   }

@@ -1,8 +1,13 @@
 import {isCountEdit} from '../../services/sync/areas/counts';
-import {isCreate, isDelete, targetOf} from '../../services/sync/edit';
-import type {Edit} from '../../services/sync/edit';
-import {twinsOf} from '../../services/sync/merging';
-import {followersOf} from '../../services/sync/resolutions';
+import {
+  followersOf,
+  isCreate,
+  isDelete,
+  isPatch,
+  siblingOf,
+  targetOf,
+  type Edit,
+} from '../../services/sync/edit';
 import type {Workspace} from '../../services/sync/workspace';
 import {useShop} from '../../store';
 import {useWorkspace} from '../../store/session';
@@ -18,10 +23,10 @@ export interface EditChoice {
 }
 
 export async function discardAfterAsking(
-  {queue, resolve}: Workspace,
+  {outbox, resolve}: Workspace,
   edit: Edit,
 ): Promise<void> {
-  const later = isCreate(edit) ? followersOf(edit, queue.edits()).length : 0;
+  const later = isCreate(edit) ? followersOf(edit, outbox.edits()).length : 0;
   const lost = isCountEdit(edit) ? 'The counts you typed' : 'What you entered';
   const agreed = await confirm({
     title: 'Discard this edit?',
@@ -40,7 +45,7 @@ export function useChoices(edit: Edit): EditChoice[] {
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
   const {shop} = useShop();
-  const {resolve, queue} = workspace;
+  const {resolve, outbox} = workspace;
   const code = edit.problem?.code ?? '';
   const choice = (label: string, name: keyof typeof resolve): EditChoice => ({
     label,
@@ -57,7 +62,7 @@ export function useChoices(edit: Edit): EditChoice[] {
   const gone = edit.record && ['not_found', 'deleted'].includes(code);
   const {openForm} = wordingOf(edit);
   const correct = (): void => {
-    queue.state.setState({correcting: edit.key, asking: undefined});
+    outbox.state.setState({correcting: edit.key, asking: undefined});
     openForm?.(navigation, targetOf(edit).id ?? '');
   };
   const remedies = (): EditChoice[] => {
@@ -65,14 +70,18 @@ export function useChoices(edit: Edit): EditChoice[] {
       return [choice('Add my counts to that one', 'moveCounts')];
     }
     if (isCountEdit(edit) && (gone || code === 'count_finished')) {
-      const typed = [edit, ...followersOf(edit, queue.edits())].some(
+      const typed = [edit, ...followersOf(edit, outbox.edits())].some(
         one => isCountEdit(one) && one.args.lines?.length,
       );
       return typed
         ? [choice('Start a new count with these', 'moveCounts')]
         : [];
     }
-    if (gone) return twinsOf(edit) ? [choice('Save as new', 'saveAsNew')] : [];
+    if (gone) {
+      return isPatch(edit) && siblingOf(edit, 'create')
+        ? [choice('Save as new', 'saveAsNew')]
+        : [];
+    }
     if (code === 'edit_window_closed') return [];
     const again = choice('Send again', 'sendAgain');
     return openForm && !isDelete(edit) && !edit.tried && edit.shopId === shop.id

@@ -1,7 +1,8 @@
 import type {ErrorBody, ErrorCode} from '@coffee/domain';
 
-/** The server's codes, and three for a call that got no answer from it. */
-export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'no_answer';
+/** The server's codes, and four for a call that got no answer from it. */
+export type FailureCode =
+  ErrorCode | 'offline' | 'timeout' | 'no_answer' | 'device';
 
 export class ApiError extends Error {
   readonly code: FailureCode;
@@ -29,6 +30,18 @@ export class ApiError extends Error {
   get isRefusal(): boolean {
     const {status} = this;
     return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+  }
+}
+
+/** A save that got no clear answer. Its edit stays in the outbox, since the server may have it already. */
+export class KeptError extends ApiError {
+  /** False once the edit has been refused or discarded after all. */
+  readonly isKept: () => boolean;
+
+  constructor({body, status}: ApiError, isKept: () => boolean) {
+    const message = `${body.message} This edit is kept on this device and will be sent once.`;
+    super({...body, message}, status);
+    this.isKept = isKept;
   }
 }
 

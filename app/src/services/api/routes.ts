@@ -2,6 +2,7 @@ import {
   fillPath,
   ROUTES,
   type BodyOf,
+  type EditSpec,
   type ParamsOf,
   type QueryOf,
   type ReplyOf,
@@ -11,6 +12,7 @@ import {
   type RouteSpec,
   type Topic,
 } from '@coffee/domain';
+import {fieldsIn} from './schemas';
 
 export interface Upload {
   name: string;
@@ -41,12 +43,14 @@ export type ListRoute = {
 }[ReadRoute];
 export type ItemOf<N extends ListRoute> =
   ReplyOf<N> extends Page<infer Item> ? Item : never;
-export type EditRoute = Exclude<
-  Where<{path: `/shops/:shopId/${string}`}>,
-  ReadRoute | Where<{upload: true}>
->;
-/** The writes that act on a record that already exists. */
-export type RecordRoute = EditRoute & Where<{path: `${string}/:id${string}`}>;
+/** The writes to one shop that can wait in the outbox. */
+export type EditRoute = Where<{
+  path: `/shops/:shopId${string}`;
+  edit: EditSpec;
+}>;
+/** The edits of a record that already exists. */
+export type RecordRoute = EditRoute &
+  Where<{edit: {does: 'patch'}} | {path: `${string}/:id${string}`}>;
 
 export type Args = Readonly<Record<string, unknown>>;
 
@@ -56,13 +60,33 @@ export const topicsOf = (route: RouteName): readonly Topic[] =>
 export const isAboutShop = (route: RouteName): boolean =>
   specOf(route).path.includes(':shopId');
 
+/** The route that does this to this kind of record. */
+export const routeThat = (
+  does: EditSpec['does'],
+  record: EditSpec['record'],
+): EditRoute | undefined =>
+  (Object.keys(ROUTES) as EditRoute[]).find(route => {
+    const {edit} = specOf(route);
+    return edit?.does === does && edit.record === record;
+  });
+
+const paramsOf = (path: string): string[] => path.match(/(?<=:)\w+/g) ?? [];
+
+/** Whether a route has this argument, in its path, query or body. */
+export function takes(route: RouteName, name: string): boolean {
+  const {path, query, body} = specOf(route);
+  return [paramsOf(path), fieldsIn(query), fieldsIn(body)]
+    .flat()
+    .includes(name);
+}
+
 /** Sorts flat arguments into the path, and the query or body. */
 export function placeArgs(
   route: RouteName,
   {file, ...args}: Args,
 ): {url: string; params?: Args; data?: Args; file?: Upload} {
   const {path, body} = specOf(route);
-  const inPath = ['shopId', ...(path.match(/(?<=:)\w+/g) ?? [])];
+  const inPath = ['shopId', ...paramsOf(path)];
   const rest = Object.fromEntries(
     Object.entries(args).filter(([name]) => !inPath.includes(name)),
   );

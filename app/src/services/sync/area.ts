@@ -17,6 +17,13 @@ export type Overlay<N extends ReadRoute> = (
 
 export type Overlays = {[N in ReadRoute]?: Overlay<N>};
 
+/** Lays all the edits that a read lacks over it at once. It returns `data` itself where it changes nothing. */
+export type Projection<N extends ReadRoute> = (
+  data: ReplyOf<N>,
+  edits: readonly Edit[],
+  context: Surroundings & {args: ArgsOf<N>; isFirstPage: boolean},
+) => ReplyOf<N>;
+
 /** How to answer a read that was never made on this device, from the cached answers of another. */
 export interface StandIn {
   from: ReadRoute;
@@ -31,7 +38,7 @@ export interface EditRules<N extends EditRoute> {
   prepare?: (edit: Edit<N>, shop: Shop) => Edit<N>;
   /** Folds the edit into the one before it, which has not been sent. */
   foldInto?: (edit: Edit<N>, last: Edit) => Edit | undefined;
-  /** Whether it can go on top of a newer record without asking. By default, if nothing that the owner can edit has changed. */
+  /** Whether it can go on top of a newer record without asking. By default a patch or a deletion can, if nothing that the owner can edit has changed. */
   mergesWith?: (edit: Edit<N>, current: ReplyOf<N>) => boolean;
   /** Whether it holds input that no form keeps, so that it stays in the outbox whatever the answer. */
   isOnlyCopy?: (edit: Edit<N>) => boolean;
@@ -40,6 +47,8 @@ export interface EditRules<N extends EditRoute> {
 /** How one part of the app behaves while its edits wait. */
 export interface Area {
   overlays?: Overlays;
+  /** They run after the `overlays`. */
+  projections?: {[N in ReadRoute]?: Projection<N>};
   standIns?: {[N in ReadRoute]?: StandIn};
   /** What a read about a record gives before that record exists. */
   blanks?: {[N in ReadRoute]?: (args: ArgsOf<N>) => ReplyOf<N> | undefined};

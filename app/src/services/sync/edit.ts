@@ -1,21 +1,26 @@
-import type {ErrorBody, ReplyOf, StockItem} from '@coffee/domain';
-import {specOf} from '../api/routes';
+import {recordsNamed, ROUTES} from '@coffee/domain';
+import type {EditSpec, ErrorBody, ReplyOf, StockItem} from '@coffee/domain';
+import {routeThat} from '../api/routes';
 import type {ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 
+/** An edit stored in format 1 has only the five fields named here. */
 export type SeenItem = Pick<
   StockItem,
   'name' | 'unit' | 'balance' | 'avgCost' | 'lastCountedAt'
->;
+> &
+  Partial<StockItem>;
 
-interface Queued {
+interface Entry {
   /** The idempotency key. */
   key: string;
   seq: number;
   shopId: string;
   /** When the owner saved it, on the server's clock. */
   at: number;
-  /** The stock items that it names, as the owner saw them then. */
+  /** The stock items that it or its record names, as the owner saw them then. */
   items: Record<string, SeenItem>;
+  /** The currency that it was typed in. An edit stored in format 1 has none. */
+  currency?: string;
   /** It may have reached the server, so it must be sent again exactly as it is. */
   tried?: boolean;
   /** How often in a row the server has failed on it. */
@@ -23,11 +28,11 @@ interface Queued {
   /** Why it waits for the owner. */
   problem?: ErrorBody;
   /** Set once the server has it. It stays a while, to be laid over reads cached before that. */
-  done?: {revision: number; version?: number};
+  done?: {tick: number; version?: number};
 }
 
 export type Edit<N extends EditRoute = EditRoute> = N extends unknown
-  ? Queued & {
+  ? Entry & {
       route: N;
       args: ArgsOf<N>;
       /** The record as the owner saw it before the edit. */
@@ -35,19 +40,43 @@ export type Edit<N extends EditRoute = EditRoute> = N extends unknown
     }
   : never;
 
+export const editSpecOf = ({route}: Pick<Edit, 'route'>): EditSpec =>
+  ROUTES[route].edit;
+
+export const isCreate = (edit: Pick<Edit, 'route'>): boolean =>
+  editSpecOf(edit).does === 'create';
+export const isPatch = (edit: Pick<Edit, 'route'>): boolean =>
+  editSpecOf(edit).does === 'patch';
+export const isDelete = (edit: Pick<Edit, 'route'>): boolean =>
+  editSpecOf(edit).does === 'delete';
+
+/** The route that does something else to the same kind of record. */
+export const siblingOf = (
+  edit: Edit,
+  does: EditSpec['does'],
+): EditRoute | undefined => routeThat(does, editSpecOf(edit).record);
+
+interface Target {
+  id?: string;
+  version?: number;
+}
+
 /** What an edit is about and the version it builds on, where it has them. */
-export const targetOf = (edit: Edit): {id?: string; version?: number} =>
-  edit.args as {id?: string; version?: number};
+export function targetOf({args, record}: Edit): Target {
+  const {id = (record as Target | undefined)?.id, version} = args as Target;
+  return {id, version};
+}
+
+/** The id alone does not say: a delivery and its expense share one. */
+export const isSameRecord = (a: Edit, b: Edit): boolean =>
+  targetOf(a).id !== undefined &&
+  targetOf(a).id === targetOf(b).id &&
+  editSpecOf(a).record === editSpecOf(b).record;
 
 export const withArgs = <E extends Edit>(edit: E, args: object): E => ({
   ...edit,
   args: {...edit.args, ...args},
 });
-
-export const isCreate = (edit: Edit): boolean =>
-  specOf(edit.route).status === 201;
-export const isDelete = (edit: Edit): boolean =>
-  specOf(edit.route).method === 'DELETE';
 
 /** The fields that an edit sets. */
 export function fieldsOf<E extends Edit>(
@@ -73,9 +102,16 @@ export function dependsOn(edit: Edit, earlier: Edit): boolean {
     earlier.route === 'updateStockItem' &&
     (earlier.args.unit ?? earlier.record.unit) !== earlier.record.unit;
   return (
-    (isCreate(earlier) || changesUnit) && JSON.stringify(edit.args).includes(id)
+    (isCreate(earlier) || changesUnit) &&
+    recordsNamed(editSpecOf(edit), edit.args).some(named => named.id === id)
   );
 }
+
+/** The unsent edits of the same record that were made after this one. */
+export const followersOf = (edit: Edit, edits: readonly Edit[]): Edit[] =>
+  edits.filter(
+    other => !other.done && other.seq > edit.seq && isSameRecord(other, edit),
+  );
 
 /** The keys of the edits that cannot go: those with a problem, and whatever depends on them. */
 export function stuckKeys(edits: readonly Edit[]): Set<string> {
@@ -91,23 +127,13 @@ export function stuckKeys(edits: readonly Edit[]): Set<string> {
 
 /** Moves an edit's version past this device's own earlier edits of the same record. */
 export function withChainedVersion(edit: Edit, edits: readonly Edit[]): Edit {
-  const {id, version: seen} = targetOf(edit);
+  const {version: seen} = targetOf(edit);
   if (seen === undefined) return edit;
   let version = seen;
   for (const earlier of edits) {
-    const target = targetOf(earlier);
-    if (
-      earlier.done?.version &&
-      target.id === id &&
-      target.version === version &&
-      // A delivery and its expense share an id.
-      collectionOf(earlier) === collectionOf(edit)
-    ) {
-      version = earlier.done.version;
+    if (isSameRecord(earlier, edit) && targetOf(earlier).version === version) {
+      version = earlier.done?.version ?? version;
     }
   }
   return withArgs(edit, {version});
 }
-
-export const collectionOf = (edit: Edit): string | undefined =>
-  specOf(edit.route).path.split('/')[3];

@@ -1,4 +1,5 @@
 import {LIMITS} from '@coffee/domain';
+import {holds} from '../../utils/holds';
 import type {Send} from '../api/transport';
 import type {Storage} from '../storage/storage';
 
@@ -13,8 +14,8 @@ export interface Photos {
   /** A photo on this device, in base64. */
   stored: (photoUrl: string) => Promise<string | undefined>;
   download: (photoUrl: string) => Promise<string>;
-  /** Drops the waiting photos that the text does not name. */
-  keepNamedIn: (text: string) => Promise<void>;
+  /** Drops the waiting photos that none of these edits and drafts holds. */
+  keepHeldIn: (values: unknown) => Promise<void>;
 }
 
 const idOf = (photoUrl: string): string => photoUrl.replace('/photos/', '');
@@ -68,12 +69,14 @@ export function createPhotos(
       await remember(photoUrl, base64).catch(() => undefined);
       return base64;
     },
-    async keepNamedIn(text) {
+    async keepHeldIn(values) {
       const urls = await storage.keys(ownerId, 'waitingPhotos');
       await storage.write(
         ownerId,
         'waitingPhotos',
-        urls.filter(url => !text.includes(url)).map(url => [url, undefined]),
+        urls
+          .filter(url => !holds(values, one => one === url))
+          .map(url => [url, undefined]),
       );
     },
   };

@@ -4,7 +4,7 @@ import type {Clock} from '../api/clock';
 import type {Answer, Send} from '../api/transport';
 import type {Storage} from '../storage/storage';
 import {stuckKeys} from './edit';
-import type {Queue} from './queue';
+import type {Outbox} from './outbox';
 import {keyOf, nextCursorOf, type Read, type Snapshot} from './snapshot';
 import {blankOf, standInFor, type CachedReads} from './standIns';
 
@@ -27,44 +27,44 @@ export interface Reads {
 interface Parts {
   storage: Storage;
   ownerId: string;
-  queue: Queue;
+  outbox: Outbox;
   send: Send;
   clock: Clock;
 }
 
 export function createReads(parts: Parts): Reads {
-  const {storage, ownerId, queue, send, clock} = parts;
+  const {storage, ownerId, outbox, send, clock} = parts;
   /** What forms are filled from is never dropped to make room. */
   const spared = new Set<string>();
-  const written = new Map<string, {at: number; revision?: number}>();
+  const written = new Map<string, {at: number; tick?: number}>();
   let writes = 0;
 
   async function ask(read: Read, cursor?: string): Promise<Answer<unknown>> {
     const {route, args, all} = read;
     const limit = all ? LIMITS.page : args.limit;
     for (;;) {
-      const stuck = stuckKeys(queue.edits());
-      const pendingKeys = queue
+      const stuck = stuckKeys(outbox.edits());
+      const pendingKeys = outbox
         .edits()
         .filter(edit => edit.shopId === args.shopId && !edit.done)
         .filter(edit => edit.tried || !stuck.has(edit.key))
         .sort((a, b) => Number(!a.tried) - Number(!b.tried))
         .slice(0, MOST_PENDING_KEYS)
         .map(edit => edit.key);
-      const done = queue.edits().filter(edit => edit.done);
+      const done = outbox.edits().filter(edit => edit.done);
       const answer = await send(route, {...args, limit, cursor}, {pendingKeys});
       // A server restored from a backup no longer has these, so they must not be shown as its own.
       const undone = done.filter(
         edit =>
           edit.shopId === args.shopId &&
-          answer.revision > 0 &&
-          (edit.done?.revision ?? 0) > answer.revision,
+          answer.tick > 0 &&
+          (edit.done?.tick ?? 0) > answer.tick,
       );
       if (undone.length > 0) {
-        await queue.change(edits => edits.filter(e => !undone.includes(e)));
+        await outbox.change(edits => edits.filter(e => !undone.includes(e)));
       }
       // An edit sent since may be in the answer or not, and would be counted twice or missed.
-      const unsure = queue
+      const unsure = outbox
         .edits()
         .some(
           ({shopId, tried, done, key}) =>
@@ -81,12 +81,11 @@ export function createReads(parts: Parts): Reads {
   async function keep(read: Read, snapshot?: Snapshot): Promise<void> {
     const key = keyOf(read);
     const {at = 0, answers = []} = snapshot ?? {};
-    const revision = answers.at(-1)?.revision;
+    const tick = answers.at(-1)?.tick;
     const last = written.get(key);
-    if (revision && last?.revision === revision && at - last.at < REWRITE_AFTER)
-      return;
+    if (tick && last?.tick === tick && at - last.at < REWRITE_AFTER) return;
     if (read.all) spared.add(key);
-    written.set(key, {at, revision});
+    written.set(key, {at, tick});
     await storage.write(ownerId, 'reads', [[key, snapshot]]);
     if (++writes % WRITES_PER_TRIM > 0) return;
     written.clear();
@@ -108,11 +107,11 @@ export function createReads(parts: Parts): Reads {
     blank: read =>
       blankOf(
         read,
-        queue.edits().filter(edit => !edit.done),
+        outbox.edits().filter(edit => !edit.done),
       ),
     standIn: async read =>
       (await standInFor(read, cachedReads(read))) ??
-      blankOf(read, queue.edits()),
+      blankOf(read, outbox.edits()),
     fetchPage: ask,
     async fetch(read, pages = () => 1) {
       const answers: Answer<unknown>[] = [];

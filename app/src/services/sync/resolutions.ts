@@ -1,16 +1,11 @@
 import type {InventorySession} from '@coffee/domain';
-import type {Args} from '../api/routes';
+import {specOf, type Args} from '../api/routes';
+import {fieldsIn} from '../api/schemas';
 import {disputedItems, isCountEdit, mergedLines} from './areas/counts';
-import {
-  collectionOf,
-  fieldsOf,
-  isCreate,
-  targetOf,
-  withArgs,
-  type Edit,
-} from './edit';
-import {bodyFieldsOf, rebased, twinsOf} from './merging';
-import type {Queue} from './queue';
+import {fieldsOf, followersOf, isCreate, siblingOf, withArgs} from './edit';
+import type {Edit} from './edit';
+import {laterPatchesOf, latestOf, rebased, withMineOnTop} from './merging';
+import type {Outbox} from './outbox';
 
 type Resolution = (key: string) => Promise<void>;
 
@@ -27,23 +22,12 @@ export interface Resolutions {
   moveCounts: Resolution;
 }
 
-/** The unsent edits of the same record that were made after this one. */
-export const followersOf = (edit: Edit, edits: readonly Edit[]): Edit[] =>
-  edits.filter(
-    other =>
-      !other.done &&
-      other.seq > edit.seq &&
-      targetOf(edit).id !== undefined &&
-      targetOf(other).id === targetOf(edit).id &&
-      collectionOf(other) === collectionOf(edit),
-  );
-
 /** An edit on its way may already be in the books, so it cannot be taken back. */
 export const canDiscard = (edit: Edit): boolean =>
   !edit.done && (!edit.tried || edit.problem !== undefined);
 
 export function createResolutions(
-  queue: Queue,
+  outbox: Outbox,
   newId: () => string,
   onResolved: (edit: Edit) => void,
 ): Resolutions {
@@ -52,7 +36,7 @@ export function createResolutions(
     (to: (edit: Edit, followers: Edit[]) => Edit[]): Resolution =>
     async key => {
       let resolved: Edit | undefined;
-      await queue.change(edits => {
+      await outbox.change(edits => {
         resolved = edits.find(edit => edit.key === key && canDiscard(edit));
         if (!resolved) return edits;
         const followers = followersOf(resolved, edits);
@@ -65,18 +49,14 @@ export function createResolutions(
       if (resolved) onResolved(resolved);
     };
 
-  function keepMine(edit: Edit, followers: Edit[]): Edit[] {
-    const mine = rebased(edit, edit.problem?.current);
-    // Later edits built on this one. Those of a count are still checked line by line.
-    const follow = (other: Edit): Edit =>
-      !isCountEdit(other) && targetOf(other).version === targetOf(edit).version
-        ? withArgs(other, {version: targetOf(mine).version})
-        : other;
-    return [mine, ...followers.map(follow)];
-  }
+  const keepMine = (edit: Edit, followers: Edit[]): Edit[] =>
+    withMineOnTop([edit, ...followers], edit, edit.problem?.current);
 
   function keepTheirs(edit: Edit, followers: Edit[]): Edit[] {
-    if (!isCountEdit(edit)) return followers;
+    if (!isCountEdit(edit)) {
+      const givenUp = laterPatchesOf(edit, followers);
+      return followers.filter(one => !givenUp.includes(one));
+    }
     const current = edit.problem?.current as InventorySession;
     const disputed = disputedItems(edit, current);
     const lines = edit.args.lines?.filter(l => !disputed.includes(l.itemId));
@@ -84,15 +64,16 @@ export function createResolutions(
   }
 
   function saveAsNew(edit: Edit, followers: Edit[]): Edit[] {
-    const route = twinsOf(edit)?.create;
+    const route = siblingOf(edit, 'create');
     if (!route) return [edit, ...followers];
-    const whole: Args = Object.assign(
-      {...edit.record},
-      ...[edit, ...followers].map(fieldsOf),
-    );
-    const fields = bodyFieldsOf(route).map(name => [name, whole[name]]);
+    const mine = latestOf(edit, followers);
+    const whole: Args = {...mine.record, ...fieldsOf(mine)};
+    const fields = fieldsIn(specOf(route).body).map(name => [
+      name,
+      whole[name] ?? undefined,
+    ]);
     const args = {...Object.fromEntries(fields), id: newId()};
-    const fresh = {...edit, route, args, record: undefined, problem: undefined};
+    const fresh = {...mine, route, args, record: undefined, problem: undefined};
     return [fresh as Edit];
   }
 

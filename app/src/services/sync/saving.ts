@@ -1,25 +1,26 @@
-import {describeFields, fieldErrors} from '@coffee/domain';
 import type {ReplyOf} from '@coffee/domain';
 import {sameValue} from '../../utils/sameValue';
-import {ApiError} from '../api/ApiError';
+import {KeptError} from '../api/ApiError';
 import type {Clock} from '../api/clock';
 import {specOf} from '../api/routes';
 import type {Args, ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 import type {Surroundings} from './area';
 import {rulesOf} from './areas';
-import {deliveryAfter} from './areas/effects';
+import {changesNothing, draftEdit, type Typed} from './drafting';
 import {
-  collectionOf,
   fieldsOf,
-  isDelete,
+  isCreate,
+  isPatch,
+  isSameRecord,
+  siblingOf,
   targetOf,
   withArgs,
   type Edit,
-  type SeenItem,
 } from './edit';
-import {twinsOf} from './merging';
-import type {Queue} from './queue';
+import type {Outbox} from './outbox';
+import {inCurrency} from './request';
 import type {Sender} from './sender';
+import {recordAfter} from './view';
 
 type Input<N extends EditRoute> = Omit<ArgsOf<N>, 'id' | 'version' | 'shopId'>;
 
@@ -40,161 +41,140 @@ export type Save = <N extends EditRoute>(
 ) => Promise<Saved<N>>;
 
 export interface SavingParts {
-  queue: Queue;
+  outbox: Outbox;
   sender: Sender;
   clock: Clock;
   newId: () => string;
 }
 
-const ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
-
-export function itemsNamedIn(
-  value: unknown,
-  {items}: Surroundings,
-): Record<string, SeenItem> {
-  const seen: Record<string, SeenItem> = {};
-  for (const id of JSON.stringify(value).match(ID) ?? []) {
-    const item = items().get(id);
-    if (!item) continue;
-    const {name, unit, balance, avgCost, lastCountedAt} = item;
-    seen[id] = {name, unit, balance, avgCost, lastCountedAt};
-  }
-  return seen;
+/** A save that ended in an error, and the edit that it made. */
+interface Attempt extends Typed {
+  edit: Edit;
 }
 
-/** What the server would refuse for its shape is refused now, while the form is still open. */
-function check(edit: Edit): void {
-  const result = specOf(edit.route).body?.safeParse(edit.args);
-  if (!result || result.success) return;
-  const fields = fieldErrors(result.error);
-  const message = describeFields(fields);
-  throw new ApiError({code: 'invalid', message, fields}, 400);
-}
-
-/** The record that an edit leaves, for a further edit from the same form to build on. */
-const recordAfter = (edit: Edit): object =>
-  edit.route === 'createDelivery' || edit.route === 'updateDelivery'
-    ? deliveryAfter(edit)
-    : {shopId: edit.shopId, version: 1, ...edit.record, ...edit.args};
-
-function withEdit(
-  edits: readonly Edit[],
-  edit: Edit,
-  correcting: string | undefined,
-): {edits: Edit[]; key: string} {
-  const refused = edits.find(one => one.key === correcting && one.problem);
-  const last = edits.at(-1);
-  let replacement: Edit | undefined;
-  if (
-    refused &&
-    !refused.tried &&
-    !isDelete(edit) &&
-    targetOf(refused).id === targetOf(edit).id &&
-    collectionOf(refused) === collectionOf(edit)
-  ) {
-    const items = {...refused.items, ...edit.items};
-    const corrected = {...refused, items, problem: undefined};
-    replacement = withArgs(corrected, fieldsOf(edit));
-  } else if (last && !last.tried && !last.done && !last.problem) {
-    replacement = rulesOf(edit).foldInto?.(edit, last);
-  }
-  const next = replacement ?? {...edit, seq: (last?.seq ?? 0) + 1};
+/** The refused edit with the owner's correction in it, if `edit` is that. */
+function corrected(refused: Edit | undefined, edit: Edit): Edit | undefined {
+  if (!refused?.problem || refused.tried || !isSameRecord(refused, edit))
+    return;
+  if (!isPatch(edit) && edit.route !== refused.route) return;
   return {
-    key: next.key,
-    edits: replacement
-      ? edits.map(one => (one.key === next.key ? next : one))
-      : [...edits, next],
+    ...withArgs(inCurrency(refused, edit.currency ?? ''), fieldsOf(edit)),
+    items: {...refused.items, ...edit.items},
+    problem: undefined,
   };
 }
 
+function folded(last: Edit | undefined, edit: Edit): Edit | undefined {
+  if (!last || last.tried || last.done || last.problem) return;
+  return rulesOf(edit).foldInto?.(edit, last);
+}
+
+/** Null for each field of an earlier edit that a patch can empty. */
+const emptied = (earlier: Edit, patch: EditRoute): Args =>
+  Object.fromEntries(
+    Object.keys(fieldsOf(earlier))
+      .filter(
+        name =>
+          specOf(patch).body?.safeParse({version: 1, [name]: null}).success,
+      )
+      .map(name => [name, null]),
+  );
+
 /**
- * Gives one form its `save`. It remembers an attempt that failed, so that Retry, with the same
- * or with changed input, ends in one record whether or not that attempt reached the server.
+ * Gives one form its `save`. It remembers the attempts that failed, so that Retry, with the same
+ * or with changed input, ends in one record whether or not they reached the server.
  */
 export function createSave(
-  {queue, sender, clock, newId}: SavingParts,
+  {outbox, sender, clock, newId}: SavingParts,
   surroundings: () => Surroundings,
 ): Save {
-  let failed: {route: EditRoute; input: Args; edit: Edit} | undefined;
+  let attempts: Attempt[] = [];
 
-  function draft(route: EditRoute, args: Args, record?: unknown): Edit {
-    const around = surroundings();
-    const bare = {
-      key: newId(),
-      shopId: around.shop.id,
-      at: clock.stamp(),
-      route,
-      args,
-      record,
-    } as Edit;
-    const edit = rulesOf(bare).prepare?.(bare, around.shop) ?? bare;
-    check(edit);
-    return {...edit, items: itemsNamedIn([edit.args, edit.record], around)};
-  }
+  const draft = (typed: Typed): Edit =>
+    draftEdit(typed, {key: newId(), at: clock.stamp()}, surroundings());
+  const beingCorrected = (): Edit | undefined =>
+    outbox.find(outbox.state.getState().correcting);
 
-  /** The edits that turn a create which may have happened into what the form now holds. */
-  function amend(earlier: Edit, edit: Edit): Edit[] {
-    const {id} = targetOf(earlier);
-    const record = recordAfter(earlier);
-    const update = twinsOf(earlier)?.update;
-    if (update) {
-      const cleared = Object.keys(fieldsOf(earlier))
-        .filter(name => ['note', 'category', 'photoUrl'].includes(name))
-        .map(name => [name, null]);
-      const fields = {...Object.fromEntries(cleared), ...fieldsOf(edit)};
-      return [draft(update, {...fields, id, version: 1}, record)];
+  /** The edits that turn an attempt which may have happened into what the form now holds. */
+  function amend(earlier: Edit, typed: Typed): Edit[] {
+    const record = recordAfter(earlier, surroundings());
+    if (isPatch(typed)) return [draft({...typed, record})];
+    if (!isCreate(typed)) return [draft(typed)];
+    const patch = siblingOf(earlier, 'patch');
+    if (patch) {
+      const input = {...emptied(earlier, patch), ...fieldsOf(draft(typed))};
+      return [draft({route: patch, input, record})];
     }
-    if (earlier.route !== 'createMovement') return [edit];
-    return [draft('undoMovement', {id}, record), withArgs(edit, {id: newId()})];
+    const undo = siblingOf(earlier, 'delete');
+    const anew = draft({...typed, input: {...typed.input, id: newId()}});
+    return undo ? [draft({route: undo, input: {}, record}), anew] : [anew];
   }
 
-  async function add(...edits: Edit[]): Promise<Edit> {
+  /** Stores edits in place of any that are `replaced`, and gives the last as it is stored. */
+  async function add(
+    edits: Edit[],
+    replaced: Edit[] = [],
+  ): Promise<Edit | undefined> {
     let key = '';
-    await queue.change(all =>
-      edits.reduce((list, edit) => {
-        const result = withEdit(list, edit, queue.state.getState().correcting);
-        key = result.key;
-        return result.edits;
-      }, all),
-    );
-    return queue.find(key) as Edit;
+    await outbox.change(all => {
+      const list = all.filter(edit => !replaced.includes(edit));
+      for (const edit of edits) {
+        const last = list.at(-1);
+        const merged = corrected(beingCorrected(), edit) ?? folded(last, edit);
+        key = (merged ?? edit).key;
+        if (merged) list[list.findIndex(one => one.key === key)] = merged;
+        else list.push({...edit, seq: (last?.seq ?? 0) + 1});
+      }
+      return list;
+    });
+    return outbox.find(key);
   }
 
-  function enqueue(
-    route: EditRoute,
-    input: Args,
-    record?: Args,
-  ): Promise<Edit> {
-    const id = record?.id ?? input.id;
-    const before =
-      failed?.route === route &&
-      failed.input.itemId === input.itemId &&
-      (id === undefined || id === targetOf(failed.edit).id)
-        ? failed
-        : undefined;
-    const kept = queue.find(before?.edit.key);
-    if (before && !kept?.problem && sameValue(before.input, input)) {
-      return kept ? Promise.resolve(kept) : add({...before.edit, tried: false});
+  /** Gives the edit to wait for, or none where the form changes nothing. */
+  async function store(typed: Typed): Promise<Edit | undefined> {
+    const last = attempts.at(-1);
+    const held = attempts.flatMap(({edit}) => outbox.find(edit.key) ?? []);
+    // The form still has the input of an attempt that has been refused since.
+    const refused = held.filter(
+      edit => edit.problem && !edit.tried && edit !== beingCorrected(),
+    );
+    const kept = held.findLast(edit => !refused.includes(edit));
+    if (
+      last &&
+      sameValue(last.input, typed.input) &&
+      !held.some(edit => edit.problem)
+    ) {
+      return outbox.find(last.edit.key) ?? add([{...last.edit, tried: false}]);
     }
-    const target = record
-      ? {id, ...(route !== 'undoMovement' && {version: record.version})}
-      : specOf(route).status === 201 && {
-          id: id ?? (before ? targetOf(before.edit).id : newId()),
-        };
-    const args = {...input, ...target};
-    if (!kept || kept.problem) return add(draft(route, args, record));
-    if (!record) return add(...amend(kept, draft(route, args)));
-    return add(draft(route, args, twinsOf(kept) ? recordAfter(kept) : record));
+    const id = typed.input.id ?? (last ? targetOf(last.edit).id : newId());
+    const whole = isCreate(typed)
+      ? {...typed, input: {...typed.input, id}}
+      : typed;
+    const edits = (kept ? amend(kept, whole) : [draft(whole)]).filter(
+      edit =>
+        corrected(beingCorrected(), edit) ||
+        !changesNothing(edit, surroundings()),
+    );
+    return (await add(edits, refused)) ?? kept;
   }
 
   return (async (route: EditRoute, input: Args, record?: Args) => {
-    const edit = await enqueue(route, input, record);
+    const id = record?.id ?? input.id;
+    attempts = attempts.filter(
+      earlier =>
+        earlier.route === route &&
+        earlier.record?.version === record?.version &&
+        (earlier.record?.id ?? earlier.input.id) === id,
+    );
+    const edit = await store({route, input, record});
+    if (!edit) return {id, reply: record};
     const {reply, error} = edit.done ? {} : await sender.outcomeOf(edit.key);
-    failed = error && {route, input, edit};
+    attempts = error ? [...attempts, {route, input, record, edit}] : [];
     if (!error) return {id: targetOf(edit).id, reply};
-    const kept = queue.find(edit.key);
-    if (!kept || kept.problem) throw error;
-    const message = `${error.message} This edit is kept on this device and will be sent once.`;
-    throw new ApiError({...error.body, message}, error.status);
+    const isKept = (): boolean => {
+      const stored = outbox.find(edit.key);
+      return !!stored && (!stored.problem || !!stored.tried);
+    };
+    throw isKept() ? new KeptError(error, isKept) : error;
   }) as Save;
 }

@@ -1,7 +1,8 @@
+import {messageOf} from '../../utils/errors';
 import {ApiError} from '../api/ApiError';
 import {createBackOff, type Waits} from '../api/backOff';
 import type {Connection} from '../api/connection';
-import type {Send} from '../api/transport';
+import type {Answer, Send} from '../api/transport';
 import {rulesOf} from './areas';
 import {
   isDelete,
@@ -11,9 +12,10 @@ import {
   withChainedVersion,
   type Edit,
 } from './edit';
-import {mergesQuietly, rebased} from './merging';
+import {latestOf, mergesQuietly, withMineOnTop} from './merging';
+import type {Outbox} from './outbox';
 import type {Photos} from './photos';
-import type {Queue} from './queue';
+import {requestOf} from './request';
 
 /** An edit that the server keeps failing on goes to the owner, so that those behind it can go. */
 const MOST_FAILURES = 5;
@@ -33,7 +35,7 @@ export interface Sender {
 }
 
 interface Parts {
-  queue: Queue;
+  outbox: Outbox;
   photos: Photos;
   send: Send;
   connection: Connection;
@@ -41,8 +43,14 @@ interface Parts {
   onAnswered: (edit: Edit) => void;
 }
 
+const deviceError = (thrown: unknown): ApiError =>
+  new ApiError({
+    code: 'device',
+    message: `This device could not send the edit: ${messageOf(thrown)}`,
+  });
+
 export function createSender(parts: Parts): Sender {
-  const {queue, photos, send, connection, onAnswered} = parts;
+  const {outbox, photos, send, connection, onAnswered} = parts;
   const retry = createBackOff(flush, parts.waits);
   const waiting = new Map<string, ((outcome: Outcome) => void)[]>();
   let running: Promise<void> | undefined;
@@ -57,7 +65,7 @@ export function createSender(parts: Parts): Sender {
   /** Marks the next edit as tried before it goes, so that a restart repeats the same request. */
   async function takeNext(): Promise<{edit: Edit; fresh: boolean} | undefined> {
     let taken: {edit: Edit; fresh: boolean} | undefined;
-    await queue.change(edits => {
+    await outbox.change(edits => {
       const stuck = stuckKeys(edits);
       const next = edits.find(edit => !edit.done && !stuck.has(edit.key));
       if (!next) return edits;
@@ -70,13 +78,10 @@ export function createSender(parts: Parts): Sender {
     return taken;
   }
 
-  async function settle(
-    edit: Edit,
-    reply: unknown,
-    revision: number,
-  ): Promise<void> {
+  async function settle(edit: Edit, answer: Answer<unknown>): Promise<void> {
+    const {data: reply, tick} = answer;
     const version = (reply as {version?: number} | undefined)?.version;
-    await queue.update(edit.key, () => ({...edit, done: {revision, version}}));
+    await outbox.update(edit.key, () => ({...edit, done: {tick, version}}));
     onAnswered(edit);
     tell(edit.key, {reply});
   }
@@ -84,7 +89,7 @@ export function createSender(parts: Parts): Sender {
   /** A form that is waiting keeps the input and shows the error, so the edit leaves the outbox. */
   const goesBackToForm = (edit: Edit): boolean =>
     waiting.has(edit.key) &&
-    queue.state.getState().correcting !== edit.key &&
+    outbox.state.getState().correcting !== edit.key &&
     !rulesOf(edit).isOnlyCopy?.(edit);
 
   async function refuse(sent: Edit, error: ApiError): Promise<void> {
@@ -94,59 +99,78 @@ export function createSender(parts: Parts): Sender {
     if (
       conflict &&
       version !== targetOf(edit).version &&
-      mergesQuietly(edit, error.current)
+      mergesQuietly(latestOf(edit, outbox.edits()), error.current)
     ) {
-      return queue.update(edit.key, () => rebased(edit, error.current));
+      return outbox.change(edits => withMineOnTop(edits, edit, error.current));
     }
     if (isDelete(edit) && ['not_found', 'deleted'].includes(error.code)) {
-      await queue.update(edit.key, () => undefined);
+      await outbox.update(edit.key, () => undefined);
     } else if (!conflict && goesBackToForm(edit)) {
-      await queue.update(edit.key, () => undefined);
+      await outbox.update(edit.key, () => undefined);
       tell(edit.key, {error});
     } else {
-      await queue.update(edit.key, () => ({...edit, problem: error.body}));
-      if (!conflict && queue.state.getState().correcting === edit.key) {
+      await outbox.update(edit.key, () => ({...edit, problem: error.body}));
+      if (!conflict && outbox.state.getState().correcting === edit.key) {
         tell(edit.key, {error});
       } else if (waiting.has(edit.key)) {
-        queue.state.setState({asking: edit.key});
+        outbox.state.setState({asking: edit.key});
       }
     }
     onAnswered(edit);
     tell(edit.key, {});
   }
 
-  /** Whether the queue can go on. */
+  /** Whether the outbox can go on. `isUnapplied` says that the server certainly does not have the edit. */
+  async function fail(
+    edit: Edit,
+    error: ApiError,
+    isUnapplied: boolean,
+  ): Promise<boolean> {
+    if (stopped) return false;
+    const onDevice = error.code === 'device';
+    if (
+      error.isRefusal ||
+      (isUnapplied && (onDevice || goesBackToForm(edit)))
+    ) {
+      await refuse(edit, error);
+      return true;
+    }
+    const failures = error.code === 'internal' ? (edit.failures ?? 0) + 1 : 0;
+    const problem =
+      onDevice || failures >= MOST_FAILURES ? error.body : undefined;
+    if (problem || failures !== (edit.failures ?? 0)) {
+      await outbox.update(edit.key, () => ({...edit, failures, problem}));
+    }
+    if (goesBackToForm(edit) && error.code !== 'offline') {
+      if (problem) outbox.state.setState({asking: edit.key});
+      tell(edit.key, problem ? {} : {error});
+    }
+    return problem !== undefined;
+  }
+
+  /** Whether the outbox can go on. */
   async function deliver(edit: Edit, fresh: boolean): Promise<boolean> {
+    let answer: Answer<unknown>;
+    let hasLeft = false;
     try {
       await photos.upload(photoOf(edit));
-      const {data, revision} = await send(
-        edit.route,
-        {...edit.args, shopId: edit.shopId},
-        {idempotencyKey: edit.key},
-      );
-      await settle(edit, data, revision);
-      return true;
+      const request = requestOf(edit);
+      hasLeft = true;
+      answer = await send(edit.route, request, {idempotencyKey: edit.key});
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      if (stopped) return false;
-      const failures = error.code === 'internal' ? (edit.failures ?? 0) + 1 : 0;
-      const rolledBack = fresh && error.status > 401;
-      if (error.isRefusal || (rolledBack && goesBackToForm(edit))) {
-        await refuse(edit, error);
-        return true;
+      if (error instanceof ApiError) {
+        return fail(edit, error, fresh && error.status > 401).catch(thrown =>
+          fail(edit, deviceError(thrown), error.isRefusal),
+        );
       }
-      const problem = failures >= MOST_FAILURES ? error.body : undefined;
-      if (failures !== (edit.failures ?? 0)) {
-        await queue.update(edit.key, () => ({...edit, failures, problem}));
-      }
-      if (goesBackToForm(edit) && error.code !== 'offline') {
-        tell(edit.key, {error});
-      }
-      return problem !== undefined;
+      return fail(edit, deviceError(error), fresh && !hasLeft);
     }
+    await settle(edit, answer);
+    return true;
   }
 
   async function run(): Promise<void> {
+    let trouble: string | undefined;
     try {
       while (!stopped && connection.isOnline()) {
         again = false;
@@ -155,10 +179,14 @@ export function createSender(parts: Parts): Sender {
         if (!next) return retry.reset();
         if (!(await deliver(next.edit, next.fresh))) break;
       }
-    } catch {
+    } catch (error) {
       // The device could not write. The edit is as it was, and goes again.
+      trouble = messageOf(error);
     } finally {
       running = undefined;
+      if (trouble !== outbox.state.getState().trouble) {
+        outbox.state.setState({trouble});
+      }
       for (const key of [...waiting.keys()]) tell(key, {});
     }
     if (!stopped) retry.later();
@@ -186,7 +214,7 @@ export function createSender(parts: Parts): Sender {
       stopped = true;
       unsubscribe();
       retry.reset();
-      await queue.change(edits => edits);
+      await outbox.change(edits => edits);
     },
   };
 }

@@ -1,10 +1,11 @@
-import type {Page} from '@coffee/domain';
-import type {ReadRoute} from '../api/routes';
+import {ROUTES, type Page} from '@coffee/domain';
+import {specOf, takes, type Args, type ReadRoute} from '../api/routes';
 import type {Answer} from '../api/transport';
-import type {Overlay, Surroundings} from './area';
+import type {Overlay, Projection, Surroundings} from './area';
 import {AREAS} from './areas';
-import {stuckKeys, type Edit} from './edit';
-import type {QueueState} from './queue';
+import {fieldsOf, stuckKeys, targetOf, type Edit} from './edit';
+import type {OutboxState} from './outbox';
+import {inCurrency} from './request';
 import type {Read, Snapshot} from './snapshot';
 
 export interface View {
@@ -14,14 +15,14 @@ export interface View {
 }
 
 /** The edits whose effect is shown: not those that wait for the owner, unless one is being corrected. */
-export function shownEdits({edits, correcting}: QueueState): Edit[] {
+export function shownEdits({edits, correcting}: OutboxState): Edit[] {
   const stuck = stuckKeys(edits);
   return edits.filter(({key}) => key === correcting || !stuck.has(key));
 }
 
 const reflects = (answer: Answer<unknown>, edit: Edit): boolean =>
   edit.done
-    ? answer.revision >= edit.done.revision
+    ? answer.tick >= edit.done.tick
     : answer.appliedKeys.includes(edit.key);
 
 /** Joins pages. A record that a waiting edit put on several stays on the first. */
@@ -35,6 +36,32 @@ function joined(pages: Page<{id?: string}>[]): Page<unknown> {
   };
 }
 
+/** One answer with the edits that it lacks laid over it. */
+function overlaid(
+  route: ReadRoute,
+  answer: unknown,
+  edits: readonly Edit[],
+  context: Surroundings & {args: Args; isFirstPage: boolean},
+): View {
+  const view = {data: answer, waiting: false};
+  if (edits.length === 0) return view;
+  function show(data: unknown, by: readonly Edit[]): void {
+    view.waiting ||= data !== view.data && by.some(edit => !edit.done);
+    view.data = data;
+  }
+  const overlays = AREAS.flatMap(
+    area => (area.overlays?.[route] as Overlay<ReadRoute> | undefined) ?? [],
+  );
+  for (const edit of edits) {
+    for (const over of overlays) show(over(view.data, edit, context), [edit]);
+  }
+  for (const {projections} of view.data === undefined ? [] : AREAS) {
+    const project = projections?.[route] as Projection<ReadRoute> | undefined;
+    if (project) show(project(view.data, edits, context), edits);
+  }
+  return view;
+}
+
 /** A read as the owner should see it: the server's answer, and over it each edit that it lacks. */
 export function viewOf(
   {route, args}: Read,
@@ -42,27 +69,35 @@ export function viewOf(
   edits: readonly Edit[],
   surroundings: Surroundings | undefined,
 ): View {
-  const overlays = AREAS.flatMap(
-    area => (area.overlays?.[route] as Overlay<ReadRoute> | undefined) ?? [],
-  );
-  const own = edits.filter(edit => edit.shopId === args.shopId);
-  let waiting = false;
-  const pages = snapshot.answers.map((answer, page) => {
-    let {data} = answer;
-    if (!surroundings) return data;
+  const views = snapshot.answers.map((answer, page): View => {
+    if (!surroundings) return {data: answer.data, waiting: false};
+    const lacking = edits
+      .filter(edit => edit.shopId === args.shopId && !reflects(answer, edit))
+      .map(edit => inCurrency(edit, surroundings.shop.currency));
     const context = {...surroundings, args, isFirstPage: page === 0};
-    for (const edit of own) {
-      if (reflects(answer, edit)) continue;
-      for (const overlay of overlays) {
-        const before: unknown = data;
-        data = overlay(data, edit, context);
-        waiting ||= data !== before && !edit.done;
-      }
-    }
-    return data;
+    return overlaid(route, answer.data, lacking, context);
   });
-  const data = pages.length > 1 ? joined(pages as Page<object>[]) : pages[0];
-  return {data, waiting};
+  const pages = views.map(view => view.data);
+  return {
+    data: pages.length > 1 ? joined(pages as Page<object>[]) : pages[0],
+    waiting: views.some(view => view.waiting),
+  };
+}
+
+/** The record that an edit leaves, as its own screen would show it. */
+export function recordAfter(edit: Edit, surroundings: Surroundings): Args {
+  const get = (Object.keys(ROUTES) as ReadRoute[]).find(
+    route =>
+      specOf(route).method === 'GET' &&
+      specOf(route).response === specOf(edit.route).response &&
+      takes(route, 'id'),
+  );
+  const args = {id: targetOf(edit).id, shopId: edit.shopId};
+  const context = {...surroundings, args, isFirstPage: true};
+  const shown = get && overlaid(get, edit.record, [edit], context).data;
+  return shown && shown !== edit.record
+    ? (shown as Args)
+    : {id: args.id, version: 1, ...edit.record, ...fieldsOf(edit)};
 }
 
 /** Gives the same view until an edit changes it, so that a save redraws only the screens that it touches. */
@@ -70,13 +105,13 @@ export function viewSelector(
   read: Read,
   snapshot: Snapshot | undefined,
   surroundings: Surroundings | undefined,
-): (queue: QueueState) => View | undefined {
-  let seen: QueueState | undefined;
+): (outbox: OutboxState) => View | undefined {
+  let seen: OutboxState | undefined;
   let view: View | undefined;
-  return queue => {
-    if (!snapshot || queue === seen) return view;
-    seen = queue;
-    const next = viewOf(read, snapshot, shownEdits(queue), surroundings);
+  return outbox => {
+    if (!snapshot || outbox === seen) return view;
+    seen = outbox;
+    const next = viewOf(read, snapshot, shownEdits(outbox), surroundings);
     if (next.data !== view?.data || next.waiting !== view?.waiting) view = next;
     return view;
   };

@@ -10,7 +10,7 @@ import type {Storage} from '../storage/storage';
 import type {Surroundings} from './area';
 import type {Edit} from './edit';
 import {createPhotos, type Photos} from './photos';
-import {openQueue, type Queue} from './queue';
+import {openOutbox, type Outbox} from './outbox';
 import {createReads, type Reads} from './reads';
 import {createResolutions, type Resolutions} from './resolutions';
 import {createSave, type Save} from './saving';
@@ -25,7 +25,8 @@ export interface Kept {
 /** Everything that this device holds for one owner. */
 export interface Workspace {
   ownerId: string;
-  queue: Queue;
+  outbox: Outbox;
+  queue: Outbox;
   reads: Reads;
   photos: Photos;
   drafts: Kept;
@@ -79,17 +80,15 @@ export async function openWorkspace(
   const send: Send = (...request) =>
     closed ? Promise.reject(signedOutError()) : parts.send(...request);
 
-  const queue = await openQueue(storage, ownerId);
+  const outbox = await openOutbox(storage, ownerId);
   const drafts = await openKept(storage, ownerId, 'drafts');
   const notes = await openKept(storage, ownerId, 'notes');
   const photos = createPhotos(storage, ownerId, send, newId);
-  await photos.keepNamedIn(
-    JSON.stringify([queue.edits(), drafts.state.getState()]),
-  );
+  await photos.keepHeldIn([outbox.edits(), drafts.state.getState()]);
   const refresh = (edit: Edit): void =>
     onChanged(edit.shopId, topicsOf(edit.route));
   const sender = createSender({
-    queue,
+    outbox,
     photos,
     send,
     connection,
@@ -99,14 +98,15 @@ export async function openWorkspace(
 
   return {
     ownerId,
-    queue,
+    outbox,
+    queue: outbox,
     photos,
     drafts,
     notes,
-    reads: createReads({storage, ownerId, queue, send, clock}),
+    reads: createReads({storage, ownerId, outbox, send, clock}),
     createSave: surroundings =>
-      createSave({queue, sender, clock, newId}, surroundings),
-    resolve: createResolutions(queue, newId, edit => {
+      createSave({outbox, sender, clock, newId}, surroundings),
+    resolve: createResolutions(outbox, newId, edit => {
       refresh(edit);
       sender.flush();
     }),

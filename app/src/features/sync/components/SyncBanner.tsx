@@ -44,11 +44,11 @@ function useMessage(): Message | undefined {
   const inShop = useOptionalShop() !== undefined;
   const opens = all.length > 0 && inShop && !listed;
   const stuck = all.filter(edit => edit.problem).length;
-  const queued = all.length - stuck;
-  const slow = useLasting(queued > 0);
+  const unsent = all.length - stuck;
+  const slow = useLasting(unsent > 0);
   const attention =
     stuck > 0 ? `${edits(stuck)} need${stuck === 1 ? 's' : ''} attention` : '';
-  const waiting = queued > 0 ? `${edits(queued)} waiting` : '';
+  const waiting = unsent > 0 ? `${edits(unsent)} waiting` : '';
   if (!online) {
     return {
       title: updated ? `Offline – last updated ${updated}` : 'Offline',
@@ -70,7 +70,7 @@ function useMessage(): Message | undefined {
   }
   if (!slow) return undefined;
   return {
-    title: `Sending ${edits(queued)}`,
+    title: `Sending ${edits(unsent)}`,
     icon: 'sync',
     tone: 'accent',
     opens,

@@ -14,7 +14,7 @@ import {Problem} from './Problem';
 const AFTER_FORM = 350;
 
 function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
-  const {queue} = useWorkspace();
+  const {outbox} = useWorkspace();
   const words = useWords(edit);
   const [due, setDue] = useState(false);
   useEffect(() => {
@@ -29,7 +29,7 @@ function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
   return (
     <Sheet
       title={wordingOf(edit).action}
-      onClose={() => queue.state.setState({asking: undefined})}>
+      onClose={() => outbox.state.setState({asking: undefined})}>
       <Text tone="muted">{subjectOf(edit, words)}</Text>
       <Problem edit={edit} words={words} />
     </Sheet>
@@ -39,7 +39,7 @@ function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
 /** Sits in the navigation container while a shop is open, and brings up what cannot wait. */
 export function SyncHost(): ReactElement | null {
   useAlerts();
-  const asking = useStore(useWorkspace().queue.state, state => state.asking);
+  const asking = useStore(useWorkspace().outbox.state, state => state.asking);
   const edit = useWaitingEdits().find(one => one.key === asking && one.problem);
   return edit ? <ProblemSheet key={edit.key} edit={edit} /> : null;
 }

@@ -10,14 +10,14 @@ import {EditCard} from '../components/EditCard';
 
 export function WaitingEditsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const {queue, flush} = useWorkspace();
+  const {outbox, flush} = useWorkspace();
   const online = useOnline();
   const edits = useWaitingEdits();
   const stuck = stuckKeys(edits);
 
   // Back from a form, a refused edit is no longer shown as if it had been saved.
   useFocusEffect(
-    useCallback(() => queue.state.setState({correcting: undefined}), [queue]),
+    useCallback(() => outbox.state.setState({correcting: undefined}), [outbox]),
   );
 
   async function sendNow(): Promise<void> {

@@ -6,16 +6,18 @@ import type {Edit} from './edit';
 /** Edits that the server has are kept for laying over older cached reads: this many. */
 const MOST_DONE = 200;
 
-export interface QueueState {
+export interface OutboxState {
   edits: readonly Edit[];
   /** A refused edit that is open in its form again. */
   correcting?: string;
   /** An edit just saved that needs the owner's choice now. */
   asking?: string;
+  /** Why the device cannot store how its edits fare, which stops them all. */
+  trouble?: string;
 }
 
-export interface Queue {
-  state: StoreApi<QueueState>;
+export interface Outbox {
+  state: StoreApi<OutboxState>;
   edits: () => readonly Edit[];
   find: (key: string | undefined) => Edit | undefined;
   /** Changes the list on disk, and only then in memory. */
@@ -29,18 +31,18 @@ function withoutOldest(edits: readonly Edit[]): readonly Edit[] {
   return extra > 0 ? edits.filter(edit => !edit.done || extra-- <= 0) : edits;
 }
 
-export async function openQueue(
+export async function openOutbox(
   storage: Storage,
   ownerId: string,
-): Promise<Queue> {
+): Promise<Outbox> {
   const stored = await storage.all<Edit>(ownerId, 'edits');
-  const state = createStore<QueueState>(() => ({
+  const state = createStore<OutboxState>(() => ({
     edits: stored.map(([, edit]) => edit).sort((a, b) => a.seq - b.seq),
   }));
   const edits = (): readonly Edit[] => state.getState().edits;
   const inTurn = oneAtATime();
 
-  const change: Queue['change'] = to =>
+  const change: Outbox['change'] = to =>
     inTurn(async () => {
       const before = new Set(edits());
       const after = withoutOldest(to(edits()));
