@@ -15,6 +15,7 @@ export type RecordKind =
   | 'note'
   | 'shift'
   | 'feedback'
+  | 'review'
   | 'alert';
 
 /** What a write does to the owner's records. The outbox and the server's checks both work from it. */
