@@ -11,6 +11,7 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
   const shop = useAll('listShops').data?.find(({id}) => id === shopId) ?? open;
   const items = useAll('listStockItems', {shopId}).data;
   const categories = useAll('listCategories', {shopId}).data;
+  const products = useAll('listProducts', {shopId}).data;
   const itemOf = (itemId: string): SeenItem | undefined =>
     edit.items[itemId] ?? items?.find(({id}) => id === itemId);
   return {
@@ -22,5 +23,7 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
       formatQuantity(qty, itemOf(itemId)?.unit ?? 'pcs', locale),
     categoryName: categoryId =>
       categories?.find(({id}) => id === categoryId)?.name ?? 'Deleted category',
+    productName: productId =>
+      products?.find(({id}) => id === productId)?.name ?? 'Deleted product',
   };
 }

@@ -11,6 +11,7 @@ export interface Words {
   itemName: (itemId: string) => string;
   quantity: (qty: number, itemId: string) => string;
   categoryName: (categoryId: string) => string;
+  productName: (productId: string) => string;
 }
 
 export interface Fact {
