@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './lists';
 export * from './periods';
 export * from './text';
 export * from './numbers/fixed';
@@ -28,6 +29,7 @@ export * from './routes/define';
 export * from './routes/edits';
 export * from './routes/protocol';
 export * from './routes/table';
+export * from './books';
 export * from './feedback';
 export * from './menu';
 export * from './sales';

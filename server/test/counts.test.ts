@@ -116,7 +116,7 @@ test("Friday's delivery, entered after Sunday's count, explains its surplus", as
   });
   expect([(await s.held()).balance, await s.adjustments()]).toEqual([
     14000,
-    [12000, -12000, 12000],
+    [12000],
   ]);
 });
 

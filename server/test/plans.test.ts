@@ -4,21 +4,25 @@ import {openSqlite} from '../src/db/sqlite';
 import {migrate} from '../src/db/migrate';
 
 test.each([
-  ['movements_item', `"itemId" = 'milk'`],
   [
-    'movements_item',
-    `"itemId" = 'milk' and (at, seq) < (5, 5) and state <> 'reversed'`,
+    'moves_item',
+    `moves where shop = 1 and "itemId" = 'milk' and (at, seq) < (5, 5) and state = 'live' order by at desc, seq desc, part desc`,
   ],
-  ['movements_unsold', `kind = 'manual' and kind <> 'sale_writeoff'`],
+  [
+    'moves_manual',
+    `moves where shop = 1 and type not in ('sale', 'receipt', 'count', 'correction') and "refId" = 'a'`,
+  ],
+  [
+    'writeOffs_item',
+    `(select *, 0 as part from "writeOffs" where shop = 1 and "itemId" = 'milk' and at > 1) where (at, seq, part) < (5, 5, 0) order by at desc, seq desc, part desc`,
+  ],
 ])(
   "SQLite uses %s for %s, and does not walk the shop's ledger",
   async (index, filter) => {
     const database = openSqlite(':memory:');
     await migrate(database);
     const {rows} = await sql
-      .raw(
-        `explain query plan select * from movements where shop = 1 and ${filter} order by at desc, seq desc, part desc limit 9`,
-      )
+      .raw(`explain query plan select * from ${filter} limit 9`)
       .execute(database.db);
     await database.close();
     expect(rows.map(row => row.detail)).toEqual([

@@ -179,7 +179,7 @@ describe('deliveries', () => {
 });
 
 describe('items and manual movements', () => {
-  test('opening stock books no expense, and earlier sales write nothing off in either order', async () => {
+  test('opening stock books no expense, and settles earlier sales in either order', async () => {
     const s = await stockedShop(server);
     await s.use(100, '2026-07-14T10:00:00Z');
     const {id} = await s.move(1000, 'opening', {unitCost: 0.2});
@@ -190,7 +190,9 @@ describe('items and manual movements', () => {
       avgCost: 0.2,
       canOpen: false,
     });
-    expect((await s.movements()).map(m => m.qty)).toEqual([-10, 1000]);
+    expect((await s.movements()).map(m => m.qty)).toEqual([
+      -10, 1000, 150, -50, -100,
+    ]);
     expect(await s.expenses()).toBe(0);
     await expect(s.move(5, 'opening', {unitCost: 1})).rejects.toThrow(
       'has_history',

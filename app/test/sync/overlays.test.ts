@@ -4,9 +4,10 @@ import {DAY, delivery, engineForTests, expense, TODAY} from '../support/engine';
 const world = engineForTests();
 const WEEK = {from: '2026-07-13', to: '2026-07-19'};
 
-/** Fields that only the server can know. */
-const SERVER_ONLY = [
+/** Fields that only one side has. */
+const ONE_SIDED = [
   'waiting',
+  'estimated',
   'version',
   'createdAt',
   'editableUntil',
@@ -17,7 +18,7 @@ const SERVER_ONLY = [
 const comparable = (value, without = []) =>
   JSON.parse(
     JSON.stringify(value, (name, field) =>
-      [...SERVER_ONLY, ...without].includes(name) ? undefined : field,
+      [...ONE_SIDED, ...without].includes(name) ? undefined : field,
     ),
   );
 

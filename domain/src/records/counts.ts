@@ -16,14 +16,21 @@ const countedLine = z.object({
   /** Null takes the count back. */
   counted: level.nullable(),
   unit: typedUnit,
+  /** Now, if left out. To mend a figure, send the time that the line has. */
   countedAt: instant.nullish(),
 });
 export type CountLineInput = z.infer<typeof countedLine>;
 
-const lines = z
-  .array(countedLine)
-  .max(LIMITS.countLines)
-  .superRefine(distinct(l => l.itemId, 'itemId', 'This item is listed twice'));
+const linesOf = <Line extends z.ZodType<{itemId: string}>>(
+  line: Line,
+): z.ZodArray<Line> =>
+  z
+    .array(line)
+    .max(LIMITS.countLines)
+    .superRefine(
+      distinct(l => l.itemId, 'itemId', 'This item is listed twice'),
+    );
+const lines = linesOf(countedLine);
 
 export const countInput = z.object({
   id: uuid,
@@ -32,6 +39,10 @@ export const countInput = z.object({
 });
 export const countPatch = z.object({version, lines});
 export const countFinish = z.object({version, lines: lines.optional()});
+export const countCorrection = z.object({
+  version,
+  lines: linesOf(countedLine.omit({countedAt: true})),
+});
 
 export const countLineSchema = z.object({
   itemId: anyId,

@@ -18,6 +18,9 @@ import {
 } from './fields';
 import {correctedCount, packSchema} from './stock';
 
+/** The figure that was typed, which the app keeps when the quantity is corrected. */
+const pricedBy = z.enum(['unitCost', 'total']).optional();
+
 export const deliveryLineInput = z
   .object({
     itemId: anyId,
@@ -26,6 +29,7 @@ export const deliveryLineInput = z
     unit: typedUnit,
     unitCost: unitCost.optional(),
     total: amount.optional(),
+    pricedBy,
     /** The pack or measure that the invoice counts in. */
     pack: packSchema.nullish(),
   })
@@ -56,6 +60,7 @@ const deliveryLine = z.object({
   qty: z.number(),
   unitCost: z.number(),
   total: z.number(),
+  pricedBy,
   pack: packSchema.nullable(),
 });
 export type DeliveryLine = z.infer<typeof deliveryLine>;
@@ -92,7 +97,7 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 export const purchasingSchema = z.object({
   /** Each supplier's latest delivery, newest first. */
   lastDeliveries: z.array(deliverySchema),
-  /** Each item's latest purchase. */
+  /** Each item's latest purchase that was paid for. */
   lastPurchases: z.array(purchaseSchema),
 });
 export type Purchasing = z.infer<typeof purchasingSchema>;

@@ -33,6 +33,8 @@ export const stockReportSchema = stockValues.extend({
       closingQty: figure,
     }),
   ),
+  /** Never sent by the server. The app sets it where a waiting edit makes the values estimates. */
+  estimated: z.boolean().optional(),
   productsWithoutRecipe: z.array(
     z.object({productId: anyId, name: z.string(), qty: figure, sales: figure}),
   ),

@@ -2,10 +2,11 @@ import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {
   COST_CORRECTION,
+  MOVE_TYPES,
   MOVEMENT_KINDS,
   OPENING,
   WASTE_REASONS,
-} from '../stock/ledger';
+} from '../books/moves';
 import {nameKey} from '../text';
 import {
   anyId,
@@ -47,6 +48,26 @@ export const stockItemPatch = itemFields
   .extend({archived: z.boolean()})
   .partial()
   .extend({version});
+
+const openingStock = z.object({
+  /** The id of its movement. */
+  id: anyId,
+  at: instant,
+  qty: z.number(),
+  unitCost: z.number().nullable(),
+  undone: z.boolean(),
+});
+export type OpeningStock = z.infer<typeof openingStock>;
+export const openingCorrection = z.object({
+  version,
+  qty: level,
+  /** Left out, the cost stays as it was. */
+  unitCost: unitCost.optional(),
+  /** The id for the movement that takes the old one's place. */
+  movementId: uuid.optional(),
+  currency: typedCurrency,
+});
+
 export const stockItemSchema = shopRecord.extend({
   ...itemFields.shape,
   balance: z.number(),
@@ -55,11 +76,16 @@ export const stockItemSchema = shopRecord.extend({
   value: z.number(),
   low: z.boolean(),
   archived: z.boolean(),
-  /** Once true, the unit is fixed. */
+  /** Whether a movement stands, which fixes the unit. */
   hasMovements: z.boolean(),
   /** False once the item has opening stock, a delivery or a count. */
   canOpen: z.boolean(),
+  lastMovedAt: instant.nullable(),
   lastCountedAt: instant.nullable(),
+  /** The opening stock that was entered last. */
+  opening: openingStock.nullable(),
+  /** Never sent by the server. The app sets it where a waiting edit makes the cost an estimate. */
+  estimated: z.boolean().optional(),
 });
 export type StockItem = z.infer<typeof stockItemSchema>;
 
@@ -104,6 +130,8 @@ export type ManualMovementInput = z.infer<typeof manualMovementInput>;
 export const movementSchema = shopRecord.extend({
   itemId: anyId,
   kind: z.enum(MOVEMENT_KINDS),
+  /** Finer than `kind`: it tells apart what `kind`, `reason` and the sign do together. */
+  type: z.enum(MOVE_TYPES),
   qty: z.number(),
   /** The delivery, order or count behind it. */
   refId: anyId.nullable(),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  countCorrection,
   countFinish,
   countInput,
   countPatch,
@@ -56,6 +57,15 @@ export const countRoutes = defineRoutes({
     topics: ['counts', 'stock'],
     edit: {does: 'act', record: 'count', names},
     body: countFinish,
+    response: countSchema,
+  },
+  correctCount: {
+    method: 'POST',
+    path: `${SHOP}/inventory-sessions/:id/corrections`,
+    summary: 'Mend lines of a finished count; each keeps its time',
+    topics: ['counts', 'stock'],
+    edit: {does: 'act', record: 'count', names},
+    body: countCorrection,
     response: countSchema,
   },
   discardCount: {

@@ -12,7 +12,7 @@ export const reportRoutes = defineRoutes({
     method: 'GET',
     path: `${SHOP}/dashboard`,
     summary: 'The figures of today',
-    topics: ['money', 'stock', 'shifts', 'feedback', 'staff', 'shop'],
+    topics: ['money', 'stock', 'shifts', 'feedback', 'staff', 'shop', 'feed'],
     response: dashboardSchema,
   },
   getFinanceReport: {

@@ -12,11 +12,12 @@ import {
   balanceHistory,
   manualMovementInput,
   movementSchema,
+  openingCorrection,
   stockItemInput,
   stockItemPatch,
   stockItemSchema,
 } from '../records/stock';
-import {MOVEMENT_KINDS} from '../stock/ledger';
+import {MOVEMENT_KINDS} from '../books/moves';
 import {defineRoutes, SHOP} from './define';
 
 const names = {item: ['itemId']};
@@ -54,6 +55,15 @@ export const stockRoutes = defineRoutes({
     topics: ['stock'],
     edit: {does: 'patch', record: 'item'},
     body: stockItemPatch,
+    response: stockItemSchema,
+  },
+  correctOpening: {
+    method: 'POST',
+    path: `${SHOP}/stock-items/:id/opening`,
+    summary: 'Correct the opening stock of an item, at its original time',
+    topics: ['stock', 'counts'],
+    edit: {does: 'act', record: 'item', names: {movement: ['opening.id']}},
+    body: openingCorrection,
     response: stockItemSchema,
   },
   getBalanceHistory: {

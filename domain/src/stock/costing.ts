@@ -1,4 +1,5 @@
 import {
+  costPerUnit,
   divideRounded,
   fromMilli,
   fromNano,
@@ -17,21 +18,43 @@ export interface Holding {
 
 export const EMPTY_HOLDING: Holding = {balance: 0, avgCost: 0n};
 
+/** What stock moves at, where that is not the average: a cost for each unit, or a signed value for it all. */
+export type Cost = {unitCost: Nano} | {value: Nano};
+
 /**
- * Moves stock. With a `unitCost`, goods come in at that cost and change the
- * average; a `unitCost` with no quantity sets it. Anything else moves at the average.
+ * Moves stock in or out. Goods that come into an empty or negative balance bring their own cost, and a
+ * unit cost with no quantity sets the average. Where no stock or a negative value would be left, it stands.
  */
 export function moveStock(
   {balance, avgCost}: Holding,
   qty: Milli,
-  unitCost: Nano | null,
+  cost?: Cost,
 ): Holding {
   const after = balance + qty;
-  if (unitCost === null) return {balance: after, avgCost};
-  if (balance <= 0 || qty === 0) return {balance: after, avgCost: unitCost};
-  const worth = BigInt(balance) * avgCost + BigInt(qty) * unitCost;
-  return {balance: after, avgCost: divideRounded(worth, BigInt(after))};
+  if (!cost) return {balance: after, avgCost};
+  const restocks = balance <= 0 && qty > 0;
+  if ('unitCost' in cost ? balance <= 0 || qty === 0 : restocks) {
+    const own =
+      'unitCost' in cost ? cost.unitCost : costPerUnit(cost.value, qty);
+    return {balance: after, avgCost: own};
+  }
+  const brought =
+    'unitCost' in cost ? BigInt(qty) * cost.unitCost : cost.value * 1000n;
+  const worth = BigInt(balance) * avgCost + brought;
+  const stands = after <= 0 || worth < 0n;
+  return {
+    balance: after,
+    avgCost: stands ? avgCost : divideRounded(worth, BigInt(after)),
+  };
 }
+
+export const holdingOf = (item: {
+  balance: number;
+  avgCost: number;
+}): Holding => ({
+  balance: toMilli(item.balance),
+  avgCost: toNano(item.avgCost),
+});
 
 export interface StockFigures {
   balance: number;
@@ -49,20 +72,6 @@ export const stockFigures = (
   value: roundNano(valueAt(balance, avgCost)),
   low: balance < minLevel,
 });
-
-/** A stock item as it stands after one more movement. */
-export function afterMovement<T extends StockFigures & {minLevel: number}>(
-  item: T,
-  qty: number,
-  unitCost?: number | null,
-): T {
-  const holding = moveStock(
-    {balance: toMilli(item.balance), avgCost: toNano(item.avgCost)},
-    toMilli(qty),
-    typeof unitCost === 'number' ? toNano(unitCost) : null,
-  );
-  return {...item, ...stockFigures(holding, toMilli(item.minLevel))};
-}
 
 /** What a quantity is worth at a unit cost, as an amount. */
 export const worthOf = (qty: number, unitCost: number): number =>

@@ -7,7 +7,11 @@ import {
   toNano,
 } from '../numbers/fixed';
 import {HOUR, localDate, startOfLocalDay} from '../periods';
-import type {DeliveryLine, DeliveryLineInput} from '../records/deliveries';
+import type {
+  Delivery,
+  DeliveryLine,
+  DeliveryLineInput,
+} from '../records/deliveries';
 
 export const DELIVERY_EDIT_WINDOW = 24 * HOUR;
 export const DELIVERY_EXPENSE_CATEGORY = 'Stock delivery';
@@ -26,6 +30,8 @@ export function priceLine(line: DeliveryLineInput): DeliveryLine {
     qty: line.qty,
     unitCost: fromNano(unitCost),
     total,
+    pricedBy:
+      line.pricedBy ?? (line.total === undefined ? 'unitCost' : 'total'),
     pack: line.pack ?? null,
   };
 }
@@ -44,3 +50,11 @@ export const defaultReceivedAt = (
 
 export const canEditDelivery = (createdAt: number, now: number): boolean =>
   now - createdAt <= DELIVERY_EDIT_WINDOW;
+
+/** The expense that saving a delivery books. It has the delivery's id, and a free delivery has none. */
+export const expenseFor = ({
+  id,
+  total,
+  date,
+}: Pick<Delivery, 'id' | 'total' | 'date'>): Delivery['expense'] =>
+  total > 0 ? {id, amount: total, date} : null;

@@ -73,3 +73,26 @@ export async function insertRows<T extends keyof Tables>(
     await db.executeQuery(CompiledQuery.raw(text, values));
   }
 }
+
+/** Deletes rows by their key, with one statement that is built once. */
+export async function deleteRows<T extends keyof Tables>(
+  db: Db,
+  table: T,
+  rows: readonly Tables[T][],
+  key: readonly Column<T>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const matches = key.map(name => sql`${sql.ref(name)} = ${0}`);
+  const text =
+    sql`delete from ${sql.table(table)} where ${sql.join(matches, sql` and `)}`.compile(
+      db,
+    ).sql;
+  for (const row of rows) {
+    await db.executeQuery(
+      CompiledQuery.raw(
+        text,
+        key.map(name => row[name]),
+      ),
+    );
+  }
+}

@@ -19,6 +19,9 @@ export interface Ordering<Row> {
 
 const CURSOR_PARTS = {text: field.text(1000), int: z.int()};
 
+export const cursorAfter = (key: unknown[]): string =>
+  Buffer.from(JSON.stringify(key)).toString('base64url');
+
 function readCursor(cursor: string, types: ('text' | 'int')[]): unknown[] {
   try {
     const text = Buffer.from(cursor, 'base64url').toString();
@@ -55,11 +58,7 @@ export async function pageRows<DB, TB extends keyof DB, Row>(
   const last = rows.length > size ? rows[size - 1] : undefined;
   return {
     items: rows.slice(0, size),
-    nextCursor: last
-      ? Buffer.from(JSON.stringify(names.map(name => last[name]))).toString(
-          'base64url',
-        )
-      : null,
+    nextCursor: last ? cursorAfter(names.map(name => last[name])) : null,
   };
 }
 

@@ -1,41 +1,39 @@
 import {
   addTotals,
   EMPTY_HOLDING,
+  foldSales,
+  inLedgerOrder,
   NO_TOTALS,
   replay,
-  totalsByDay,
+  totalsByDate,
 } from '@coffee/domain';
-import type {LedgerEntry, StockTotals} from '@coffee/domain';
-import type {StockItemRow} from '../db/tables';
+import type {LedgerEntry, Placed, StockTotals} from '@coffee/domain';
 import {toTotals} from '../books/ledger/days';
-import {holdingOf, toEntry} from '../books/ledger/entries';
+import {entriesFrom} from '../books/ledger/entries';
+import {heldIn, toMoveRow, toSale} from '../books/ledger/rows';
+import type {StockItemRow} from '../db/tables';
 import type {ShopScope} from '../scope/shop';
-import {compare, inPages} from './rows';
+import {compare, compareTotals, inPages} from './rows';
 import type {Report} from './rows';
 
 const TOTALS = Object.keys(NO_TOTALS) as (keyof StockTotals)[];
 
-/** An item's ledger in runs that never part a count from its corrections. */
-async function* ledgerOf(
+/** An item's moves, with its runs made afresh from the single write-offs. */
+async function movesOf(
   {db}: ShopScope,
   {shop, id}: StockItemRow,
-): AsyncGenerator<LedgerEntry[]> {
+  stored: LedgerEntry[],
+): Promise<Placed[]> {
   const query = db
-    .selectFrom('movements')
+    .selectFrom('writeOffs')
     .selectAll()
     .where('shop', '=', shop)
     .where('itemId', '=', id);
-  let held: LedgerEntry[] = [];
-  for await (const rows of inPages(query, {
-    at: 'int',
-    seq: 'int',
-    part: 'int',
-  })) {
-    const run = [...held, ...rows.map(toEntry)];
-    held = run.splice(run.findIndex(entry => entry.seq === run.at(-1)?.seq));
-    yield run;
+  let moves: Placed[] = stored.filter(entry => entry.type !== 'sale');
+  for await (const rows of inPages(query, {at: 'int', seq: 'int'})) {
+    moves = foldSales([...moves, ...rows.map(toSale)].sort(inLedgerOrder));
   }
-  yield held;
+  return moves;
 }
 
 async function verifyDays(
@@ -66,36 +64,24 @@ async function verifyItem(
   item: StockItemRow,
   report: Report,
 ): Promise<void> {
-  const {name, openingAt: at, openingSeq: seq} = item;
-  const opening = at === null || seq === null ? null : {at, seq};
-  const changes = new Map<string, StockTotals>();
-  let holding = EMPTY_HOLDING;
-  let reversed = 0;
-  for await (const stored of ledgerOf(scope, item)) {
-    const worked = replay(holding, stored, opening);
-    if (worked.entries.length > stored.length) {
-      report(`${name}: the movements do not add up to what was counted`);
-    }
-    stored.forEach((entry, i) => {
-      if (entry.state === 'reversed') reversed += entry.qty;
-      const fields = ['state', 'balance', 'avgCost', 'value'] as const;
-      compare(
-        `${name}, a movement on ${entry.day}`,
-        entry,
-        worked.entries[i],
-        fields,
-        report,
-      );
-    });
-    for (const [day, totals] of totalsByDay(holding, worked.entries)) {
-      changes.set(day, addTotals(changes.get(day) ?? NO_TOTALS, totals));
-    }
-    holding = worked.holding;
-  }
-  if (reversed !== 0)
-    report(`${name}: a reversal does not cancel its movement`);
-  compare(name, holdingOf(item), holding, ['balance', 'avgCost'], report);
-  await verifyDays(scope, item, changes, report);
+  const stored = await entriesFrom(scope, item.id, {at: 0, seq: 0});
+  const {entries, held} = replay(
+    EMPTY_HOLDING,
+    await movesOf(scope, item, stored),
+  );
+  const [has = [], due = []] = [stored, entries].map(side =>
+    side.map(entry => toMoveRow(item.shop, entry)),
+  );
+  compareTotals(
+    row =>
+      `${item.name}, movement ${row.at}-${row.seq}-${row.part} on ${row.date}`,
+    has,
+    due,
+    ['balance', 'qty', 'avgCost', 'value', 'state', 'lastAt', 'lastSeq'],
+    report,
+  );
+  compare(item.name, heldIn(item), held, ['balance', 'avgCost'], report);
+  await verifyDays(scope, item, totalsByDate(EMPTY_HOLDING, entries), report);
 }
 
 /** Replays every item's movements from nothing, against its balance, cost and daily totals. */

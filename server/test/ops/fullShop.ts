@@ -38,6 +38,13 @@ export async function fullShop(server, mark = 'Sample') {
     categoryId: category.id,
     recipe: [{itemId: item.id, qtyPerPortion: 200}],
   });
+  const option = await shop.create('createOption', {
+    group: `${mark} extras`,
+    name: `${mark} foam`,
+    price: 50,
+    productIds: [product.id],
+    add: [{itemId: item.id, qtyPerPortion: 20}],
+  });
   const staff = await shop.create('createStaff', {
     displayName: `${mark} barista`,
   });
@@ -80,6 +87,8 @@ export async function fullShop(server, mark = 'Sample') {
     itemId: item.id,
     categoryId: category.id,
     productId: product.id,
+    productIds: product.id,
+    optionId: option.id,
     staffId: staff.id,
     shiftId: shift.id,
     orderId: order.id,

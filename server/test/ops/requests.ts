@@ -35,6 +35,7 @@ export function plausible(schema, name, shop) {
         .map(([key, field]) => [key, plausible(field, key, shop)]),
     );
   }
+  if (name === 'to' && !schema.format) return shop.ids.productId;
   if (name in known) return known[name];
   if (schema.enum || schema.const) return schema.const ?? schema.enum[0];
   if (schema.format === 'date') return shop.today();

@@ -1,58 +1,49 @@
-import {countedLine, summarizeCount, sumBy} from '@coffee/domain';
+import {countLine, groupBy, heldBefore, summarizeCount} from '@coffee/domain';
 import type {CorrectedCount, CountLine, LedgerEntry} from '@coffee/domain';
 import {findRows, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import type {Rewrite} from './rewrite';
 
-/** A count's line as the ledger has it: the adjustment together with its corrections. */
-export function lineFromLedger(
-  itemId: string,
+/** The lines of one count as some entries of the ledger have them, by item. */
+export const linesInLedger = (
   countId: string,
-  adjustments: readonly LedgerEntry[],
-): CountLine {
-  const parts = adjustments.filter(entry => entry.refId === countId);
-  return countedLine(
-    itemId,
-    {counted: parts[0]?.counted ?? 0, at: parts[0]?.at ?? 0},
-    sumBy(parts, part => part.qty),
-    parts.reduce((sum, part) => sum + part.value, 0n),
+  entries: readonly LedgerEntry[],
+): Map<string, CountLine> =>
+  new Map(
+    entries.flatMap(entry =>
+      entry.type === 'count' &&
+      entry.state === 'live' &&
+      entry.refId === countId
+        ? [[entry.itemId, countLine(entry.itemId, heldBefore(entry), entry)]]
+        : [],
+    ),
   );
-}
 
 /** Brings finished counts into line with a ledger that a late entry has changed. */
 export async function restateCounts(
   scope: ShopScope,
-  rewrites: readonly Rewrite[],
+  written: readonly LedgerEntry[],
 ): Promise<CorrectedCount[]> {
-  const restated = new Map<string, Map<string, CountLine>>();
-  for (const {item, adjustments} of rewrites) {
-    for (const {refId} of adjustments) {
-      if (refId === null) continue;
-      const lines = restated.get(refId) ?? new Map<string, CountLine>();
-      restated.set(
-        refId,
-        lines.set(item.id, lineFromLedger(item.id, refId, adjustments)),
-      );
-    }
-  }
+  const byCount = groupBy(
+    written.filter(entry => entry.type === 'count'),
+    entry => entry.refId,
+  );
   const corrected: CorrectedCount[] = [];
-  for (const count of (
-    await findRows(scope, 'counts', restated.keys())
-  ).values()) {
+  for (const [countId, count] of await findRows(
+    scope,
+    'counts',
+    byCount.keys(),
+  )) {
     if (count.status !== 'completed') continue;
+    const restated = linesInLedger(countId, byCount.get(countId) ?? []);
     const known = corrected.length;
     const lines = (JSON.parse(count.lines) as CountLine[]).map(line => {
-      const next = restated.get(count.id)?.get(line.itemId) ?? line;
-      if (next.countedAt && next.difference !== line.difference) {
-        corrected.push({
-          itemId: line.itemId,
-          countId: count.id,
-          countedAt: next.countedAt,
-        });
-      }
+      const next = restated.get(line.itemId) ?? line;
+      const {itemId, countedAt} = line;
+      if (countedAt && next.expected !== line.expected)
+        corrected.push({itemId, countId, countedAt});
       return next;
     });
-    await updateRow(scope, 'counts', count.id, {
+    await updateRow(scope, 'counts', countId, {
       ...summarizeCount(lines),
       lines: JSON.stringify(lines),
       corrected: corrected.length > known ? 1 : count.corrected,

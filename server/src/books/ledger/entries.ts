@@ -1,124 +1,135 @@
-import {EMPTY_HOLDING} from '@coffee/domain';
-import type {Holding, LedgerEntry} from '@coffee/domain';
+import {
+  EMPTY_HOLDING,
+  endOf,
+  heldBefore,
+  isBefore,
+  isDerived,
+  LIMITS,
+} from '@coffee/domain';
+import type {Holding, LedgerEntry, Move, Position} from '@coffee/domain';
 import {sql} from 'kysely';
-import type {RawBuilder, SqlBool} from 'kysely';
-import type {MovementRow, StockItemRow} from '../../db/tables';
+import type {RawBuilder, SelectQueryBuilder, SqlBool} from 'kysely';
+import {total} from '../../db/expressions';
+import type {MoveRow, StockItemRow, Tables} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
-
-export const holdingOf = (row: {
-  balance: number;
-  avgCost: string;
-}): Holding => ({
-  balance: row.balance,
-  avgCost: BigInt(row.avgCost),
-});
-
-export const toEntry = (row: MovementRow): LedgerEntry => ({
-  at: row.at,
-  seq: row.seq,
-  part: row.part,
-  day: row.day,
-  kind: row.kind,
-  reason: row.reason,
-  refId: row.refId,
-  note: row.note,
-  qty: row.qty,
-  unitCost: row.unitCost === null ? null : BigInt(row.unitCost),
-  counted: row.counted,
-  state: row.state,
-  value: BigInt(row.value),
-  balance: row.balance,
-  avgCost: BigInt(row.avgCost),
-});
-
-export const toMovementRow = (
-  item: StockItemRow,
-  entry: LedgerEntry,
-): MovementRow => ({
-  shop: item.shop,
-  at: entry.at,
-  seq: entry.seq,
-  part: entry.part,
-  itemId: item.id,
-  day: entry.day,
-  kind: entry.kind,
-  reason: entry.reason,
-  refId: entry.refId,
-  note: entry.note,
-  qty: entry.qty,
-  unitCost: entry.unitCost?.toString() ?? null,
-  counted: entry.counted,
-  state: entry.state,
-  value: entry.value.toString(),
-  balance: entry.balance,
-  avgCost: entry.avgCost.toString(),
-});
-
-/** A place in the ledger. */
-export interface Position {
-  at: number;
-  seq: number;
-}
-
-export const isBefore = (a: Position, b: Position): boolean =>
-  (a.at - b.at || a.seq - b.seq) < 0;
+import {heldIn, toEntry, toSale} from './rows';
+import type {Sale} from './rows';
 
 const lies = (
-  relation: '<' | '>' | '>=',
+  relation: '<' | '<=' | '>=',
   {at, seq}: Position,
 ): RawBuilder<SqlBool> => sql`(at, seq) ${sql.raw(relation)} (${at}, ${seq})`;
 
-/** Whether nothing in the item's ledger lies at or after a position. */
+const ledgerOf = (
+  {db, shop}: ShopScope,
+  itemId: string,
+  direction: 'asc' | 'desc',
+): SelectQueryBuilder<Tables, 'moves', MoveRow> =>
+  db
+    .selectFrom('moves')
+    .selectAll()
+    .where('shop', '=', shop.key)
+    .where('itemId', '=', itemId)
+    .orderBy('at', direction)
+    .orderBy('seq', direction)
+    .orderBy('part', direction);
+
+const salesFrom = (
+  {db, shop}: ShopScope,
+  run: LedgerEntry,
+): SelectQueryBuilder<Tables, 'writeOffs', object> =>
+  db
+    .selectFrom('writeOffs')
+    .where('shop', '=', shop.key)
+    .where('itemId', '=', run.itemId)
+    .where(lies('>=', run));
+
+/** Whether nothing stands in the item's ledger at or after a position. */
 export const isAtEnd = (item: StockItemRow, {at}: Position): boolean =>
   item.lastMovedAt === null || item.lastMovedAt < at;
 
+/** The last standing entry that starts before a position. A run of sales may reach past it. */
+export async function entryBefore(
+  scope: ShopScope,
+  itemId: string,
+  position: Position,
+  type?: Move['type'],
+): Promise<LedgerEntry | undefined> {
+  const earlier = ledgerOf(scope, itemId, 'desc')
+    .where(lies('<', position))
+    .where('state', '=', 'live')
+    .limit(1);
+  const row = await (
+    type ? earlier.where('type', '=', type) : earlier
+  ).executeTakeFirst();
+  return row && toEntry(row);
+}
+
+/** An item's entries from a position on, in ledger order. */
+export const entriesFrom = async (
+  scope: ShopScope,
+  itemId: string,
+  from: Position,
+): Promise<LedgerEntry[]> =>
+  (await ledgerOf(scope, itemId, 'asc').where(lies('>=', from)).execute()).map(
+    toEntry,
+  );
+
+/** The single sales that a run stands for. */
+export const salesIn = async (
+  scope: ShopScope,
+  run: LedgerEntry,
+): Promise<Sale[]> =>
+  (
+    await salesFrom(scope, run)
+      .where(lies('<=', endOf(run)))
+      .selectAll()
+      .execute()
+  ).map(toSale);
+
 /** What the books held of an item just before a position. */
 export async function holdingBefore(
-  {db}: ShopScope,
+  scope: ShopScope,
   item: StockItemRow,
   position: Position,
 ): Promise<Holding> {
-  if (isAtEnd(item, position)) return holdingOf(item);
-  const row = await db
-    .selectFrom('movements')
-    .select(['balance', 'avgCost'])
-    .where('shop', '=', item.shop)
-    .where('itemId', '=', item.id)
+  if (isAtEnd(item, position)) return heldIn(item);
+  const entry = await entryBefore(scope, item.id, position);
+  if (!entry || isBefore(endOf(entry), position)) return entry ?? EMPTY_HOLDING;
+  const {sold} = await salesFrom(scope, entry)
     .where(lies('<', position))
-    .where('state', '<>', 'reversed')
-    .orderBy('at', 'desc')
-    .orderBy('seq', 'desc')
-    .orderBy('part', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row ? holdingOf(row) : EMPTY_HOLDING;
+    .select(total('qty').as('sold'))
+    .executeTakeFirstOrThrow();
+  return {balance: heldBefore(entry).balance + sold, avgCost: entry.avgCost};
 }
 
-const STRETCH_LENGTH = 2000;
+/** A document, and a time at which it moved stock. */
+export type Source = Pick<Move, 'refId' | 'at'>;
 
-/** An item's next entries from a position on, in ledger order, and where the rest begin. No entry is parted from its corrections. */
-export async function stretchFrom(
-  {db}: ShopScope,
-  item: StockItemRow,
-  from: Position,
-): Promise<{stored: LedgerEntry[]; rest?: Position}> {
-  if (isAtEnd(item, from)) return {stored: []};
-  const ledger = db
-    .selectFrom('movements')
-    .where('shop', '=', item.shop)
-    .where('itemId', '=', item.id)
-    .orderBy('at')
-    .orderBy('seq')
-    .orderBy('part');
-  const rest = await ledger
-    .select(['at', 'seq'])
-    .where(lies('>', from))
-    .limit(1)
-    .offset(STRETCH_LENGTH)
-    .executeTakeFirst();
-  const stretch = ledger.selectAll().where(lies('>=', from));
-  const rows = await (
-    rest ? stretch.where(lies('<', rest)) : stretch
-  ).execute();
-  return {stored: rows.map(toEntry), rest};
+/** The moves that some documents have standing, in the order entered. */
+export async function standingMoves(
+  {db, shop}: ShopScope,
+  sources: readonly Source[],
+): Promise<(LedgerEntry | Sale)[]> {
+  const refIds = new Set(sources.map(source => source.refId));
+  const times = [...new Set(sources.map(source => source.at))];
+  const moves: (LedgerEntry | Sale)[][] = [];
+  for (let i = 0; i < times.length; i += LIMITS.page) {
+    const then = sql<SqlBool>`shop = ${shop.key} and at in (${sql.join(times.slice(i, i + LIMITS.page))})`;
+    moves.push(
+      (await db.selectFrom('moves').selectAll().where(then).execute()).map(
+        toEntry,
+      ),
+      (await db.selectFrom('writeOffs').selectAll().where(then).execute()).map(
+        toSale,
+      ),
+    );
+  }
+  return moves
+    .flat()
+    .filter(
+      move =>
+        refIds.has(move.refId) && move.state === 'live' && !isDerived(move),
+    )
+    .sort((a, b) => a.seq - b.seq);
 }

@@ -1,163 +1,132 @@
-import {
-  crossesMinimum,
-  formatQuantity,
-  fromMilli,
-  LIMITS,
-  localDate,
-  toMilli,
-} from '@coffee/domain';
-import type {CorrectedCount, LedgerEntry, MovementKind} from '@coffee/domain';
-import {insertRows} from '../../db/bulk';
-import type {MovementRow, StockItemRow} from '../../db/tables';
-import {found, invalid} from '../../errors';
+import {differenceOf, localDate, placeAfter, unadjusted} from '@coffee/domain';
+import type {CorrectedCount, LedgerEntry, Move, Placed} from '@coffee/domain';
+import {deleteRows, insertRows} from '../../db/bulk';
+import type {MoveRow, StockItemRow, WriteOffRow} from '../../db/tables';
+import {found} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {raiseAlert} from '../alerts';
 import {restateCounts} from './counts';
 import {applyDayChanges} from './days';
-import {toEntry, toMovementRow} from './entries';
+import type {DayChanges} from './days';
+import {standingMoves} from './entries';
+import type {Source} from './entries';
+import {alertIfLow, itemAfter, LEDGER_COLUMNS} from './items';
 import {rewriteItem} from './rewrite';
-import type {ItemChange, Rewrite} from './rewrite';
-
-export interface NewMovement extends Partial<
-  Pick<
-    LedgerEntry,
-    'seq' | 'day' | 'reason' | 'note' | 'qty' | 'unitCost' | 'counted' | 'value'
-  >
-> {
-  itemId: string;
-  kind: MovementKind;
-  refId: string;
-  at: number;
-}
+import type {ItemChange} from './rewrite';
+import {toMoveRow, toWriteOffRow} from './rows';
 
 export interface Posting {
-  add?: NewMovement[];
-  reverse?: MovementRow[];
+  moves: readonly Move[];
+  /** The documents whose standing moves give way to these. Only the difference is posted. */
+  replacing?: readonly Source[];
+  /** The place that an item's new move was promised earlier, as a count's line is when it is typed. */
+  places?: ReadonlyMap<string, {seq: number; part?: number}>;
   /** The items concerned, where the caller has just read them. */
-  items?: Map<string, StockItemRow>;
+  items?: ReadonlyMap<string, StockItemRow>;
 }
 
 export interface Posted {
-  /** For each item, the adjustments of the counts that were added or have changed. */
-  adjustments: Map<string, LedgerEntry[]>;
+  /** The entries that are new or have changed. */
+  written: LedgerEntry[];
   correctedCounts: CorrectedCount[];
 }
 
-/** Bounds the memory that revaluing years of movements takes. */
-const MOST_UNWRITTEN = 5000;
-
-const toNewEntry = (
-  {shop, nextSeq}: WriteScope,
-  movement: NewMovement,
-): LedgerEntry => ({
-  at: movement.at,
-  seq: movement.seq ?? nextSeq(),
-  part: 0,
-  day: movement.day ?? localDate(movement.at, shop.timeZone),
-  kind: movement.kind,
-  reason: movement.reason ?? null,
-  refId: movement.refId,
-  note: movement.note ?? null,
-  // A count brings no quantity: the replay works out its adjustment.
-  qty: movement.qty ?? NaN,
-  unitCost: movement.unitCost ?? null,
-  counted: movement.counted ?? null,
-  state: 'live',
-  value: movement.value ?? 0n,
-  balance: 0,
-  avgCost: 0n,
-});
-
-async function alertIfLow(
+/** What a posting changes, by item. A move that replaces another keeps its place in the ledger. */
+async function changesOf(
   scope: WriteScope,
-  before: StockItemRow,
-  {id, name, unit, balance, minLevel, archived}: StockItemRow,
-): Promise<void> {
-  const {shop, now} = scope;
-  if (
-    !shop.lowStockAlerts ||
-    archived ||
-    !crossesMinimum(before.balance, balance, minLevel)
-  )
-    return;
-  const show = (qty: number): string =>
-    formatQuantity(fromMilli(qty), unit, 'en');
-  await raiseAlert(scope, {
-    id: `low:${id}:${localDate(now, shop.timeZone)}`,
-    kind: 'low_stock',
-    title: `${name} is low`,
-    body: `${show(balance)} left at ${shop.name}; the minimum is ${show(minLevel)}.`,
-    refId: id,
-  });
+  {moves, replacing = [], places}: Posting,
+): Promise<Map<string, ItemChange>> {
+  const changes = new Map<string, ItemChange>();
+  function changeOf({itemId}: Move): ItemChange {
+    let change = changes.get(itemId);
+    if (!change) changes.set(itemId, (change = {add: [], remove: []}));
+    return change;
+  }
+  for (const {old, next} of differenceOf(
+    await standingMoves(scope, replacing),
+    moves,
+  )) {
+    if (old) changeOf(old).remove.push(old);
+    if (!next) continue;
+    // A write-off is simply overwritten. Any other move stays in the ledger, reversed.
+    const place = !old
+      ? places?.get(next.itemId)
+      : old.type === 'sale'
+        ? old
+        : placeAfter(old);
+    changeOf(next).add.push({
+      ...unadjusted(next),
+      seq: place?.seq ?? scope.nextSeq(),
+      part: place?.part ?? 0,
+      date: next.date ?? old?.date ?? localDate(next.at, scope.shop.timeZone),
+      state: 'live',
+    });
+  }
+  return changes;
 }
 
 /**
- * The one way in which stock moves. It writes the movements, revalues what follows a
- * late one, keeps counts true, updates balances and daily totals, and raises low-stock alerts.
+ * The one way in which stock moves. It writes the moves, revalues what follows a late
+ * one, keeps counts true, updates balances and daily totals, and raises low-stock alerts.
  */
-export async function postMovements(
+export async function postMoves(
   scope: WriteScope,
-  {add = [], reverse = [], items}: Posting,
+  posting: Posting,
 ): Promise<Posted> {
-  const changes = new Map<string, ItemChange>();
-  const changeOf = (itemId: string): ItemChange => {
-    const change = changes.get(itemId) ?? {add: [], reverse: []};
-    changes.set(itemId, change);
-    return change;
-  };
-  for (const movement of add)
-    changeOf(movement.itemId).add.push(toNewEntry(scope, movement));
-  for (const row of reverse) changeOf(row.itemId).reverse.push(toEntry(row));
-  if (changes.size === 0) return {adjustments: new Map(), correctedCounts: []};
+  const {db, shop} = scope;
+  const changes = await changesOf(scope, posting);
+  if (changes.size === 0) return {written: [], correctedCounts: []};
+  const unread = [...changes.keys()].filter(id => !posting.items?.has(id));
+  const read = await findRows(scope, 'stockItems', unread);
 
-  const before = items ?? (await findRows(scope, 'stockItems', changes.keys()));
-  const rewrites: Rewrite[] = [];
-  const unwritten: MovementRow[] = [];
-  const flush = (): Promise<void> =>
-    insertRows(scope.db, 'movements', unwritten.splice(0), {
-      key: ['shop', 'at', 'seq', 'part'],
-      set: ['state', 'value', 'balance', 'avgCost'],
-    });
-  for (const [itemId, change] of changes) {
-    const item = found(before.get(itemId), 'stock item');
-    const rewrite = await rewriteItem(scope, item, change, async entries => {
-      for (const entry of entries) unwritten.push(toMovementRow(item, entry));
-      if (unwritten.length > MOST_UNWRITTEN) await flush();
-    });
-    if (Math.abs(rewrite.item.balance) > toMilli(LIMITS.balance)) {
-      throw invalid('qty', `The balance of ${item.name} would be too large`);
-    }
-    rewrites.push(rewrite);
-    await alertIfLow(scope, item, rewrite.item);
+  const items: StockItemRow[] = [];
+  const written: LedgerEntry[][] = [];
+  const dropped: LedgerEntry[][] = [];
+  const days = new Map<string, DayChanges>();
+  for (const [id, change] of changes) {
+    const item = found(posting.items?.get(id) ?? read.get(id), 'stock item');
+    const rewrite = await rewriteItem(scope, item, change);
+    const after = await itemAfter(scope, item, change, rewrite.last);
+    await alertIfLow(scope, item, after);
+    items.push(after);
+    written.push(rewrite.written);
+    dropped.push(rewrite.dropped);
+    days.set(id, rewrite.days);
   }
 
-  await flush();
-  await insertRows(
-    scope.db,
-    'stockItems',
-    rewrites.map(({item}) => item),
-    {
-      key: ['shop', 'id'],
-      set: [
-        'balance',
-        'avgCost',
-        'lastMovedAt',
-        'lastCountedAt',
-        'openingAt',
-        'openingSeq',
-        'stockings',
-      ],
-    },
-  );
-  await applyDayChanges(
-    scope,
-    new Map(rewrites.map(({item, days}) => [item.id, days])),
-  );
+  const sales = (side: keyof ItemChange): WriteOffRow[] =>
+    [...changes.values()].flatMap(change =>
+      change[side]
+        .filter((move: Placed) => move.type === 'sale')
+        .map(sale => toWriteOffRow(shop.key, sale)),
+    );
+  const rowsOf = (entries: LedgerEntry[][]): MoveRow[] =>
+    entries.flat().map(entry => toMoveRow(shop.key, entry));
+  const key = ['shop', 'at', 'seq', 'part'] as const;
+  await deleteRows(db, 'writeOffs', sales('remove'), ['shop', 'at', 'seq']);
+  await insertRows(db, 'writeOffs', sales('add'));
+  await deleteRows(db, 'moves', rowsOf(dropped), key);
+  await insertRows(db, 'moves', rowsOf(written), {
+    key,
+    set: [
+      'type',
+      'qty',
+      'counted',
+      'lastAt',
+      'lastSeq',
+      'state',
+      'value',
+      'balance',
+      'avgCost',
+    ],
+  });
+  await insertRows(db, 'stockItems', items, {
+    key: ['shop', 'id'],
+    set: LEDGER_COLUMNS,
+  });
+  await applyDayChanges(scope, days);
   return {
-    adjustments: new Map(
-      rewrites.map(({item, adjustments}) => [item.id, adjustments]),
-    ),
-    correctedCounts: await restateCounts(scope, rewrites),
+    written: written.flat(),
+    correctedCounts: await restateCounts(scope, written.flat()),
   };
 }

@@ -1,159 +1,129 @@
 import {
   addTotals,
+  EMPTY_HOLDING,
+  endOf,
+  foldSales,
+  heldBefore,
   inLedgerOrder,
+  isBefore,
   NO_TOTALS,
-  OPENING,
   replay,
-  totalsByDay,
+  totalsByDate,
 } from '@coffee/domain';
-import type {Holding, LedgerEntry, Opening} from '@coffee/domain';
+import type {Holding, LedgerEntry, Placed, Position} from '@coffee/domain';
 import type {StockItemRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 import type {DayChanges} from './days';
-import {holdingBefore, holdingOf, isBefore, stretchFrom} from './entries';
-import type {Position} from './entries';
+import {entriesFrom, entryBefore, isAtEnd, salesIn} from './entries';
+import {heldIn} from './rows';
 
 export interface ItemChange {
-  add: LedgerEntry[];
-  reverse: LedgerEntry[];
+  add: Placed[];
+  remove: Placed[];
 }
 
+/** How the end of one item's ledger has to change. */
 export interface Rewrite {
-  item: StockItemRow;
-  /** The adjustments, corrections included, of each count that was added or has changed. */
-  adjustments: LedgerEntry[];
+  /** The last entry that stands afterwards. */
+  last: LedgerEntry | undefined;
+  written: LedgerEntry[];
+  dropped: LedgerEntry[];
   days: DayChanges;
 }
 
-const isOpening = (entry: LedgerEntry): boolean =>
-  entry.kind === 'manual' && entry.reason === OPENING;
+const keyOf = ({seq, part}: Position): string => `${seq} ${part}`;
 
-function openingAfter(
+/** The stored entries that a change can affect, the standing one before them, and what was held there. */
+async function tailFrom(
+  scope: ShopScope,
   item: StockItemRow,
-  {add, reverse}: ItemChange,
-): Opening | null {
-  const kept =
-    item.openingAt === null ||
-    item.openingSeq === null ||
-    reverse.some(isOpening)
-      ? null
-      : {at: item.openingAt, seq: item.openingSeq};
-  return add.find(isOpening) ?? kept;
+  first: Placed,
+): Promise<{start: Holding; stored: LedgerEntry[]}> {
+  const atEnd = isAtEnd(item, first);
+  if (atEnd && first.type !== 'sale') return {start: heldIn(item), stored: []};
+  const before = await entryBefore(scope, item.id, first);
+  // The run of sales before the change may grow, or be cut in two.
+  const run = before?.type === 'sale' ? before : undefined;
+  return {
+    start: run ? heldBefore(run) : (before ?? EMPTY_HOLDING),
+    stored: atEnd
+      ? run
+        ? [run]
+        : []
+      : await entriesFrom(scope, item.id, run ?? first),
+  };
 }
 
-function withReversals(
+/** The stored entries with the change made. A run is opened into its sales only where the change falls inside it. */
+async function withChange(
+  scope: ShopScope,
   stored: LedgerEntry[],
-  reverse: LedgerEntry[],
-): LedgerEntry[] {
-  const seqs = new Set(reverse.map(entry => entry.seq));
-  return stored.flatMap(entry => {
-    if (!seqs.has(entry.seq)) return entry;
-    const original: LedgerEntry = {...entry, state: 'reversed'};
-    return [
-      original,
-      {...original, part: 1, qty: -entry.qty, value: -entry.value},
-    ];
-  });
-}
-
-const holdsSame = (a: Holding, b: Holding): boolean =>
-  a.balance === b.balance && a.avgCost === b.avgCost;
-
-/** The entries that are new, or differ from what is stored. Both lists are in ledger order. */
-function differing(
-  entries: LedgerEntry[],
-  stored: LedgerEntry[],
-): LedgerEntry[] {
+  {add, remove}: ItemChange,
+  touched: Placed[],
+): Promise<Placed[]> {
+  const removed = new Set(remove.map(keyOf));
+  const moves: Placed[] = [...add];
   let next = 0;
-  return entries.filter(entry => {
-    const old = stored[next];
-    if (!old || inLedgerOrder(old, entry) !== 0) return true;
-    next++;
-    return (
-      !holdsSame(old, entry) ||
-      old.value !== entry.value ||
-      old.state !== entry.state
-    );
-  });
+  for (const entry of stored) {
+    if (entry.type !== 'sale') {
+      moves.push(
+        removed.has(keyOf(entry)) ? {...entry, state: 'reversed'} : entry,
+      );
+      continue;
+    }
+    let opens = false;
+    for (
+      let move;
+      (move = touched[next]) && !isBefore(endOf(entry), move);
+      next++
+    ) {
+      const joins =
+        move.type === 'sale' &&
+        move.date === entry.date &&
+        !removed.has(keyOf(move));
+      opens ||= !joins && !isBefore(move, entry);
+    }
+    for (const sale of opens ? await salesIn(scope, entry) : [entry]) {
+      if (!removed.has(keyOf(sale))) moves.push(sale);
+    }
+  }
+  return moves.sort(inLedgerOrder);
 }
 
-function mergeDays(days: DayChanges, more: DayChanges, sign: 1 | -1): void {
-  for (const [day, totals] of more)
-    days.set(day, addTotals(days.get(day) ?? NO_TOTALS, totals, sign));
-}
+const isSame = (a: LedgerEntry, b: LedgerEntry): boolean =>
+  a.qty === b.qty &&
+  a.balance === b.balance &&
+  a.avgCost === b.avgCost &&
+  a.value === b.value &&
+  a.state === b.state &&
+  endOf(a).seq === endOf(b).seq;
 
-const isAdjustment = (entry: LedgerEntry): boolean =>
-  entry.kind === 'inventory_adjust';
-const stockingsIn = (entries: LedgerEntry[]): number =>
-  entries.filter(entry => entry.kind === 'delivery' || isAdjustment(entry))
-    .length;
-const latest = (known: number | null, entries: LedgerEntry[]): number | null =>
-  entries.reduce((last, {at}) => Math.max(last ?? at, at), known);
-
-/**
- * Works a change through one item's ledger, a stretch at a time, handing `store` the entries
- * to write. It starts at the earliest change, and stops where the old ledger is right again.
- */
+/** Works a change through one item's ledger, from the first place that it touches. It writes nothing. */
 export async function rewriteItem(
   scope: ShopScope,
   item: StockItemRow,
   change: ItemChange,
-  store: (entries: LedgerEntry[]) => Promise<void>,
 ): Promise<Rewrite> {
-  const touched = [...change.add, ...change.reverse].sort(inLedgerOrder);
-  const opening = openingAfter(item, change);
-  const days: DayChanges = new Map();
-  const adjustments: LedgerEntry[] = [];
-  // Opening stock decides whether every earlier sale counts.
-  let from: Position = (!touched.some(isOpening) && touched[0]) || {
-    at: 0,
-    seq: 0,
-  };
-  let was = await holdingBefore(scope, item, from);
-  let held = was;
-  for (;;) {
-    const {stored, rest} = await stretchFrom(scope, item, from);
-    const added = change.add.filter(
-      entry => !isBefore(entry, from) && (!rest || isBefore(entry, rest)),
-    );
-    const {entries, holding} = replay(
-      held,
-      [...withReversals(stored, change.reverse), ...added].sort(inLedgerOrder),
-      opening,
-    );
-    const dirty = differing(entries, stored);
-    await store(dirty);
-    const recounted = new Set(
-      dirty.filter(isAdjustment).map(entry => entry.seq),
-    );
-    adjustments.push(...entries.filter(entry => recounted.has(entry.seq)));
-    mergeDays(days, totalsByDay(held, entries), 1);
-    mergeDays(days, totalsByDay(was, stored), -1);
-    was = stored.findLast(entry => entry.state === 'live') ?? was;
-    held = holding;
-    if (!rest) break;
-    if (holdsSame(held, was) && touched.every(entry => isBefore(entry, rest))) {
-      held = holdingOf(item);
-      break;
-    }
-    from = rest;
+  const touched = [...change.add, ...change.remove].sort(inLedgerOrder);
+  const first = touched[0] as Placed;
+  const {start, stored} = await tailFrom(scope, item, first);
+  const {entries} = replay(
+    start,
+    foldSales(await withChange(scope, stored, change, touched)),
+  );
+
+  const dropped = new Map(stored.map(entry => [keyOf(entry), entry]));
+  const written = entries.filter(entry => {
+    const old = dropped.get(keyOf(entry));
+    dropped.delete(keyOf(entry));
+    return !old || !isSame(old, entry);
+  });
+  const days = totalsByDate(start, entries);
+  for (const [date, totals] of totalsByDate(start, stored)) {
+    days.set(date, addTotals(days.get(date) ?? NO_TOTALS, totals, -1));
   }
-  return {
-    item: {
-      ...item,
-      balance: held.balance,
-      avgCost: held.avgCost.toString(),
-      lastMovedAt: latest(item.lastMovedAt, change.add),
-      lastCountedAt: latest(
-        item.lastCountedAt,
-        change.add.filter(isAdjustment),
-      ),
-      openingAt: opening?.at ?? null,
-      openingSeq: opening?.seq ?? null,
-      stockings:
-        item.stockings + stockingsIn(change.add) - stockingsIn(change.reverse),
-    },
-    adjustments,
-    days,
-  };
+  const last =
+    entries.findLast(entry => entry.state === 'live') ??
+    (await entryBefore(scope, item.id, stored[0] ?? first));
+  return {last, written, dropped: [...dropped.values()], days};
 }

@@ -3,7 +3,8 @@ import type {Booked, Ingredients, OrderLine, Recipes} from '@coffee/domain';
 import {invalid} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {postMovements} from '../ledger/post';
+import {postMoves} from '../ledger/post';
+import {standingMoves} from '../ledger/entries';
 import {loadRecipes} from './history';
 import {UnrecipedTotals} from './unreciped';
 
@@ -37,19 +38,11 @@ export async function postUse(
     before ? {refId: orderId, at} : [],
   );
   const taken = new Map<string, Ingredients>();
-  const reverse = [];
-  for (const source of replacing) {
-    const sale = {kind: 'sale_writeoff', state: 'live'} as const;
-    const query = scope.db
-      .selectFrom('movements')
-      .selectAll()
-      .where(eb => eb.and({shop: scope.shop.key, ...source, ...sale}));
-    reverse.push(...(await query.execute()));
-  }
-  for (const move of reverse) {
-    const standing = taken.get(move.refId ?? '') ?? new Map();
+  for (const move of await standingMoves(scope, replacing)) {
+    if (move.type !== 'sale') continue;
+    const standing = taken.get(move.refId) ?? new Map();
     addIngredient(standing, move.itemId, -move.qty);
-    taken.set(move.refId ?? '', standing);
+    taken.set(move.refId, standing);
   }
   const uses = sales.map(sale => {
     const standing: Ingredients = taken.get(sale.orderId) ?? new Map();
@@ -68,18 +61,11 @@ export async function postUse(
         items.get(itemId)?.archived === 0 ? due : (standing.get(itemId) ?? 0);
       const qty = -Math.min(due, most);
       return qty < 0
-        ? {
-            kind: 'sale_writeoff' as const,
-            itemId,
-            refId: orderId,
-            at,
-            day: date,
-            qty,
-          }
+        ? {type: 'sale' as const, itemId, refId: orderId, at, date, qty}
         : [];
     }),
   );
-  await postMovements(scope, {add: moves, reverse, items});
+  await postMoves(scope, {moves, replacing, items});
 }
 
 /** Takes sales' ingredients out of stock, and notes what was sold without a recipe. */

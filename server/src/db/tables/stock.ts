@@ -1,9 +1,4 @@
-import type {
-  InventorySession,
-  LedgerEntry,
-  MovementKind,
-  Unit,
-} from '@coffee/domain';
+import type {InventorySession, LedgerEntry, Unit} from '@coffee/domain';
 
 export interface StockItemRow {
   shop: number;
@@ -20,33 +15,41 @@ export interface StockItemRow {
   avgCost: string;
   lastMovedAt: number | null;
   lastCountedAt: number | null;
-  openingAt: number | null;
-  openingSeq: number | null;
+  /** A `StoredOpening`. */
+  opening: string | null;
   /** How many delivery lines and counts stand in its ledger. */
   stockings: number;
 }
 
-/** A `LedgerEntry` of an item. */
-export interface MovementRow {
+/** A `LedgerEntry`. One of type `sale` is a run of write-offs. */
+export interface MoveRow {
   shop: number;
   at: number;
   seq: number;
   part: number;
   itemId: string;
-  day: string;
-  kind: MovementKind;
+  date: string;
+  type: LedgerEntry['type'];
   reason: string | null;
-  /** For a manual movement, its own id. */
-  refId: string | null;
+  refId: string;
   note: string | null;
   qty: number;
   unitCost: string | null;
   counted: number | null;
+  /** Where it ends: a run at its last write-off, and any other entry where it starts. */
+  lastAt: number;
+  lastSeq: number;
   state: LedgerEntry['state'];
   value: string;
   balance: number;
   avgCost: string;
 }
+
+/** What one order took of one item. Its value and balance follow from its run, so a late entry leaves it alone. */
+export type WriteOffRow = Pick<
+  MoveRow,
+  'shop' | 'at' | 'seq' | 'itemId' | 'date' | 'refId' | 'qty'
+>;
 
 /** An item's running totals, from its first movement to the end of a day on which it moved. */
 export interface StockDayRow {
@@ -114,7 +117,8 @@ export interface CountRow {
 
 export interface StockTables {
   stockItems: StockItemRow;
-  movements: MovementRow;
+  moves: MoveRow;
+  writeOffs: WriteOffRow;
   stockDays: StockDayRow;
   deliveries: DeliveryRow;
   purchases: PurchaseRow;

@@ -1,10 +1,4 @@
-import {
-  fromMilli,
-  summarizeCount,
-  toIso,
-  toIsoOrNull,
-  uncountedLine,
-} from '@coffee/domain';
+import {summarizeCount, toIso, toIsoOrNull} from '@coffee/domain';
 import type {BodyOf, CountLine, InventorySession} from '@coffee/domain';
 import {sql} from 'kysely';
 import type {CountRow} from '../../db/tables';
@@ -17,10 +11,7 @@ import {
   updateRow,
 } from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {postMovements} from '../../books/ledger/post';
-import type {NewMovement} from '../../books/ledger/post';
-import {countSheet, draftLinesOf, mergeLines, previewLines} from './draft';
-import {lineFromLedger} from '../../books/ledger/counts';
+import {draftLinesOf, mergeLines, previewLines} from './draft';
 
 export async function toCount(
   scope: ShopScope,
@@ -59,7 +50,7 @@ export const findDraft = ({
     .where('status', '=', sql.lit('draft'))
     .executeTakeFirst();
 
-async function editableDraft(
+export async function editableDraft(
   scope: ShopScope,
   id: string,
   version: number,
@@ -68,7 +59,7 @@ async function editableDraft(
   if (row.status === 'completed') {
     throw new Refusal(
       'count_finished',
-      'This count has been finished and cannot be changed.',
+      'This count has been finished. Correct its lines instead.',
       {
         current: await toCount(scope, row),
       },
@@ -104,7 +95,7 @@ export async function startCount(
     ...summarizeCount([]),
     corrected: 0,
     version: 1,
-    lines: JSON.stringify(await mergeLines(scope, [], input.lines ?? [])),
+    lines: JSON.stringify(mergeLines(scope, [], input.lines ?? [])),
   };
   await scope.db.insertInto('counts').values(row).execute();
   return toCount(scope, row);
@@ -116,7 +107,7 @@ export async function updateCount(
   {version, lines}: BodyOf<'updateCount'>,
 ): Promise<InventorySession> {
   const draft = await editableDraft(scope, id, version);
-  const merged = await mergeLines(scope, draftLinesOf(draft), lines);
+  const merged = mergeLines(scope, draftLinesOf(draft), lines);
   return toCount(
     scope,
     await updateRow(scope, 'counts', id, {
@@ -124,38 +115,6 @@ export async function updateCount(
       version: version + 1,
     }),
   );
-}
-
-export async function finishCount(
-  scope: WriteScope,
-  id: string,
-  {version, lines: last = []}: BodyOf<'finishCount'>,
-): Promise<InventorySession> {
-  const draft = await editableDraft(scope, id, version);
-  const counted = await mergeLines(scope, draftLinesOf(draft), last);
-  const sheet = await countSheet(scope, counted);
-  const {adjustments} = await postMovements(scope, {
-    add: counted.map((line): NewMovement => ({
-      ...line,
-      kind: 'inventory_adjust',
-      refId: id,
-    })),
-    items: new Map(sheet.map(({item}) => [item.id, item])),
-  });
-  const lines = sheet.map(({item}) => {
-    const ledger = adjustments.get(item.id);
-    return ledger
-      ? lineFromLedger(item.id, id, ledger)
-      : uncountedLine(item.id, fromMilli(item.balance));
-  });
-  const row = await updateRow(scope, 'counts', id, {
-    ...summarizeCount(lines),
-    status: 'completed',
-    finishedAt: scope.now,
-    lines: JSON.stringify(lines),
-    version: version + 1,
-  });
-  return toCount(scope, row);
 }
 
 export async function discardCount(

@@ -1,14 +1,9 @@
-import {
-  countedLine,
-  fromMilli,
-  toMilli,
-  uncountedLine,
-  valueAt,
-} from '@coffee/domain';
+import {countLine, toMilli} from '@coffee/domain';
 import type {CountLine, CountLineInput} from '@coffee/domain';
 import type {CountRow, StockItemRow} from '../../db/tables';
 import {happenedAt} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
+import {heldIn} from '../../books/ledger/rows';
 import {holdingBefore} from '../../books/ledger/entries';
 
 /** What was typed for an item. `at` and `seq` hold its place in the ledger until the finish. */
@@ -22,12 +17,12 @@ export interface DraftLine {
 export const draftLinesOf = (row: CountRow): DraftLine[] =>
   JSON.parse(row.lines) as DraftLine[];
 
-/** The same figure sent again keeps the time at which it was first counted. */
-export async function mergeLines(
+/** The same figure sent again keeps the time at which it was first counted, and a mended one its place. */
+export function mergeLines(
   scope: WriteScope,
   known: DraftLine[],
   input: readonly CountLineInput[],
-): Promise<DraftLine[]> {
+): DraftLine[] {
   const lines = new Map(known.map(line => [line.itemId, line]));
   input.forEach(({itemId, counted: typed, countedAt}, index) => {
     if (typed === null) return void lines.delete(itemId);
@@ -35,7 +30,8 @@ export async function mergeLines(
     const at = happenedAt(scope, `lines.${index}.countedAt`, countedAt);
     const old = lines.get(itemId);
     if (old?.counted === counted && (!countedAt || at === old.at)) return;
-    lines.set(itemId, {itemId, counted, at, seq: scope.nextSeq()});
+    const seq = countedAt && at === old?.at ? old.seq : scope.nextSeq();
+    lines.set(itemId, {itemId, counted, at, seq});
   });
   return [...lines.values()];
 }
@@ -70,15 +66,8 @@ export async function previewLines(
 ): Promise<CountLine[]> {
   const lines: CountLine[] = [];
   for (const {item, line} of await countSheet(scope, draft)) {
-    if (line) {
-      const {balance, avgCost} = await holdingBefore(scope, item, line);
-      const difference = line.counted - balance;
-      lines.push(
-        countedLine(item.id, line, difference, valueAt(difference, avgCost)),
-      );
-    } else {
-      lines.push(uncountedLine(item.id, fromMilli(item.balance)));
-    }
+    const held = line ? await holdingBefore(scope, item, line) : heldIn(item);
+    lines.push(countLine(item.id, held, line));
   }
   return lines;
 }

@@ -2,13 +2,8 @@ import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
-import {
-  discardCount,
-  finishCount,
-  startCount,
-  toCount,
-  updateCount,
-} from './counts';
+import {correctCount, finishCount} from './adjust';
+import {discardCount, startCount, toCount, updateCount} from './counts';
 import {listCounts, recentCounts} from './queries';
 
 export const countHandlers = {
@@ -25,6 +20,8 @@ export const countHandlers = {
     writeShop(call, scope => updateCount(scope, call.params.id, call.body)),
   finishCount: call =>
     writeShop(call, scope => finishCount(scope, call.params.id, call.body)),
+  correctCount: call =>
+    writeShop(call, scope => correctCount(scope, call.params.id, call.body)),
   discardCount: call =>
     writeShop(call, scope =>
       discardCount(scope, call.params.id, call.query.version),

@@ -2,6 +2,7 @@ import {
   dateProblem,
   defaultReceivedAt,
   deliveryTotal,
+  expenseFor,
   localDate,
   nameKey,
   priceLine,
@@ -9,8 +10,9 @@ import {
   totalProblem,
 } from '@coffee/domain';
 import type {BodyOf, Delivery, DeliveryInput} from '@coffee/domain';
+import {postDocument} from '../../books/documents';
 import type {DeliveryRow} from '../../db/tables';
-import {checkVersion, invalid, Refusal} from '../../errors';
+import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {
   checkPrice,
   deleteRow,
@@ -20,8 +22,8 @@ import {
 } from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {checkPhoto} from '../photos/photos';
-import {replaceEffects} from './effects';
-import {deliveryRow, toDelivery} from './queries';
+import {recordPurchases} from './purchases';
+import {deliveryRow, deliveryWith, toDelivery} from './queries';
 
 type Contents = Omit<
   DeliveryRow,
@@ -64,6 +66,23 @@ async function checkContents(
   };
 }
 
+type Stored = [row: DeliveryRow, delivery: Delivery];
+
+/** Replaces what a delivery did to stock, prices and money. Either form of it may be absent. */
+async function repost(
+  scope: WriteScope,
+  old: Stored | null,
+  row: DeliveryRow | null,
+): Promise<Delivery> {
+  const delivery = row && deliveryWith(scope, row, expenseFor(row));
+  await recordPurchases(scope, old?.[0] ?? null, row);
+  const {correctedCounts} = await postDocument(scope, {
+    before: old ? {delivery: old[1]} : undefined,
+    after: delivery ? {delivery} : undefined,
+  });
+  return {...found(delivery ?? old?.[1], 'delivery'), correctedCounts};
+}
+
 export async function createDelivery(
   scope: WriteScope,
   input: DeliveryInput,
@@ -82,15 +101,14 @@ export async function createDelivery(
     version: 1,
   };
   await scope.db.insertInto('deliveries').values(row).execute();
-  const correctedCounts = await replaceEffects(scope, null, row);
-  return {...(await toDelivery(scope, row)), correctedCounts};
+  return repost(scope, null, row);
 }
 
 async function loadEditable(
   scope: WriteScope,
   id: string,
   version: number,
-): Promise<[DeliveryRow, Delivery]> {
+): Promise<Stored> {
   const row = await deliveryRow(scope, id);
   const current = await toDelivery(scope, row);
   if (!current.editable) {
@@ -120,8 +138,7 @@ export async function updateDelivery(
     )),
     version: old.version + 1,
   });
-  const correctedCounts = await replaceEffects(scope, old, row);
-  return {...(await toDelivery(scope, row)), correctedCounts};
+  return repost(scope, [old, current], row);
 }
 
 export async function deleteDelivery(
@@ -129,7 +146,7 @@ export async function deleteDelivery(
   id: string,
   version: number,
 ): Promise<Delivery> {
-  const [old, current] = await loadEditable(scope, id, version);
+  const old = await loadEditable(scope, id, version);
   await deleteRow(scope, 'deliveries', id);
-  return {...current, correctedCounts: await replaceEffects(scope, old, null)};
+  return repost(scope, old, null);
 }

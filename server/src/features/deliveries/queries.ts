@@ -29,6 +29,32 @@ import {getStockItem} from '../stock/items';
 export const linesOf = (row: DeliveryRow): DeliveryLine[] =>
   JSON.parse(row.lines) as DeliveryLine[];
 
+export const deliveryWith = (
+  scope: ShopScope,
+  row: DeliveryRow,
+  expense: Delivery['expense'],
+): Delivery => ({
+  id: row.id,
+  shopId: scope.shop.id,
+  version: row.version,
+  supplier: row.supplier,
+  date: row.date,
+  receivedAt: toIso(row.receivedAt),
+  lines: linesOf(row),
+  otherCharges: row.otherCharges,
+  total: row.total,
+  photoUrl: row.photoUrl,
+  createdAt: toIso(row.createdAt),
+  editableUntil: toIso(row.createdAt + DELIVERY_EDIT_WINDOW),
+  editable: canEditDelivery(row.createdAt, scope.now),
+  expense: expense
+    ? {id: expense.id, amount: expense.amount, date: expense.date}
+    : null,
+  expenseChanged: expense
+    ? expense.amount !== row.total || expense.date !== row.date
+    : row.total > 0,
+});
+
 async function toDeliveries(
   scope: ShopScope,
   rows: DeliveryRow[],
@@ -38,30 +64,9 @@ async function toDeliveries(
     'transactions',
     rows.map(row => row.id),
   );
-  return rows.map(row => {
-    const expense = expenses.get(row.id);
-    return {
-      id: row.id,
-      shopId: scope.shop.id,
-      version: row.version,
-      supplier: row.supplier,
-      date: row.date,
-      receivedAt: toIso(row.receivedAt),
-      lines: linesOf(row),
-      otherCharges: row.otherCharges,
-      total: row.total,
-      photoUrl: row.photoUrl,
-      createdAt: toIso(row.createdAt),
-      editableUntil: toIso(row.createdAt + DELIVERY_EDIT_WINDOW),
-      editable: canEditDelivery(row.createdAt, scope.now),
-      expense: expense
-        ? {id: expense.id, amount: expense.amount, date: expense.date}
-        : null,
-      expenseChanged: expense
-        ? expense.amount !== row.total || expense.date !== row.date
-        : row.total > 0,
-    };
-  });
+  return rows.map(row =>
+    deliveryWith(scope, row, expenses.get(row.id) ?? null),
+  );
 }
 
 export const toDelivery = async (
@@ -145,6 +150,7 @@ export async function purchasing(scope: ShopScope): Promise<Purchasing> {
     .orderBy('d.seq', 'desc')
     .limit(MOST_SUPPLIERS)
     .execute();
+  // A free line says nothing about the price.
   const purchases = await db
     .selectFrom('stockItems as i')
     .crossJoin('purchases as p')
@@ -153,7 +159,7 @@ export async function purchasing(scope: ShopScope): Promise<Purchasing> {
     .whereRef('p.shop', '=', 'i.shop')
     .where(
       sql<SqlBool>`(p.date, p.seq, p.line) = (select date, seq, line from purchases
-        where shop = i.shop and "itemId" = i.id
+        where shop = i.shop and "itemId" = i.id and total > 0
         order by date desc, seq desc, line desc limit 1)`,
     )
     .execute();

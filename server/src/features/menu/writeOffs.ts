@@ -1,12 +1,17 @@
 import {LIMITS, recipeFor, toMilli} from '@coffee/domain';
-import type {Milli, OrderInput, OrderLine, RecipeLine} from '@coffee/domain';
+import type {
+  Milli,
+  Move,
+  OrderInput,
+  OrderLine,
+  RecipeLine,
+} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import type {UnrecipedDayRow} from '../../db/tables';
 import {invalid} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {postMovements} from '../../books/ledger/post';
-import type {NewMovement} from '../../books/ledger/post';
+import {postMoves} from '../../books/ledger/post';
 import {toProduct} from './products';
 
 export type Recipes = (line: OrderLine) => RecipeLine[];
@@ -72,17 +77,17 @@ export async function writeOff(
     'stockItems',
     sales.flatMap(sale => [...sale.ingredients.keys()]),
   );
-  const add: NewMovement[] = [];
+  const moves: Move[] = [];
   const unreciped = new Map<string, UnrecipedDayRow>();
   for (const {orderId, at, day, lines, ingredients} of sales) {
     for (const [itemId, qty] of ingredients) {
       if (items.get(itemId)?.archived === 0) {
-        add.push({
+        moves.push({
           itemId,
-          kind: 'sale_writeoff',
+          type: 'sale',
           refId: orderId,
           at,
-          day,
+          date: day,
           qty: -qty,
         });
       }
@@ -103,7 +108,7 @@ export async function writeOff(
       unreciped.set(day + productId, row);
     }
   }
-  await postMovements(scope, {add, items});
+  await postMoves(scope, {moves, items});
   await insertRows(scope.db, 'unrecipedDays', [...unreciped.values()], {
     key: ['shop', 'day', 'productId'],
     add: ['qty', 'sales'],

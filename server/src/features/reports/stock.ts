@@ -5,18 +5,13 @@ import {
   localDate,
   NO_TOTALS,
   reportLine,
-  sumBy,
+  sumStockReport,
 } from '@coffee/domain';
-import type {
-  Period,
-  StockReport,
-  StockValues,
-  UsageReport,
-} from '@coffee/domain';
+import type {Period, StockReport, UsageReport} from '@coffee/domain';
 import {total, within} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
 import {totalsAt} from '../../books/ledger/days';
-import {moneyTotals} from './finance';
+import {financeReport} from './finance';
 
 const USAGE_DAYS = 28;
 
@@ -44,9 +39,7 @@ export async function stockReport(
         }
       : [];
   });
-  const sum = (column: keyof StockValues): number =>
-    sumBy(items, item => item[column]);
-  const {sales} = await moneyTotals(scope, period);
+  const {sales} = await financeReport(scope, period);
   const productsWithoutRecipe = await db
     .selectFrom('unrecipedDays')
     .select(eb => [
@@ -62,16 +55,7 @@ export async function stockReport(
     .orderBy('productId')
     .execute();
   return {
-    openingValue: sum('openingValue'),
-    received: sum('received'),
-    used: sum('used'),
-    wasted: sum('wasted'),
-    countVariance: sum('countVariance'),
-    other: sum('other'),
-    closingValue: sum('closingValue'),
-    sales,
-    costShare: sales > 0 ? sum('used') / sales : null,
-    items,
+    ...sumStockReport(items, sales),
     productsWithoutRecipe,
   };
 }

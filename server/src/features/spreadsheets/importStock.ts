@@ -1,15 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import {COST_CORRECTION, LIMITS, nameMatcher, OPENING} from '@coffee/domain';
-import type {ImportedItem, ReplyOf} from '@coffee/domain';
+import {
+  COST_CORRECTION,
+  effectsOf,
+  LIMITS,
+  nameMatcher,
+  OPENING,
+  toIso,
+} from '@coffee/domain';
+import type {ImportedItem, Move, ReplyOf} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import {bit} from '../../db/database';
 import type {StockItemRow} from '../../db/tables';
 import {checkPrice} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-import {postMovements} from '../../books/ledger/post';
-import type {NewMovement} from '../../books/ledger/post';
+import {postMoves} from '../../books/ledger/post';
 import {newItemRow} from '../stock/items';
-import {manualMovement} from '../stock/manual';
 
 export async function itemNames({db, shop}: ShopScope): Promise<string[]> {
   const rows = await db
@@ -25,7 +30,7 @@ async function addItems(
   imported: readonly ImportedItem[],
 ): Promise<void> {
   const items = new Map<string, StockItemRow>();
-  const add: NewMovement[] = [];
+  const moves: Move[] = [];
   for (const {balance = 0, avgCost = 0, archived, ...fields} of imported) {
     const id = randomUUID();
     items.set(id, {
@@ -33,21 +38,21 @@ async function addItems(
       archived: bit(archived ?? false),
     });
     if (balance === 0 && avgCost === 0) continue;
-    add.push(
-      manualMovement(scope, {
-        id: randomUUID(),
-        itemId: id,
-        qty: balance,
-        unitCost: avgCost,
-        reason: balance === 0 ? COST_CORRECTION : OPENING,
-        note: 'Imported',
-      }),
-    );
+    const movement = {
+      id: randomUUID(),
+      itemId: id,
+      qty: balance,
+      unitCost: avgCost,
+      reason: balance === 0 ? COST_CORRECTION : OPENING,
+      note: 'Imported',
+      at: toIso(scope.now),
+    };
+    moves.push(...effectsOf({movement}).moves);
   }
   await insertRows(scope.db, 'stockItems', [...items.values()]);
   // An item that arrives below its minimum has not just run low.
   const shop = {...scope.shop, lowStockAlerts: 0};
-  await postMovements({...scope, shop}, {add, items});
+  await postMoves({...scope, shop}, {moves, items});
 }
 
 /** Adds the rows whose names are new to the shop, so a repeat adds nothing. */

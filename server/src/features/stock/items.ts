@@ -20,16 +20,16 @@ import type {StockItemRow} from '../../db/tables';
 import {checkVersion, found, invalid} from '../../errors';
 import {findRow, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {holdingOf} from '../../books/ledger/entries';
-
-export const canOpen = (row: StockItemRow): boolean =>
-  row.openingAt === null && row.stockings === 0;
+import {itemsInRecipes} from '../../books/recipes/itemsUsed';
+import {openingOf} from '../../books/ledger/items';
+import {heldIn} from '../../books/ledger/rows';
 
 export function toStockItem({shop}: ShopScope, row: StockItemRow): StockItem {
   const {balance, avgCost, value, low} = stockFigures(
-    holdingOf(row),
+    heldIn(row),
     row.minLevel,
   );
+  const opening = openingOf(row);
   return {
     id: row.id,
     shopId: shop.id,
@@ -44,8 +44,16 @@ export function toStockItem({shop}: ShopScope, row: StockItemRow): StockItem {
     low,
     archived: row.archived === 1,
     hasMovements: row.lastMovedAt !== null,
-    canOpen: canOpen(row),
+    canOpen: (opening?.undone ?? true) && row.stockings === 0,
+    lastMovedAt: toIsoOrNull(row.lastMovedAt),
     lastCountedAt: toIsoOrNull(row.lastCountedAt),
+    opening: opening && {
+      id: opening.id,
+      at: opening.at,
+      qty: opening.qty,
+      unitCost: opening.unitCost,
+      undone: opening.undone,
+    },
   };
 }
 
@@ -95,8 +103,7 @@ export const newItemRow = (
   avgCost: '0',
   lastMovedAt: null,
   lastCountedAt: null,
-  openingAt: null,
-  openingSeq: null,
+  opening: null,
   stockings: 0,
 });
 
@@ -120,8 +127,14 @@ export async function updateStockItem(
   const current = await getStockItem(scope, id);
   checkVersion(current, patch.version);
   const next = {...current, ...patch};
-  if (current.hasMovements && next.unit !== current.unit) {
-    throw invalid('unit', 'The unit is fixed once the item has movements');
+  if (next.unit !== current.unit) {
+    if (current.hasMovements)
+      throw invalid('unit', 'The unit is fixed while the item has movements');
+    if ((await itemsInRecipes(scope)).has(id))
+      throw invalid(
+        'unit',
+        'The unit is fixed while a recipe or option uses the item',
+      );
   }
   const {name, sortKey, unit, minLevel, packs} = newItemRow(scope, next);
   const row = await updateRow(scope, 'stockItems', id, {

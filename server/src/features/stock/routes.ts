@@ -1,9 +1,10 @@
-import {eachDay, fromMilli} from '@coffee/domain';
+import {eachDay, fromMilli, toMovement} from '@coffee/domain';
 import type {Period, ReplyOf} from '@coffee/domain';
-import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import type {ShopScope} from '../../scope/shop';
+import {historyPage} from '../../books/ledger/history';
+import {mapPage} from '../../db/paging';
 import {daysFrom} from '../../books/ledger/days';
 import {
   createStockItem,
@@ -11,8 +12,12 @@ import {
   listStockItems,
   updateStockItem,
 } from './items';
-import {createMovement, undoMovement} from './manual';
-import {findMovement, listMovements, toMovement} from './movements';
+import {
+  correctOpening,
+  createMovement,
+  getMovement,
+  undoMovement,
+} from './manual';
 
 async function balanceHistory(
   scope: ShopScope,
@@ -42,15 +47,16 @@ export const stockHandlers = {
     writeShop(call, scope => updateStockItem(scope, call.params.id, call.body)),
   getBalanceHistory: call =>
     readShop(call, scope => balanceHistory(scope, call.params.id, call.query)),
+  correctOpening: call =>
+    writeShop(call, scope => correctOpening(scope, call.params.id, call.body)),
   listMovements: call =>
-    readShop(call, scope => listMovements(scope, call.query)),
-  getMovement: call =>
     readShop(call, async scope =>
-      toMovement(
-        scope,
-        found(await findMovement(scope, call.params.id), 'movement'),
+      mapPage(await historyPage(scope, call.query, 'desc'), entry =>
+        toMovement(scope.shop.id, entry),
       ),
     ),
+  getMovement: call =>
+    readShop(call, scope => getMovement(scope, call.params.id)),
   createMovement: call =>
     writeShop(call, scope => createMovement(scope, call.body)),
   undoMovement: call =>

@@ -56,6 +56,7 @@ export function WasteSheet({item, onUndo, onClose}: Props): ReactElement {
       shopId: item.shopId,
       version: 1,
       kind: 'manual',
+      type: 'waste',
       refId: null,
       at,
       date: format.dateOf(at),

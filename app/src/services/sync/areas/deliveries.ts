@@ -1,9 +1,9 @@
 import {
-  addQuantities,
   defaultReceivedAt,
   inPeriod,
   nameKey,
   toIso,
+  withDeliveries,
   type DeliveriesReport,
   type Delivery,
   type Purchase,
@@ -21,7 +21,7 @@ import {
   versioned,
   type Change,
 } from './collection';
-import {deliveriesOf} from './effects';
+import {deliveriesOf} from './documents';
 
 function changes(edit: Edit): Change<Delivery>[] {
   if (edit.route === 'updateExpense' || edit.route === 'deleteExpense') {
@@ -56,60 +56,17 @@ function latestOfEach<T extends {date: string}>(
   );
 }
 
-/** Changes the row that matches, starting from `fresh` where there is none. */
-function withRow<T>(
-  rows: T[],
-  matches: (row: T) => boolean,
-  fresh: T,
-  to: (row: T) => T,
-): T[] {
-  return rows.some(matches)
-    ? rows.map(row => (matches(row) ? to(row) : row))
-    : [...rows, to(fresh)];
-}
-
 function counted(
   report: DeliveriesReport,
   delivery: Delivery,
   sign: 1 | -1,
-  edit: Edit,
+  {items}: Edit,
 ): DeliveriesReport {
-  const {supplier, date} = delivery;
-  const none = {total: 0, count: 0};
-  const add = <T extends typeof none>(row: T): T => ({
-    ...row,
-    total: row.total + sign * delivery.total,
-    count: row.count + sign,
+  const brought = delivery.lines.map(({itemId, qty, total}) => {
+    const {name = '', unit = 'pcs'} = items[itemId] ?? {};
+    return {itemId, name, unit, qty, total};
   });
-  const items = delivery.lines.reduce((rows, {itemId, qty, total}) => {
-    const {name = '', unit = 'pcs'} = edit.items[itemId] ?? {};
-    return withRow(
-      rows,
-      row => row.itemId === itemId,
-      {itemId, name, unit, qty: 0, total: 0},
-      row => ({
-        ...row,
-        qty: addQuantities(row.qty, sign * qty),
-        total: row.total + sign * total,
-      }),
-    );
-  }, report.items);
-  return {
-    ...add(report),
-    otherCharges: report.otherCharges + sign * delivery.otherCharges,
-    items: items.filter(row => row.qty > 0).sort((a, b) => b.total - a.total),
-    suppliers: withRow(
-      report.suppliers,
-      row => nameKey(row.supplier) === nameKey(supplier),
-      {supplier, ...none},
-      add,
-    )
-      .filter(row => row.count > 0)
-      .sort((a, b) => b.total - a.total),
-    days: withRow(report.days, row => row.date === date, {date, ...none}, add)
-      .filter(row => row.count > 0)
-      .sort((a, b) => ascending(a.date, b.date)),
-  };
+  return withDeliveries(report, [delivery], brought, sign);
 }
 
 /** The time of receipt is the device's: the server would take the time at which the edit arrives. */
@@ -149,7 +106,7 @@ const purchasing: Area = {
           delivery => nameKey(delivery.supplier),
         ),
         lastPurchases: latestOfEach(
-          [...purchasesOf(after), ...lines],
+          [...purchasesOf(after).filter(line => line.total > 0), ...lines],
           purchase => purchase.itemId,
         ),
       };

@@ -1,11 +1,13 @@
 import type {EditRoute} from '../../api/routes';
 import type {Area, EditRules} from '../area';
 import type {Edit} from '../edit';
-import {countAreas} from './counts';
+import {countRules} from './counts';
+import {countAreas} from './countSheets';
 import {deliveryAreas} from './deliveries';
 import {feedbackAreas} from './feedback';
 import {menuAreas} from './menu';
 import {moneyAreas} from './money';
+import {movementAreas} from './movements';
 import {shiftAreas} from './shifts';
 import {stockAreas} from './stock';
 import {stockReportArea} from './stockReport';
@@ -14,9 +16,11 @@ import {teamAreas} from './team';
 export const AREAS: readonly Area[] = [
   ...moneyAreas,
   ...stockAreas,
+  ...movementAreas,
   stockReportArea,
   ...deliveryAreas,
   ...countAreas,
+  countRules,
   ...menuAreas,
   ...teamAreas,
   ...shiftAreas,

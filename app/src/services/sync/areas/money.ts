@@ -1,120 +1,71 @@
 import {
-  averageCheck,
-  daysIn,
+  countBooking,
+  financeReportOf,
   inPeriod,
-  netOf,
-  DELIVERY_EXPENSE_CATEGORY,
-  sumBy,
+  moneyDaysOf,
+  rebooked,
   toIso,
-  type Delivery,
-  type FinanceReport,
-  type Transaction,
 } from '@coffee/domain';
+import type {FinanceReport, Transaction} from '@coffee/domain';
 import type {Area} from '../area';
-import {fieldsOf, type Edit} from '../edit';
+import {editSpecOf, type Edit} from '../edit';
 import {
-  added,
   ascending,
   collection,
   inRange,
-  newRecord,
-  patched,
   removed,
+  versioned,
   type Change,
 } from './collection';
-import {deliveriesOf} from './effects';
-
-const BARE = {
-  type: 'expense',
-  category: null,
-  note: null,
-  photoUrl: null,
-  orderId: null,
-  deliveryId: null,
-  deliveryTotal: null,
-} as const;
-
-const expenseOf = (delivery: Delivery): Transaction => ({
-  ...BARE,
-  id: delivery.id,
-  shopId: delivery.shopId,
-  version: 1,
-  amount: delivery.total,
-  date: delivery.date,
-  category: DELIVERY_EXPENSE_CATEGORY,
-  note: delivery.supplier,
-  photoUrl: delivery.photoUrl,
-  deliveryId: delivery.id,
-  deliveryTotal: delivery.total,
-  createdAt: delivery.createdAt,
-});
+import {differenceMadeBy} from './documents';
 
 function changes(edit: Edit): Change<Transaction>[] {
-  if (edit.route === 'createExpense') {
-    const fresh = {...BARE, ...newRecord(edit), createdAt: toIso(edit.at)};
-    return [added<Transaction>({...fresh, ...fieldsOf(edit)})];
-  }
-  if (edit.route === 'updateExpense') return [patched(edit)];
-  if (edit.route === 'deleteExpense') return [removed(edit.args.id)];
-  const {before, after} = deliveriesOf(edit);
-  if (after?.expense) return [added(expenseOf(after))];
-  return before ? [removed(before.id)] : [];
-}
-
-type Spent = Pick<Transaction, 'amount' | 'date'> | null | undefined;
-
-/** The expense that an edit takes off the books, and the one it puts on. */
-function spending(edit: Edit): [before: Spent, after: Spent] {
-  if (edit.route === 'createExpense') return [null, edit.args];
-  if (edit.route === 'deleteExpense') return [edit.record, null];
-  if (edit.route === 'updateExpense') {
-    return [edit.record, {...edit.record, ...fieldsOf(edit)}];
-  }
-  const {before, after} = deliveriesOf(edit);
-  return [before?.expense, after?.expense];
-}
-
-function reportOf(days: FinanceReport['days']): FinanceReport {
-  const totals = {
-    sales: sumBy(days, day => day.sales),
-    refunds: sumBy(days, day => day.refunds),
-    expenses: sumBy(days, day => day.expenses),
-    orderCount: sumBy(days, day => day.orderCount),
-  };
-  return {
-    ...totals,
-    net: netOf(totals),
-    averageCheck: averageCheck(totals.sales, totals.orderCount),
-    days,
-  };
+  const {before, after} = differenceMadeBy(edit).money;
+  const isOwnEdit = editSpecOf(edit).record === 'expense';
+  const gone = before.filter(old => !after.some(({id}) => id === old.id));
+  const booked = after.map((next): Change<Transaction> => {
+    const old = before.find(({id}) => id === next.id);
+    const fresh = {
+      ...(old ?? next),
+      shopId: edit.shopId,
+      version: 1,
+      orderId: null,
+      deliveryTotal: null,
+      createdAt: toIso(edit.at),
+    };
+    return {
+      id: next.id,
+      seen: edit.route === 'updateExpense' ? edit.record : fresh,
+      to: standing =>
+        isOwnEdit
+          ? versioned(rebooked(standing, undefined, next), edit)
+          : {...rebooked(standing, old, next), deliveryTotal: next.amount},
+    };
+  });
+  return [...gone.map(({id}) => removed<Transaction>(id)), ...booked];
 }
 
 const totals: Area = {
   overlays: {
-    getFinanceReport(report, edit) {
-      const [before, after] = spending(edit);
-      if (!before && !after) return report;
-      const days = report.days.map(day => {
-        const on = (spent: Spent): number =>
-          spent?.date === day.date ? spent.amount : 0;
-        const expenses = day.expenses - on(before) + on(after);
-        return expenses === day.expenses
-          ? day
-          : {...day, expenses, net: netOf({...day, expenses})};
-      });
-      const same = days.every((day, index) => day === report.days[index]);
-      return same ? report : reportOf(days);
+    getFinanceReport(report, edit, {args}) {
+      const {before, after} = differenceMadeBy(edit).money;
+      if (![...before, ...after].some(({date}) => inPeriod(date, args)))
+        return report;
+      const days = moneyDaysOf(report);
+      for (const old of before) countBooking(days, old, -1);
+      for (const next of after) countBooking(days, next, 1);
+      return financeReportOf(days, args);
     },
   },
   standIns: {
     getFinanceReport: {
       from: 'getFinanceReport',
-      pick({data}, {from, to}) {
-        const period = {from: String(from), to: String(to)};
-        const days = (data as FinanceReport).days.filter(day =>
-          inPeriod(day.date, period),
-        );
-        return days.length === daysIn(period) ? reportOf(days) : undefined;
+      pick({data}, wanted) {
+        const [from, to] = [String(wanted.from), String(wanted.to)];
+        const days = moneyDaysOf(data as FinanceReport);
+        return days.has(from) && days.has(to)
+          ? financeReportOf(days, {from, to})
+          : undefined;
       },
     },
   },

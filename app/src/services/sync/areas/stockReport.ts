@@ -1,80 +1,88 @@
-import {addQuantities, flowOf, localDate} from '@coffee/domain';
-import type {StockReport, StockValues} from '@coffee/domain';
+import {
+  addDays,
+  addQuantities,
+  addTotals,
+  eachDay,
+  fromMilli,
+  holdingOf,
+  NO_TOTALS,
+  reportLine,
+  sumStockReport,
+  totalsBehind,
+  totalsByDate,
+} from '@coffee/domain';
+import type {StockTotals} from '@coffee/domain';
 import type {Area} from '../area';
-import type {Edit} from '../edit';
-import {isBefore, movesOf, valueOf, type Move} from './effects';
+import {ledgersAfter, type Projected} from './ledger';
 
-type Line = StockReport['items'][number];
-
-const NO_FIGURES = {
-  openingValue: 0,
-  received: 0,
-  used: 0,
-  wasted: 0,
-  countVariance: 0,
-  other: 0,
-  closingValue: 0,
-  openingQty: 0,
-  receivedQty: 0,
-  usedQty: 0,
-  wastedQty: 0,
-  countVarianceQty: 0,
-  closingQty: 0,
-};
-type Column = [
-  value: keyof StockValues,
-  qty: keyof typeof NO_FIGURES | null,
-  sign: number,
-];
-
-const COLUMNS: Record<string, Column> = {
-  opening: ['openingValue', 'openingQty', 1],
-  received: ['received', 'receivedQty', 1],
-  used: ['used', 'usedQty', -1],
-  wasted: ['wasted', 'wastedQty', -1],
-  variance: ['countVariance', 'countVarianceQty', 1],
-  other: ['other', null, 1],
-  closing: ['closingValue', 'closingQty', 1],
-};
-
-/** An edit's movements, each followed by the adjustment that keeps a later count true. */
-const entriesOf = (edit: Edit): Move[] =>
-  movesOf(edit).flatMap(move => {
-    const at = edit.items[move.itemId]?.lastCountedAt ?? '';
-    const total = valueOf(move, edit);
-    if (!isBefore(move, at)) return {...move, total};
-    const {itemId} = move;
-    const kind = 'inventory_adjust';
-    return [
-      {...move, total},
-      {itemId, kind, qty: -move.qty, total: -total, at},
-    ];
-  });
+/** What the edits add to an item's running totals by the end of a date. */
+function addedBy({
+  base,
+  late,
+  recent,
+}: Projected): (date: string) => StockTotals {
+  // A reversal counts here, since the cached totals still hold what it reverses.
+  const entries = [...late, ...recent].map(entry => ({
+    ...entry,
+    state: 'live' as const,
+  }));
+  const days = [...totalsByDate(holdingOf(base), entries)];
+  return until =>
+    days.reduce(
+      (sum, [date, totals]) => (date <= until ? addTotals(sum, totals) : sum),
+      NO_TOTALS,
+    );
+}
 
 export const stockReportArea: Area = {
-  overlays: {
-    getStockReport: (start, edit, {args, shop}) =>
-      entriesOf(edit).reduce((report, move) => {
-        const {itemId, kind, qty, total = 0} = move;
-        const item = edit.items[itemId];
-        const date = localDate(Date.parse(move.at), shop.timeZone);
-        if (!item || date > args.to) return report;
-        const flow = flowOf({kind, qty: move.isReversal ? -qty : qty});
-        const first = date < args.from ? 'opening' : (flow ?? 'other');
-        const old = report.items.find(line => line.itemId === itemId);
-        const {name, unit} = item;
-        const line: Line = {...NO_FIGURES, itemId, name, unit, ...old};
-        const next = {...report};
-        for (const column of [first, 'closing']) {
-          const [valueKey, qtyKey, sign] = COLUMNS[column] as Column;
-          next[valueKey] += sign * total;
-          line[valueKey] += sign * total;
-          if (qtyKey) line[qtyKey] = addQuantities(line[qtyKey], sign * qty);
-        }
-        next.items = old
-          ? report.items.map(one => (one === old ? line : one))
-          : [...report.items, line];
-        return next;
-      }, start),
+  projections: {
+    getStockReport(report, edits, {args, shop}) {
+      const ledgers = ledgersAfter(edits, shop);
+      const lines = new Map(report.items.map(line => [line.itemId, line]));
+      const changed: Projected[] = [];
+      for (const [itemId, ledger] of ledgers) {
+        const added = addedBy(ledger);
+        if (added(args.to) === NO_TOTALS) continue;
+        const {name, unit} = ledger.base;
+        const [opening, closing] = totalsBehind(
+          lines.get(itemId),
+          holdingOf(ledger.base),
+        );
+        const figures = reportLine(
+          addTotals(opening, added(addDays(args.from, -1))),
+          addTotals(closing, added(args.to)),
+        );
+        lines.set(itemId, {
+          itemId,
+          name,
+          unit,
+          ...lines.get(itemId),
+          ...figures,
+        });
+        changed.push(ledger);
+      }
+      if (changed.length === 0) return report;
+      return {
+        ...report,
+        ...sumStockReport([...lines.values()], report.sales),
+        ...(changed.some(ledger => ledger.estimated) && {estimated: true}),
+      };
+    },
+    getBalanceHistory(history, edits, {args, shop}) {
+      const ledger = ledgersAfter(edits, shop).get(args.id);
+      if (!ledger) return history;
+      const added = addedBy(ledger);
+      return {
+        days: history.days.map(({date, balance}) => ({
+          date,
+          balance: addQuantities(balance, fromMilli(added(date).balance)),
+        })),
+      };
+    },
+  },
+  blanks: {
+    getBalanceHistory: period => ({
+      days: eachDay(period).map(date => ({date, balance: 0})),
+    }),
   },
 };

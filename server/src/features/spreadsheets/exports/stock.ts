@@ -1,11 +1,24 @@
-import {DAY, flowOf, instantsOf, packsText, roundNano} from '@coffee/domain';
-import type {Measure, Nano, Period, STOCK_HEADINGS} from '@coffee/domain';
+import {
+  instantsOf,
+  MOVES,
+  packsText,
+  reasonOf,
+  roundNano,
+} from '@coffee/domain';
+import type {
+  LedgerEntry,
+  Measure,
+  Nano,
+  Period,
+  STOCK_HEADINGS,
+} from '@coffee/domain';
 import {mapPage, pageRows} from '../../../db/paging';
-import type {MovementRow, StockItemRow} from '../../../db/tables';
+import type {StockItemRow} from '../../../db/tables';
 import {findRows} from '../../../scope/records';
 import {daysFrom} from '../../../books/ledger/days';
 import {holdingBefore} from '../../../books/ledger/entries';
-import {upTo, yesOrNo} from './table';
+import {historyPage} from '../../../books/ledger/history';
+import {yesOrNo} from './table';
 import type {ExportRequest, ExportTable, Kind, Value} from './table';
 
 const STOCK_COLUMNS: Record<(typeof STOCK_HEADINGS)[number], Kind> = {
@@ -60,29 +73,19 @@ export const stockTable = ({to, decimal}: ExportRequest): ExportTable => ({
  * Rounds movements so that they add up to the stock report, which rounds once for each item
  * and column: what one rounding leaves over goes into the next of its kind.
  */
-function carryingRound(): (row: MovementRow) => number {
+function carryingRound(): (row: LedgerEntry) => number {
   const sums = new Map<string, Nano>();
   return row => {
-    const value = BigInt(row.value);
-    if (row.state === 'reversed') return roundNano(value);
-    const key = row.itemId + flowOf(row);
+    const {value} = row;
+    if (row.state !== 'live') return roundNano(value);
+    const key = row.itemId + MOVES[row.type].column;
     const before = sums.get(key) ?? 0n;
     sums.set(key, before + value);
     return roundNano(before + value) - roundNano(before);
   };
 }
 
-const movedSomething = (row: MovementRow): boolean =>
-  row.state !== 'before_opening' && (row.qty !== 0 || row.counted === null);
-
-function statusOf({state, part}: MovementRow): string | null {
-  if (state !== 'reversed') return null;
-  return part === 0 ? 'reversed' : 'reversal';
-}
-
 export function movementsTable({from, to}: Period): ExportTable {
-  // The instants narrow the search; the stored day decides, as the shop's zone may have changed.
-  const {start, end} = instantsOf({from, to}, 'UTC');
   const stock = new Map<string, StockItemRow>();
   const valueOf = carryingRound();
   return {
@@ -102,35 +105,26 @@ export function movementsTable({from, to}: Period): ExportTable {
       Reference: 'text',
     },
     async page(scope, paging) {
-      const {db, shop} = scope;
-      const page = await pageRows(
-        db
-          .selectFrom('movements')
-          .selectAll()
-          .where('shop', '=', shop.key)
-          .where(upTo('at', start - DAY, end + DAY, paging))
-          .where(eb => eb.between('day', from, to)),
-        paging,
-        {by: {at: 'int', seq: 'int', part: 'int'}, direction: 'asc'},
-      );
-      const items = page.items.filter(movedSomething);
-      const unseen = items.map(row => row.itemId).filter(id => !stock.has(id));
+      const page = await historyPage(scope, {from, to, ...paging}, 'asc');
+      const unseen = page.items
+        .map(row => row.itemId)
+        .filter(id => !stock.has(id));
       for (const [id, item] of await findRows(scope, 'stockItems', unseen))
         stock.set(id, item);
-      return mapPage({...page, items}, row => [
-        row.day,
+      return mapPage(page, row => [
+        row.date,
         row.at,
         stock.get(row.itemId)?.name ?? null,
-        row.kind,
-        row.reason,
+        MOVES[row.type].kind,
+        reasonOf(row),
         row.qty,
         stock.get(row.itemId)?.unit ?? null,
         valueOf(row),
-        shop.currency,
-        row.state === 'reversed' ? null : row.balance,
-        statusOf(row),
-        row.note,
-        row.kind === 'manual' ? null : row.refId,
+        scope.shop.currency,
+        row.state === 'live' ? row.balance : null,
+        row.state === 'live' ? null : row.state,
+        row.note ?? null,
+        MOVES[row.type].kind === 'manual' ? null : row.refId,
       ]);
     },
   };

@@ -1,9 +1,20 @@
-import {fromMilli, roundNano, valueAt} from '../numbers/fixed';
+import {
+  fromMilli,
+  roundNano,
+  sumBy,
+  toMilli,
+  toNano,
+  valueAt,
+} from '../numbers/fixed';
 import type {Milli, Nano} from '../numbers/fixed';
-import type {StockReport} from '../records/reports';
-import type {Holding} from './costing';
-import {flowOf} from './ledger';
-import type {LedgerEntry, StockFlow} from './ledger';
+import type {StockReport, StockValues} from '../records/reports';
+import type {Holding} from '../stock/costing';
+import type {LedgerEntry} from './ledger';
+import {MOVES} from './moves';
+import type {ReportColumn} from './moves';
+
+/** `other` is not summed: it is what the rest leave unexplained. */
+type StockFlow = Exclude<ReportColumn, 'other'>;
 
 /** Sums over some of an item's movements, signed as the movements are. */
 export type StockTotals = {balance: Milli; value: Nano} & Record<
@@ -46,7 +57,7 @@ export function addTotals(
 }
 
 /** What a run of valued entries, which follows `start`, did on each day. */
-export function totalsByDay(
+export function totalsByDate(
   start: Holding,
   entries: readonly LedgerEntry[],
 ): Map<string, StockTotals> {
@@ -54,14 +65,14 @@ export function totalsByDay(
   let worth = valueAt(start.balance, start.avgCost);
   for (const entry of entries) {
     if (entry.state !== 'live') continue;
-    let totals = days.get(entry.day);
-    if (!totals) days.set(entry.day, (totals = {...NO_TOTALS}));
+    let totals = days.get(entry.date);
+    if (!totals) days.set(entry.date, (totals = {...NO_TOTALS}));
     const after = valueAt(entry.balance, entry.avgCost);
     totals.balance += entry.qty;
     totals.value += after - worth;
     worth = after;
-    const flow = flowOf(entry);
-    if (flow) {
+    const flow = MOVES[entry.type].column;
+    if (flow !== 'other') {
       totals[flow] += entry.value;
       totals[`${flow}Qty`] += entry.qty;
     }
@@ -101,5 +112,58 @@ export function reportLine(
     wastedQty: fromMilli(0 - moved.wastedQty),
     countVarianceQty: fromMilli(moved.varianceQty),
     closingQty: fromMilli(closing.balance),
+  };
+}
+
+/**
+ * Running totals that give a line of the report, for a device that has only the line. They are
+ * as rounded as it is, except that a value which matches what is `held` is taken exactly.
+ */
+export function totalsBehind(
+  line: StockReportLine | undefined,
+  held: Holding,
+): [opening: StockTotals, closing: StockTotals] {
+  if (!line) return [NO_TOTALS, NO_TOTALS];
+  const worth = valueAt(held.balance, held.avgCost);
+  const exact = (value: number): Nano =>
+    value === roundNano(worth) ? worth : toNano(value);
+  return [
+    {
+      ...NO_TOTALS,
+      balance: toMilli(line.openingQty),
+      value: exact(line.openingValue),
+    },
+    {
+      balance: toMilli(line.closingQty),
+      value: exact(line.closingValue),
+      receivedQty: toMilli(line.receivedQty),
+      received: toNano(line.received),
+      usedQty: -toMilli(line.usedQty),
+      used: -toNano(line.used),
+      wastedQty: -toMilli(line.wastedQty),
+      wasted: -toNano(line.wasted),
+      varianceQty: toMilli(line.countVarianceQty),
+      variance: toNano(line.countVariance),
+    },
+  ];
+}
+
+export function sumStockReport(
+  items: StockReport['items'],
+  sales: number,
+): Omit<StockReport, 'productsWithoutRecipe'> {
+  const sum = (column: keyof StockValues): number =>
+    sumBy(items, item => item[column]);
+  return {
+    openingValue: sum('openingValue'),
+    received: sum('received'),
+    used: sum('used'),
+    wasted: sum('wasted'),
+    countVariance: sum('countVariance'),
+    other: sum('other'),
+    closingValue: sum('closingValue'),
+    sales,
+    costShare: sales > 0 ? sum('used') / sales : null,
+    items,
   };
 }

@@ -1,0 +1,161 @@
+import {
+  countLine,
+  heldAtCount,
+  holdingOf,
+  recountLine,
+  summarizeCount,
+  toIso,
+} from '@coffee/domain';
+import type {CountLine, InventorySession} from '@coffee/domain';
+import type {Area, Surroundings} from '../area';
+import type {Edit} from '../edit';
+import {
+  added,
+  ascending,
+  collection,
+  newRecord,
+  removed,
+  versioned,
+  type Change,
+} from './collection';
+import {isCountEdit} from './counts';
+import {linesAfter, type CountEdit} from './documents';
+import {ledgersAfter, touchesStock} from './ledger';
+
+const isCounted = (line: CountLine): boolean => line.counted !== null;
+
+/** Moves the totals by what changed, since a listed count may come without its lines. */
+function withLines(
+  count: InventorySession,
+  before: readonly CountLine[],
+  lines: CountLine[],
+): InventorySession {
+  const [old, next] = [summarizeCount(before), summarizeCount(lines)];
+  const listedBare = count.lines.length === 0 && count.itemCount > 0;
+  return {
+    ...count,
+    lines: listedBare ? [] : lines,
+    itemCount: count.itemCount + next.itemCount - old.itemCount,
+    countedCount: count.countedCount + next.countedCount - old.countedCount,
+    variance: count.variance + next.variance - old.variance,
+  };
+}
+
+/** A draft lists every active item, and expects its present balance until it is counted. */
+function withActiveItems(
+  draft: InventorySession,
+  {items}: Surroundings,
+): InventorySession {
+  if (items().size === 0 || draft.lines.length < draft.itemCount) return draft;
+  const counted = new Map(
+    draft.lines.filter(isCounted).map(line => [line.itemId, line]),
+  );
+  const lines = [...items().values()].flatMap(
+    item =>
+      counted.get(item.id) ??
+      (item.archived ? [] : countLine(item.id, holdingOf(item))),
+  );
+  return withLines(draft, draft.lines, lines);
+}
+
+/** A move from before a line was counted changes what that line expected. */
+function withMoves(
+  count: InventorySession,
+  edits: readonly Edit[],
+  around: Surroundings,
+): InventorySession {
+  const isDraft = count.status === 'draft';
+  if (!edits.some(touchesStock) || (!isDraft && count.lines.length === 0))
+    return count;
+  const ledgers = ledgersAfter(edits, around.shop);
+  const lines = count.lines.map(line => {
+    const ledger = line.countedAt !== null && ledgers.get(line.itemId);
+    const next = ledger && recountLine(line, heldAtCount(ledger, count, line));
+    return next && next.expected !== line.expected ? next : line;
+  });
+  const next = lines.every((line, index) => line === count.lines[index])
+    ? count
+    : {...withLines(count, count.lines, lines), corrected: !isDraft};
+  return isDraft ? withActiveItems(next, around) : next;
+}
+
+function edited(
+  count: InventorySession,
+  edit: CountEdit | Edit<'correctCount'>,
+): InventorySession {
+  const before = count.lines.length ? count.lines : (edit.record?.lines ?? []);
+  const next = versioned(
+    withLines(count, before, linesAfter(before, edit)),
+    edit,
+  );
+  return edit.route === 'finishCount'
+    ? {...next, status: 'completed', finishedAt: toIso(edit.at)}
+    : next;
+}
+
+function changes(edit: Edit, around: Surroundings): Change<InventorySession>[] {
+  if (edit.route === 'discardCount') return [removed(edit.args.id)];
+  if (edit.route === 'startCount') {
+    const empty: InventorySession = {
+      ...newRecord(edit),
+      status: 'draft',
+      startedAt: toIso(edit.at),
+      finishedAt: null,
+      lines: [],
+      itemCount: 0,
+      countedCount: 0,
+      variance: 0,
+      corrected: false,
+    };
+    return [added(edited(withActiveItems(empty, around), edit))];
+  }
+  if (!isCountEdit(edit) && edit.route !== 'correctCount') return [];
+  const seen = edit.route === 'finishCount' ? edit.record : undefined;
+  return [{id: edit.args.id, seen, to: count => edited(count, edit)}];
+}
+
+const sheets: Area = {
+  projections: {
+    getCount: withMoves,
+    listCounts(page, edits, around) {
+      const items = page.items.map(count => withMoves(count, edits, around));
+      return items.every((count, index) => count === page.items[index])
+        ? page
+        : {...page, items};
+    },
+  },
+  overlays: {
+    getRecentCounts(recent, edit) {
+      if (!isCountEdit(edit) && edit.route !== 'discardCount') return recent;
+      const countId = edit.args.id;
+      const typed = isCountEdit(edit) && linesAfter([], edit);
+      const touched = typed && new Set(typed.map(line => line.itemId));
+      const kept = recent.lines.filter(
+        line =>
+          line.countId !== countId || (touched && !touched.has(line.itemId)),
+      );
+      const fresh = (typed || []).flatMap(({itemId, countedAt, difference}) =>
+        countedAt === null || difference === null
+          ? []
+          : {itemId, countId, countedAt, difference},
+      );
+      return {lines: [...fresh, ...kept]};
+    },
+  },
+  standIns: {
+    // Any date's answer holds the past week, which is what matters most.
+    getRecentCounts: {from: 'getRecentCounts', pick: ({data}) => data},
+  },
+};
+
+export const countAreas: Area[] = [
+  sheets,
+  collection({
+    list: 'listCounts',
+    get: 'getCount',
+    changes,
+    matches: ({status}, args) => status === (args.status ?? status),
+    order: (a, b) => ascending(b.startedAt, a.startedAt),
+    isWhole: count => count.lines.length >= count.itemCount,
+  }),
+];

@@ -1,0 +1,145 @@
+import {
+  DELIVERY_EDIT_WINDOW,
+  deliveryTotal,
+  differenceOf,
+  effectsOf,
+  expenseFor,
+  holdingOf,
+  mendedLines,
+  OPENING,
+  priceLine,
+  recountLine,
+  toIso,
+} from '@coffee/domain';
+import type {
+  CountLine,
+  Delivery,
+  DocumentChange,
+  MoneyEffect,
+  Swap,
+} from '@coffee/domain';
+import {fieldsOf, type Edit} from '../edit';
+import {newRecord} from './collection';
+
+/** The delivery that an edit takes off the books, and the one it puts on. */
+export function deliveriesOf(edit: Edit): {
+  before?: Delivery;
+  after?: Delivery;
+} {
+  if (edit.route === 'deleteDelivery') return {before: edit.record};
+  if (edit.route !== 'createDelivery' && edit.route !== 'updateDelivery')
+    return {};
+  const merged = {
+    ...newRecord(edit),
+    otherCharges: 0,
+    photoUrl: null,
+    receivedAt: toIso(edit.at),
+    createdAt: toIso(edit.at),
+    editableUntil: toIso(edit.at + DELIVERY_EDIT_WINDOW),
+    editable: true,
+    ...edit.record,
+    ...fieldsOf(edit),
+  } as Delivery;
+  const lines = merged.lines.map(priceLine);
+  const total = deliveryTotal(lines, merged.otherCharges);
+  const expense = expenseFor({...merged, total});
+  return {
+    before: edit.record,
+    after: {...merged, lines, total, expense, expenseChanged: false},
+  };
+}
+
+export type CountEdit = Edit<'startCount' | 'updateCount' | 'finishCount'>;
+
+/** A count's lines with those of an edit merged in, each against the balance seen when it was counted. */
+export function linesAfter(
+  lines: CountLine[],
+  edit: CountEdit | Edit<'correctCount'>,
+): CountLine[] {
+  const avgCostOf = (itemId: string): number =>
+    edit.items[itemId]?.avgCost ?? 0;
+  if (edit.route === 'correctCount')
+    return mendedLines({...edit.record, lines}, edit.args.lines, avgCostOf);
+  const merged = new Map(lines.map(line => [line.itemId, line]));
+  for (const {itemId, counted, countedAt = null} of edit.args.lines ?? []) {
+    const old = merged.get(itemId);
+    const sameMoment = countedAt !== null && old?.countedAt === countedAt;
+    const balance =
+      (sameMoment ? undefined : edit.items[itemId]?.balance) ??
+      old?.expected ??
+      0;
+    const held = holdingOf({balance, avgCost: avgCostOf(itemId)});
+    merged.set(itemId, recountLine({itemId, counted, countedAt}, held));
+  }
+  return [...merged.values()];
+}
+
+/** The document that an edit changes. A new kind of document needs a case here, and no more, to show in the books. */
+function documentOf(edit: Edit): DocumentChange {
+  switch (edit.route) {
+    case 'createExpense':
+      return {after: {expense: edit.args}};
+    case 'updateExpense':
+      return {
+        before: {expense: edit.record},
+        after: {expense: {...edit.record, ...fieldsOf(edit)}},
+      };
+    case 'deleteExpense':
+      return {before: {expense: edit.record}};
+    case 'createMovement':
+      return {after: {movement: {at: toIso(edit.at), ...edit.args}}};
+    case 'undoMovement':
+      return {before: {movement: edit.record}};
+    case 'correctOpening': {
+      const {id: itemId, opening} = edit.record;
+      if (!opening) return {};
+      const old = {...opening, itemId, reason: OPENING};
+      const {
+        movementId: id = edit.key,
+        qty,
+        unitCost = old.unitCost,
+      } = edit.args;
+      return {
+        before: old.undone ? undefined : {movement: old},
+        after: {movement: {...old, id, qty, unitCost}},
+      };
+    }
+    case 'finishCount':
+    case 'correctCount': {
+      const count = edit.record;
+      return {
+        before: edit.route === 'correctCount' ? {count} : undefined,
+        after: {count: {...count, lines: linesAfter(count.lines, edit)}},
+      };
+    }
+    default: {
+      const {before, after} = deliveriesOf(edit);
+      return {
+        before: before && {delivery: before},
+        after: after && {delivery: after},
+      };
+    }
+  }
+}
+
+interface Difference {
+  moves: Swap[];
+  money: {before: MoneyEffect[]; after: MoneyEffect[]};
+}
+
+const known = new WeakMap<Edit, Difference>();
+
+/** What the server will post for an edit. */
+export function differenceMadeBy(edit: Edit): Difference {
+  let difference = known.get(edit);
+  if (!difference) {
+    const {before, after} = documentOf(edit);
+    const [old, next] = [effectsOf(before), effectsOf(after)];
+    difference = {
+      moves: differenceOf(old.moves, next.moves),
+      money: {before: old.money, after: next.money},
+    };
+    known.set(edit, difference);
+  }
+  return difference;
+}
