@@ -69,6 +69,7 @@ test('a comment is kept as typed, and a surname is neither stored nor logged', a
   });
   expect(result).toEqual({
     accepted: 1,
+    warnings: [],
     rejected: [
       {id: 'on-b', code: 'invalid', message: expect.stringContaining('1 to 5')},
     ],

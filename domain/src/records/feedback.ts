@@ -15,7 +15,7 @@ import {
   uuid,
   version,
 } from './fields';
-import {orderSchema} from './orders';
+import {orderSchema, serviceRevision} from './orders';
 import {ratingsSchema} from './ratings';
 
 const STARS = 'Use a whole number from 1 to 5';
@@ -52,7 +52,7 @@ export const feedbackInput = z.object({
     .nullish()
     .describe(`From ${REASONS.join(', ')}. Any other gets a warning.`),
   withdrawn: z.boolean().nullish(),
-  revision: z.int().min(1).nullish(),
+  revision: serviceRevision,
 });
 export type FeedbackInput = z.infer<typeof feedbackInput>;
 

@@ -11,7 +11,7 @@ import {
   reviewInput,
   reviewSchema,
 } from '../records/feedback';
-import {batchOf, batchResult} from '../records/orders';
+import {feedResult, messagesOf} from '../records/feed';
 import {defineRoutes, SHOP} from './define';
 
 export const feedbackRoutes = defineRoutes({
@@ -80,8 +80,8 @@ export const feedbackRoutes = defineRoutes({
     path: '/service/feedback',
     summary: 'Send customers’ feedback',
     auth: 'service',
-    topics: ['feedback', 'shifts'],
-    body: z.object({feedback: batchOf(feedbackInput)}),
-    response: batchResult,
+    topics: ['feedback', 'shifts', 'feed'],
+    body: z.looseObject({feedback: messagesOf(feedbackInput)}),
+    response: feedResult,
   },
 });

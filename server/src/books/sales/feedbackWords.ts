@@ -14,7 +14,9 @@ export async function indexWords(
   const added = [];
   for (const {row, before} of changes) {
     const [has, had] = [wordsOf(row), wordsOf(before)];
-    const lost = [...had].filter(word => !has.has(word));
+    const stays = (word: string): boolean =>
+      has.has(word) && had.has(word) && row?.day === before?.day;
+    const lost = [...had].filter(word => !stays(word));
     if (before && lost.length > 0) {
       await db
         .deleteFrom('feedbackWords')
@@ -25,7 +27,7 @@ export async function indexWords(
         .execute();
     }
     for (const word of has) {
-      if (row && !had.has(word))
+      if (row && !stays(word))
         added.push({shop: shop.key, word, day: row.day, id: row.id});
     }
   }

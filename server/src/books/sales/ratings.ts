@@ -10,6 +10,7 @@ import {insertRows} from '../../db/bulk';
 import {bit} from '../../db/database';
 import type {FeedbackRow, OrderRow, RatedProductRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
+import {findNamed} from '../feed/matches';
 import {FeedbackTotals} from './feedbackTotals';
 import {indexWords} from './feedbackWords';
 import {encodeProducts} from './ratingRows';
@@ -57,6 +58,11 @@ export async function storeFeedback(
   orders: ReadonlyMap<string, OrderRow>,
 ): Promise<FeedbackRow[]> {
   const {db, shop} = scope;
+  const staff = await findNamed(
+    scope,
+    'staff',
+    changes.map(({row}) => row.staffId),
+  );
   const named = new Map<string, RatedProductRow>();
   const placed = changes.map(({row, before}): Change<FeedbackRow> => {
     const order = orders.get(row.orderId);
@@ -70,7 +76,11 @@ export async function storeFeedback(
         reasons: isNegative(row.rating)
           ? (row.ownReasons ?? row.sentReasons ?? 0)
           : 0,
-        servedBy: row.staffId ?? order?.servedBy ?? null,
+        servedBy:
+          staff.get(row.staffId ?? '')?.id ??
+          row.staffId ??
+          order?.servedBy ??
+          null,
         servedIn: order?.servedIn ?? null,
         dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
         minute: order ? minuteOf(order.at, shop.timeZone) : null,

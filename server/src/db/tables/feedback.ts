@@ -11,7 +11,8 @@ export interface FeedbackRow {
   staffId: string | null;
   day: string;
   createdAt: number;
-  revision: number;
+  /** Which revision gave each field. */
+  origins: string;
   /** The shop's tick when the service last sent something new about it. */
   arrival: number;
   /** The reasons that count, as bits, then those that the service and the owner gave. */
@@ -62,7 +63,7 @@ export interface FeedbackTables {
   feedbackWords: {shop: number; word: string; day: string; id: string};
   reviews: {shop: number; id: string; count: number};
   /** All that is kept of a withdrawn rating, so that a late message cannot bring it back. */
-  withdrawnRatings: {shop: number; id: string; revision: number};
+  withdrawnRatings: {shop: number; id: string; origins: string};
   feedback: FeedbackRow;
   ratedProducts: RatedProductRow;
 }

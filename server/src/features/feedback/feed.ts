@@ -1,85 +1,67 @@
-import {feedbackInput, firstNameOf, localDate} from '@coffee/domain';
-import type {BatchResult, FeedbackInput} from '@coffee/domain';
-import {encodeReasons} from '../../db/reasonBits';
-import type {FeedbackRow} from '../../db/tables';
-import {Batch, checkNotFuture, fillIn} from '../../scope/batch';
+import {feedbackInput, isNegative} from '@coffee/domain';
+import type {FeedResult} from '@coffee/domain';
+import {Intake} from '../../books/feed/intake';
+import {findNamed, unknownStaff} from '../../books/feed/matches';
+import {storeFeedback} from '../../books/sales/ratings';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {storeFeedback} from '../../books/sales/ratings';
-import {allStaff, checkKnownStaff} from '../staff/staff';
+import {allStaff} from '../staff/staff';
 import {alertLowRatings} from './lowRatings';
+import {applyMessage} from './messages';
+import type {KnownRating, RatingState} from './messages';
+import {forgetWithdrawals, withdraw} from './withdrawals';
 
-const toFeedbackRow = (
-  {shop}: WriteScope,
-  input: FeedbackInput,
-): FeedbackRow => ({
-  shop: shop.key,
-  id: input.id,
-  orderId: input.orderId,
-  rating: input.rating,
-  comment: input.comment || null,
-  firstName: firstNameOf(input.customerFirstName),
-  staffId: input.staffId ?? null,
-  day: localDate(Date.parse(input.createdAt), shop.timeZone),
-  createdAt: Date.parse(input.createdAt),
-  revision: input.revision ?? 1,
-  arrival: shop.revision,
-  reasons: 0,
-  sentReasons: input.reasons ? encodeReasons(input.reasons) : null,
-  ownReasons: null,
-  reviewed: 0,
-  reviewId: null,
-  note: null,
-  version: 1,
-  servedBy: null,
-  servedIn: null,
-  dayPart: null,
-  minute: null,
-  weekend: null,
-  products: '',
-});
-
-/** Takes in a batch of feedback, whether or not its orders have arrived. */
+/** Takes in ratings and their corrections, whether or not their orders have arrived. */
 export async function takeFeedback(
   scope: WriteScope,
-  sent: readonly unknown[],
-): Promise<BatchResult> {
-  const batch = new Batch(feedbackInput, sent);
-  const staff = await allStaff(scope);
-  const stored = await findRows(
+  feedback: readonly unknown[],
+  beside: object = {},
+): Promise<FeedResult> {
+  const intake = new Intake(scope, 'feedback', feedbackInput, feedback, beside);
+  const ids = intake.records.map(({id}) => id);
+  const stored = await findRows(scope, 'feedback', ids);
+  const erased = await findRows(scope, 'withdrawnRatings', ids);
+  const named = await findNamed(
     scope,
-    'feedback',
-    batch.records.map(record => record.id),
+    'staff',
+    intake.records.map(({staffId}) => staffId),
   );
-  const changed = new Map<string, FeedbackRow>();
-  batch.each(input => {
-    const row = toFeedbackRow(scope, input);
-    if (row.staffId) checkKnownStaff(staff, row.staffId);
-    checkNotFuture(scope.now, {createdAt: row.createdAt});
-    const known = changed.get(row.id) ?? stored.get(row.id);
-    const next = fillIn(known, row, [
-      'orderId',
-      'rating',
-      'staffId',
-      'comment',
-      'firstName',
-    ]);
-    if (next !== known) changed.set(row.id, next);
+  const changed = new Map<string, RatingState>();
+  function known(id: string): KnownRating | undefined {
+    const row = stored.get(id) ?? erased.get(id);
+    return changed.get(id) ?? (row && {...row, withdrawn: erased.has(id)});
+  }
+  intake.each((input, reading) => {
+    const next = applyMessage(scope.shop, known(input.id), input, reading);
+    if (next) changed.set(next.id, next);
+    if (input.staffId && !named.has(input.staffId))
+      reading.warn(unknownStaff(input.staffId));
   });
-  const changes = [...changed.values()].map(row => ({
+
+  const changes = [...changed.values()].map(({withdrawn, ...row}) => ({
+    withdrawn,
     row,
     before: stored.get(row.id),
   }));
+  await withdraw(
+    scope,
+    changes.filter(({withdrawn}) => withdrawn),
+  );
+  const standing = changes.filter(({withdrawn}) => !withdrawn);
   const orders = await findRows(
     scope,
     'orders',
-    changes.map(({row}) => row.orderId),
+    standing.map(({row}) => row.orderId),
   );
-  const rows = await storeFeedback(scope, changes, orders);
+  const rows = await storeFeedback(scope, standing, orders);
+  await forgetWithdrawals(
+    scope,
+    rows.flatMap(({id}) => (erased.has(id) ? id : [])),
+  );
   await alertLowRatings(
     scope,
-    rows.filter(row => !stored.has(row.id)),
-    staff,
+    rows.filter(({id}) => !isNegative(stored.get(id)?.rating ?? Infinity)),
+    await allStaff(scope),
   );
-  return batch.result;
+  return intake.finish();
 }

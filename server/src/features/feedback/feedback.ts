@@ -14,7 +14,7 @@ import {matching} from './filters';
 
 export {newNegativeCount} from './summary';
 
-function reasonsFrom(row: FeedbackRow): Feedback['reasonsFrom'] {
+export function reasonsFrom(row: FeedbackRow): Feedback['reasonsFrom'] {
   if (!isNegative(row.rating)) return null;
   if (row.ownReasons !== null) return 'owner';
   if (row.sentReasons) return 'service';

@@ -23,5 +23,5 @@ export const feedbackHandlers = {
   getReasonsReport: call =>
     readShop(call, scope => reasonsReport(scope, call.query)),
   sendFeedback: call =>
-    writeShop(call, scope => takeFeedback(scope, call.body.feedback)),
+    writeShop(call, scope => takeFeedback(scope, call.body)),
 } satisfies Partial<Handlers>;

@@ -46,7 +46,7 @@ const TABLES: Record<string, TableSpec> = {
     clustered: true,
   },
   withdrawnRatings: {
-    columns: {shop: 'shop', id: 'text', revision: 'int'},
+    columns: {shop: 'shop', id: 'text', origins: 'text'},
     key: ['shop', 'id'],
     clustered: true,
   },
@@ -92,13 +92,12 @@ async function fillShop(db: Db, shop: number, zone: string): Promise<void> {
       .execute();
     const rows = page.map(({at, ...row}) => ({
       ...row,
-      revision: 1,
       minute: at === null ? null : minuteOf(at, zone),
       weekend: at === null ? null : bit(isWeekend(at, zone)),
     }));
     await insertRows(db, 'feedback', rows, {
       key: ['shop', 'id'],
-      set: ['revision', 'minute', 'weekend', 'reasons'],
+      set: ['minute', 'weekend', 'reasons'],
     });
     await insertRows(
       db,
@@ -137,7 +136,7 @@ async function rollUp(db: Db): Promise<void> {
 
 export const upgradeFeedback: Migration = async (db, engine) => {
   await addColumns(db, engine, 'feedback', {
-    revision: 'int',
+    origins: 'text',
     arrival: 'int',
     reasons: 'int',
     sentReasons: 'int?',

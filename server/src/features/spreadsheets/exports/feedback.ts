@@ -1,6 +1,8 @@
 import type {Period} from '@coffee/domain';
 import {mapPage, pageRows} from '../../../db/paging';
+import {decodeReasons} from '../../../db/reasonBits';
 import {findRows} from '../../../scope/records';
+import {reasonsFrom} from '../../feedback/feedback';
 import {upTo, yesOrNo} from './table';
 import type {ExportTable} from './table';
 
@@ -15,6 +17,8 @@ export const feedbackTable = ({from, to}: Period): ExportTable => ({
     Reviewed: 'text',
     Note: 'text',
     'Order ID': 'text',
+    Reasons: 'text',
+    'Reasons from': 'text',
   },
   async page(scope, paging) {
     const page = await pageRows(
@@ -41,6 +45,8 @@ export const feedbackTable = ({from, to}: Period): ExportTable => ({
       yesOrNo(row.reviewed),
       row.note,
       row.orderId,
+      decodeReasons(row.reasons).join(', ') || null,
+      reasonsFrom(row),
     ]);
   },
 });
