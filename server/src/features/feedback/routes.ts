@@ -22,6 +22,8 @@ export const feedbackHandlers = {
     readShop(call, scope => feedbackSummary(scope, call.query)),
   getReasonsReport: call =>
     readShop(call, scope => reasonsReport(scope, call.query)),
-  sendFeedback: call =>
-    writeShop(call, scope => takeFeedback(scope, call.body)),
+  sendFeedback: call => {
+    const {feedback, ...beside} = call.body;
+    return writeShop(call, scope => takeFeedback(scope, feedback, beside));
+  },
 } satisfies Partial<Handlers>;
