@@ -141,7 +141,7 @@ async function figuresAfter(owner, messages) {
   };
   return JSON.parse(
     JSON.stringify(figures, (key, value) =>
-      key === 'shopId' || key === 'version' ? undefined : value,
+      ['shopId', 'version', 'arrival'].includes(key) ? undefined : value,
     ),
   );
 }

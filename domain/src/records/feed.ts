@@ -76,6 +76,8 @@ export const feedNoticeSchema = z.object({
 });
 export type FeedNotice = z.infer<typeof feedNoticeSchema>;
 
+export const dismissal = z.object({noticeId: anyId, dismissed: z.boolean()});
+
 /** The owner's word that an id which the service sends means one of the shop's baristas or shifts. */
 export const feedMatchSchema = z.object({
   kind: z.enum(['staff', 'shifts']),
@@ -83,6 +85,11 @@ export const feedMatchSchema = z.object({
   matchedId: anyId,
 });
 export type FeedMatch = z.infer<typeof feedMatchSchema>;
+
+/** A null `matchedId` undoes the match. */
+export const feedMatchInput = feedMatchSchema.extend({
+  matchedId: anyId.nullable(),
+});
 
 export const feedStatusSchema = z.object({
   lastArrivals: z.record(feedName, instant.nullable()),

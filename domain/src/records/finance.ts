@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {date} from './fields';
+import {date, instant} from './fields';
 import {shiftSchema} from './shifts';
 
 const figure = z.number();
@@ -12,6 +12,10 @@ export const dashboardSchema = z.object({
   openShift: shiftSchema.nullable(),
   lowStockCount: figure,
   newNegativeFeedbackCount: figure,
+  /** The causes of the service's rejections and warnings that wait for the owner. */
+  feedNoticeCount: figure,
+  /** When the last order arrived, if none has come for an hour that is usually busy. */
+  feedQuietSince: instant.nullable(),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
@@ -24,7 +28,7 @@ const money = z.object({
   /** No part of sales or net. */
   tips: figure,
 });
-export const financeReportSchema = money.partial({tips: true}).extend({
+export const financeReportSchema = money.extend({
   averageCheck: figure.nullable(),
   /** One entry for every day of the period. */
   days: z.array(money.extend({date})),

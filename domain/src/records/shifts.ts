@@ -1,25 +1,27 @@
 import {z} from 'zod';
-import {amount, anyId, date, instant, serviceId, shopRecord} from './fields';
+import {
+  amount,
+  anyId,
+  date,
+  instant,
+  serviceId,
+  shopRecord,
+  version,
+} from './fields';
+import {serviceRevision} from './orders';
 
-export const shiftInput = z
-  .object({
-    id: serviceId,
-    staffId: serviceId,
-    openedAt: instant,
-    cashOpen: amount,
-    closedAt: instant.nullish(),
-    cashClose: amount.nullish(),
-  })
-  .refine(
-    ({openedAt, closedAt}) =>
-      !closedAt || !(Date.parse(closedAt) < Date.parse(openedAt)),
-    {path: ['closedAt'], error: 'A shift cannot close before it opens'},
-  )
-  .refine(({closedAt, cashClose}) => closedAt || (cashClose ?? null) === null, {
-    path: ['closedAt'],
-    error: 'Send closedAt with cashClose',
-  });
+export const shiftInput = z.object({
+  id: serviceId,
+  revision: serviceRevision,
+  staffId: serviceId,
+  openedAt: instant,
+  cashOpen: amount,
+  closedAt: instant.nullish(),
+  cashClose: amount.nullish(),
+});
 export type ShiftInput = z.infer<typeof shiftInput>;
+
+export const shiftPatch = z.object({version, checked: z.boolean().optional()});
 
 export const shiftSchema = shopRecord.extend({
   staffId: anyId,
@@ -37,10 +39,26 @@ export const shiftSchema = shopRecord.extend({
   cashRefunds: z.number(),
   ordersServed: z.number(),
   revenue: z.number(),
+  /** Those given during it, by any payment method. */
+  refunds: z.number(),
+  tips: z.number(),
   averageRating: z.number().nullable(),
   ratingCount: z.number(),
   cashDifference: z.number().nullable(),
   notClosed: z.boolean(),
   closedWithoutCount: z.boolean(),
+  /** It lasted more than 16 hours. Unlike `notClosed`, this stays once it is closed. */
+  ranTooLong: z.boolean(),
+  /** The other shifts that were open during it. */
+  overlaps: z.array(
+    z.object({
+      id: anyId,
+      staffName: z.string(),
+      openedAt: instant,
+      closedAt: instant.nullable(),
+    }),
+  ),
+  /** The owner has looked it over since the service last changed it. */
+  checked: z.boolean(),
 });
 export type Shift = z.infer<typeof shiftSchema>;

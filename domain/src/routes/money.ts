@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {feedResult, messagesOf} from '../records/feed';
-import {datedPageQuery, pageOf, versionQuery} from '../records/fields';
+import {anyId, datedPageQuery, pageOf, versionQuery} from '../records/fields';
 import {orderInput, orderSchema} from '../records/orders';
 import {
   expenseInput,
@@ -9,8 +9,10 @@ import {
   transactionType,
 } from '../records/transactions';
 import {defineRoutes, SHOP} from './define';
+import {feedRoutes} from './feed';
 
 export const moneyRoutes = defineRoutes({
+  ...feedRoutes,
   listTransactions: {
     method: 'GET',
     path: `${SHOP}/transactions`,
@@ -59,7 +61,7 @@ export const moneyRoutes = defineRoutes({
     path: `${SHOP}/orders`,
     summary: 'Orders, newest first, dated by completion or else by placing',
     topics: ['orders'],
-    query: datedPageQuery,
+    query: datedPageQuery.safeExtend({shiftId: anyId.optional()}),
     response: pageOf(orderSchema),
   },
   getOrder: {

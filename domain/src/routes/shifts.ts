@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {feedResult, messagesOf} from '../records/feed';
 import {anyId, datedPageQuery, pageOf} from '../records/fields';
-import {shiftInput, shiftSchema} from '../records/shifts';
+import {shiftInput, shiftPatch, shiftSchema} from '../records/shifts';
 import {defineRoutes, SHOP} from './define';
 
 export const shiftRoutes = defineRoutes({
@@ -18,6 +18,15 @@ export const shiftRoutes = defineRoutes({
     path: `${SHOP}/shifts/:id`,
     summary: 'One shift',
     topics: ['shifts', 'staff'],
+    response: shiftSchema,
+  },
+  updateShift: {
+    method: 'PATCH',
+    path: `${SHOP}/shifts/:id`,
+    summary: 'Mark a shift as checked or not',
+    topics: ['shifts'],
+    edit: {does: 'patch', record: 'shift'},
+    body: shiftPatch,
     response: shiftSchema,
   },
   sendShifts: {

@@ -18,6 +18,10 @@ export type Booking = Pick<Transaction, 'type' | 'amount' | 'date' | 'tip'>;
 /** Totals by date. */
 export type MoneyDays = Map<string, DayMoney>;
 
+/** Positive for money in, negative for money out. */
+export const flowOf = ({type, amount}: Booking): number =>
+  type === 'sale' ? amount : 0 - amount;
+
 const FIGURE = {sale: 'sales', refund: 'refunds', expense: 'expenses'} as const;
 
 /** Adds a transaction to its day's totals or, with a sign of −1, takes it out. */
@@ -58,4 +62,4 @@ export function financeReportOf(
 
 /** A report's days, to count more transactions into or to report a part of. */
 export const moneyDaysOf = ({days}: FinanceReport): MoneyDays =>
-  new Map(days.map(day => [day.date, {...NO_MONEY, ...day}]));
+  new Map(days.map(day => [day.date, day]));

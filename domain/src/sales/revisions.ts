@@ -72,6 +72,10 @@ export const asSent = <T extends Revisable, F extends keyof T & string>(
   field: F,
 ): T[F] | number => originsOf(record)[field]?.sent ?? record[field];
 
+/** Whether no finished state has given a field yet. */
+export const isProvisional = (record: Revisable, field: string): boolean =>
+  originsOf(record)[field]?.step !== undefined;
+
 const compareRank = (a: Rank, b: Rank = {}): number =>
   Number(a.step === undefined) - Number(b.step === undefined) ||
   (a.revision ?? 1) - (b.revision ?? 1) ||

@@ -1,13 +1,23 @@
 import {HOUR} from '../periods';
-import type {Shift} from '../records/shifts';
+import type {Shift, ShiftInput} from '../records/shifts';
+import {asSent, Rejection, revise, sentTime} from './revisions';
+import type {Reading, Revisable} from './revisions';
 
 export const LONGEST_SHIFT = 16 * HOUR;
 
-/** Whether a shift has been open for more than 16 hours. */
+/** Whether a shift has lasted more than 16 hours, be it open or closed by now. */
+export const ranTooLong = (
+  {openedAt, endedAt}: Pick<ShiftSpan, 'openedAt' | 'endedAt'>,
+  now: number,
+): boolean => (endedAt ?? now) - openedAt > LONGEST_SHIFT;
+
+/** Whether a shift is still open after 16 hours. */
 export const isNotClosed = (
   {status, openedAt}: Pick<Shift, 'status' | 'openedAt'>,
   now: number,
-): boolean => status === 'open' && now - Date.parse(openedAt) > LONGEST_SHIFT;
+): boolean =>
+  status === 'open' &&
+  ranTooLong({openedAt: Date.parse(openedAt), endedAt: null}, now);
 
 type Till = Pick<Shift, 'cashOpen' | 'cashClose' | 'cashTaken' | 'cashRefunds'>;
 
@@ -23,28 +33,70 @@ export interface ShiftSpan {
   openedAt: number;
   /** The close that the service reported. */
   closedAt: number | null;
+  /** That close or, until it arrives, the next opening. Null while it is open. */
+  endedAt: number | null;
 }
 
 export const byOpening = (a: ShiftSpan, b: ShiftSpan): number =>
   a.openedAt - b.openedAt || (a.id < b.id ? -1 : 1);
 
-/** A shift ends at its close or at the next opening, whichever is first. Null while it is open. */
-export function shiftEnd(shift: ShiftSpan, next?: ShiftSpan): number | null {
-  const end = Math.min(shift.closedAt ?? Infinity, next?.openedAt ?? Infinity);
-  return end === Infinity ? null : end;
-}
+export const shiftEnd = (shift: ShiftSpan, next?: ShiftSpan): number | null =>
+  shift.closedAt ?? next?.openedAt ?? null;
 
-/** The shift that was open at a moment, among shifts sorted `byOpening`. */
+/** The moment of a close still belongs to the shift; that of the opening which ended it does not. */
+const isOpenAt = (shift: ShiftSpan, at: number): boolean =>
+  shift.openedAt <= at &&
+  (at < (shift.endedAt ?? Infinity) || at === shift.closedAt);
+
+/** Of the shifts open at a moment, one that is `preferred`, or else the last opened. They are sorted `byOpening`. */
 export function shiftAt<T extends ShiftSpan>(
   shifts: readonly T[],
   at: number,
+  preferred: (shift: T) => boolean,
 ): T | undefined {
-  let low = 0;
-  for (let high = shifts.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if ((shifts[middle]?.openedAt ?? Infinity) <= at) low = middle + 1;
-    else high = middle;
+  const open = shifts.filter(shift => isOpenAt(shift, at)).reverse();
+  return open.find(preferred) ?? open[0];
+}
+
+export const overlap = (a: ShiftSpan, b: ShiftSpan): boolean =>
+  a.id !== b.id &&
+  Math.max(a.openedAt, b.openedAt) <
+    Math.min(a.endedAt ?? Infinity, b.endedAt ?? Infinity);
+
+/** All that the service has said of a shift. */
+export interface ShiftState extends Omit<ShiftSpan, 'endedAt'>, Revisable {
+  staffId: string;
+  cashOpen: number;
+  cashClose: number | null;
+}
+
+const badClose = (message: string): Rejection =>
+  new Rejection('invalid', 'closedAt', `closedAt: ${message}`);
+
+/** Folds one message into what is known. It returns `known` itself where the message adds nothing. */
+export function mergeShift(
+  known: ShiftState | undefined,
+  {id, revision, staffId, cashOpen, cashClose, ...input}: ShiftInput,
+  reading: Reading,
+): ShiftState {
+  const opening = {
+    staffId,
+    openedAt: Date.parse(input.openedAt),
+    cashOpen,
+  };
+  const fields = {...opening, closedAt: sentTime(input.closedAt), cashClose};
+  const times = ['openedAt', 'closedAt'] as const;
+  const changes = revise(known, {revision, fields, times}, reading);
+  if (known && !changes) return known;
+  const blank = {id, ...opening, closedAt: null, cashClose: null, origins: ''};
+  const shift = {...(known ?? blank), ...changes};
+  if (shift.closedAt === null) {
+    if (shift.cashClose !== null)
+      throw badClose('Send closedAt with cashClose');
+    return shift;
   }
-  const latest = shifts[low - 1];
-  return latest && at <= (latest.closedAt ?? Infinity) ? latest : undefined;
+  if ((asSent(shift, 'closedAt') ?? 0) < asSent(shift, 'openedAt'))
+    throw badClose('A shift cannot close before it opens');
+  // Under a fast clock, a corrected opening arrives after the close did.
+  return {...shift, openedAt: Math.min(shift.openedAt, shift.closedAt)};
 }

@@ -1,5 +1,7 @@
 import {countBooking, MONEY_FIGURES} from '@coffee/domain';
-import type {MoneyDays} from '@coffee/domain';
+import type {MoneyDays, TransactionType} from '@coffee/domain';
+import {sql} from 'kysely';
+import type {RawBuilder, SqlBool} from 'kysely';
 import {insertRows} from '../db/bulk';
 import type {TransactionRow} from '../db/tables';
 import {deleteRow} from '../scope/records';
@@ -10,6 +12,18 @@ export type NewTransaction = Pick<
   'id' | 'type' | 'amount' | 'date'
 > &
   Partial<Omit<TransactionRow, 'shop'>>;
+
+export const BOOKING_ORDER = {
+  date: 'text',
+  createdAt: 'int',
+  seq: 'int',
+} as const;
+
+/** All but sales are also asked for in the partial index's own words, so that SQLite uses it. */
+export const isOfType = (type: TransactionType): RawBuilder<SqlBool> =>
+  type === 'sale'
+    ? sql`type = 'sale'`
+    : sql`type = ${sql.lit(type)} and type <> 'sale'`;
 
 async function addToDays(
   {db, shop}: WriteScope,
@@ -64,4 +78,20 @@ export async function rebookExpense(
     await bookTransactions(scope, [
       {...old, ...changes, version: old.version + 1},
     ]);
+}
+
+/** Takes sales or refunds out of the books, for their corrected forms to be booked. */
+export async function unbookPayments(
+  scope: WriteScope,
+  ids: readonly string[],
+): Promise<TransactionRow[]> {
+  if (ids.length === 0) return [];
+  const rows = await scope.db
+    .deleteFrom('transactions')
+    .where('shop', '=', scope.shop.key)
+    .where('id', 'in', ids)
+    .returningAll()
+    .execute();
+  await addToDays(scope, rows, -1);
+  return rows;
 }

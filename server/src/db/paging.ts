@@ -66,3 +66,20 @@ export const mapPage = <A, B>(
   {items, nextCursor}: Page<A>,
   convert: (item: A) => B,
 ): Page<B> => ({items: items.map(item => convert(item)), nextCursor});
+
+/** A query's rows, a few thousand at a time, so that years of them fit in memory. */
+export async function* inPages<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  by: Ordering<NoInfer<Row>>['by'],
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await pageRows(
+      query,
+      {limit: 2000, cursor},
+      {by, direction: 'asc'},
+    );
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}

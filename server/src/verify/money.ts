@@ -1,11 +1,14 @@
-import {countBooking, MONEY_FIGURES} from '@coffee/domain';
+import {amountOf, countBooking, MONEY_FIGURES, sumBy} from '@coffee/domain';
 import type {MoneyDays} from '@coffee/domain';
+import {BOOKING_ORDER} from '../books/money';
+import {refundsIn} from '../books/sales/orderRows';
 import {rowCount, total} from '../db/expressions';
+import {inPages} from '../db/paging';
 import type {ShopScope} from '../scope/shop';
-import {compareTotals, inPages} from './rows';
+import {compare, compareTotals} from './rows';
 import type {Report} from './rows';
 
-/** Sums the transactions against the daily totals, and the completed orders against the sales. */
+/** Sums the transactions against the daily totals, and the orders against the sales and refunds. */
 export async function verifyMoney(
   {db, shop}: ShopScope,
   report: Report,
@@ -20,8 +23,7 @@ export async function verifyMoney(
     .select(['type', 'amount', 'tip', 'date', 'createdAt', 'seq'])
     .where('shop', '=', shop.key);
   const days: MoneyDays = new Map();
-  const order = {date: 'text', createdAt: 'int', seq: 'int'} as const;
-  for await (const page of inPages(transactions, order)) {
+  for await (const page of inPages(transactions, BOOKING_ORDER)) {
     for (const transaction of page) countBooking(days, transaction, 1);
   }
   const booked = [...days].map(([day, totals]) => ({day, ...totals}));
@@ -34,7 +36,12 @@ export async function verifyMoney(
   );
   const sold = await db
     .selectFrom('orders')
-    .select(['day', total('total').as('sales'), rowCount.as('orderCount')])
+    .select([
+      'day',
+      total('total').as('sales'),
+      total('tip').as('tips'),
+      rowCount.as('orderCount'),
+    ])
     .where('shop', '=', shop.key)
     .where('completedAt', 'is not', null)
     .groupBy('day')
@@ -43,7 +50,24 @@ export async function verifyMoney(
     ({day}) => `Orders booked on ${day}`,
     booked,
     sold,
-    ['sales', 'orderCount'],
+    ['sales', 'tips', 'orderCount'],
+    report,
+  );
+  const refunded = db
+    .selectFrom('orders')
+    .selectAll()
+    .where('shop', '=', shop.key)
+    .where(eb =>
+      eb('refundedAt', 'is not', null).or('refunds', 'is not', null),
+    );
+  let refunds = 0;
+  for await (const page of inPages(refunded, {id: 'text'}))
+    refunds += amountOf(page.flatMap(refundsIn));
+  compare(
+    'Orders refunded',
+    {refunds: sumBy(booked, day => day.refunds)},
+    {refunds},
+    ['refunds'],
     report,
   );
 }

@@ -1,25 +1,4 @@
-import type {SelectQueryBuilder} from 'kysely';
-import {pageRows} from '../db/paging';
-import type {Ordering} from '../db/paging';
-
 export type Report = (problem: string) => void;
-
-/** A query's rows, a few thousand at a time, so that years of them fit in memory. */
-export async function* inPages<DB, TB extends keyof DB, Row>(
-  query: SelectQueryBuilder<DB, TB, Row>,
-  by: Ordering<NoInfer<Row>>['by'],
-): AsyncGenerator<Row[]> {
-  let cursor: string | undefined;
-  do {
-    const page = await pageRows(
-      query,
-      {limit: 2000, cursor},
-      {by, direction: 'asc'},
-    );
-    yield page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-}
 
 /** Reports the first field in which what is stored differs from what was worked out. */
 export function compare<T extends object>(
@@ -54,3 +33,5 @@ export function compareTotals<T extends object>(
     compare(name, has.get(name), due.get(name), fields, report);
   }
 }
+
+export {inPages} from '../db/paging';

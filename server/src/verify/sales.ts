@@ -1,5 +1,6 @@
-import {pageRows} from '../db/paging';
+import {inPages} from '../db/paging';
 import type {ShopScope} from '../scope/shop';
+import {FeedbackTotals} from '../books/sales/feedbackTotals';
 import {RatingTotals} from '../books/sales/ratingTotals';
 import {SalesTotals} from '../books/sales/salesTotals';
 
@@ -7,29 +8,25 @@ import {SalesTotals} from '../books/sales/salesTotals';
 export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   const {db, shop} = scope;
   const sales = new SalesTotals(scope);
-  const ratings = new RatingTotals(scope);
-  for (const table of ['orders', 'feedback'] as const) {
-    const query = db.selectFrom(table).selectAll().where('shop', '=', shop.key);
-    let cursor: string | undefined;
-    do {
-      const page = await pageRows(
-        query,
-        {cursor, limit: 5000},
-        {by: {id: 'text'}, direction: 'asc'},
-      );
-      for (const row of page.items) {
-        if (table === 'orders') sales.countOrder(row, 1);
-        else for (const kept of [sales, ratings]) kept.countFeedback(row, 1);
-      }
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+  const totals = [sales, new RatingTotals(scope), new FeedbackTotals(scope)];
+  const orders = db
+    .selectFrom('orders')
+    .selectAll()
+    .where('shop', '=', shop.key);
+  for await (const rows of inPages(orders, {id: 'text'})) {
+    for (const row of rows) sales.countOrder(row, 1);
+  }
+  const feedback = db
+    .selectFrom('feedback')
+    .selectAll()
+    .where('shop', '=', shop.key);
+  for await (const rows of inPages(feedback, {id: 'text'})) {
+    for (const row of rows)
+      for (const kept of totals) kept.countFeedback(row, 1);
   }
 
   const problems: string[] = [];
-  for (const {table, key, add, rows} of [
-    ...sales.tables(),
-    ...ratings.tables(),
-  ]) {
+  for (const {table, key, add, rows} of totals.flatMap(kept => kept.tables())) {
     const stored = await db
       .selectFrom(table)
       .selectAll()

@@ -1,2 +1,2 @@
-export {describeLine, OrderLines} from './components/OrderLines';
-export {orderStatuses} from './wording';
+export {OrderLines} from './components/OrderLines';
+export {describeLine, orderStatuses, statusOf} from './wording';

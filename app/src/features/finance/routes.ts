@@ -6,6 +6,7 @@ declare global {
   }
   interface StackRoutes {
     Orders: {from: string; to: string};
+    ShiftOrders: {shiftId: string};
     OrderDetail: {id: string};
     TransactionDetail: {id: string};
     ExpenseForm: {id?: string} | undefined;

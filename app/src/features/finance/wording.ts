@@ -1,6 +1,8 @@
+import {amountOf} from '@coffee/domain';
 import type {
+  Order,
+  OrderLine,
   OrderStatus,
-  PaymentMethod,
   Transaction,
   TransactionType,
 } from '@coffee/domain';
@@ -21,15 +23,39 @@ export const orderStatuses: Record<OrderStatus, Status> = {
   refunded: {label: 'Refunded', icon: 'undo', tone: 'warning'},
 };
 
-export const paymentMethods: Record<PaymentMethod, string> = {
-  cash: 'Cash',
-  card: 'Card',
-  online: 'Online',
-};
+/** An order's status, with what its refunds add to it. */
+export function statusOf({status, completedAt, total, refunds}: Order): Status {
+  const {refunded} = orderStatuses;
+  if (status === 'refunded' && !completedAt)
+    return {...orderStatuses.cancelled, label: 'Never completed'};
+  if (refunds.length === 0) return orderStatuses[status];
+  return amountOf(refunds) < total
+    ? {...refunded, label: 'Partly refunded'}
+    : refunded;
+}
 
-/** Positive for money in, negative for money out. */
-export const flowOf = ({type, amount}: Transaction): number =>
-  type === 'sale' ? amount : -amount;
+const PAYMENT_LABELS = new Map([
+  ['cash', 'Cash'],
+  ['card', 'Card'],
+  ['online', 'Online'],
+]);
+
+export const paymentText = (method: string): string =>
+  PAYMENT_LABELS.get(method) ?? method;
+
+/** "2 × Latte (Large)". */
+export const portionsText = ({qty, name, size}: OrderLine): string =>
+  `${qty} × ${name || 'Custom amount'}${size ? ` (${size})` : ''}`;
+
+/** "Oat milk", "2 × Extra shot". */
+export const optionTexts = ({options}: OrderLine): string[] =>
+  (options ?? []).map(({name, qty}) =>
+    (qty ?? 1) > 1 ? `${qty} × ${name}` : name,
+  );
+
+/** "2 × Latte (Large) + Oat milk". */
+export const describeLine = (line: OrderLine): string =>
+  [portionsText(line), ...optionTexts(line)].join(' + ');
 
 export const titleOf = ({type, category}: Transaction): string =>
   (type === 'expense' && category) || transactionTypes[type].label;

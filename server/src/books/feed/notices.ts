@@ -87,6 +87,7 @@ export async function keepNotices(
       name: latest.name ?? null,
       count: (before?.count ?? 0) + fresh.length,
       recordIds: JSON.stringify(recordIds.slice(0, MOST_RECORD_IDS)),
+      firstAt: before?.firstAt ?? scope.now,
       lastAt: scope.now,
       dismissed: isNews ? 0 : (before?.dismissed ?? 0),
     };

@@ -1,7 +1,37 @@
-import {localDate, toIso, toIsoOrNull} from '@coffee/domain';
-import type {Order, OrderLine, OrderState} from '@coffee/domain';
+import {
+  DEFAULT_PAYMENT_METHOD,
+  isBooked,
+  localDate,
+  refundsOf,
+  toIso,
+  toIsoOrNull,
+} from '@coffee/domain';
+import type {
+  ListedRefund,
+  Order,
+  OrderLine,
+  OrderState,
+  Refund,
+} from '@coffee/domain';
 import type {OrderRow} from '../../db/tables';
 import type {ShopScope, WriteScope} from '../../scope/shop';
+
+const listIn = <T>(json: string | null): T[] =>
+  json ? (JSON.parse(json) as T[]) : [];
+
+export const jsonOrNull = (list: readonly unknown[]): string | null =>
+  list.length > 0 ? JSON.stringify(list) : null;
+
+/** An order's booked refunds, each with the shift that gave it. */
+export function refundsIn(
+  row: OrderRow,
+): (Refund & {shiftId: string | null})[] {
+  if (row.refunds === null && row.refundedAt === null) return [];
+  const shiftIds = listIn<string | null>(row.refundedIn);
+  return refundsOf({...row, refunds: listIn<ListedRefund>(row.refunds)}).map(
+    (refund, i) => ({...refund, shiftId: shiftIds[i] ?? null}),
+  );
+}
 
 export const toOrderState = (row: OrderRow): OrderState => ({
   id: row.id,
@@ -9,11 +39,15 @@ export const toOrderState = (row: OrderRow): OrderState => ({
   placedAt: row.placedAt,
   completedAt: row.completedAt,
   refundedAt: row.refundedAt,
-  paymentMethod: row.paymentMethod,
+  paymentMethod: row.paymentMethod || null,
   shiftId: row.shiftId,
   staffId: row.staffId,
   total: row.total,
-  lines: JSON.parse(row.lines) as OrderLine[],
+  tax: row.tax,
+  tip: row.tip,
+  lines: listIn<OrderLine>(row.lines),
+  refunds: listIn<ListedRefund>(row.refunds),
+  origins: row.origins,
 });
 
 export function toOrderRow(
@@ -22,36 +56,54 @@ export function toOrderRow(
   stored: OrderRow | undefined,
 ): OrderRow {
   const at = order.completedAt ?? order.placedAt;
-  const wasBooked = stored && stored.completedAt !== null;
+  const booked = isBooked(stored) ? stored : undefined;
   return {
     shop: shop.key,
     id: order.id,
     status: order.status,
-    day: wasBooked ? stored.day : localDate(at, shop.timeZone),
+    day: booked?.day ?? localDate(at, shop.timeZone),
     at,
     placedAt: order.placedAt,
     completedAt: order.completedAt,
     refundedAt: order.refundedAt,
-    paymentMethod: order.paymentMethod,
+    paymentMethod: order.paymentMethod ?? '',
     shiftId: order.shiftId,
     staffId: order.staffId,
     servedIn: null,
     servedBy: null,
     refundedIn: null,
     total: order.total,
-    bookedSeq: wasBooked ? stored.bookedSeq : order.completedAt ? nextSeq() : 0,
+    tax: order.tax,
+    tip: order.tip,
+    refunds: jsonOrNull(order.refunds),
+    origins: order.origins,
+    bookedSeq: booked?.bookedSeq ?? (isBooked(order) ? nextSeq() : 0),
     version: (stored?.version ?? 0) + 1,
     lines: JSON.stringify(order.lines),
   };
 }
 
 export const toOrder = ({shop}: ShopScope, row: OrderRow): Order => ({
-  ...toOrderState(row),
+  id: row.id,
   shopId: shop.id,
   version: row.version,
-  shiftId: row.servedIn,
-  staffId: row.servedBy,
+  status: row.status,
   placedAt: toIso(row.placedAt),
   completedAt: toIsoOrNull(row.completedAt),
-  refundedAt: toIsoOrNull(row.refundedAt),
+  refundedAt: toIsoOrNull(
+    row.refundedAt && Math.max(row.refundedAt, row.completedAt ?? 0),
+  ),
+  paymentMethod: row.paymentMethod || DEFAULT_PAYMENT_METHOD,
+  shiftId: row.servedIn,
+  staffId: row.servedBy,
+  total: row.total,
+  tax: row.tax,
+  tip: row.tip ?? 0,
+  refunds: refundsIn(row).map(({id, amount, at, tax}) => ({
+    id,
+    amount,
+    at: toIso(at),
+    tax,
+  })),
+  lines: listIn<OrderLine>(row.lines),
 });

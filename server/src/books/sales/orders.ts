@@ -1,12 +1,13 @@
 import {shiftAt} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import type {OrderRow} from '../../db/tables';
-import {findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
+import {findNamed} from '../feed/matches';
+import {jsonOrNull, refundsIn} from './orderRows';
 import {followOrders} from './ratings';
-import {shiftsAround} from './shifts';
 import type {Change} from './runningTotals';
 import {SalesTotals} from './salesTotals';
+import {shiftsDuring} from './shifts';
 
 const ATTRIBUTION = ['servedIn', 'servedBy', 'refundedIn'] as const;
 
@@ -19,28 +20,36 @@ export async function storeOrders(
   scope: ShopScope,
   changes: readonly Change<OrderRow>[],
 ): Promise<void> {
-  const timeline = await shiftsAround(
+  const sent = changes.map(({row}) => row);
+  const timeline = await shiftsDuring(
     scope,
-    changes.flatMap(({row}) => [row.at, row.refundedAt ?? row.at]),
+    sent.flatMap(row => [row, ...refundsIn(row)].map(({at}) => at)),
   );
-  const named = await findRows(
+  const shifts = await findNamed(
     scope,
     'shifts',
-    changes.flatMap(({row}) => row.shiftId ?? []),
+    sent.map(row => row.shiftId),
+  );
+  const staff = await findNamed(
+    scope,
+    'staff',
+    sent.map(row => row.staffId),
   );
   const totals = new SalesTotals(scope);
   const rows: OrderRow[] = [];
   for (const {row, before} of changes) {
-    const shift = row.shiftId
-      ? named.get(row.shiftId)
-      : shiftAt(timeline, row.at);
-    const refundShift =
-      row.refundedAt === null ? undefined : shiftAt(timeline, row.refundedAt);
+    const barista = staff.get(row.staffId ?? '')?.id ?? row.staffId;
+    const shift =
+      shifts.get(row.shiftId ?? '') ??
+      shiftAt(timeline, row.at, ({staffId}) => staffId === barista);
+    const refundShifts = refundsIn(row).map(({at}) =>
+      shiftAt(timeline, at, ({id}) => id === shift?.id),
+    );
     const next = {
       ...row,
-      servedIn: row.shiftId ?? shift?.id ?? null,
-      servedBy: row.staffId ?? shift?.staffId ?? null,
-      refundedIn: refundShift?.id ?? null,
+      servedIn: shift?.id ?? null,
+      servedBy: barista ?? shift?.staffId ?? null,
+      refundedIn: jsonOrNull(refundShifts.map(one => one?.id ?? null)),
     };
     if (row === before && ATTRIBUTION.every(key => next[key] === row[key]))
       continue;
@@ -61,6 +70,11 @@ export async function storeOrders(
       'shiftId',
       'staffId',
       'total',
+      'tax',
+      'tip',
+      'refunds',
+      'origins',
+      'bookedSeq',
       'version',
       'lines',
       ...ATTRIBUTION,

@@ -10,6 +10,8 @@ export interface Change<Row> {
   before: Row | undefined;
 }
 
+export const unchanged = <Row>(row: Row): Change<Row> => ({row, before: row});
+
 /** Rows to add to a table: the columns that name a row, and those that are summed. */
 export interface TotalsTable {
   table: {

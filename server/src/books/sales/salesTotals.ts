@@ -4,12 +4,15 @@ import type {
   ShiftTotalRow,
   StaffDayRow,
 } from '../../db/tables';
+import {refundsIn} from './orderRows';
 import {entry, RunningTotals} from './runningTotals';
 import type {Sign, TotalsTable} from './runningTotals';
 
 export const NO_SHIFT_TOTALS = {
   orderCount: 0,
   revenue: 0,
+  refunds: 0,
+  tips: 0,
   cashTaken: 0,
   cashRefunds: 0,
   ratingCount: 0,
@@ -34,10 +37,10 @@ export class SalesTotals extends RunningTotals {
 
   countOrder(order: OrderRow | undefined, sign: Sign): void {
     if (!order || order.completedAt === null) return;
-    const {shop, day, servedIn, refundedIn} = order;
+    const {shop, day, servedIn} = order;
     const staffId = order.servedBy ?? '';
     const amount = sign * order.total;
-    const cash = order.paymentMethod === 'cash' ? amount : 0;
+    const isCash = order.paymentMethod === 'cash';
     const staffDay = entry(this.days, day + staffId, () => ({
       shop,
       day,
@@ -51,9 +54,15 @@ export class SalesTotals extends RunningTotals {
       const shift = this.shift(servedIn);
       shift.orderCount += sign;
       shift.revenue += amount;
-      shift.cashTaken += cash;
+      shift.tips += sign * (order.tip ?? 0);
+      if (isCash) shift.cashTaken += amount;
     }
-    if (refundedIn) this.shift(refundedIn).cashRefunds += cash;
+    for (const refund of refundsIn(order)) {
+      if (!refund.shiftId) continue;
+      const shift = this.shift(refund.shiftId);
+      shift.refunds += sign * refund.amount;
+      if (isCash) shift.cashRefunds += sign * refund.amount;
+    }
   }
 
   countFeedback(feedback: FeedbackRow | undefined, sign: Sign): void {

@@ -1,4 +1,5 @@
 import {byOpening} from '@coffee/domain';
+import {sql} from 'kysely';
 import type {ShiftRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 
@@ -23,6 +24,27 @@ export async function shiftsAround(
     .selectAll()
     .where('openedAt', '>=', before?.openedAt ?? first)
     .where('openedAt', '<=', after?.openedAt ?? last)
+    .execute();
+  return rows.sort(byOpening);
+}
+
+/** The shifts that were open at any time from the first of some moments to the last, in order. */
+export async function shiftsDuring(
+  {db, shop}: ShopScope,
+  moments: readonly number[],
+): Promise<ShiftRow[]> {
+  if (moments.length === 0) return [];
+  const first = moments.reduce((a, b) => Math.min(a, b));
+  const last = moments.reduce((a, b) => Math.max(a, b));
+  const opened = db
+    .selectFrom('shifts')
+    .selectAll()
+    .where('shop', '=', shop.key)
+    // The sum keeps the planner off the index of openings, where this is all of history.
+    .where(sql`"openedAt" + 0`, '<=', last);
+  const rows = await opened
+    .where('endedAt', '>=', first)
+    .unionAll(opened.where('endedAt', 'is', null))
     .execute();
   return rows.sort(byOpening);
 }

@@ -2,7 +2,6 @@ import type {
   FeedMatch,
   FeedName,
   OrderStatus,
-  PaymentMethod,
   TransactionType,
 } from '@coffee/domain';
 
@@ -17,15 +16,21 @@ export interface OrderRow {
   placedAt: number;
   completedAt: number | null;
   refundedAt: number | null;
-  paymentMethod: PaymentMethod;
+  /** Empty until the service names one. */
+  paymentMethod: string;
   shiftId: string | null;
   staffId: string | null;
   /** The shift and barista that the service named, or else those on at `at`. */
   servedIn: string | null;
   servedBy: string | null;
-  /** The shift that was open at `refundedAt`. */
+  /** JSON: for each booked refund, the id of its shift or null. */
   refundedIn: string | null;
   total: number;
+  tax: number | null;
+  tip: number | null;
+  /** JSON: the refunds that the service has listed. */
+  refunds: string | null;
+  origins: string;
   /** Where its sale stands in the shop's order of entry. 0 until it is booked. */
   bookedSeq: number;
   version: number;
@@ -64,24 +69,29 @@ export interface MoneyDayRow {
 export interface ShiftRow {
   shop: number;
   id: string;
+  sentStaffId: string;
+  /** The barista that `sentStaffId` is matched to, or else that id itself. */
   staffId: string;
   day: string;
   openedAt: number;
   /** The close that the service reported. */
   closedAt: number | null;
-  /** That close or the next opening, whichever is first. Null while it is open. */
+  /** That close or, until it arrives, the next opening. Null while it is open. */
   endedAt: number | null;
   cashOpen: number;
   cashClose: number | null;
+  checked: number;
+  origins: string;
   version: number;
 }
 
-/** Kept apart from the shift, since an order may name a shift that has not arrived. */
 export interface ShiftTotalRow {
   shop: number;
   id: string;
   orderCount: number;
   revenue: number;
+  refunds: number;
+  tips: number;
   cashTaken: number;
   cashRefunds: number;
   ratingCount: number;
@@ -118,6 +128,7 @@ export interface FeedNoticeRow {
   name: string | null;
   count: number;
   recordIds: string;
+  firstAt: number;
   lastAt: number;
   dismissed: number;
 }

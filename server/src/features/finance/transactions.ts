@@ -6,15 +6,16 @@ import type {
   QueryOf,
   Transaction,
 } from '@coffee/domain';
-import {sql} from 'kysely';
 import {within} from '../../db/expressions';
 import {pageRows} from '../../db/paging';
 import type {TransactionRow} from '../../db/tables';
 import {checkVersion, found, Refusal} from '../../errors';
 import {findCreated, findRow, findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
+import {postDocument} from '../../books/documents';
 import {checkPhoto} from '../photos/photos';
-import {bookTransactions, rebookExpense} from '../../books/money';
+import {BOOKING_ORDER, isOfType} from '../../books/money';
+import {paymentMethodsOf} from '../../books/sales/payments';
 
 async function toTransactions(
   scope: ShopScope,
@@ -25,12 +26,16 @@ async function toTransactions(
     'deliveries',
     rows.flatMap(row => row.deliveryId ?? []),
   );
+  const methods = await paymentMethodsOf(scope, rows);
   return rows.map(row => ({
     id: row.id,
     shopId: scope.shop.id,
     version: row.version,
     type: row.type,
     amount: row.amount,
+    tax: row.tax,
+    tip: row.tip,
+    paymentMethod: methods.get(row.orderId) ?? null,
     category: row.category,
     date: row.date,
     note: row.note,
@@ -63,14 +68,11 @@ export async function listTransactions(
     .selectFrom('transactions')
     .selectAll()
     .where('shop', '=', scope.shop.key);
-  if (type) query = query.where('type', '=', sql.lit(type));
-  // Said in the partial index's own words, so that SQLite uses it.
-  if (type && type !== 'sale')
-    query = query.where('type', '<>', sql.lit('sale'));
+  if (type) query = query.where(isOfType(type));
   const {items, nextCursor} = await pageRows(
     query.where(within('date', paging)),
     paging,
-    {by: {date: 'text', createdAt: 'int', seq: 'int'}, direction: 'desc'},
+    {by: BOOKING_ORDER, direction: 'desc'},
   );
   return {items: await toTransactions(scope, items), nextCursor};
 }
@@ -81,7 +83,7 @@ export async function createExpense(
 ): Promise<Transaction> {
   if (!(await findCreated(scope, 'transactions', input.id))) {
     await checkPhoto(scope, input.photoUrl);
-    await bookTransactions(scope, [{...input, type: 'expense'}]);
+    await postDocument(scope, {after: {expense: input}});
   }
   return getTransaction(scope, input.id);
 }
@@ -109,7 +111,10 @@ export async function updateExpense(
 ): Promise<Transaction> {
   const [row] = await loadExpense(scope, id, patch.version);
   await checkPhoto(scope, patch.photoUrl);
-  await rebookExpense(scope, row, patch);
+  await postDocument(scope, {
+    before: {expense: row},
+    after: {expense: {...row, ...patch}},
+  });
   return getTransaction(scope, id);
 }
 
@@ -119,6 +124,6 @@ export async function deleteExpense(
   version: number,
 ): Promise<Transaction> {
   const [row, record] = await loadExpense(scope, id, version);
-  await rebookExpense(scope, row, null);
+  await postDocument(scope, {before: {expense: row}});
   return record;
 }

@@ -1,97 +1,88 @@
-import {formatMoney, localDate, mergeOrder, orderInput} from '@coffee/domain';
-import type {FeedResult, Milli, OrderState} from '@coffee/domain';
-import type {OrderRow} from '../../db/tables';
-import {Refusal} from '../../errors';
+import {isBooked, mergeOrder, orderInput, warningOfGap} from '@coffee/domain';
+import type {FeedResult, OrderState} from '@coffee/domain';
 import {Intake} from '../../books/feed/intake';
-import {checkNotFuture} from '../../scope/batch';
+import {findNamed, unknownShift, unknownStaff} from '../../books/feed/matches';
+import {loadRecipes} from '../../books/recipes/history';
+import {checkUse, writeOff} from '../../books/recipes/writeOffs';
+import type {Sale} from '../../books/recipes/writeOffs';
+import {toOrderRow, toOrderState} from '../../books/sales/orderRows';
+import {storeOrders} from '../../books/sales/orders';
+import {bookPayments} from '../../books/sales/payments';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {bookTransactions} from '../../books/money';
-import type {NewTransaction} from '../../books/money';
-import {storeOrders} from '../../books/sales/orders';
-import type {Change} from '../../books/sales/runningTotals';
-import {toOrderRow, toOrderState} from '../../books/sales/orderRows';
-import {ingredientsOf, loadRecipes, writeOff} from '../menu/writeOffs';
-import type {Sale} from '../menu/writeOffs';
 
-const isRefundBooked = (order?: OrderRow): boolean =>
-  order !== undefined &&
-  order.completedAt !== null &&
-  order.refundedAt !== null;
+const needsWriteOff = (order: OrderState, before?: OrderState): boolean =>
+  isBooked(order) && !(isBooked(before) && order.lines === before?.lines);
 
-/** Led by its time, so that new ids fall at the end of the index and not all over it. */
-const paymentId = (type: string, at: number, orderId: string): string =>
-  `${type}:${at.toString(36)}:${orderId}`;
-
-/** Takes in a batch of orders, booking each sale, refund and write-off exactly once. */
+/** Takes in the service's orders, booking each sale, refund and write-off exactly once. */
 export async function takeOrders(
   scope: WriteScope,
   sent: readonly unknown[],
+  beside?: object,
 ): Promise<FeedResult> {
-  const {shop, now} = scope;
-  const batch = new Intake(scope, 'orders', orderInput, sent);
+  const intake = new Intake(scope, 'orders', orderInput, sent, beside);
+  const {records} = intake;
   const stored = await findRows(
     scope,
     'orders',
-    batch.records.map(order => order.id),
+    records.map(({id}) => id),
   );
-  const recipes = await loadRecipes(scope, batch.records);
+  const shifts = await findNamed(
+    scope,
+    'shifts',
+    records.map(({shiftId}) => shiftId),
+  );
+  const staff = await findNamed(
+    scope,
+    'staff',
+    records.map(({staffId}) => staffId),
+  );
+  const known = new Map(
+    [...stored].map(([id, row]) => [id, toOrderState(row)]),
+  );
+  const recipes = await loadRecipes(
+    scope,
+    [...records, ...known.values()].flatMap(order => order.lines),
+  );
+
   const changed = new Map<string, OrderState>();
-  const newlySold = new Map<string, Map<string, Milli>>();
-  batch.each(input => {
-    const row = stored.get(input.id);
-    const known = changed.get(input.id) ?? (row && toOrderState(row));
-    const next = mergeOrder(known, input, now);
-    if (!next) {
-      const booked = formatMoney(known?.total ?? 0, shop.currency, 'en');
-      throw new Refusal(
-        'total_changed',
-        `This order is booked at ${booked}; its total cannot change.`,
-      );
+  intake.each((input, reading) => {
+    const before = changed.get(input.id) ?? known.get(input.id);
+    const order = mergeOrder(before, input, reading);
+    if (needsWriteOff(order, before)) {
+      checkUse(recipes, order.lines);
+      recipes.check(order.lines).map(warningOfGap).forEach(reading.warn);
     }
-    if (next === known) return;
-    const {placedAt, completedAt, refundedAt} = next;
-    checkNotFuture(now, {placedAt, completedAt, refundedAt});
-    if (completedAt !== null && (known?.completedAt ?? null) === null) {
-      newlySold.set(next.id, ingredientsOf(next.lines, recipes));
-    }
-    changed.set(next.id, next);
+    const {shiftId, staffId} = order;
+    if (shiftId && shiftId === input.shiftId && !shifts.has(shiftId))
+      reading.warn(unknownShift(shiftId));
+    if (staffId && staffId === input.staffId && !staff.has(staffId))
+      reading.warn(unknownStaff(staffId));
+    if (order !== before) changed.set(order.id, order);
   });
 
-  const rows: Change<OrderRow>[] = [];
-  const money: NewTransaction[] = [];
   const sales: Sale[] = [];
-  for (const order of changed.values()) {
-    const before = stored.get(order.id);
-    const row = toOrderRow(scope, order, before);
-    const {id: orderId, at, day, total: amount, refundedAt} = row;
-    rows.push({row, before});
-    const ingredients = newlySold.get(orderId);
-    if (ingredients) {
-      sales.push({orderId, at, day, lines: order.lines, ingredients});
-      money.push({
-        id: paymentId('sale', at, orderId),
-        type: 'sale',
-        amount,
-        date: day,
+  const rows = [...changed].map(([orderId, order]) => {
+    const row = toOrderRow(scope, order, stored.get(orderId));
+    const before = known.get(orderId);
+    if (needsWriteOff(order, before)) {
+      sales.push({
         orderId,
-        createdAt: at,
+        at: row.at,
+        date: row.day,
+        bookedSeq: row.bookedSeq,
+        lines: order.lines,
+        before: isBooked(before) ? before?.lines : undefined,
       });
     }
-    if (refundedAt !== null && isRefundBooked(row) && !isRefundBooked(before)) {
-      const date = localDate(refundedAt, shop.timeZone);
-      money.push({
-        id: paymentId('refund', refundedAt, orderId),
-        type: 'refund',
-        amount,
-        date,
-        orderId,
-        createdAt: refundedAt,
-      });
-    }
-  }
+    return {row, before: stored.get(orderId)};
+  });
   await storeOrders(scope, rows);
-  await bookTransactions(scope, money);
+  await bookPayments(
+    scope,
+    [...known.values()].filter(({id}) => changed.has(id)),
+    [...changed.values()],
+  );
   await writeOff(scope, sales, recipes);
-  return batch.finish();
+  return intake.finish();
 }

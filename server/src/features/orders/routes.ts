@@ -4,20 +4,27 @@ import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
+import {feedHandlers} from '../feed/routes';
 import {takeOrders} from './feed';
 import {toOrder} from '../../books/sales/orderRows';
 
 export const orderHandlers = {
+  ...feedHandlers,
   listOrders: call =>
     readShop(call, async scope => {
+      const {shiftId} = call.query;
+      const orders = scope.db
+        .selectFrom('orders')
+        .selectAll()
+        .where('shop', '=', scope.shop.key)
+        .where(within('day', call.query));
       const page = await pageRows(
-        scope.db
-          .selectFrom('orders')
-          .selectAll()
-          .where('shop', '=', scope.shop.key)
-          .where(within('day', call.query)),
+        shiftId ? orders.where('servedIn', '=', shiftId) : orders,
         call.query,
-        {by: {day: 'text', at: 'int', id: 'text'}, direction: 'desc'},
+        {
+          by: {...(!shiftId && {day: 'text'}), at: 'int', id: 'text'},
+          direction: 'desc',
+        },
       );
       return mapPage(page, row => toOrder(scope, row));
     }),
@@ -28,6 +35,8 @@ export const orderHandlers = {
         found(await findRow(scope, 'orders', call.params.id), 'order'),
       ),
     ),
-  sendOrders: call =>
-    writeShop(call, scope => takeOrders(scope, call.body.orders)),
+  sendOrders: call => {
+    const {orders, ...beside} = call.body;
+    return writeShop(call, scope => takeOrders(scope, orders, beside));
+  },
 } satisfies Partial<Handlers>;

@@ -1,8 +1,10 @@
-import {localDate} from '@coffee/domain';
+import {localDate, toIsoOrNull} from '@coffee/domain';
 import type {Dashboard} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
-import {newNegativeCount} from '../feedback/feedback';
+import {quietSince} from '../feed/arrivals';
+import {standingNotices} from '../feed/status';
+import {newNegativeCount} from '../feedback/summary';
 import {openShift} from '../shifts/shifts';
 import {financeReport} from './finance';
 
@@ -20,6 +22,7 @@ export async function dashboard(scope: ShopScope): Promise<Dashboard> {
     .where('archived', '=', 0)
     .whereRef('balance', '<', 'minLevel')
     .executeTakeFirstOrThrow();
+  const notices = await standingNotices(scope);
   return {
     date,
     revenue: sales,
@@ -28,5 +31,7 @@ export async function dashboard(scope: ShopScope): Promise<Dashboard> {
     openShift: await openShift(scope),
     lowStockCount,
     newNegativeFeedbackCount: await newNegativeCount(scope),
+    feedNoticeCount: notices.filter(notice => !notice.dismissed).length,
+    feedQuietSince: toIsoOrNull(await quietSince(scope)),
   };
 }

@@ -15,5 +15,3 @@ export async function financeReport(
     .execute();
   return financeReportOf(new Map(rows.map(row => [row.day, row])), period);
 }
-
-export {financeReport as moneyTotals};

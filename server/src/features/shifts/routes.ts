@@ -1,11 +1,15 @@
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {takeShifts} from './feed';
-import {getShift, listShifts} from './shifts';
+import {getShift, listShifts, updateShift} from './shifts';
 
 export const shiftHandlers = {
   listShifts: call => readShop(call, scope => listShifts(scope, call.query)),
   getShift: call => readShop(call, scope => getShift(scope, call.params.id)),
-  sendShifts: call =>
-    writeShop(call, scope => takeShifts(scope, call.body.shifts)),
+  updateShift: call =>
+    writeShop(call, scope => updateShift(scope, call.params.id, call.body)),
+  sendShifts: call => {
+    const {shifts, ...beside} = call.body;
+    return writeShop(call, scope => takeShifts(scope, shifts, beside));
+  },
 } satisfies Partial<Handlers>;

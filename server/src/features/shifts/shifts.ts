@@ -1,14 +1,25 @@
-import {cashDifference, isNotClosed, toIso, toIsoOrNull} from '@coffee/domain';
-import type {Page, QueryOf, Shift} from '@coffee/domain';
+import {
+  cashDifference,
+  isNotClosed,
+  overlap,
+  ranTooLong,
+  toIso,
+  toIsoOrNull,
+} from '@coffee/domain';
+import type {BodyOf, Page, QueryOf, Shift} from '@coffee/domain';
+import {bit} from '../../db/database';
 import {within} from '../../db/expressions';
 import {pageRows} from '../../db/paging';
 import type {ShiftRow} from '../../db/tables';
-import {found} from '../../errors';
-import {findRows} from '../../scope/records';
+import {checkVersion, found} from '../../errors';
+import {findRows, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {shiftsAround} from '../../books/sales/shifts';
+import {shiftsDuring} from '../../books/sales/shifts';
 import {allStaff} from '../staff/staff';
 import {NO_SHIFT_TOTALS} from '../../books/sales/salesTotals';
+
+/** A shift with a mistyped date can span hundreds of others. */
+const MOST_OVERLAPS = 10;
 
 async function toShifts(
   scope: ShopScope,
@@ -20,10 +31,23 @@ async function toShifts(
     'shiftTotals',
     rows.map(row => row.id),
   );
-  return rows.map(({id, staffId, cashOpen, cashClose, ...row}) => {
+  const timeline = await shiftsDuring(
+    scope,
+    rows.flatMap(row => [row.openedAt, row.endedAt ?? scope.now]),
+  );
+  const outlineOf = (row: ShiftRow): Shift['overlaps'][number] => ({
+    id: row.id,
+    staffName: staff.get(row.staffId)?.displayName ?? 'Unknown barista',
+    openedAt: toIso(row.openedAt),
+    closedAt: toIsoOrNull(row.closedAt ?? row.endedAt),
+  });
+  return rows.map(row => {
+    const {id, staffId, cashOpen, cashClose} = row;
     const {
       orderCount,
       revenue,
+      refunds,
+      tips,
       cashTaken,
       cashRefunds,
       ratingCount,
@@ -31,25 +55,30 @@ async function toShifts(
     } = totals.get(id) ?? NO_SHIFT_TOTALS;
     const till = {cashOpen, cashClose, cashTaken, cashRefunds};
     const status = row.endedAt === null ? 'open' : 'closed';
-    const openedAt = toIso(row.openedAt);
+    const outline = outlineOf(row);
     return {
-      id,
+      ...outline,
       shopId: scope.shop.id,
       version: row.version,
       staffId,
-      staffName: staff.get(staffId)?.displayName ?? '',
       status,
       date: row.day,
-      openedAt,
-      closedAt: toIsoOrNull(row.closedAt ?? row.endedAt),
       ...till,
       ordersServed: orderCount,
       revenue,
+      refunds,
+      tips,
       averageRating: ratingCount ? ratingSum / ratingCount : null,
       ratingCount,
       cashDifference: cashDifference(till),
-      notClosed: isNotClosed({status, openedAt}, scope.now),
+      notClosed: isNotClosed({...outline, status}, scope.now),
       closedWithoutCount: status === 'closed' && cashClose === null,
+      ranTooLong: ranTooLong(row, scope.now),
+      overlaps: timeline
+        .filter(other => overlap(row, other))
+        .slice(0, MOST_OVERLAPS)
+        .map(outlineOf),
+      checked: row.checked === 1,
     };
   });
 }
@@ -77,12 +106,21 @@ export async function getShift(scope: ShopScope, id: string): Promise<Shift> {
   return found(shift, 'shift');
 }
 
-/** Only the shift that opened last can still be open. */
+export async function updateShift(
+  scope: ShopScope,
+  id: string,
+  patch: BodyOf<'updateShift'>,
+): Promise<Shift> {
+  const current = await getShift(scope, id);
+  checkVersion(current, patch.version);
+  const {checked = current.checked} = patch;
+  const version = current.version + 1;
+  await updateRow(scope, 'shifts', id, {checked: bit(checked), version});
+  return {...current, checked, version};
+}
+
 export async function openShift(scope: ShopScope): Promise<Shift | null> {
-  const latest = await shiftsAround(scope, [Number.MAX_SAFE_INTEGER]);
-  const [shift] = await toShifts(
-    scope,
-    latest.filter(row => row.endedAt === null),
-  );
+  const open = await shiftsDuring(scope, [Number.MAX_SAFE_INTEGER]);
+  const [shift] = await toShifts(scope, open);
   return shift ?? null;
 }

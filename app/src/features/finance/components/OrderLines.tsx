@@ -1,17 +1,12 @@
-import type {Order, OrderLine} from '@coffee/domain';
+import type {Order} from '@coffee/domain';
 import {Divider} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {Card, KeyValue, useFormat} from '../../../components';
-
-export const describeLine = ({qty, name, size}: OrderLine): string =>
-  `${qty} × ${name}${size ? ` (${size})` : ''}`;
+import {View} from 'react-native';
+import {Card, KeyValue, Text, useFormat} from '../../../components';
+import {optionTexts, portionsText} from '../wording';
 
 /** What was ordered, at the names and prices of the time. */
-export function OrderLines({
-  order,
-}: {
-  order: Pick<Order, 'lines' | 'total'>;
-}): ReactElement {
+export function OrderLines({order}: {order: Order}): ReactElement {
   const format = useFormat();
   const rest = order.lines.reduce(
     (left, line) => left - line.qty * line.price,
@@ -20,11 +15,19 @@ export function OrderLines({
   return (
     <Card>
       {order.lines.map((line, index) => (
-        <KeyValue
-          key={index}
-          label={describeLine(line)}
-          value={format.money(line.qty * line.price)}
-        />
+        <View key={index}>
+          <KeyValue
+            label={portionsText(line)}
+            value={format.money(line.qty * line.price)}
+          />
+          {line.options?.length ? (
+            <Text variant="label" tone="muted">
+              {optionTexts(line)
+                .map(text => `+ ${text}`)
+                .join('\n')}
+            </Text>
+          ) : null}
+        </View>
       ))}
       {rest !== 0 && order.lines.length > 0 && (
         <KeyValue
@@ -34,6 +37,12 @@ export function OrderLines({
       )}
       {order.lines.length > 0 && <Divider width={1} />}
       <KeyValue strong label="Total" value={format.money(order.total)} />
+      {order.tax ? (
+        <KeyValue label="Tax included" value={format.money(order.tax)} />
+      ) : null}
+      {order.tip ? (
+        <KeyValue label="Tip, on top" value={format.money(order.tip)} />
+      ) : null}
     </Card>
   );
 }

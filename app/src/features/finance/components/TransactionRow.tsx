@@ -1,10 +1,10 @@
-import type {Transaction} from '@coffee/domain';
+import {flowOf, type Transaction} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, useFormat, WaitingChip} from '../../../components';
 import type {Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
-import {flowOf, titleOf, transactionTypes} from '../wording';
+import {paymentText, titleOf, transactionTypes} from '../wording';
 
 export function TransactionRow({
   transaction,
@@ -13,7 +13,8 @@ export function TransactionRow({
 }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const {id, type, note, createdAt, deliveryId, waiting} = transaction;
+  const {id, type, note, createdAt, deliveryId, paymentMethod, tip, waiting} =
+    transaction;
   const {icon, tone} = transactionTypes[type];
   const flow = flowOf(transaction);
   return (
@@ -22,9 +23,12 @@ export function TransactionRow({
       iconTone={tone}
       title={titleOf(transaction)}
       subtitle={
-        type === 'expense' ? (note ?? undefined) : format.time(createdAt)
+        type === 'expense'
+          ? (note ?? undefined)
+          : `${format.time(createdAt)}${paymentMethod ? ` · ${paymentText(paymentMethod)}` : ''}`
       }
       value={format.signedMoney(flow)}
+      valueNote={tip ? `Tip ${format.money(tip)}` : undefined}
       valueTone={toneOfSign(flow)}
       onPress={() => navigation.navigate('TransactionDetail', {id})}>
       {waiting && <WaitingChip />}

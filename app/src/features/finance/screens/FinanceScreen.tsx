@@ -71,12 +71,15 @@ export function FinanceScreen(): ReactElement {
           <PeriodSelector {...selector} />
           {(report.data || transactions.data) && (
             <LoadState query={report}>
-              {({sales, refunds, expenses, net}) => (
+              {({sales, refunds, expenses, net, tips}) => (
                 <FigureGrid>
                   <FigureCard
                     label="Revenue"
                     value={format.money(sales)}
                     tone={toneOfSign(sales)}
+                    note={
+                      tips ? `Plus ${format.money(tips)} in tips` : undefined
+                    }
                   />
                   <FigureCard
                     label="Refunds"

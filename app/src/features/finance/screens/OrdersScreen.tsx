@@ -1,21 +1,15 @@
-import type {Order} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
   FigureCard,
   FigureGrid,
   ListPage,
-  ListRow,
   PeriodSelector,
-  StatusChip,
   useFormat,
   usePeriod,
 } from '../../../components';
 import {usePaged, useRead} from '../../../store';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
-import {describeLine} from '../components/OrderLines';
-import {orderStatuses, paymentMethods} from '../wording';
-
-const datedAt = (order: Order): string => order.completedAt ?? order.placedAt;
+import {datedAt, OrderRow} from '../components/OrderRow';
 
 export function OrdersScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -55,17 +49,7 @@ export function OrdersScreen(): ReactElement {
           )}
         </>
       }
-      renderItem={order => (
-        <ListRow
-          title={order.lines.map(describeLine).join(', ') || 'Order'}
-          subtitle={`${format.time(datedAt(order))} · ${paymentMethods[order.paymentMethod]}`}
-          value={format.money(order.total)}
-          onPress={() => navigation.navigate('OrderDetail', {id: order.id})}>
-          {order.status !== 'completed' && (
-            <StatusChip {...orderStatuses[order.status]} />
-          )}
-        </ListRow>
-      )}
+      renderItem={order => <OrderRow order={order} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type {Transaction} from '@coffee/domain';
+import {flowOf, type Transaction} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   FigureCard,
@@ -15,7 +15,7 @@ import {useParams} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
 import {ExpenseFacts} from '../components/ExpenseFacts';
 import {OrderFacts} from '../components/OrderFacts';
-import {flowOf, titleOf, transactionTypes} from '../wording';
+import {titleOf, transactionTypes} from '../wording';
 
 export function TransactionDetailScreen(): ReactElement {
   const {id} = useParams<'TransactionDetail'>();
@@ -28,8 +28,12 @@ export function TransactionDetailScreen(): ReactElement {
     <Page title={data ? transactionTypes[data.type].label : 'Transaction'}>
       <LoadState query={{...query, data}}>
         {transaction => {
-          const {type, date, createdAt, orderId, waiting} = transaction;
+          const {type, date, createdAt, orderId, tax, waiting} = transaction;
           const flow = flowOf(transaction);
+          const when =
+            type === 'expense'
+              ? format.day(date)
+              : `${format.day(date)}, ${format.time(createdAt)}`;
           return (
             <>
               <FigureGrid>
@@ -39,9 +43,7 @@ export function TransactionDetailScreen(): ReactElement {
                   value={format.signedMoney(flow)}
                   tone={toneOfSign(flow)}
                   note={
-                    type === 'expense'
-                      ? format.day(date)
-                      : `${format.day(date)}, ${format.time(createdAt)}`
+                    tax ? `${when} · Includes ${format.money(tax)} tax` : when
                   }
                   status={waiting ? WAITING : undefined}
                 />

@@ -3,6 +3,7 @@ import {ExpenseFormScreen} from './ExpenseFormScreen';
 import {FinanceScreen} from './FinanceScreen';
 import {OrderDetailScreen} from './OrderDetailScreen';
 import {OrdersScreen} from './OrdersScreen';
+import {ShiftOrdersScreen} from './ShiftOrdersScreen';
 import {TransactionDetailScreen} from './TransactionDetailScreen';
 
 export const financeScreens: ScreenList = {
@@ -10,5 +11,6 @@ export const financeScreens: ScreenList = {
   Finance: () => FinanceScreen,
   OrderDetail: () => OrderDetailScreen,
   Orders: () => OrdersScreen,
+  ShiftOrders: () => ShiftOrdersScreen,
   TransactionDetail: () => TransactionDetailScreen,
 };

@@ -1,5 +1,7 @@
-import {toMilli, toNano} from '@coffee/domain';
+import {flowOf, toMilli, toNano} from '@coffee/domain';
 import type {Period} from '@coffee/domain';
+import {BOOKING_ORDER} from '../../../books/money';
+import {paymentMethodsOf} from '../../../books/sales/payments';
 import {mapPage, pageRows} from '../../../db/paging';
 import {findRows} from '../../../scope/records';
 import {linesOf} from '../../deliveries/queries';
@@ -18,8 +20,12 @@ export const transactionsTable = ({from, to}: Period): ExportTable => ({
     Note: 'text',
     'Order ID': 'text',
     'Delivery ID': 'text',
+    'Payment method': 'text',
+    Tax: 'money',
+    Tip: 'money',
   },
-  async page({db, shop}, paging) {
+  async page(scope, paging) {
+    const {db, shop} = scope;
     const page = await pageRows(
       db
         .selectFrom('transactions')
@@ -27,19 +33,23 @@ export const transactionsTable = ({from, to}: Period): ExportTable => ({
         .where('shop', '=', shop.key)
         .where(upTo('date', from, to, paging)),
       paging,
-      {by: {date: 'text', createdAt: 'int', seq: 'int'}, direction: 'asc'},
+      {by: BOOKING_ORDER, direction: 'asc'},
     );
+    const methods = await paymentMethodsOf(scope, page.items);
     return mapPage(page, row => [
       row.date,
       // An expense has only a date; it may have been entered on another day.
       row.type === 'expense' ? null : row.createdAt,
       row.type,
-      row.type === 'sale' ? row.amount : 0 - row.amount,
+      flowOf(row),
       shop.currency,
       row.category,
       row.note,
       row.orderId,
       row.deliveryId,
+      methods.get(row.orderId) ?? null,
+      row.tax === null ? null : flowOf({...row, amount: row.tax}),
+      row.tip,
     ]);
   },
 });
