@@ -124,23 +124,3 @@ export const orderSchema = shopRecord.extend({
   lines: z.array(orderLine),
 });
 export type Order = z.infer<typeof orderSchema>;
-
-/** A batch is checked record by record, so that a bad one does not stop the others. */
-export const batchOf = (record: z.ZodType): z.ZodArray<z.ZodUnknown> => {
-  const {$schema: _, ...described} = z.toJSONSchema(record, {io: 'input'});
-  return z
-    .array(z.unknown().meta(described))
-    .max(LIMITS.batch, `Send at most ${LIMITS.batch} at a time`);
-};
-
-export const batchResult = z.object({
-  accepted: z.number(),
-  rejected: z.array(
-    z.object({
-      id: z.string().nullable(),
-      code: z.string(),
-      message: z.string(),
-    }),
-  ),
-});
-export type BatchResult = z.infer<typeof batchResult>;
