@@ -46,7 +46,7 @@ function renamedSizes(before: Sold, after: Sold): [was: Size, now: Size][] {
 }
 
 /** Whether an edit of a product or an option changes what its sales write off. */
-export function changesUsage<T extends Sold>(before: T, after: T): boolean {
+export function changesUsage(before: Sold, after: Sold): boolean {
   const had = usagesOf(before);
   for (const [was, now] of renamedSizes(before, after))
     had.set(nameKey(now.label), had.get(nameKey(was.label)) ?? NOTHING);

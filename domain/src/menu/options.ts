@@ -1,5 +1,6 @@
 import {toMilli} from '../numbers/fixed';
-import type {RecipeLine} from '../records/menu';
+import type {RecipeLine, Replacement} from '../records/menu';
+import type {StockItem} from '../records/stock';
 import {addIngredient, costOf, ingredientsOf} from './recipes';
 import type {Ingredients, ProductRecipes, Usage} from './recipes';
 
@@ -37,4 +38,21 @@ export function optionCost(
   return costs.length > 0
     ? {least: Math.min(...costs), most: Math.max(...costs)}
     : {least: 0, most: 0};
+}
+
+/** The first replacement by an item of another unit, which could not keep the recipe's quantity. */
+export function unitMismatch(
+  replace: readonly Replacement[],
+  itemOf: (id: string) => Pick<StockItem, 'name' | 'unit'> | undefined,
+): {path: [number, 'withItemId']; message: string} | undefined {
+  for (const [index, {itemId, withItemId}] of replace.entries()) {
+    const [item, other] = [itemOf(itemId), itemOf(withItemId ?? itemId)];
+    if (item && other && item.unit !== other.unit) {
+      return {
+        path: [index, 'withItemId'],
+        message: `Choose an item kept in ${item.unit}, as ${item.name} is`,
+      };
+    }
+  }
+  return undefined;
 }

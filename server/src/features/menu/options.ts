@@ -1,4 +1,4 @@
-import {bareRecipe, LIMITS, searchKey} from '@coffee/domain';
+import {bareRecipe, LIMITS, searchKey, unitMismatch} from '@coffee/domain';
 import type {
   BodyOf,
   MenuOption,
@@ -88,15 +88,17 @@ async function checkUnits(
     'stockItems',
     replace.flatMap(line => [line.itemId, line.withItemId ?? line.itemId]),
   );
-  replace.forEach(({itemId, withItemId}, index) => {
-    const [item, other] = [items.get(itemId), items.get(withItemId ?? itemId)];
-    if (item && item.unit !== other?.unit) {
-      throw invalid(
-        `replace.${index}.withItemId`,
-        `Choose an item kept in ${item.unit}, as ${item.name} is`,
-      );
-    }
-  });
+  const wrong = unitMismatch(replace, id => items.get(id));
+  if (wrong) throw invalid(`replace.${wrong.path.join('.')}`, wrong.message);
+}
+
+/** A product that was deleted meanwhile, perhaps on another device, is passed over. */
+async function checkProducts(scope: ShopScope, ids: string[]): Promise<void> {
+  const onMenu = await productsOnMenu(scope);
+  const others = ids.filter(id => !onMenu.has(id));
+  const deleted = await findRows(scope, 'tombstones', others);
+  if (others.some(id => !deleted.has(id)))
+    throw invalid('productIds', 'One of these products does not exist');
 }
 
 async function checkedRow(
@@ -107,10 +109,7 @@ async function checkedRow(
   const {productIds = [], add = [], replace = []} = input;
   checkPrice(scope, 'price', input.price);
   await checkUnits(scope, replace);
-  const onMenu = await productsOnMenu(scope);
-  const missing = productIds.findIndex(id => !onMenu.has(id));
-  if (missing >= 0)
-    throw invalid(`productIds.${missing}`, 'This product is not on the menu');
+  await checkProducts(scope, productIds);
   return {
     shop: scope.shop.key,
     id: input.id,

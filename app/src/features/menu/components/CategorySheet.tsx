@@ -1,9 +1,14 @@
-import {categoryInput, type MenuCategory} from '@coffee/domain';
+import {
+  CATEGORY_EXISTS,
+  categoryInput,
+  takesCategoryName,
+  type MenuCategory,
+} from '@coffee/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {FormSheet, TextField} from '../../../components';
-import {useSave} from '../../../store';
+import {useAll, useSave} from '../../../store';
 import {useField} from '../../../utils/useField';
 
 interface Props {
@@ -21,8 +26,16 @@ export function CategorySheet({
   onClose,
 }: Props): ReactElement {
   const save = useSave();
+  // As the sheet opened: a save that is tried again must not meet its own name.
+  const [others = []] = useState(useAll('listCategories').data);
+  const rules = categoryInput
+    .pick({name: true})
+    .refine(({name}) => !takesCategoryName(others, {id: category?.id, name}), {
+      path: ['name'],
+      message: CATEGORY_EXISTS,
+    });
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(categoryInput.pick({name: true})),
+    resolver: zodResolver(rules),
     defaultValues: {name: category?.name ?? initialName},
   });
   const submit = handleSubmit(async fields => {

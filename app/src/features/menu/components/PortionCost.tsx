@@ -1,7 +1,7 @@
 import {portionCost, type StockItem} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {KeyValue, Text, useFormat} from '../../../components';
-import type {RecipeValues} from '../productValues';
+import {readableLines, type RecipeValues} from '../form/fields';
 
 interface Props {
   recipe: readonly RecipeValues[];
@@ -21,10 +21,7 @@ export function PortionCost({
     item => !item.archived && recipe.some(line => line.itemId === item.id),
   );
   const cost = portionCost(
-    recipe.flatMap(({itemId, qtyPerPortion}) => {
-      const qty = format.parseQuantity(qtyPerPortion);
-      return qty.ok ? {itemId, qtyPerPortion: qty.value} : [];
-    }),
+    readableLines(recipe, format),
     id => used.find(item => item.id === id)?.avgCost ?? 0,
   );
   const uncosted = used.filter(item => item.avgCost === 0);

@@ -1,12 +1,12 @@
-import type {MenuCategory, Product, StockItem} from '@coffee/domain';
+import {changesUsage, itemsUsedBy, type Product} from '@coffee/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {
+  Button,
   Card,
   Column,
   FormPage,
-  MoneyField,
   PickerField,
   RowGroup,
   SectionHeading,
@@ -14,58 +14,91 @@ import {
   TextField,
   useFormat,
 } from '../../../components';
-import {useSave} from '../../../store';
-import {confirm} from '../../../utils/dialog';
+import {call, useSave} from '../../../store';
+import {inform} from '../../../utils/dialog';
+import {messageOf} from '../../../utils/errors';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {useField} from '../../../utils/useField';
 import {PhotoField} from '../../photos';
-import {productRules, productValues} from '../productValues';
+import {productRules, productValues} from '../form/productValues';
+import type {Menu} from '../useMenu';
+import {confirmDelete} from '../wording';
 import {CategorySheet} from './CategorySheet';
+import {RedoButton, usePastSales} from './PastSales';
+import {PriceField} from './PriceField';
 import {RecipeField} from './RecipeField';
 import {SizesField} from './SizesField';
+import {TickList} from './TickList';
 
 interface Props {
+  title: string;
   /** As the form opened with it. */
   product: Product | undefined;
-  /** Where a new product starts. */
-  categoryId: string | undefined;
-  categories: readonly MenuCategory[];
-  items: readonly StockItem[];
+  /** That product, or what a new one starts from. */
+  start: Partial<Product>;
+  menu: Menu;
 }
 
 export function ProductForm({
+  title,
   product,
-  categoryId,
-  categories,
-  items,
+  start,
+  menu,
 }: Props): ReactElement {
+  const {categories, options, items} = menu;
   const navigation = useAppNavigation();
   const format = useFormat();
   const save = useSave();
+  const pastSales = usePastSales();
   const [newCategory, setNewCategory] = useState<string>();
-  const {control, handleSubmit, formState} = useForm({
+  const [opened] = useState(() => productValues(start, options, format));
+  const {control, handleSubmit, setValue, formState} = useForm({
     resolver: zodResolver(productRules(format)),
-    defaultValues: productValues(product ?? {categoryId}, format),
+    defaultValues: opened,
   });
   const category = useField(control, 'categoryId');
   const available = useField(control, 'available');
+  const offered = useField(control, 'optionIds');
 
-  const submit = handleSubmit(async fields => {
-    if (product) await save('updateProduct', fields, product);
-    else await save('createProduct', fields);
+  /** Only the options that the owner has ticked or unticked here are changed. */
+  async function offerWith(productId: string, ticked: string[]): Promise<void> {
+    const before = product ? opened.optionIds : [];
+    for (const option of options) {
+      const isTicked = ticked.includes(option.id);
+      if (isTicked === before.includes(option.id)) continue;
+      const others = option.productIds.filter(id => id !== productId);
+      const productIds = isTicked ? [...others, productId] : others;
+      await save('updateOption', {productIds}, option).catch(error =>
+        inform(`${option.name} was not changed`, messageOf(error)),
+      );
+    }
+  }
+
+  const submit = handleSubmit(async ({optionIds, ...fields}) => {
+    const {recipe, sizes} = fields;
+    const since =
+      product && changesUsage(product, fields)
+        ? await pastSales.ask(applyFrom =>
+            call('previewProductRedo', {
+              id: product.id,
+              recipe,
+              sizes,
+              applyFrom,
+            }),
+          )
+        : {};
+    if (!since) return;
+    const {id} = product
+      ? await save('updateProduct', {...fields, ...since}, product)
+      : await save('createProduct', fields);
+    await offerWith(id, optionIds);
     navigation.goBack();
     toast('Product saved');
   });
 
   async function remove(saved: Product): Promise<void> {
-    const sure = await confirm({
-      title: `Delete ${saved.name}?`,
-      message: 'It leaves the menu now. Past orders keep its name and price.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!sure) return;
+    if (!(await confirmDelete(saved.name))) return;
     await save('deleteProduct', {}, saved);
     navigation.goBack();
     toast('Product deleted');
@@ -73,14 +106,24 @@ export function ProductForm({
 
   return (
     <FormPage
-      title={product ? 'Edit product' : 'Add product'}
+      title={title}
       dirty={formState.isDirty}
       onSave={submit}
       remove={
         product && {label: 'Delete product', onPress: () => remove(product)}
       }>
       <TextField label="Name" {...useField(control, 'name')} />
-      <MoneyField label="Price" {...useField(control, 'price')} />
+      <PriceField
+        control={control}
+        start={start}
+        onSizePrices={prices =>
+          prices.forEach((price, index) =>
+            setValue(`sizes.${index}.price`, format.moneyText(price), {
+              shouldDirty: true,
+            }),
+          )
+        }
+      />
       <PickerField
         label="Category"
         options={categories.map(({id, name}) => ({value: id, label: name}))}
@@ -110,6 +153,38 @@ export function ProductForm({
         </Card>
       </Column>
       <SizesField control={control} items={items} />
+      {options.length > 0 && (
+        <Column>
+          <SectionHeading title="Options" />
+          <Card accessibilityLabel="Options">
+            <TickList
+              choices={options}
+              value={offered.value}
+              onChange={offered.onChange}
+            />
+          </Card>
+        </Column>
+      )}
+      {product && itemsUsedBy(product).length > 0 && (
+        <RedoButton
+          disabled={formState.isDirty}
+          count={applyFrom =>
+            call('previewProductRedo', {id: product.id, applyFrom})
+          }
+          onApply={since => save('updateProduct', since, product)}
+        />
+      )}
+      {product && (
+        <Button
+          variant="outline"
+          icon="content-copy"
+          label="Duplicate product"
+          onPress={() =>
+            navigation.replace('ProductEditor', {copyOf: product.id})
+          }
+        />
+      )}
+      {pastSales.sheet}
       {newCategory !== undefined && (
         <CategorySheet
           initialName={newCategory}

@@ -13,6 +13,7 @@ import {messageOf} from '../../../utils/errors';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {Photo} from '../../photos';
+import {moneyRange} from '../wording';
 
 export function ProductRow({
   product,
@@ -23,16 +24,16 @@ export function ProductRow({
   const format = useFormat();
   const save = useSave();
   const {id, name, price, sizes, available} = product;
+  const sizePrices = sizes.map(size => size.price);
   return (
     <ListRow
       title={name}
       titleTone={available ? 'text' : 'muted'}
-      subtitle={[
-        format.money(price),
-        sizes.length > 0 && plural(sizes.length, 'size'),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={
+        sizes.length > 0
+          ? `${moneyRange(sizePrices, format)} · ${plural(sizes.length, 'size')}`
+          : format.money(price)
+      }
       leading={
         <Photo
           isPublic

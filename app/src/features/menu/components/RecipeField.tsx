@@ -1,19 +1,9 @@
 import {LIMITS, type StockItem} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
-import {
-  Button,
-  Fill,
-  IconButton,
-  PickerSheet,
-  QuantityField,
-  Row,
-  Text,
-} from '../../../components';
-import {space} from '../../../utils/theme';
-import {useField} from '../../../utils/useField';
-import type {ProductControl} from '../productValues';
+import {Button, PickerSheet, Text} from '../../../components';
+import type {ProductControl} from '../form/productValues';
+import {Ingredient, itemChoices} from './Ingredient';
 import {PortionCost} from './PortionCost';
 
 interface Props {
@@ -24,35 +14,6 @@ interface Props {
 }
 
 type RecipePath = 'recipe' | `sizes.${number}.recipe`;
-
-function Ingredient({
-  control,
-  name,
-  item,
-  onRemove,
-}: {
-  control: ProductControl;
-  name: `${RecipePath}.${number}.qtyPerPortion`;
-  item: StockItem | undefined;
-  onRemove: () => void;
-}): ReactElement {
-  const label = item?.name ?? 'Item';
-  return (
-    <Row gap="xs" style={styles.line}>
-      <Fill>
-        <QuantityField
-          label={item?.archived ? `${label} (archived)` : label}
-          hint={
-            item?.archived ? 'Writes nothing off until restored' : undefined
-          }
-          unit={item?.unit ?? 'pcs'}
-          {...useField(control, name)}
-        />
-      </Fill>
-      <IconButton icon="close" label={`Remove ${label}`} onPress={onRemove} />
-    </Row>
-  );
-}
 
 export function RecipeField({control, items, size}: Props): ReactElement {
   const prefix = size === undefined ? '' : (`sizes.${size}.` as const);
@@ -79,15 +40,15 @@ export function RecipeField({control, items, size}: Props): ReactElement {
       ))}
       {fields.length === 0 && (
         <Text variant="label" tone="muted">
-          {inherits
-            ? 'Uses the product’s recipe.'
+          {copies
+            ? 'Uses the product’s recipe, until you give it its own.'
             : 'Add what one portion uses, and each sale takes it from stock.'}
         </Text>
       )}
       <Button
         variant="plain"
-        icon={inherits ? 'edit' : 'add'}
-        label={inherits ? 'Give it its own recipe' : 'Add ingredient'}
+        icon={copies ? 'content-copy' : 'add'}
+        label={copies ? 'Start from that recipe' : 'Add ingredient'}
         disabled={fields.length >= LIMITS.recipeLines}
         onPress={() =>
           copies ? replace(shared.map(line => ({...line}))) : setPicking(true)
@@ -101,10 +62,7 @@ export function RecipeField({control, items, size}: Props): ReactElement {
       {picking && (
         <PickerSheet
           title="Add ingredient"
-          options={items
-            .filter(item => !item.archived)
-            .filter(item => !fields.some(line => line.itemId === item.id))
-            .map(item => ({value: item.id, label: item.name}))}
+          options={itemChoices(items, fields)}
           onChange={itemId => append({itemId, qtyPerPortion: ''})}
           onClose={() => setPicking(false)}
         />
@@ -112,5 +70,3 @@ export function RecipeField({control, items, size}: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({line: {marginRight: -space.md}});

@@ -1,6 +1,6 @@
 import {LIMITS, type StockItem} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {useFieldArray} from 'react-hook-form';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {
   Button,
@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import {space} from '../../../utils/theme';
 import {useField} from '../../../utils/useField';
-import type {ProductControl} from '../productValues';
+import type {ProductControl} from '../form/productValues';
 import {RecipeField} from './RecipeField';
 
 interface Props {
@@ -52,6 +52,7 @@ function SizeCard({
 
 export function SizesField({control, items}: Props): ReactElement {
   const {fields, append, remove} = useFieldArray({control, name: 'sizes'});
+  const price = useWatch({control, name: 'price'});
   return (
     <Column>
       <SectionHeading title="Sizes" />
@@ -68,7 +69,7 @@ export function SizesField({control, items}: Props): ReactElement {
         icon="add"
         label="Add size"
         disabled={fields.length >= LIMITS.sizes}
-        onPress={() => append({label: '', price: '', recipe: []})}
+        onPress={() => append({label: '', price, recipe: []})}
       />
     </Column>
   );

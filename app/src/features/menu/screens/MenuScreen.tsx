@@ -1,37 +1,19 @@
-import type {MenuCategory, Product} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {ListPage, ListRow, UnderlinedTabs} from '../../../components';
-import {useAll, type Marked} from '../../../store';
-import {useAppNavigation} from '../../../utils/navigation';
+import {UnderlinedTabs} from '../../../components';
 import {CategoryList} from '../components/CategoryList';
-import {ProductRow} from '../components/ProductRow';
+import {OptionList} from '../components/OptionList';
+import {ProductList} from '../components/ProductList';
+import {useMenu} from '../useMenu';
 
 const VIEWS = [
   {value: 'products', label: 'Products'},
   {value: 'categories', label: 'Categories'},
+  {value: 'options', label: 'Options'},
 ] as const;
 
-/** A product under its category, or the one row of an empty category. */
-interface MenuRow {
-  category: MenuCategory;
-  product?: Marked<Product>;
-}
-
-const menuRows = (categories: MenuCategory[], products: Product[]): MenuRow[] =>
-  categories.flatMap(category => {
-    const held = products.filter(one => one.categoryId === category.id);
-    return held.length > 0
-      ? held.map(product => ({category, product}))
-      : [{category}];
-  });
-
 export function MenuScreen(): ReactElement {
-  const navigation = useAppNavigation();
-  const [view, setView] = useState<'products' | 'categories'>('products');
-  const categories = useAll('listCategories');
-  const products = useAll('listProducts');
-  const menu = categories.data &&
-    products.data && {categories: categories.data, products: products.data};
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('products');
+  const menu = useMenu();
   const toolbar = (
     <UnderlinedTabs
       label="Menu view"
@@ -40,49 +22,8 @@ export function MenuScreen(): ReactElement {
       onChange={setView}
     />
   );
-  if (menu && view === 'categories') {
-    return <CategoryList {...menu} toolbar={toolbar} />;
-  }
-
-  const rows = menu && menuRows(menu.categories, menu.products);
-  const add = {
-    label: 'Add product',
-    onPress: () => navigation.navigate('ProductEditor'),
-  };
-  return (
-    <ListPage
-      toolbar={toolbar}
-      add={rows?.length ? add : undefined}
-      query={{
-        data: rows,
-        isPending: categories.isPending || products.isPending,
-        error: categories.error ?? products.error,
-        refetch: () => Promise.all([categories.refetch(), products.refetch()]),
-      }}
-      items={rows}
-      keyOf={({category, product}) => (product ?? category).id}
-      sectionOf={({category}) => category.name}
-      empty={{
-        icon: 'local-cafe',
-        title: 'No products yet',
-        message: 'What you add here is what customers can order.',
-        action: add,
-      }}
-      renderItem={({category, product}) =>
-        product ? (
-          <ProductRow product={product} />
-        ) : (
-          <ListRow
-            icon="add"
-            title="Add its first product"
-            titleTone="accent"
-            accessibilityLabel={`Add its first product to ${category.name}`}
-            onPress={() =>
-              navigation.navigate('ProductEditor', {categoryId: category.id})
-            }
-          />
-        )
-      }
-    />
-  );
+  if (!menu.data || view === 'products')
+    return <ProductList menu={menu} toolbar={toolbar} />;
+  const List = view === 'categories' ? CategoryList : OptionList;
+  return <List {...menu.data} toolbar={toolbar} />;
 }

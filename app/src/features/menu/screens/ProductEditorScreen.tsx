@@ -1,32 +1,30 @@
-import {useState, type ReactElement} from 'react';
-import {LoadState, Page} from '../../../components';
-import {useAll, useRead} from '../../../store';
+import type {ReactElement} from 'react';
+import {useOpened} from '../../../store';
 import {useParams} from '../../../utils/navigation';
 import {ProductForm} from '../components/ProductForm';
+import {WithMenu} from '../components/WithMenu';
 
 export function ProductEditorScreen(): ReactElement {
-  const {id, categoryId} = useParams<'ProductEditor'>() ?? {};
-  const categories = useAll('listCategories');
-  const items = useAll('listStockItems');
-  const saved = useRead('getProduct', id ? {id} : null);
-  const [product, setProduct] = useState(saved.data);
-  if (!product && saved.data) setProduct(saved.data);
-
-  if (categories.data && items.data && (product || !id)) {
-    const [only] = categories.data.length === 1 ? categories.data : [];
-    return (
-      <ProductForm
-        product={product}
-        categoryId={categoryId ?? only?.id}
-        categories={categories.data}
-        items={items.data}
-      />
-    );
-  }
-  const missing = [categories, items].find(read => !read.data) ?? saved;
+  const {id, categoryId, copyOf} = useParams<'ProductEditor'>() ?? {};
+  const source = id ?? copyOf;
+  const saved = useOpened('getProduct', source ? {id: source} : null);
+  const title = id ? 'Edit product' : 'Add product';
   return (
-    <Page title={id ? 'Edit product' : 'Add product'}>
-      <LoadState query={{...missing, data: undefined}}>{() => null}</LoadState>
-    </Page>
+    <WithMenu title={title} record={source ? saved : undefined}>
+      {menu => {
+        const [only] = menu.categories.length === 1 ? menu.categories : [];
+        const start = saved.data ?? {categoryId: categoryId ?? only?.id};
+        return (
+          <ProductForm
+            title={title}
+            product={id ? saved.data : undefined}
+            start={
+              copyOf ? {...start, name: `${saved.data?.name} copy`} : start
+            }
+            menu={menu}
+          />
+        );
+      }}
+    </WithMenu>
   );
 }

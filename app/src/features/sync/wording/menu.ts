@@ -1,4 +1,4 @@
-import type {RecipeLine} from '@coffee/domain';
+import {formatDate, type RecipeLine} from '@coffee/domain';
 import {plural} from '../../../utils/plural';
 import {NONE, photoFact, yesOrNo} from './words';
 import type {Wording, Wordings, Words} from './words';
@@ -21,12 +21,22 @@ const linesOf = (
       `${itemName(itemId)}: ${quantity(qtyPerPortion, itemId)}`,
   );
 
+/** The record's name, and the date from which the edit redoes sales. */
+const named = (
+  {name}: {name: string},
+  _: Words,
+  {args}: {args: object},
+): string => {
+  const {applyFrom} = args as {applyFrom?: string};
+  return applyFrom ? `${name}, for sales from ${formatDate(applyFrom)}` : name;
+};
+
 const product = (
   action: string,
 ): Wording<'createProduct' | 'updateProduct' | 'deleteProduct'> => ({
   icon: 'local-cafe',
   action,
-  subject: ({name}) => name,
+  subject: named,
   facts: (record, words) => [
     {label: 'Name', text: record.name},
     {label: 'Price', text: words.money(record.price)},
@@ -43,6 +53,36 @@ const product = (
   openForm: (navigation, id) => navigation.navigate('ProductEditor', {id}),
 });
 
+const option = (
+  action: string,
+): Wording<'createOption' | 'updateOption' | 'deleteOption'> => ({
+  icon: 'tune',
+  action,
+  subject: named,
+  facts: ({productIds = [], replace = [], ...record}, words) => [
+    {label: 'Name', text: record.name},
+    {label: 'Group', text: record.group},
+    {label: 'Extra price', text: words.money(record.price)},
+    {label: 'Available', text: yesOrNo(record.available ?? true)},
+    {
+      label: 'Replaces',
+      text:
+        replace
+          .map(
+            ({itemId, withItemId}) =>
+              `${words.itemName(itemId)} with ${withItemId ? words.itemName(withItemId) : 'nothing'}`,
+          )
+          .join('\n') || NONE,
+    },
+    {label: 'Adds', text: linesOf(record.add, words).join('\n') || NONE},
+    {
+      label: 'Offered with',
+      text: productIds.map(words.productName).sort().join(', ') || NONE,
+    },
+  ],
+  openForm: (navigation, id) => navigation.navigate('OptionEditor', {id}),
+});
+
 export const menuWordings: Wordings = {
   createCategory: category('Add category'),
   updateCategory: category('Edit category'),
@@ -56,4 +96,7 @@ export const menuWordings: Wordings = {
   createProduct: product('Add product'),
   updateProduct: product('Edit product'),
   deleteProduct: product('Delete product'),
+  createOption: option('Add option'),
+  updateOption: option('Edit option'),
+  deleteOption: option('Delete option'),
 };

@@ -1,5 +1,5 @@
 import {searchKey} from '@coffee/domain';
-import type {MenuCategory, Product} from '@coffee/domain';
+import type {MenuCategory, MenuOption, Product} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
 import {fieldsOf, withArgs, type Edit} from '../edit';
 import {
@@ -38,6 +38,10 @@ function categoryChanges(
   }
 }
 
+/** `applyFrom` is no field of the record. */
+const withoutDate = <E extends Edit>(edit: E): E =>
+  withArgs(edit, {applyFrom: undefined});
+
 function productChanges(edit: Edit): Change<Product>[] {
   switch (edit.route) {
     case 'createProduct':
@@ -53,13 +57,52 @@ function productChanges(edit: Edit): Change<Product>[] {
         }),
       ];
     case 'updateProduct':
-      return [patched(edit)];
+      return [patched(withoutDate(edit))];
     case 'deleteProduct':
       return [removed(edit.args.id)];
     default:
       return [];
   }
 }
+
+function optionChanges(
+  edit: Edit,
+  _: Surroundings,
+  held: readonly MenuOption[],
+): Change<MenuOption>[] {
+  switch (edit.route) {
+    case 'createOption':
+      return [
+        added({
+          ...newRecord(edit),
+          available: true,
+          productIds: [],
+          add: [],
+          replace: [],
+          ...fieldsOf(edit),
+        }),
+      ];
+    case 'updateOption':
+      return [patched(withoutDate(edit))];
+    case 'deleteOption':
+      return [removed(edit.args.id)];
+    case 'deleteProduct':
+      return held
+        .filter(option => option.productIds.includes(edit.args.id))
+        .map(({id}) => ({
+          id,
+          to: option => ({
+            ...option,
+            productIds: option.productIds.filter(one => one !== edit.args.id),
+          }),
+        }));
+    default:
+      return [];
+  }
+}
+
+const byName = (a: string, b: string): number =>
+  ascending(searchKey(a), searchKey(b));
 
 const ordering: Area = {
   rules: {
@@ -84,6 +127,12 @@ export const menuAreas: Area[] = [
     list: 'listProducts',
     get: 'getProduct',
     changes: productChanges,
-    order: (a, b) => ascending(searchKey(a.name), searchKey(b.name)),
+    order: (a, b) => byName(a.name, b.name),
+  }),
+  collection({
+    list: 'listOptions',
+    get: 'getOption',
+    changes: optionChanges,
+    order: (a, b) => byName(a.group, b.group) || byName(a.name, b.name),
   }),
 ];
