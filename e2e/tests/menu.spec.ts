@@ -163,7 +163,7 @@ test('a first product gets a category, a recipe, and a size with its own', async
     await textbox(group(page, `Size ${index + 1}`), 'Size name').fill(label);
     await textbox(group(page, `Size ${index + 1}`), 'Size price').fill('4');
   }
-  await button(group(page, 'Size 2'), 'Give it its own recipe').click();
+  await button(group(page, 'Size 2'), 'Start from that recipe').click();
   await textbox(group(page, 'Size 2'), 'Milk').fill('400');
   await button(page, 'Remove Size 1').click();
   await expect(
@@ -174,7 +174,7 @@ test('a first product gets a category, a recipe, and a size with its own', async
   await textbox(group(page, 'Size 2'), 'Size name').fill('Iced');
   await checkScreen(page, 'product-sizes');
   await button(page, 'Save').click();
-  await expect(button(page, /^Latte.*€3\.00 · 2 sizes/)).toBeVisible();
+  await expect(button(page, /^Latte.*€4\.00 · 2 sizes/)).toBeVisible();
 
   const [{recipe, sizes}] = (await shop.call('listProducts')).items;
   expect(recipe).toEqual([{itemId: milk.id, qtyPerPortion: 200}]);

@@ -14,16 +14,6 @@ export type ProductRecipes = Pick<Product, 'recipe' | 'sizes'>;
 /** In place of a size: the product itself, or an option. */
 export const NO_SIZE = '';
 
-/** A size's own recipe if it has one, otherwise the product's. */
-export function recipeFor(
-  product: ProductRecipes,
-  size?: string | null,
-): RecipeLine[] {
-  const wanted = size ? nameKey(size) : null;
-  const own = product.sizes.find(s => nameKey(s.label) === wanted)?.recipe;
-  return own?.length ? own : product.recipe;
-}
-
 /** A recipe without the units that it was typed in. */
 export const bareRecipe = (recipe: readonly RecipeLine[]): RecipeLine[] =>
   recipe.map(({itemId, qtyPerPortion}) => ({itemId, qtyPerPortion}));

@@ -62,7 +62,7 @@ export function Ingredient<Values extends FieldValues, Output>({
   name: FieldPathByValue<Values, string>;
   label?: string;
 }): ReactElement {
-  const quantity = useField(control, name) as BoundField<string>;
+  const quantity = useField(control, name) as unknown as BoundField<string>;
   return (
     <RemovableLine item={item} onRemove={onRemove}>
       <QuantityField
