@@ -54,11 +54,15 @@ describe('an owner’s own sheet', () => {
     ]);
   });
 
-  test('says how it reads a cost beside a pack, and takes another choice', () => {
+  test('gives a program the row’s own unit beside the question, and takes a choice', () => {
     const lines = ['Name|Unit|Qty|Pack size|Cost', 'Milk|L|2|12|14.28'];
-    expect(read(lines).notes).toEqual([expect.stringContaining('per unit')]);
+    expect(read(lines)).toMatchObject({
+      question: {rows: [2]},
+      rows: [{balance: 2000, value: 2856}],
+      problems: [{row: 2, blocking: false}],
+    });
     expect(read(lines, {costPer: 'pack', countIn: 'pack'})).toMatchObject({
-      notes: [],
+      question: null,
       rows: [{balance: 24_000, value: 2856}],
     });
   });

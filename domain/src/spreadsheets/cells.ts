@@ -1,17 +1,13 @@
 import type Decimal from 'decimal.js';
-import {Exact} from '../numbers/fixed';
-import {parsePrice} from '../numbers/money';
 import {parseDecimal, refuse, toInputText} from '../numbers/parse';
 import type {DecimalSeparator, Parsed} from '../numbers/parse';
 import type {Cell} from './records';
-import {unitNamed} from './units';
-import type {SheetUnit} from './units';
 
 /** The apostrophe that keeps a spreadsheet from taking text for a formula or a number. */
 const TEXT_MARK = /^'(?=[=+\-@＝＋－＠])/;
 const INVISIBLE = /[\u200B\uFEFF]/g;
 const NOTHING = /^(?:[-–—]|n\/?a|null|none)?$/i;
-const LONGEST_NUMBER = 60;
+export const LONGEST_AMOUNT = 80;
 const LONGEST_QUOTE = 40;
 
 export const textOf = (cell: Cell = ''): string =>
@@ -36,7 +32,7 @@ export function decimalMarkIn(cells: Cell[]): DecimalSeparator | undefined {
   for (const cell of cells) {
     const digits =
       typeof cell === 'string' &&
-      cell.length <= LONGEST_NUMBER &&
+      cell.length <= LONGEST_AMOUNT &&
       /\d[\d.,]*\d/.exec(cell)?.[0];
     const last = digits && /([.,])\d+$/.exec(digits)?.[1];
     if (!digits || !last || !parseDecimal(digits).ok) continue;
@@ -46,67 +42,39 @@ export function decimalMarkIn(cells: Cell[]): DecimalSeparator | undefined {
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
-/** A number, and the unit that its cell names, if any. */
-export interface Amount {
-  value: Decimal;
-  unit?: SheetUnit;
-}
+const FRACTIONS: Record<string, string> = {
+  '1/2': '5',
+  '½': '5',
+  '1/4': '25',
+  '¼': '25',
+  '3/4': '75',
+  '¾': '75',
+};
 
-type Parse = (text: string, mark?: DecimalSeparator) => Parsed<Decimal>;
+export const notANumber = (cell: Cell): Parsed<never> =>
+  refuse(`${quoted(cell)} is not a number`);
 
-function readAmount(
+/** Reads "2,5", "2½", "(3)" or "1.19E-03". */
+export function readNumber(
   cell: Cell,
   mark: DecimalSeparator | undefined,
-  parse: Parse,
-  unitAtEnd: RegExp,
-): Parsed<Amount> {
-  const notANumber = (): Parsed<never> =>
-    refuse(`${quoted(cell)} is not a number`);
+  parse = parseDecimal,
+): Parsed<Decimal> {
   const whole = textOf(cell);
-  if (whole.length > LONGEST_NUMBER) return notANumber();
-  const [suffix = '', word = ''] = unitAtEnd.exec(whole) ?? [];
-  const unit = word ? unitNamed(word) : undefined;
-  const text = (unit ? whole.slice(0, -suffix.length) : whole)
+  if (whole.length > LONGEST_AMOUNT) return notANumber(cell);
+  const text = whole
     .replace(/^\((.*)\)$/, '-$1')
-    .replace(/^(.*\d)-$/, '-$1');
+    .replace(/^(.*\d)-$/, '-$1')
+    .replace(
+      /^(?:(\d+)(?: |(?=\D)))?(1\/2|[13]\/4|[½¼¾])$/,
+      (_, ones = '0', part: string) => `${ones}.${FRACTIONS[part]}`,
+    );
   const isExact =
     typeof cell === 'number' || /^-?\d+(?:[.,]\d+)?e[-+]?\d{1,2}$/i.test(text);
   const parsed = isExact
     ? parse(toInputText(text.replace(',', '.')), '.')
     : parse(text, mark);
-  if (parsed.ok) return {ok: true, value: {value: parsed.value, unit}};
-  if (!parse(text, '.').ok) return notANumber();
-  return refuse(
-    `${quoted(cell)} could be a decimal or thousands. Set the decimal mark under Columns`,
-  );
+  if (parsed.ok) return parsed;
+  if (!parse(text, '.').ok) return notANumber(cell);
+  return refuse(`${quoted(cell)} could be a decimal or thousands`);
 }
-
-/** Reads "2,5", "2.5 kg" or "12 × 1 L". */
-export function readQuantity(
-  cell: Cell,
-  mark?: DecimalSeparator,
-): Parsed<Amount> {
-  const [, times, each] = /^(\d{1,6}) ?[x×] ?(\d.*)$/i.exec(textOf(cell)) ?? [];
-  const parsed = readAmount(
-    each ?? cell,
-    mark,
-    parseDecimal,
-    /\s*([^\d\s.,][^\d\s]*)$/,
-  );
-  if (!parsed.ok || !times) return parsed;
-  const {value, unit} = parsed.value;
-  return {ok: true, value: {value: new Exact(times).times(value), unit}};
-}
-
-/** Reads "3,50 €" or "€1.19 / L" into minor units. */
-export const readPrice = (
-  cell: Cell,
-  currency: string,
-  mark?: DecimalSeparator,
-): Parsed<Amount> =>
-  readAmount(
-    cell,
-    mark,
-    (text, separator) => parsePrice(text, currency, separator),
-    /\s*(?:\/|per )\s*(\S+)$/i,
-  );

@@ -1,5 +1,5 @@
 import {isBlank, isNo, isNumeric, isYes, textOf} from './cells';
-import {headingKey} from './header';
+import {headingKey, isTotalRow} from './headings';
 import type {Layout} from './layout';
 import {IMPORT_FIELDS} from './records';
 import type {Cell, ImportField, SheetRow} from './records';
@@ -21,7 +21,6 @@ export interface Entry {
 
 const UNTRACKED = 'Its stock is not tracked';
 const VARIANT = /^(?:variation name|option \d value)$/;
-const TOTAL = /^(?:(?:grand |sub ?)?totals?|sum|summe|gesamt):?$/i;
 
 /** A currency sign or a rule of dashes. */
 const isOrnament = (cell: Cell): boolean =>
@@ -29,12 +28,12 @@ const isOrnament = (cell: Cell): boolean =>
 
 /** Why a row of the owner's own sheet is there only for the eye. */
 function decoration(
-  {name, unit, ...others}: Fields,
+  {name, ...others}: Fields,
   {columns, keys}: Layout,
 ): string | undefined {
   if (headingKey(name) === keys[columns.name - 1]) return 'The header again';
-  const onlyName = [unit, ...Object.values(others)].every(isBlank);
-  return onlyName && columns.unit
+  const onlyName = Object.values({...others, value: ''}).every(isBlank);
+  return onlyName && (columns.unit || columns.pack || columns.packSize)
     ? 'It has only a name, like a heading'
     : undefined;
 }
@@ -59,7 +58,7 @@ export function entriesOf(rows: readonly SheetRow[], layout: Layout): Entry[] {
 
     let name = textOf(fields.name);
     let skip: string | undefined;
-    if (TOTAL.test(name || textOf(cells[0])) && isBlank(fields.unit)) {
+    if (isTotalRow(name || textOf(cells[0])) && isBlank(fields.unit)) {
       skip = 'A total';
     } else if (!name && cells.every(isOrnament)) {
       skip = 'It has no name and no numbers';

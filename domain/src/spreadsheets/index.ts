@@ -1,8 +1,7 @@
 export * from './preview';
 export * from './records';
 export {findTable, HEADER_SEARCH} from './header';
-export {FIELD_LABELS} from './item';
-export {STOCK_HEADINGS} from './layout';
+export {columnName, STOCK_HEADINGS} from './layout';
 export {packsText} from './packs';
 export {SHEET_UNITS, unitNamed} from './units';
 export type {Entry as SheetEntry, Fields as SheetFields} from './entries';

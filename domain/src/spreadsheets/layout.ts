@@ -1,11 +1,14 @@
 import {formatMoney, isCurrency} from '../numbers/money';
 import type {DecimalSeparator} from '../numbers/parse';
 import {decimalMarkIn} from './cells';
-import {guessColumns, headingKey} from './header';
+import {contentsOf, guessColumns} from './columns';
+import type {Content} from './columns';
 import type {Table} from './header';
-import type {Basis, Columns, ImportChoices, ImportField} from './records';
-import {unitNamed} from './units';
-import type {SheetUnit} from './units';
+import {headingKey, sizeInHeading} from './headings';
+import {IMPORT_FIELDS} from './records';
+import type {Columns, ImportChoices, ImportField} from './records';
+import type {Size} from './sizes';
+import {LOCATION, loyverseKeys, tillColumns} from './tills';
 
 /** The headings of the stock export, which the import knows again. */
 export const STOCK_HEADINGS = [
@@ -26,60 +29,31 @@ export type Source = 'loyverse' | 'square' | 'export' | 'own';
 export interface Layout {
   source: Source;
   currency: string;
+  locale: string | undefined;
+  /** One for each column, and blank where it has none. */
+  headings: string[];
+  /** Empty for a sheet without a header. */
   keys: string[];
+  contents: Content[];
   columns: Columns;
   decimal: DecimalSeparator | undefined;
-  costPer: Basis;
-  countIn: Basis;
-  /** The units that headings such as "Cost per kg" name. */
-  headingUnits: Partial<Record<ImportField, SheetUnit>>;
+  /** What headings such as "Cost per kg" or "Bags in stock" say that their numbers count. */
+  headingSizes: Partial<Record<ImportField, Size>>;
   notes: string[];
 }
 
-const LOCATION = /^(?:in stock|current quantity)\b ?/;
-const PACK_WORD = /\b(?:packs?|cases?|box|boxes)\b/;
+export const columnName = (
+  {headings}: Pick<Layout, 'headings'>,
+  column: number,
+): string => headings[column - 1] || `Column ${column}`;
 
-function sourceOf(keys: string[]): Source {
-  if (keys.includes('variation name')) return 'square';
-  if (keys.includes('track stock') || keys.includes('handle'))
-    return 'loyverse';
-  return STOCK_HEADINGS.every(heading => keys.includes(headingKey(heading)))
-    ? 'export'
-    : 'own';
-}
-
-/** A till's export has no unit or pack, its price is no cost, and each location has its own columns. */
-function tillColumns(
-  keys: string[],
-  shopName: string,
-  choices: ImportChoices,
-): Partial<Columns> {
-  const find = (...names: string[]): number =>
-    keys.findIndex(key => names.includes(key.trim())) + 1;
-  const here = headingKey(shopName);
-  const balance =
-    choices.balance ??
-    (find(`in stock ${here}`, `current quantity ${here}`) ||
-      keys.findIndex(key => LOCATION.test(key)) + 1);
-  const place = keys[balance - 1]?.replace(LOCATION, '') ?? '';
-  return {
-    name: find('name', 'item name'),
-    balance,
-    minLevel: find(
-      ...['low stock', 'stock alert count'].map(key =>
-        `${key} ${place}`.trim(),
-      ),
-    ),
-    cost: find('cost', 'default unit cost'),
-    unit: find('unit'),
-    pack: 0,
-    packSize: 0,
-  };
-}
-
-function unitInHeading(key: string): SheetUnit | undefined {
-  const unit = unitNamed(key.split(' ').at(-1) ?? '');
-  return unit?.unit === 'pcs' ? undefined : unit;
+function sourceOf(headings: string[]): Pick<Layout, 'source' | 'keys'> {
+  const keys = headings.map(headingKey);
+  if (keys.includes('variation name')) return {source: 'square', keys};
+  const english = loyverseKeys(headings);
+  if (english) return {source: 'loyverse', keys: english};
+  const isOurs = STOCK_HEADINGS.every(one => keys.includes(headingKey(one)));
+  return {source: isOurs ? 'export' : 'own', keys};
 }
 
 /** A code in the heading, or a sign anywhere in the column, that is not the shop's. */
@@ -100,45 +74,34 @@ function foreignCurrency(
 
 export function layoutOf(
   {headings, rows}: Table,
-  shop: {name: string; currency: string},
+  shop: {name: string; currency: string; locale?: string},
   choices: ImportChoices,
 ): Layout {
-  const keys = headings.map(headingKey);
-  const source = sourceOf(keys);
+  const {source, keys} = sourceOf(headings);
   const isTill = source === 'loyverse' || source === 'square';
-  const columns = guessColumns(keys, {
+  const width = rows.reduce(
+    (most, {cells}) => Math.max(most, cells.length),
+    headings.length,
+  );
+  const contents = contentsOf(rows, width);
+  const given = {
     ...(isTill && tillColumns(keys, shop.name, choices)),
+    ...(source !== 'own' && {value: 0}),
     ...(keys.length === 0 && {name: 1}),
     ...choices,
-  });
-  const keyOf = (field: ImportField): string =>
-    isTill ? '' : (keys[columns[field] - 1] ?? '');
+  };
+  const columns = guessColumns(keys, given, contents);
 
-  const numeric = ['balance', 'minLevel', 'cost', 'packSize'] as const;
+  const numeric = IMPORT_FIELDS.filter(one => one !== 'name' && columns[one]);
   const numbers = rows.flatMap(({cells}) =>
     numeric.map(field => cells[columns[field] - 1] ?? ''),
   );
   // The programs that we know write a point, unless a spreadsheet has saved their file again.
   const isAsWritten =
-    source !== 'own' && !numbers.some(cell => String(cell).includes(','));
-
-  const hasPacks = columns.pack > 0 || columns.packSize > 0;
-  const costUnit = unitInHeading(keyOf('cost'));
-  let statedCostPer: Basis | undefined;
-  if (PACK_WORD.test(keyOf('cost'))) statedCostPer = 'pack';
-  else if (!hasPacks || costUnit || /\bunit\b/.test(keyOf('cost')))
-    statedCostPer = 'unit';
-  // A list of packs and prices with no balances is a supplier's price list.
-  const costPer =
-    choices.costPer ?? statedCostPer ?? (columns.balance ? 'unit' : 'pack');
+    source !== 'own' && !numbers.some(cell => /\d,\d/.test(String(cell)));
 
   const notes: string[] = [];
-  if (columns.cost && !choices.costPer && !statedCostPer) {
-    notes.push(
-      `The sheet does not say whether a cost is for one unit or one pack. It is read per ${costPer}.`,
-    );
-  }
-  if (!columns.cost)
+  if (!columns.cost && !columns.value)
     notes.push('There is no cost column, so this stock starts with no value.');
   if (isTill && keys.filter(key => LOCATION.test(key)).length > 1) {
     notes.push(
@@ -159,15 +122,17 @@ export function layoutOf(
   return {
     source,
     currency: shop.currency,
+    locale: shop.locale,
+    headings: contents.map((_, i) => headings[i] ?? ''),
     keys,
+    contents,
     columns,
     decimal: choices.decimal ?? (isAsWritten ? '.' : decimalMarkIn(numbers)),
-    costPer,
-    countIn:
-      choices.countIn ??
-      (hasPacks && PACK_WORD.test(keyOf('balance')) ? 'pack' : 'unit'),
-    headingUnits: Object.fromEntries(
-      numeric.map(field => [field, unitInHeading(keyOf(field))]),
+    headingSizes: Object.fromEntries(
+      (isTill ? [] : numeric).map(field => [
+        field,
+        sizeInHeading(keys[columns[field] - 1] ?? ''),
+      ]),
     ),
     notes,
   };

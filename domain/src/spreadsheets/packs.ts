@@ -1,11 +1,15 @@
-import type {DecimalSeparator} from '../numbers/parse';
+import type {DecimalSeparator, Parsed} from '../numbers/parse';
 import {toInputText} from '../numbers/parse';
 import type {Measure} from '../numbers/quantity';
-import {isBlank, textOf} from './cells';
+import {quoted, textOf} from './cells';
+import {holdsOf} from './containers';
 import type {Cell} from './records';
+import type {RowContext} from './rowContext';
+import {isMeasured, readSize} from './sizes';
+import type {Size, Wording} from './sizes';
+import {wordKey} from './units';
 
-const UNNAMED = 'pack';
-const LONGEST = 1500;
+const LONGEST_LIST = 1500;
 
 /** "case = 12000; carton = 1000" */
 export const packsText = (
@@ -14,30 +18,90 @@ export const packsText = (
 ): string =>
   packs.map(({name, qty}) => `${name} = ${toInputText(qty, mark)}`).join('; ');
 
-interface WrittenPack {
-  name: string;
-  /** Blank where the sheet names a pack and gives no size. */
-  size: Cell;
+/** Reads one pack, or a list as `packsText` writes it. */
+function readPacks(cell: Cell, wording: Wording): Parsed<Size[]> {
+  const text = textOf(cell).slice(0, LONGEST_LIST);
+  const listed = [...text.matchAll(/(.+?) ?= ?(\d[^;=]*)(?:; ?|$)/gy)];
+  const isList = listed.map(([all]) => all).join('') === textOf(cell);
+  const sizes: Size[] = [];
+  for (const [, container, size] of isList ? listed : [[]]) {
+    const read = readSize(size ?? cell, wording);
+    if (!read.ok) return read;
+    sizes.push({...read.value, ...(container && {container})});
+  }
+  return {ok: true, value: sizes};
 }
 
-/** Splits "case = 12", "case of 12", "Case (12 × 1 L)", "1 kg bag" or "12" into name and size. */
-export function writtenPacks(pack: Cell, packSize: Cell): WrittenPack[] {
-  const text = isBlank(pack) ? '' : textOf(pack);
-  if (!isBlank(packSize)) return [{name: text || UNNAMED, size: packSize}];
-  if (!text) return [];
-  if (typeof pack === 'number' || text.length > LONGEST)
-    return [{name: UNNAMED, size: pack}];
-  const listed = [...text.matchAll(/(.+?) ?= ?(\d[^;=]*)(?:; ?|$)/gy)];
-  if (listed.map(([all]) => all).join('') === text)
-    return listed.map(([, name = '', size = '']) => ({name, size}));
-  const [, size, after] =
-    /^(\d.*\d ?[a-z]+|\d ?[a-z]+) ([a-z]+)$/i.exec(text) ?? [];
-  if (size && after) return [{name: after, size}];
-  const at = text.search(/\d|$/);
-  return [
-    {
-      name: text.slice(0, at).replace(/(?: of)?[ :(]{0,3}$/i, '') || UNNAMED,
-      size: text.slice(at).replace(/\)$/, ''),
-    },
-  ];
+/** Adds what the heading says: "Bag size (kg)". */
+const under = (heading: Size | undefined, size: Size): Size => ({
+  ...size,
+  container: size.container ?? heading?.container,
+  ...(!size.unit &&
+    !size.unconvertible && {
+      unit: heading?.unit,
+      unconvertible: heading?.unconvertible,
+    }),
+});
+
+/** How many g, ml or pcs a size comes to. A number without a unit counts `each`. */
+export const qtyOf = ({times, amount, unit}: Size, each = 1): number =>
+  amount
+    ?.times(times ?? 1)
+    .times(unit?.qty ?? each)
+    .toNumber() ?? 0;
+
+/** One pack from the Pack and Pack size cells together. */
+function joined(pack: Size, size: Size, row: RowContext): Size | undefined {
+  if (!size.amount) return pack;
+  const container = pack.container ?? size.container;
+  if (!pack.amount) return {...size, container, unit: size.unit ?? pack.unit};
+  if (qtyOf(pack) === qtyOf(size)) return pack;
+  // "12" or "case of 12", beside "1 L" under Size or Bottle size.
+  const holds = holdsOf(size.container);
+  const isOfWhole = holds === 'anything' || holds === 'many' || size.times;
+  if (!isOfWhole && !isMeasured(pack) && !pack.times)
+    return {
+      ...size,
+      container: pack.container,
+      times: pack.amount,
+      inner: size.container,
+    };
+  if (pack.amount.eq(size.times ?? size.amount))
+    return pack.times ? pack : {...size, container};
+  const {fields} = row;
+  return row.block(
+    'packSize',
+    `${quoted(fields.packSize)} and ${quoted(fields.pack)} do not agree. Keep one of them`,
+  );
+}
+
+/** The packs in a row's Pack and Pack size cells, leaving out any without a size. */
+export function writtenPacks(row: RowContext): Size[] {
+  const {headingSizes} = row.layout;
+  const packs = (row.read('pack', readPacks) ?? []).map(pack =>
+    under(headingSizes.pack, pack),
+  );
+  const read = row.read('packSize', readSize);
+  const size = read && under(headingSizes.packSize, read);
+  const [first = {}, ...others] = packs;
+  return [size ? joined(first, size, row) : first, ...others].flatMap(pack =>
+    pack?.amount?.gt(0) ? pack : [],
+  );
+}
+
+const VESSEL =
+  /\b(?:cups?|lids?|gobelets?|couvercles?|vasos?|tapas?|bicchier[ei]|coperchio?|copos?|tampas?|kub(?:ek|ki))\b|becher|deckel|beker|deksel/;
+
+/** The 350 ml of a paper cup is what fits in it, and no stock. */
+export const isCapacity = (size: Size, name: string): boolean =>
+  isMeasured(size) &&
+  (size.unit?.unit ?? 'ml') === 'ml' &&
+  VESSEL.test(wordKey(name));
+
+/** For an item kept in pieces, "24 × 330 ml" is a pack of 24, and "330 ml" is no pack. */
+export function inPieces(size: Size): Size | undefined {
+  const {container, times, inner} = size;
+  if (!isMeasured(size) || size.unit?.unit === 'pcs') return size;
+  if (times) return {container, amount: times, inner};
+  return holdsOf(container) === 'many' ? size : undefined;
 }

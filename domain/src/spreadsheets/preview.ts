@@ -4,15 +4,28 @@ import {textOf} from './cells';
 import {entriesOf} from './entries';
 import type {Entry, Fields} from './entries';
 import {findTable} from './header';
-import {readItem} from './item';
+import {parseRow} from './figures';
+import type {ParsedRow} from './figures';
+import {itemOf} from './item';
+import {layoutQuestion} from './layoutQuestions';
+import {packsOrUnits} from './packsOrUnits';
 import {layoutOf} from './layout';
-import type {ImportChoices, SheetRow, StockPreview} from './records';
+import type {Layout} from './layout';
+import type {
+  ImportChoices,
+  ImportProblem,
+  PreviewRow,
+  SheetRow,
+  StockPreview,
+} from './records';
 
 export interface ImportTarget {
   name: string;
   currency: string;
   /** Of all its stock items, archived ones too. */
   itemNames: readonly string[];
+  /** For the numbers in messages. */
+  locale?: string;
 }
 
 /** What the owner changed in the preview, by row number. */
@@ -33,13 +46,62 @@ export function nameMatcher(
   };
 }
 
-interface SheetReading {
+interface RowReading {
+  /** Missing where a problem blocks the row. */
+  item?: Omit<PreviewRow, 'exists'>;
+  problems: ImportProblem[];
+}
+
+export interface SheetReading {
   preview: StockPreview;
   /** Each row's cells, as they were taken. */
   entries: Entry[];
+  /** Reads one row as the sheet was read, to show a change before it is made. */
+  tryRow: (entry: Entry) => RowReading;
 }
 
 const ROWS_PER_STEP = 200;
+
+/** What keeps a row out, whatever its cells hold. `twin` is an earlier row of the same name. */
+function faultOf(
+  {overflows}: Entry,
+  twin: number | undefined,
+): Pick<ImportProblem, 'field' | 'message'> | undefined {
+  if (twin)
+    return {field: 'name', message: `Name: row ${twin} has the same one`};
+  if (!overflows) return undefined;
+  return {
+    field: null,
+    message:
+      'This row has more cells than the header. A comma in a name or a number needs quotes round it',
+  };
+}
+
+function* parseRows(
+  entries: Entry[],
+  layout: Layout,
+): Generator<void, ParsedRow[]> {
+  const parsed: ParsedRow[] = [];
+  const firstRows = new Map<string, number>();
+  for (const entry of entries) {
+    if (parsed.length % ROWS_PER_STEP === 0) yield;
+    const {row} = entry;
+    const name = textOf(entry.fields.name);
+    const key = nameKey(name) + entry.id;
+    const fault = faultOf(entry, firstRows.get(key));
+    if (name && !fault) firstRows.set(key, row);
+    parsed.push(
+      fault
+        ? {
+            entry,
+            figures: undefined,
+            problems: [{row, name, ...fault, blocking: true}],
+          }
+        : parseRow(entry, layout),
+    );
+  }
+  return parsed;
+}
 
 /** Reads a sheet as a stock list, pausing now and then so that a server can answer others. */
 export function* previewInSteps(
@@ -50,23 +112,58 @@ export function* previewInSteps(
 ): Generator<void, SheetReading> {
   const table = findTable(sheet);
   const layout = layoutOf(table, shop, choices);
-  const {columns, costPer, countIn, notes} = layout;
-  const width = table.rows.reduce(
-    (most, {cells}) => Math.max(most, cells.length),
-    table.headings.length,
+  const {columns, headings, notes} = layout;
+  const entries = entriesOf(columns.name ? table.rows : [], layout).map(
+    (entry): Entry => {
+      const edit = edits[entry.row];
+      if (!edit) return entry;
+      const fields = {...entry.fields, ...edit};
+      return {...entry, fields, skip: undefined, overflows: false};
+    },
   );
-  const preview: StockPreview = {
-    rows: [],
-    problems: [],
-    skipped: [],
-    notes,
-    headings: Array.from({length: width}, (_, i) => table.headings[i] ?? ''),
-    columns,
-    decimal: layout.decimal ?? null,
-    costPer,
-    countIn,
-  };
-  const {rows, problems, skipped} = preview;
+  const parsed = yield* parseRows(
+    entries.filter(({skip}) => !skip),
+    layout,
+  );
+
+  const {reading, matters, unreadable, ...decision} = packsOrUnits(
+    parsed,
+    layout,
+    choices,
+  );
+  const untouched = new Set(
+    parsed.flatMap(({entry: {row}}) => (edits[row] ? [] : row)),
+  );
+  const asSaved = table.rows.filter(({row}) => untouched.has(row));
+  const question =
+    (asSaved.length > 0 && layoutQuestion(asSaved, layout, choices)) ||
+    decision.question;
+  const waiting = new Set(question?.rows);
+
+  function readRow(row: ParsedRow): RowReading {
+    const {item, problems} = itemOf(row, layout, reading);
+    if (!item) return {problems};
+    const value = worthOf(item.balance, item.avgCost);
+    return {item: {row: row.entry.row, ...item, value}, problems};
+  }
+
+  const rows: PreviewRow[] = [];
+  const problems: ImportProblem[] = [];
+  const exists = nameMatcher(shop.itemNames);
+  for (const [i, one] of parsed.entries()) {
+    if (i % ROWS_PER_STEP === 0) yield;
+    const {row, fields} = one.entry;
+    const {item, ...found} = readRow(one);
+    const blocking = unreadable.has(row);
+    if (item && question && (blocking || waiting.has(row))) {
+      const name = textOf(fields.name);
+      problems.push({row, name, field: null, message: question.text, blocking});
+    } else {
+      problems.push(...found.problems);
+    }
+    if (item && !blocking) rows.push({...item, exists: exists(item.name)});
+  }
+
   if (!columns.name) {
     problems.push({
       row: sheet[sheet.length - table.rows.length - 1]?.row ?? 1,
@@ -76,51 +173,33 @@ export function* previewInSteps(
         'No column is headed “Name”. Choose the one that holds the names',
       blocking: true,
     });
-    return {preview: {...preview, notes: []}, entries: []};
   }
-
-  const entries = entriesOf(table.rows, layout).map((entry): Entry => {
-    const edit = edits[entry.row];
-    if (!edit) return entry;
-    const fields = {...entry.fields, ...edit};
-    return {...entry, fields, skip: undefined, overflows: false};
-  });
-  const exists = nameMatcher(shop.itemNames);
-  const firstRows = new Map<string, number>();
-  let anyUnitAssumed = false;
-  for (const [i, entry] of entries.entries()) {
-    if (i % ROWS_PER_STEP === 0) yield;
-    const {row, skip} = entry;
-    const name = textOf(entry.fields.name);
-    const block = (field: 'name' | null, message: string): void =>
-      void problems.push({row, name, field, message, blocking: true});
-    const key = nameKey(name) + entry.id;
-    const first = firstRows.get(key);
-    if (skip) {
-      skipped.push({row, name, message: skip});
-    } else if (entry.overflows) {
-      block(
-        null,
-        'This row has more cells than the header. A comma in a name or a number needs quotes round it',
-      );
-    } else if (name && first) {
-      block('name', `Name: row ${first} has the same one`);
-    } else {
-      firstRows.set(key, row);
-      const {item, ...reading} = readItem(entry, layout);
-      problems.push(...reading.problems);
-      anyUnitAssumed ||= reading.unitAssumed;
-      if (!item) continue;
-      const value = worthOf(item.balance, item.avgCost);
-      rows.push({row, ...item, value, exists: exists(item.name)});
-    }
-  }
-  if (anyUnitAssumed && !columns.unit) {
+  if (
+    !columns.unit &&
+    parsed.some(({figures}) => figures?.isUnitAssumed && !figures.measures.pack)
+  ) {
     notes.unshift(
-      'The file gives no units, so items are counted in pcs. Change a row’s unit now: it is fixed once the item has stock or a cost.',
+      'Rows that give no unit are counted in pcs. Change a row’s unit now: it is fixed once the item has stock or a cost.',
     );
   }
-  return {preview, entries};
+  return {
+    entries,
+    tryRow: entry => readRow(parseRow(entry, layout)),
+    preview: {
+      rows,
+      problems,
+      question: question ?? null,
+      skipped: entries.flatMap(({row, fields, skip}) =>
+        skip ? {row, name: textOf(fields.name), message: skip} : [],
+      ),
+      notes: columns.name ? notes : [],
+      headings,
+      columns,
+      decimal: layout.decimal ?? null,
+      costPer: matters.includes('costPer') ? reading.costPer : null,
+      countIn: matters.includes('countIn') ? reading.countIn : null,
+    },
+  };
 }
 
 export function previewStock(

@@ -30,10 +30,26 @@ const columns = z.object({
   cost: column,
   pack: column,
   packSize: column,
+  extra: column,
+  costUnit: column,
+  value: column,
 });
 export type Columns = z.infer<typeof columns>;
 export type ImportField = keyof Columns;
 export const IMPORT_FIELDS = columns.keyof().options;
+
+export const FIELD_LABELS: Record<ImportField, string> = {
+  name: 'Name',
+  unit: 'Unit',
+  balance: 'Balance',
+  minLevel: 'Minimum',
+  cost: 'Cost',
+  pack: 'Pack',
+  packSize: 'Pack size',
+  extra: 'Extra stock',
+  costUnit: 'Priced per',
+  value: 'Total value',
+};
 
 const basis = z.enum(['unit', 'pack']);
 export type Basis = z.infer<typeof basis>;
@@ -76,9 +92,23 @@ const problem = remark.extend({
 });
 export type ImportProblem = z.infer<typeof problem>;
 
+const question = z.object({
+  text: z.string(),
+  hint: z.string(),
+  /** The rows that depend on the answer. Each is also listed in `problems`. */
+  rows: z.array(z.int()),
+  /** To give an answer, read the sheet again with its `choices` added. */
+  answers: z.array(
+    z.object({label: z.string(), detail: z.string(), choices: importChoices}),
+  ),
+});
+export type ImportQuestion = z.infer<typeof question>;
+
 const stockPreview = z.object({
   rows: z.array(previewRow),
   problems: z.array(problem),
+  /** What the sheet leaves open, and only its owner can say. */
+  question: question.nullable(),
   /** Rows that are no stock items: untracked products, headings, totals. */
   skipped: z.array(remark),
   /** What was assumed about the sheet as a whole. */
@@ -87,8 +117,9 @@ const stockPreview = z.object({
   columns,
   /** Null where the sheet does not tell. */
   decimal: decimalMark.nullable(),
-  costPer: basis,
-  countIn: basis,
+  /** How numbers are read that do not say what they count. Null where the sheet has none. */
+  costPer: basis.nullable(),
+  countIn: basis.nullable(),
 });
 export type StockPreview = z.infer<typeof stockPreview>;
 

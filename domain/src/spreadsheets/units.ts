@@ -5,26 +5,45 @@ import {searchKey} from '../text';
 export interface SheetUnit {
   name: string;
   unit: Unit;
-  size: number;
+  qty: number;
 }
 
-export const PIECES: SheetUnit = {name: 'pcs', unit: 'pcs', size: 1};
+/** The form in which a sheet's words are looked up: lower case, in plain letters. */
+export const wordKey = (text: string): string =>
+  searchKey(text).replace(/ß/g, 'ss').replace(/ł/g, 'l');
+
+export const PIECES: SheetUnit = {name: 'pcs', unit: 'pcs', qty: 1};
 
 const SPELLINGS: [SheetUnit, string][] = [
   [
     PIECES,
-    'pc pce piece unit each ea item count ct x stk st stuck ud unidad unidades pz 個 ' +
-      'bottle can tin jar bag box boxes pack packet case carton tub roll sleeve tray loaf loaves slice portion',
+    'pc pce piece unit each ea item count ct x 個 slice portion loaf loaves sheet stick tablet capsule pod ' +
+      'st stk stck stuck stueck einheit einheiten unite u ud un und unid unidad unidades pieza pza ' +
+      'pz pezzo pezzi unita unidade peca stuk szt sztuka sztuki sztuk',
   ],
-  [{name: 'g', unit: 'g', size: 1}, 'gr gm gram gramm gramme gramo'],
   [
-    {name: 'kg', unit: 'g', size: 1000},
-    'kilo kilogram kilogramm kilogramme kilogramo',
+    {name: 'g', unit: 'g', qty: 1},
+    'gr gm gram gramm gramme gramo grammo grammi grama gramy gramow',
   ],
-  [{name: 'lb', unit: 'g', size: 453.59237}, 'pound'],
-  [{name: 'ml', unit: 'ml', size: 1}, 'millilitre milliliter mililitro'],
-  [{name: 'cl', unit: 'ml', size: 10}, 'centilitre centiliter'],
-  [{name: 'L', unit: 'ml', size: 1000}, 'lt ltr litre liter litro litri'],
+  [
+    {name: 'kg', unit: 'g', qty: 1000},
+    'kilo kilogram kilogramm kilogramme kilogramo chilo chili chilogrammi quilo quilograma kilogramy',
+  ],
+  [{name: 'lb', unit: 'g', qty: 453.59237}, 'pound'],
+  [
+    {name: 'ml', unit: 'ml', qty: 1},
+    'millilitre milliliter mililitro millilitri mililitr',
+  ],
+  [{name: 'cl', unit: 'ml', qty: 10}, 'centilitre centiliter'],
+  [{name: 'dl', unit: 'ml', qty: 100}, 'decilitre deciliter deziliter'],
+  [
+    {name: 'L', unit: 'ml', qty: 1000},
+    'lt ltr litre liter litro litri litr litry litrow',
+  ],
+  [
+    {name: 'dozen', unit: 'pcs', qty: 12},
+    'doz dz dutzend douzaine docena dozzina duzia dozijn tuzin',
+  ],
 ];
 
 export const SHEET_UNITS = SPELLINGS.map(([unit]) => unit);
@@ -38,6 +57,12 @@ const BY_SPELLING = new Map(
 );
 
 export function unitNamed(text: string): SheetUnit | undefined {
-  const word = searchKey(text).replace(/\.$|\(s\)$/, '');
+  const word = wordKey(text).replace(/\.$|\(s\)$/, '');
   return BY_SPELLING.get(word) ?? BY_SPELLING.get(word.replace(/s$/, ''));
 }
+
+/** A measure whose size differs between countries, or between weight and volume. */
+export const isUnconvertible = (word: string): boolean =>
+  /^(?:#|fl|(?:fl)?oz|ounce|gal|gallon|qt|quart|pt|pint|tbsp|tsp|onza|galon|galone|libra)s?$/.test(
+    word,
+  );

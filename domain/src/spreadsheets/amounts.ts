@@ -1,0 +1,86 @@
+import type Decimal from 'decimal.js';
+import {parsePrice} from '../numbers/money';
+import type {DecimalSeparator, Parsed} from '../numbers/parse';
+import {LONGEST_AMOUNT, notANumber, readNumber, textOf} from './cells';
+import type {Cell} from './records';
+import {NUMBER, PER, readSize, TIMES} from './sizes';
+import type {Size, Wording} from './sizes';
+import {wordKey} from './units';
+
+/** A number, and what its cell says that it counts or is the price of. */
+export interface Amount {
+  value: Decimal;
+  of?: Size;
+}
+
+const AND = /\s*[+&]\s*|, (?=\d)| (?:and|plus|und|et|y|e|en|i) (?=\d)/i;
+const COUNT = new RegExp(`^([-−]?(?:${NUMBER.source}))\\s*([^\\d\\s].*)$`);
+
+function readCount(text: string, wording: Wording): Parsed<Amount> {
+  const [, number = text, rest] = COUNT.exec(text) ?? [];
+  const read = readNumber(number, wording.decimal);
+  if (!read.ok) return read;
+  if (!rest)
+    return {ok: true, value: {value: read.value, of: {vague: 'loose'}}};
+  const size = readSize(rest, wording);
+  // "3 cases of 12 L" gives a case's size, but "3 cases (36 L)" may give the total.
+  const [before = ''] = wordKey(rest).split(/\d/);
+  const isLinked = before.split(' ').some(word => TIMES.test(word));
+  return size.ok && (!size.value.amount || isLinked)
+    ? {ok: true, value: {value: read.value, of: size.value}}
+    : notANumber(text);
+}
+
+/** Reads "2,5", "2.5 kg", "4 × 250 g" or "3 cases + 4 L" into the amounts that add up to it. */
+export function readCounts(cell: Cell, wording: Wording): Parsed<Amount[]> {
+  const plain = readNumber(cell, wording.decimal);
+  if (plain.ok) return {ok: true, value: [{value: plain.value}]};
+  const text = textOf(cell);
+  const terms = text.length > LONGEST_AMOUNT ? [] : text.split(AND);
+  if (!COUNT.test(terms[0] ?? '') || !/[^\d\s.,]/.test(text)) return plain;
+  const amounts: Amount[] = [];
+  for (const term of terms) {
+    const read = readCount(term, wording);
+    if (!read.ok) return read;
+    amounts.push(read.value);
+  }
+  return {ok: true, value: amounts};
+}
+
+/** Reads "3,50 €" into minor units. */
+export const readMoney = (
+  cell: Cell,
+  currency: string,
+  decimal: DecimalSeparator | undefined,
+): Parsed<Decimal> =>
+  readNumber(cell, decimal, (text, mark) => parsePrice(text, currency, mark));
+
+/** Reads what follows a price: "/ L", "per case", "each" or "for 12". */
+export function readPricedPer(cell: Cell, wording: Wording): Parsed<Size> {
+  const [, first = '', rest] = /^(\/|\S+ )\s*(.+)/.exec(textOf(cell)) ?? [];
+  return readSize(rest && PER.test(wordKey(first)) ? rest : cell, wording);
+}
+
+/** Reads "3,50 €", "€1.19 / L" or "14.40 per case" into minor units. */
+export function readCost(
+  cell: Cell,
+  currency: string,
+  wording: Wording,
+): Parsed<Amount> {
+  const plain = readMoney(cell, currency, wording.decimal);
+  if (plain.ok) return {ok: true, value: {value: plain.value}};
+  const text = textOf(cell);
+  if (text.length > LONGEST_AMOUNT || readMoney(text, currency, '.').ok)
+    return plain;
+  const end = [...text.matchAll(/\/| (?=\(?[^\d\s(])/g)]
+    .map(({index}) => index)
+    .reverse()
+    .find(index => readMoney(text.slice(0, index), currency, '.').ok);
+  if (!end) return plain;
+  const price = readMoney(text.slice(0, end), currency, wording.decimal);
+  if (!price.ok) return price;
+  const per = readPricedPer(text.slice(end), wording);
+  // "3.50 / 4.00" is two prices.
+  if (!per.ok || /\d[.,]\d\d?$/.test(text)) return plain;
+  return {ok: true, value: {value: price.value, of: per.value}};
+}

@@ -1,0 +1,235 @@
+import {isBlank, textOf} from './cells';
+import {containerNamed, isSingular} from './containers';
+import {sizeInHeading, WORDS} from './headings';
+import {IMPORT_FIELDS} from './records';
+import type {Cell, Columns, ImportField, SheetRow} from './records';
+import {readSize} from './sizes';
+import {isUnconvertible, unitNamed} from './units';
+
+/** What most cells of a column hold. */
+export type Content = 'numbers' | 'units' | 'sizes' | 'text' | 'nothing';
+
+const SAMPLE = 50;
+
+function contentOf(cell: Cell): Content {
+  const text = textOf(cell).slice(0, 100);
+  if (/^[-−($€£\s]*[\d½¼¾][\d.,\s½¼¾]*[$€£)]?$/.test(text)) return 'numbers';
+  const size = readSize(text, {decimal: '.', name: ''});
+  if (!size.ok) return 'text';
+  const {unit, unconvertible, inner, container = '', amount} = size.value;
+  if (!unit && !unconvertible && !inner && !containerNamed(container))
+    return 'text';
+  return amount ? 'sizes' : 'units';
+}
+
+export function contentsOf(
+  rows: readonly SheetRow[],
+  width: number,
+): Content[] {
+  const sample = rows.slice(0, SAMPLE);
+  return Array.from({length: width}, (_, i) => {
+    const found = sample
+      .map(({cells}) => cells[i] ?? '')
+      .filter(cell => !isBlank(cell))
+      .map(contentOf);
+    const isMost = (content: Content): boolean =>
+      found.filter(one => one === content).length > found.length / 2;
+    return found.length === 0 ? 'nothing' : (found.find(isMost) ?? 'text');
+  });
+}
+
+interface Column {
+  key: string;
+  content: Content | undefined;
+  /** From 1. */
+  number: number;
+}
+
+type Test = (column: Column, found: Columns) => unknown;
+type Kind = keyof typeof WORDS;
+
+/** The heading has a word of one kind, and none of the others. */
+const says =
+  (kind: Kind, ...unless: Kind[]) =>
+  ({key}: Pick<Column, 'key'>): boolean =>
+    WORDS[kind].test(key) && !unless.some(other => WORDS[other].test(key));
+
+const MONEY: Kind[] = ['cost', 'price', 'value'];
+const NOT_A_COST: Kind[] = ['total', 'selling'];
+const NOT_A_BALANCE: Kind[] = [...MONEY, 'minimum', 'other', 'size', 'selling'];
+
+const hasAny = (key: string, kinds: Kind[]): boolean =>
+  /[€£$]/.test(key) || kinds.some(kind => WORDS[kind].test(key));
+
+const isCost = (column: Column): boolean =>
+  says('cost', 'value', ...NOT_A_COST)(column);
+const isPrice = (column: Column): boolean =>
+  says('price', ...NOT_A_COST)(column) || /^[€£$] per /.test(column.key);
+
+/** "Units per case", "Case qty" and "Qty in pack", but not "Stock in cases". */
+function isCountPerPack({key}: Column): boolean {
+  if (hasAny(key, MONEY)) return false;
+  const [, link, word = ''] =
+    /.*\b(per|pro|je|par|por|in|w|x) (\S+)/.exec(key) ?? [];
+  return (
+    (link === 'in' ? isSingular(word) : !!containerNamed(word)) ||
+    /^(?:pack|package|case|box|packungs) (?:qty|quantity|pack|menge)$/.test(key)
+  );
+}
+
+/** "On hand", and "Cases" or "Litres" over numbers. */
+export function isBalance({key, content}: Omit<Column, 'number'>): boolean {
+  if (hasAny(key, NOT_A_BALANCE) || content === 'units') return false;
+  if (WORDS.balance.test(key))
+    return content === 'numbers' || !hasAny(key, ['item', 'name']);
+  const word = key.replace(
+    /^(?:(?:no|number|nombre|nb|n|numero) )?(?:of |de |di |full |open |total )?/,
+    '',
+  );
+  return (
+    content === 'numbers' &&
+    !word.includes(' ') &&
+    (!!unitNamed(word) ||
+      isUnconvertible(word) ||
+      (!!containerNamed(word) && (word !== key || !isSingular(word))))
+  );
+}
+
+const isPack = ({key}: Column): boolean =>
+  !hasAny(key, MONEY) &&
+  (WORDS.packaging.test(key) || (!key.includes(' ') && !!containerNamed(key)));
+
+/**
+ * For each field, its surest sign first. A column serves one field, and the fields
+ * claim theirs in this order: "Unit cost" is a cost, and "Min stock" a minimum.
+ */
+const SIGNS: [ImportField, Test][] = [
+  [
+    'minLevel',
+    column =>
+      says('minimum', ...MONEY)(column) && !/\bmin\w* order\b/.test(column.key),
+  ],
+  [
+    'costUnit',
+    ({key, content}) =>
+      content !== 'numbers' &&
+      /^(?:(?:priced?|cost|preis|prix|precio) )?(?:per|pro|je|por)$|^(?:price|cost|preis) (?:unit|uom|einheit)$/.test(
+        key,
+      ),
+  ],
+  [
+    'packSize',
+    column =>
+      says('size', ...MONEY, 'total')(column) && containerNamed(column.key),
+  ],
+  [
+    'packSize',
+    column =>
+      says('size', ...MONEY, 'total', 'balance')(column) &&
+      !/\b(?:portion|serving)\b/.test(column.key),
+  ],
+  ['packSize', isCountPerPack],
+  [
+    'packSize',
+    ({key}) =>
+      /^(?:qty|quantity|units|pcs|pieces) per (?:\w+ )?unit$/.test(key),
+  ],
+  ['pack', isCountPerPack],
+  ['extra', says('loose', ...MONEY)],
+  [
+    'balance',
+    column =>
+      isBalance(column) &&
+      /^(?:in stock|current|closing)\b|\bbalance\b/.test(column.key),
+  ],
+  ['balance', isBalance],
+  [
+    'balance',
+    ({key}) =>
+      /^(?:amount|opening|inventory)\b/.test(key) &&
+      !hasAny(key, [...NOT_A_BALANCE, 'item']),
+  ],
+  ['pack', isPack],
+  // Beside a pack's price, a unit cost is only worked out from it, and rounded.
+  [
+    'cost',
+    (column, {pack, packSize}) =>
+      (pack || packSize) &&
+      (isCost(column) || isPrice(column)) &&
+      sizeInHeading(column.key)?.container,
+  ],
+  [
+    'cost',
+    column =>
+      isCost(column) &&
+      /^(?:default unit |unit |avg |average )?cost\b/.test(column.key),
+  ],
+  ['cost', isCost],
+  ['cost', isPrice],
+  [
+    'value',
+    ({key, number}, {cost}) =>
+      !WORDS.selling.test(key) &&
+      (WORDS.total.test(key)
+        ? hasAny(key, MONEY) || (cost && number > cost && !key.includes(' '))
+        : says('value', 'other')({key}) && (cost || key.includes(' '))),
+  ],
+  [
+    'unit',
+    column =>
+      column.content !== 'numbers' &&
+      says('unit')(column) &&
+      !column.key.includes(' '),
+  ],
+  [
+    'unit',
+    column => column.content !== 'numbers' && says('unit', ...MONEY)(column),
+  ],
+  [
+    'name',
+    column =>
+      says('name')(column) &&
+      /^(?:(?:stock|item|product|ingredient) )?\S+$/.test(column.key),
+  ],
+  [
+    'name',
+    column =>
+      says('item', 'other')(column) &&
+      column.content !== 'numbers' &&
+      /^(?:(?:stock|inventory) )?\S+$/.test(column.key),
+  ],
+  ['name', says('name', 'other')],
+  ['name', says('description', 'other')],
+  // Under a heading that is not known, the cells tell.
+  ['unit', ({content}) => content === 'units'],
+  [
+    'pack',
+    ({content, key}, {balance}) =>
+      balance &&
+      content === 'sizes' &&
+      !hasAny(key, [...NOT_A_BALANCE, 'balance', 'total']),
+  ],
+];
+
+/** Finds the column of each field that is not among those `given`. */
+export function guessColumns(
+  keys: readonly string[],
+  given: Partial<Columns> = {},
+  contents: readonly Content[] = [],
+): Columns {
+  const found = Object.fromEntries(
+    IMPORT_FIELDS.map(field => [field, given[field] ?? 0]),
+  ) as Columns;
+  const columns = Array.from(
+    {length: Math.max(keys.length, contents.length)},
+    (_, i) => ({key: keys[i] ?? '', content: contents[i], number: i + 1}),
+  );
+  for (const [field, fits] of SIGNS) {
+    if (found[field] || given[field] !== undefined) continue;
+    const taken = Object.values(found);
+    found[field] =
+      columns.find(one => !taken.includes(one.number) && fits(one, found))
+        ?.number ?? 0;
+  }
+  return found;
+}
