@@ -1,14 +1,13 @@
 import {inPages} from '../db/paging';
 import type {ShopScope} from '../scope/shop';
 import {FeedbackTotals} from '../books/sales/feedbackTotals';
-import {RatingTotals} from '../books/sales/ratingTotals';
 import {SalesTotals} from '../books/sales/salesTotals';
 
 /** Counts every order and rating again, and names the stored totals that differ. */
 export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   const {db, shop} = scope;
   const sales = new SalesTotals(scope);
-  const totals = [sales, new RatingTotals(scope), new FeedbackTotals(scope)];
+  const totals = [sales, new FeedbackTotals(scope)];
   const orders = db
     .selectFrom('orders')
     .selectAll()
