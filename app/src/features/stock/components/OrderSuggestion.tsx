@@ -14,7 +14,7 @@ import {useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {space} from '../../../utils/theme';
-import {shareText} from '../shareText';
+import {shareText} from '../../../utils/shareText';
 
 /** Counts that the owner typed over the suggested ones, by item. */
 export type TypedCounts = Record<string, string>;

@@ -1,5 +1,5 @@
-import {inform} from '../../utils/dialog';
-import {toast} from '../../utils/toast';
+import {inform} from './dialog';
+import {toast} from './toast';
 
 /** Not every browser can share, and none gives its clipboard to a page on plain HTTP. */
 export async function shareText(text: string): Promise<void> {
