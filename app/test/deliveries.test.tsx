@@ -52,7 +52,7 @@ test('offline, goods that this morning’s count included are not added twice', 
   await typeInvoice();
   await press('Save');
   await press('Yes, they were counted');
-  await screen.findByText(/stays as counted.*will be corrected/);
+  await screen.findByText(/stays as counted.*variance changes/);
 
   await phone.setOnline(true);
   await waitFor(async () =>

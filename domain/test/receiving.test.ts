@@ -3,10 +3,13 @@ import {describe, expect, test} from 'vitest';
 import {
   defaultReceivedAt,
   doubtfulCounts,
-  itemsCountedSince,
+  farOffFrom,
   lastPurchaseOf,
   measureToEnter,
   notablePriceChange,
+  openingsAsCounts,
+  purchasingWithout,
+  settledChanges,
   settleReceivedAt,
   toIso,
   totalProblem,
@@ -100,6 +103,18 @@ describe('were the goods already on the shelf?', () => {
     );
   });
 
+  test('opening stock on the date is asked about, unless it was undone', async () => {
+    const opened = undone =>
+      openingsAsCounts([
+        {id: 'milk', opening: {at: toIso(at('12', '09:00')), undone}},
+      ]);
+    expect(await receive('12', opened(false), [false])).toBe(
+      at('12', '09:00') + 1,
+    );
+    await receive('13', opened(false), []);
+    await receive('12', opened(true), []);
+  });
+
   test('backing out settles nothing', async () => {
     const counts = [counted('13', '09:00', 0)];
     expect(await receive('13', counts, [undefined])).toBeNull();
@@ -139,16 +154,52 @@ describe('were the goods already on the shelf?', () => {
     ));
 });
 
-test('a count is corrected only where the quantity before it changes', () => {
-  const items = [{id: 'milk', lastCountedAt: toIso(at('12', '18:00'))}];
-  const friday = {receivedAt: at('10', '00:00'), lines: MILK};
-  const today = {receivedAt: NOW, lines: MILK};
-  expect(itemsCountedSince(items, undefined, friday)).toEqual(items);
-  expect(itemsCountedSince(items, friday, undefined)).toEqual(items);
-  expect(itemsCountedSince(items, friday, today)).toEqual(items);
-  expect(itemsCountedSince(items, friday, friday)).toEqual([]);
-  expect(itemsCountedSince(items, undefined, today)).toEqual([]);
+describe('with opening stock on the 5th and a count on the 12th', () => {
+  const item = {
+    id: 'milk',
+    opening: {at: toIso(at('05', '09:00')), undone: false},
+    lastCountedAt: toIso(at('12', '18:00')),
+  };
+  const on = day => day && {receivedAt: at(day, '00:00'), lines: MILK};
+
+  test.each([
+    [undefined, '01', 'opening', 0],
+    [undefined, '10', 'count', 0],
+    ['10', undefined, 'count', 0],
+    ['01', '10', 'count', 0],
+    ['10', '13', 'count', 12000],
+    ['13', '10', 'count', -12000],
+    ['13', '01', 'opening', -12000],
+  ])(
+    'a delivery moved from %s to %s meets the %s, and the balance changes by %d',
+    (from, to, settler, change) =>
+      expect(settledChanges([item], on(from), on(to))).toEqual([
+        {item, settler, change},
+      ]),
+  );
+
+  test.each([
+    ['10', '09'],
+    [undefined, '13'],
+    ['13', undefined],
+  ])('a delivery moved from %s to %s needs no explaining', (from, to) =>
+    expect(settledChanges([item], on(from), on(to))).toEqual([]),
+  );
 });
+
+test.each([
+  [350, {average: 0.35}, 'average'],
+  [0.7, {last: 0.35, average: 0.7}, 'last'],
+  [0.00035, {last: 0.35}, 'last'],
+  [0.69, {last: 0.35}, null],
+  [0.18, {average: 0.35}, null],
+  [0.35, {last: 0.35, average: 0.1}, null],
+  [350, {last: 350, average: 0.35}, 'average'],
+  [0, {last: 0.35}, null],
+  [0.35, {}, null],
+])('a cost of %d beside %o is far off from: %s', (cost, usual, from) =>
+  expect(farOffFrom(cost, usual)).toBe(from),
+);
 
 test.each([
   [0.1309, 0.119, null],
@@ -157,6 +208,7 @@ test.each([
   [1.11, 1, 0.11],
   [0.5, 1, -0.5],
   [1, 0, null],
+  [0, 1, null],
 ])('a cost of %d after %d is a notable change of %s', (cost, last, change) =>
   expect(notablePriceChange(cost, last)).toBe(change),
 );
@@ -174,6 +226,23 @@ test('the last purchase is this supplier’s, in any letter case, or else anyone
   expect(lastPurchaseOf(purchasing, 'beans', 'Dairy')).toBeUndefined();
 });
 
+test('neither a free line nor the delivery being edited is the last purchase', () => {
+  const [edited, free, paid] = [9, 0, 0.119].map((unitCost, id) => ({
+    id,
+    supplier: 'Dairy',
+    lines: [{itemId: 'milk', unitCost}],
+  }));
+  const purchasing = purchasingWithout(
+    edited.id,
+    {
+      lastDeliveries: [edited],
+      lastPurchases: [{...edited.lines[0], deliveryId: edited.id}],
+    },
+    [edited, free, paid],
+  );
+  expect(lastPurchaseOf(purchasing, 'milk', 'Dairy').unitCost).toBe(0.119);
+});
+
 test('a quantity is entered in the last measure that still fits it', () => {
   const pack = {name: 'case', qty: 12000};
   const name = (...args) =>
@@ -184,7 +253,7 @@ test('a quantity is entered in the last measure that still fits it', () => {
   expect(name(pack, 10000)).toBe('L');
   expect(name({name: 'case', qty: 6000}, 6000)).toBe('L');
   expect(name(null, 250)).toBe('ml');
-  expect(measureToEnter({unit: 'g', packs: []}).name).toBe('g');
+  expect(measureToEnter({unit: 'g', packs: []}).name).toBe('kg');
 });
 
 test('a discount may cancel the goods but not exceed them', () => {

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {byBiggestLoss, parseTally} from '../src';
+import {byBiggestLoss, MINUTE, needsAsking, parseTally, toIso} from '../src';
 
 const tally = (cases, loose) =>
   parseTally(
@@ -40,3 +40,16 @@ test('lines go from the biggest loss to what was not counted', () => {
   ].map(([itemId, difference, value]) => ({itemId, difference, value}));
   expect([...lines].sort(byBiggestLoss)).toEqual([...lines].reverse());
 });
+
+test.each([
+  [true, true, 0, true],
+  [false, true, 600, false],
+  [false, false, 1, false],
+  [false, false, 30, true],
+])(
+  'moved: %s, online: %s, %d minutes on: asking is %s',
+  (moved, online, minutes, asks) =>
+    expect(
+      needsAsking({moved, online, since: toIso(0), now: minutes * MINUTE}),
+    ).toBe(asks),
+);

@@ -12,10 +12,18 @@ export const expensesOf = async shop =>
 export const register = (page: Page) =>
   button(page, 'Register delivery').first().click();
 
+export async function pickUnit(page: Page, item: string, unit: string) {
+  await button(page, new RegExp(`^Unit of ${item}:`)).click();
+  await radio(page.getByRole('dialog'), new RegExp(`^${unit}\\b`)).click();
+}
+
+/** `qty` is a number of whatever the form offers, or names its unit: "500 ml". */
 export async function addLine(page: Page, item: string, qty: string, total?) {
+  const [number, unit] = qty.split(' ');
   await button(page, 'Add item').click();
   await radio(dialog(page, 'Add item'), new RegExp(`^${item}`)).click();
-  await textbox(page, `Quantity of ${item}`).fill(qty);
+  await textbox(page, `Quantity of ${item}`).fill(number);
+  if (unit) await pickUnit(page, item, unit);
   if (total) await textbox(page, `Line total of ${item}`).fill(total);
 }
 

@@ -10,6 +10,7 @@ import {
   text,
   textbox,
 } from '../support';
+import {countedOnServer, drafts, finish, line} from '../support/counts';
 import {
   addLatte,
   back,
@@ -18,17 +19,6 @@ import {
   row,
   stockMilk,
 } from '../support/stock';
-
-const line = (page, name) => page.getByRole('group', {name, exact: true});
-const drafts = async shop =>
-  (await shop.call('listCounts', {query: {status: 'draft'}})).items;
-const countedOnServer = shop => async () =>
-  (await drafts(shop))[0]?.countedCount;
-
-async function finish(page, label = 'Finish') {
-  await button(page, 'Finish').click();
-  await button(page.getByRole('dialog'), label).click();
-}
 
 async function stockBeans(shop) {
   const beans = await shop.addItem({

@@ -1,7 +1,7 @@
 import {button, checkScreen, dialog, expect, figure} from '../support';
 import {tab, test, text, textbox} from '../support';
 import {CASE, deliveriesOf, expensesOf} from '../support/deliveries';
-import {openDelivery} from '../support/deliveries';
+import {openDelivery, pickUnit} from '../support/deliveries';
 
 const HOUR = 3_600_000;
 const KG = {name: 'kg', qty: 1000};
@@ -37,9 +37,9 @@ test('500 kg for 10.00 is corrected to 500 g, and then deleted', async ({
   await open('Stock');
   await openDelivery(page, 'Dairy');
   await button(page, 'Edit').click();
-  await button(page, 'Unit of Tea: kg').click();
-  await page.getByRole('radio', {name: 'g', exact: true}).click();
+  await pickUnit(page, 'Tea', 'g');
   await button(page, 'Save').click();
+  await button(page, 'Yes, save').click();
   await expect(button(page, /Tea.*500 g.*€10\.00/)).toBeVisible();
   expect(await shop.item(tea)).toMatchObject({balance: 500, avgCost: 2});
 

@@ -1,4 +1,4 @@
-import {button, checkScreen, dialog, expect, figure, pick} from '../support';
+import {button, checkScreen, dialog, expect, figure} from '../support';
 import {radio, tab, test, text, textbox} from '../support';
 import {addLine, CASE, deliveriesOf} from '../support/deliveries';
 import {expensesOf, register} from '../support/deliveries';
@@ -34,7 +34,7 @@ test('check 3: 10,000 ml at 0.10 raises the balance and books 1,000.00', async (
   await expect(textbox(page, 'Supplier')).toBeVisible();
   await checkScreen(page, 'delivery-empty');
   await textbox(page, 'Supplier').fill('Dairy');
-  await addLine(page, 'Milk', '10,000');
+  await addLine(page, 'Milk', '10,000 ml');
   await textbox(page, 'Price per ml of Milk').fill('0.10');
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('1000.00');
   await save(page);
@@ -111,7 +111,6 @@ test('a half-typed form survives a reload, and is gone once saved', async ({
   await register(page);
   await textbox(page, 'Supplier').fill('Dairy');
   await addLine(page, 'Milk', '12');
-  await pick(page, 'Unit of Milk', 'L');
   await button(page, 'Save').click();
   await expect(text(page, 'Milk: Enter the price or the total')).toBeVisible();
 
@@ -138,7 +137,7 @@ test('a save whose answer never came is not offered again after a reload', async
   await open('Stock');
   await register(page);
   await textbox(page, 'Supplier').fill('Dairy');
-  await addLine(page, 'Milk', '1000', '1.50');
+  await addLine(page, 'Milk', '1', '1.50');
   await page.route(/deliveries\??$/, async route => {
     if (route.request().method() !== 'POST') return route.continue();
     await route.fetch();

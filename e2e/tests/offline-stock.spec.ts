@@ -27,14 +27,14 @@ test('a whole delivery is made offline, with a photo and reloads', async ({
   await tab(page, 'Stock').click();
   await register(page);
   await textbox(page, 'Supplier').fill('Dairy');
-  await addLine(page, 'Milk', '12000', '14.28');
+  await addLine(page, 'Milk', '12', '14.28');
   await choosePhoto(page, 400, 300);
   await checkScreen(page, 'offline-delivery');
 
   await reload(page);
   await register(page);
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('14.28');
-  await addLine(page, 'Beans', '1000', '18');
+  await addLine(page, 'Beans', '1', '18');
   await button(page, 'Save').click();
   await expect(button(page, /Milk.*12,000 ml/)).toBeVisible();
 

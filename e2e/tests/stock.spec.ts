@@ -35,7 +35,6 @@ test('an item is added with a pack and opening stock, and books no expense', asy
   await textbox(page, 'Pack 1 name').fill('case');
   await textbox(page, 'Pack 1 size').fill('12,000');
   await radio(page, 'case').click();
-  await radio(page, 'per case').click();
   await textbox(page, 'Cost per case').fill('14,28');
   await checkScreen(page, 'item-form');
   await button(page, 'Save').click();
@@ -161,7 +160,7 @@ test('waste and its undo work offline, and reach the books once', async ({
   await expect.poll(balanceOf(shop, milk)).toBe(9500);
 });
 
-test('undoing waste from before a count says that the count was corrected', async ({
+test('undoing waste from before a count says that the count stands', async ({
   page,
   open,
   shop,
@@ -176,9 +175,10 @@ test('undoing waste from before a count says that the count was corrected', asyn
   await open('Stock');
   await row(page, 'Milk').click();
   await row(page, 'Waste: spilled').click();
+  await expect(dialog(page, 'Waste: spilled')).toContainText(
+    'stays as counted',
+  );
   await button(page, 'Undo').click();
-  await expect(dialog(page, 'Undone, and a count corrected')).toBeVisible();
-  await button(page, 'OK').click();
   await expect(figure(page, 'Balance: 9,500 ml')).toBeVisible();
   await row(page, 'Inventory correction').click();
   await expect(figure(page, 'Variance: −€0.60')).toBeVisible();

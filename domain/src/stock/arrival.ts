@@ -1,11 +1,13 @@
-import {toMilli} from '../numbers/fixed';
+import {fromMilli, toMilli} from '../numbers/fixed';
 import {DAY, localDate} from '../periods';
 import type {RecentCount} from '../records/counts';
+import type {OpeningStock, StockItem} from '../records/stock';
 import {milliOf} from './receiving';
 
 /**
  * A delivery is often typed in after its goods were shelved and counted. Booked on the wrong
  * side of that count, they would be added twice or not at all, so the owner is asked.
+ * Opening stock settles what came before it just as a count does.
  */
 
 export const RECENT_COUNT_DAYS = 7;
@@ -14,8 +16,35 @@ const ABOUT = 0.25;
 
 type Lines = readonly {itemId: string; qty: number}[];
 
+type Settled = Pick<StockItem, 'id' | 'lastCountedAt' | 'opening'>;
+
+export type Settler = 'opening' | 'count';
+
+export const standingOpening = ({opening}: Settled): OpeningStock | null =>
+  opening && !opening.undone ? opening : null;
+
+/** What already allows for something that happened to an item at `at`, so that the balance does not move. */
+export function settledBy(item: Settled, at: number): Settler | null {
+  const isLater = (time?: string | null): boolean =>
+    !!time && at < Date.parse(time);
+  if (isLater(standingOpening(item)?.at)) return 'opening';
+  return isLater(item.lastCountedAt) ? 'count' : null;
+}
+
+const AS_OPENING = 'opening stock';
+
+/** Opening stock as the lines of a count, for `doubtfulCounts`. */
+export const openingsAsCounts = (items: readonly Settled[]): RecentCount[] =>
+  items.flatMap(item => {
+    const countedAt = standingOpening(item)?.at;
+    return countedAt
+      ? {itemId: item.id, countId: AS_OPENING, countedAt, difference: 0}
+      : [];
+  });
+
 /** One day's part of a count that may or may not have included a delivery's goods. */
 export interface DoubtfulCount {
+  settler: Settler;
   /** When the first and the last of the delivery's items were counted. */
   first: number;
   last: number;
@@ -47,9 +76,10 @@ export function doubtfulCounts(
     );
   };
   return [...sittings.values()]
-    .map(sitting => {
+    .map((sitting): DoubtfulCount => {
       const times = sitting.map(line => Date.parse(line.countedAt));
       return {
+        settler: sitting[0]?.countId === AS_OPENING ? 'opening' : 'count',
         first: Math.min(...times),
         last: Math.max(...times),
         itemIds: sitting.map(line => line.itemId),
@@ -84,16 +114,36 @@ export interface Receipt {
   lines: Lines;
 }
 
-/** The items whose last count has to be corrected when one receipt replaces another. Either may be absent. */
-export function itemsCountedSince<
-  Item extends {id: string; lastCountedAt: string | null},
->(items: readonly Item[], before?: Receipt, after?: Receipt): Item[] {
-  return items.filter(({id, lastCountedAt}) => {
-    if (lastCountedAt === null) return false;
-    const counted = (receipt?: Receipt): number =>
-      receipt && receipt.receivedAt < Date.parse(lastCountedAt)
-        ? milliOf(receipt.lines, id)
-        : 0;
-    return counted(before) !== counted(after);
+/** An item whose balance does not simply follow a delivery's quantity. */
+export interface SettledChange<Item> {
+  item: Item;
+  settler: Settler;
+  /** What the balance changes by: 0, unless the delivery moves to the other side of the settler. */
+  change: number;
+}
+
+/** The items for which a count or opening stock has a say when one receipt replaces another. Either may be absent. */
+export function settledChanges<Item extends Settled>(
+  items: readonly Item[],
+  before?: Receipt,
+  after?: Receipt,
+): SettledChange<Item>[] {
+  return items.flatMap(item => {
+    function share(receipt?: Receipt): {qty: number; settler: Settler | null} {
+      const qty = milliOf(receipt?.lines ?? [], item.id);
+      return {
+        qty,
+        settler: receipt && qty ? settledBy(item, receipt.receivedAt) : null,
+      };
+    }
+    const [old, next] = [share(before), share(after)];
+    const settler = next.settler ?? old.settler;
+    if (!settler || (old.qty === next.qty && old.settler === next.settler)) {
+      return [];
+    }
+    const change = fromMilli(
+      (next.settler ? 0 : next.qty) - (old.settler ? 0 : old.qty),
+    );
+    return {item, settler, change};
   });
 }

@@ -5,39 +5,64 @@ import type {Measure, Unit} from '../numbers/quantity';
 import type {Delivery, Purchase, Purchasing} from '../records/deliveries';
 import {nameKey} from '../text';
 import {deliveryTotal} from './deliveries';
+import {isPaid} from './quotes';
 
-/** A price that moves by more than this share is pointed out. */
-const NOTABLE_PRICE_CHANGE = 0.1;
-
-/** How far a cost is from the last one, as a signed share, if that is worth pointing out. */
-export function notablePriceChange(cost: number, last: number): number | null {
-  if (last === 0) return null;
-  // Costs are kept to nine decimals, which can tip a change of exactly 10% over.
-  const share = new Exact(cost).div(last).minus(1).toDecimalPlaces(6);
-  return share.abs().gt(NOTABLE_PRICE_CHANGE) ? share.toNumber() : null;
-}
+const firstFrom = (
+  deliveries: readonly Delivery[],
+  supplier: string,
+): Delivery | undefined =>
+  deliveries.find(one => nameKey(one.supplier) === nameKey(supplier));
 
 export const lastDeliveryFrom = (
   {lastDeliveries}: Purchasing,
   supplier: string,
-): Delivery | undefined =>
-  lastDeliveries.find(one => nameKey(one.supplier) === nameKey(supplier));
+): Delivery | undefined => firstFrom(lastDeliveries, supplier);
 
-/** The item in this supplier's last delivery, or else its last purchase from anyone. */
+export const purchasesIn = ({
+  id,
+  supplier,
+  date,
+  lines,
+}: Delivery): Purchase[] =>
+  lines.map(line => ({...line, deliveryId: id, supplier, date}));
+
+const firstPaid = (
+  purchases: readonly Purchase[],
+  itemId: string,
+): Purchase | undefined =>
+  purchases.find(one => one.itemId === itemId && isPaid(one));
+
+/** What the item cost in this supplier's last delivery, or else when it was last paid for. */
 export function lastPurchaseOf(
   purchasing: Purchasing,
   itemId: string,
   supplier: string,
 ): Purchase | undefined {
   const delivery = lastDeliveryFrom(purchasing, supplier);
-  const lines = delivery?.lines.filter(one => one.itemId === itemId) ?? [];
-  // A free line ("one case on the house") says nothing about the price.
-  const line = lines.find(one => one.total > 0) ?? lines[0];
-  if (!delivery || !line) {
-    return purchasing.lastPurchases.find(one => one.itemId === itemId);
-  }
-  const {id: deliveryId, date} = delivery;
-  return {...line, deliveryId, supplier: delivery.supplier, date};
+  return (
+    (delivery && firstPaid(purchasesIn(delivery), itemId)) ??
+    firstPaid(purchasing.lastPurchases, itemId)
+  );
+}
+
+/** A delivery that is being edited is not its own "last time". The `recent` ones, newest first, take its place. */
+export function purchasingWithout(
+  deliveryId: string,
+  {lastDeliveries, lastPurchases}: Purchasing,
+  recent: readonly Delivery[],
+): Purchasing {
+  const others = recent.filter(one => one.id !== deliveryId);
+  const bought = others.flatMap(purchasesIn);
+  return {
+    lastDeliveries: lastDeliveries.flatMap(last =>
+      last.id === deliveryId ? (firstFrom(others, last.supplier) ?? []) : last,
+    ),
+    lastPurchases: lastPurchases.flatMap(last =>
+      last.deliveryId === deliveryId
+        ? (firstPaid(bought, last.itemId) ?? [])
+        : last,
+    ),
+  };
 }
 
 export const sameMeasure = (a: Measure, b: Measure): boolean =>
@@ -45,7 +70,7 @@ export const sameMeasure = (a: Measure, b: Measure): boolean =>
 
 /**
  * The measure to enter an item in: the one used last time while the item still has it, else
- * its first pack or its own unit. Given a quantity, one that holds it without a long fraction.
+ * its first pack, else kg or litres. Given a quantity, one that holds it without a long fraction.
  */
 export function measureToEnter(
   item: {unit: Unit; packs: readonly Measure[]},
@@ -55,7 +80,7 @@ export function measureToEnter(
   const own = {name: item.unit, qty: 1};
   const measures = measuresOf(item);
   const usual = measures.find(one => last && sameMeasure(one, last));
-  if (qty === undefined) return usual ?? item.packs[0] ?? own;
+  if (qty === undefined) return usual ?? measures[0] ?? own;
   const decimalsIn = (measure: Measure): number =>
     new Exact(qty).div(measure.qty).decimalPlaces();
   if (usual && decimalsIn(usual) <= 3) return usual;

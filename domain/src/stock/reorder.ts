@@ -5,6 +5,7 @@ import type {UsageReport} from '../records/reports';
 import type {StockItem} from '../records/stock';
 import {nameKey} from '../text';
 import {worthOf} from './costing';
+import {isPaid} from './quotes';
 
 /** An item with fewer days left than this is running out, whatever its minimum. */
 export const RUNNING_OUT_DAYS = 3;
@@ -116,7 +117,7 @@ export function suggestOrders(
       pack,
       count,
       qty: fromMilli(count * toMilli(pack.qty)),
-      unitCost: last?.unitCost ?? item.avgCost,
+      unitCost: last && isPaid(last) ? last.unitCost : item.avgCost,
     });
     orders.set(key, order);
   }

@@ -1,6 +1,7 @@
 import {LIMITS} from '../limits';
 import {refuse, type DecimalSeparator, type Parsed} from '../numbers/parse';
 import {addQuantities, parseQuantity} from '../numbers/quantity';
+import {MINUTE} from '../periods';
 import type {CountLine} from '../records/counts';
 
 /** Adds up what was typed as packs and loose units, each of its `size`. Null where nothing was typed. */
@@ -19,6 +20,26 @@ export function parseTally(
     ? refuse('This quantity is too large')
     : {ok: true, value: total};
 }
+
+/** A device without a network hears of no sales, so after this long it cannot rule them out. */
+const UNHEARD_SALES_AFTER = 5 * MINUTE;
+
+/**
+ * A figure that replaces an earlier one may mend it, or say what is on the shelf now. The two
+ * differ only where stock has moved in between, and only then is the owner asked.
+ */
+export const needsAsking = ({
+  moved,
+  since,
+  now,
+  online,
+}: {
+  moved: boolean;
+  since: string;
+  now: number;
+  online: boolean;
+}): boolean =>
+  moved || (!online && now - Date.parse(since) > UNHEARD_SALES_AFTER);
 
 const OUTCOMES = ['short', 'over', 'matched', 'uncounted'] as const;
 export type CountOutcome = (typeof OUTCOMES)[number];

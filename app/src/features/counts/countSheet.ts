@@ -1,8 +1,15 @@
-import {summarizeCount, toIso} from '@coffee/domain';
-import type {CountLineInput, InventorySession, StockItem} from '@coffee/domain';
+import {needsAsking, summarizeCount, toIso} from '@coffee/domain';
+import type {
+  CountLine,
+  CountLineInput,
+  InventorySession,
+  StockItem,
+} from '@coffee/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {newId, type Save} from '../../store';
-import {entryFor, unsentLines, type Entries, type Tally} from './entries';
+import {carriesOn, entryFor, tallyOf, unsentLines} from './entries';
+import type {Entries, Entry, Tally} from './entries';
+import type {Meaning, Moment} from './recount';
 
 /** Counts go to the outbox in a pause, so that sending never slows typing. */
 const PAUSE = 1500;
@@ -11,9 +18,11 @@ const AFTER_FRAME = 40;
 
 export interface CountSheet {
   entries: StoreApi<Entries>;
-  /** Tells the sheet of the shop's draft count, as last read. */
-  follow: (draft: InventorySession | undefined) => void;
+  /** Tells the sheet of the shop's draft count, as last read, and of the network. */
+  follow: (draft: InventorySession | undefined, online: boolean) => void;
   type: (item: StockItem, texts: Tally['texts']) => void;
+  /** Takes the owner's answer on what a changed figure means. */
+  settle: (item: StockItem, meaning: Meaning) => void;
   /** Hands what is typed to the outbox. The first count starts the draft. */
   send: () => Promise<void>;
   /** Gives the finished count's id. */
@@ -40,10 +49,51 @@ export function createCountSheet(parts: Parts): CountSheet {
     ),
   );
   let draft: InventorySession | undefined;
+  let online = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  /** The item whose figure is being typed, until the next pause. */
+  let typing: string | undefined;
+
+  function put(itemId: string, entry: Entry): void {
+    entries.setState({[itemId]: entry});
+    clearTimeout(timer);
+    timer = setTimeout(send, PAUSE);
+  }
+
+  /** A line that was cleared to be retyped keeps its moment, unless that is from an earlier draft. */
+  function momentOf(line?: CountLine, entry?: Entry): Moment | undefined {
+    const wasCleared =
+      entry?.counted === null && draft && entry.countedAt >= draft.startedAt;
+    const isOwn = entry?.sent === false || (wasCleared && !line?.countedAt);
+    const {countedAt, expected = 0} = (isOwn ? entry : line) ?? {};
+    return countedAt ? {countedAt, expected} : undefined;
+  }
+
+  function type(item: StockItem, texts: Tally['texts']): void {
+    const line = draft?.lines.find(one => one.itemId === item.id);
+    const entry = entries.getState()[item.id];
+    const shown = tallyOf(item, line, entry);
+    const recounted = {countedAt: toIso(now()), expected: item.balance};
+    const mended = momentOf(line, entry) ?? recounted;
+    const isUnsure =
+      typing === item.id || carriesOn(shown.texts, texts)
+        ? shown.unsure
+        : needsAsking({
+            moved: mended.expected !== recounted.expected,
+            since: mended.countedAt,
+            now: now(),
+            online,
+          });
+    typing = item.id;
+    put(item.id, {
+      ...entryFor(item, texts, mended),
+      unsure: isUnsure ? {mended, recounted} : undefined,
+    });
+  }
 
   function takeUnsent(): CountLineInput[] {
     clearTimeout(timer);
+    typing = undefined;
     return unsentLines(entries.getState());
   }
 
@@ -98,13 +148,14 @@ export function createCountSheet(parts: Parts): CountSheet {
   return {
     entries,
     send,
-    follow(next) {
+    type,
+    follow(next, isOnline) {
       draft = next;
+      online = isOnline;
     },
-    type(item, texts) {
-      entries.setState({[item.id]: entryFor(item, texts, toIso(now()))});
-      clearTimeout(timer);
-      timer = setTimeout(send, PAUSE);
+    settle(item, meaning) {
+      const {texts, unsure} = entries.getState()[item.id] ?? {};
+      if (texts && unsure) put(item.id, entryFor(item, texts, unsure[meaning]));
     },
     async finish() {
       const lines = takeUnsent();

@@ -1,14 +1,16 @@
-import {addQuantities, parseTally, toInputText, worthOf} from '@coffee/domain';
+import {holdingOf, parseTally, recountLine, toInputText} from '@coffee/domain';
 import type {
   CountLine,
   CountLineInput,
+  Measure,
   Parsed,
   StockItem,
 } from '@coffee/domain';
 import {separator} from '../../utils/locale';
+import type {Moment, Moments} from './recount';
 
 /** The key of the loose units among an entry's texts. No pack has an empty name. */
-export const LOOSE = '';
+const LOOSE = '';
 
 /** What a row of the count shows. */
 export interface Tally {
@@ -20,11 +22,12 @@ export interface Tally {
   value: number;
   /** Why the texts cannot be read. */
   error?: string;
+  /** Set until the owner says what a changed figure means. Meanwhile it is taken as mended. */
+  unsure?: Moments;
 }
 
 /** A tally typed on this device. */
-export interface Entry extends Tally {
-  countedAt: string;
+export interface Entry extends Tally, Moment {
   /** Whether the outbox has taken it. */
   sent: boolean;
 }
@@ -35,28 +38,52 @@ export type Entries = Record<string, Entry>;
 export const textIn = (texts: Tally['texts'], name: string): string =>
   Object.hasOwn(texts, name) ? (texts[name] ?? '') : '';
 
+/** An item's fields: one for each pack, then the loose units. */
+export const slotsOf = ({
+  packs,
+  unit,
+}: StockItem): (Measure & {slot: string})[] => [
+  ...packs.map(pack => ({...pack, slot: pack.name})),
+  {name: unit, qty: 1, slot: LOOSE},
+];
+
 const read = (item: StockItem, texts: Tally['texts']): Parsed<number | null> =>
   parseTally(
-    [...item.packs, {name: LOOSE, qty: 1}].map(({name, qty}) => ({
-      text: textIn(texts, name),
+    slotsOf(item).map(({slot, qty}) => ({
+      text: textIn(texts, slot),
       size: qty,
     })),
     separator,
   );
 
+/** Whether `after` only fills in another field, as when the loose units follow the packs. */
+export function carriesOn(
+  before: Tally['texts'],
+  after: Tally['texts'],
+): boolean {
+  const filled = Object.entries(before).filter(([, text]) => text.trim());
+  return (
+    filled.length > 0 &&
+    filled.every(([slot, text]) => textIn(after, slot) === text)
+  );
+}
+
 export function entryFor(
   item: StockItem,
   texts: Tally['texts'],
-  countedAt: string,
+  {countedAt, expected}: Moment,
 ): Entry {
   const tally = read(item, texts);
   const counted = tally.ok ? tally.value : null;
-  const expected = item.balance;
+  const {value} = recountLine(
+    {itemId: item.id, counted, countedAt},
+    holdingOf({balance: expected, avgCost: item.avgCost}),
+  );
   return {
     texts,
     counted,
     expected,
-    value: worthOf(addQuantities(counted ?? expected, -expected), item.avgCost),
+    value: value ?? 0,
     error: tally.ok ? undefined : tally.message,
     countedAt,
     sent: false,
@@ -75,11 +102,11 @@ export function tallyOf(
   }
   const {counted, expected, value} = line;
   const typed = entry && read(item, entry.texts);
-  const texts =
+  const {texts, unsure}: Pick<Tally, 'texts' | 'unsure'> =
     entry && typed?.ok && typed.value === counted
-      ? entry.texts
-      : {[LOOSE]: toInputText(counted, separator)};
-  return {texts, counted, expected, value: value ?? 0};
+      ? entry
+      : {texts: {[LOOSE]: toInputText(counted, separator)}};
+  return {texts, counted, expected, value: value ?? 0, unsure};
 }
 
 export const unsentLines = (entries: Entries): CountLineInput[] =>
@@ -90,6 +117,7 @@ export const unsentLines = (entries: Entries): CountLineInput[] =>
 export interface Progress {
   uncounted: StockItem[];
   unreadable: StockItem[];
+  unsure: [StockItem, Moments][];
   variance: number;
 }
 
@@ -98,13 +126,21 @@ export function progressOf(
   lines: ReadonlyMap<string, CountLine>,
   entries: Entries,
 ): Progress {
-  const progress: Progress = {uncounted: [], unreadable: [], variance: 0};
+  const progress: Progress = {
+    uncounted: [],
+    unreadable: [],
+    unsure: [],
+    variance: 0,
+  };
   for (const item of items) {
     const entry = entries[item.id];
     const unsent = entry && !entry.sent ? entry : undefined;
     const {counted = null, value} = unsent ?? lines.get(item.id) ?? {};
     if (counted === null) progress.uncounted.push(item);
     if (unsent?.error) progress.unreadable.push(item);
+    else if (entry?.unsure && counted !== null && counted === entry.counted) {
+      progress.unsure.push([item, entry.unsure]);
+    }
     progress.variance += value ?? 0;
   }
   return progress;

@@ -1,7 +1,7 @@
 import type {InventorySession} from '@coffee/domain';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {useDraft, useSave, useShop} from '../../store';
+import {useDraft, useOnline, useSave, useShop} from '../../store';
 import {toast} from '../../utils/toast';
 import {createCountSheet, type CountSheet} from './countSheet';
 import type {Entries} from './entries';
@@ -10,6 +10,7 @@ import type {Entries} from './entries';
 export function useCountSheet(draft: InventorySession | undefined): CountSheet {
   const {shop, now} = useShop();
   const save = useSave();
+  const online = useOnline();
   const {draft: kept, keepDraft} = useDraft<Entries>('count');
   const [sheet] = useState(() =>
     createCountSheet({
@@ -22,7 +23,7 @@ export function useCountSheet(draft: InventorySession | undefined): CountSheet {
         toast('This device cannot store the count. Free some space.'),
     }),
   );
-  useEffect(() => sheet.follow(draft), [sheet, draft]);
+  useEffect(() => sheet.follow(draft, online), [sheet, draft, online]);
   useEffect(() => {
     sheet.send();
     const listener = AppState.addEventListener('change', sheet.send);

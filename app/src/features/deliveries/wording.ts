@@ -1,28 +1,18 @@
 import {
-  itemsCountedSince,
+  groupBy,
+  settledChanges,
   type Delivery,
   type Receipt,
+  type SettledChange,
   type StockItem,
 } from '@coffee/domain';
 import type {Format} from '../../components';
 import {inform} from '../../utils/dialog';
 import {toast} from '../../utils/toast';
+import {namesOf, whyBalanceStays} from '../stock';
 
 export const WINDOW_CLOSED =
   'A delivery can be edited or deleted only for 24 hours after it was registered. To put a mistake right, count the item or edit the expense.';
-
-const MOST_NAMES = 3;
-
-/** "Milk, Beans and 2 more". */
-export function namesOf(items: readonly {name: string}[]): string {
-  const names = [...new Set(items.map(item => item.name))];
-  if (names.length > MOST_NAMES) {
-    const rest = names.splice(MOST_NAMES - 1);
-    names.push(`${rest.length} more`);
-  }
-  const last = names.pop() ?? '';
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
-}
 
 /** How a delivery's expense has come to differ from it. */
 export const expenseChange = (
@@ -38,6 +28,54 @@ export const receiptOf = ({receivedAt, lines}: Delivery): Receipt => ({
   lines,
 });
 
+function explain(
+  changes: readonly SettledChange<StockItem>[],
+  format: Format,
+): string[] {
+  const staying = groupBy(
+    changes.filter(one => one.change === 0),
+    one => one.settler,
+  );
+  return [
+    ...[...staying].map(([settler, group]) =>
+      whyBalanceStays(
+        settler,
+        group.map(one => one.item),
+      ),
+    ),
+    ...changes
+      .filter(one => one.change !== 0)
+      .map(({item, settler, change}) => {
+        const by = format.quantity(Math.abs(change), item.unit);
+        const what = settler === 'count' ? 'count' : 'opening stock';
+        return change > 0
+          ? `${item.name} now arrives after its ${what}, so its balance goes up by ${by}.`
+          : `${item.name} now arrives before its ${what}, which already includes it, so its balance goes down by ${by}.`;
+      }),
+  ];
+}
+
+/** What deleting a delivery would do to stock. */
+export function effectOfDeleting(
+  delivery: Delivery,
+  items: readonly StockItem[],
+  format: Format,
+): string {
+  const settled = settledChanges(items, receiptOf(delivery));
+  if (settled.length === 0) return 'Its goods are taken back out of stock.';
+  const rest = items.filter(
+    item =>
+      delivery.lines.some(line => line.itemId === item.id) &&
+      !settled.some(one => one.item === item),
+  );
+  return [
+    ...(rest.length > 0
+      ? [`What it brought of ${namesOf(rest)} is taken back out of stock.`]
+      : []),
+    ...explain(settled, format),
+  ].join(' ');
+}
+
 interface Outcome {
   /** The server's answer. Offline there is none, and the counts are told from what is known here. */
   reply: Delivery | undefined;
@@ -46,17 +84,25 @@ interface Outcome {
   after?: Receipt;
 }
 
-/** Says that a save or deletion is done, and explains any balance that did not move. */
+/** Says that a save or deletion is done, and explains any balance that did not simply follow. */
 export function announce(
   done: string,
   {reply, items, before, after}: Outcome,
+  format: Format,
 ): void {
-  const counted = reply
-    ? items.filter(({id}) => reply.correctedCounts?.some(c => c.itemId === id))
-    : itemsCountedSince(items, before, after);
-  if (counted.length === 0) return toast(done);
-  inform(
-    done,
-    `You counted ${namesOf(counted)} after these goods came, so the balance stays as counted. That count’s variance ${reply ? 'was' : 'will be'} corrected instead.`,
+  const changes = settledChanges(items, before, after);
+  const sentences = explain(changes, format);
+  // This device knows only each item's last count.
+  const others = items.filter(
+    item =>
+      reply?.correctedCounts?.some(({itemId}) => itemId === item.id) &&
+      !changes.some(one => one.item === item),
   );
+  if (others.length > 0) {
+    sentences.push(
+      `The variance of a count of ${namesOf(others)} has changed.`,
+    );
+  }
+  if (sentences.length === 0) toast(done);
+  else inform(done, sentences.join('\n\n'));
 }

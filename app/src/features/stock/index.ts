@@ -1,3 +1,3 @@
 export {NewItemSheet} from './components/NewItemSheet';
 export {ListSearch} from './components/ListSearch';
-export {nameList} from './wording';
+export {nameList, namesOf, whyBalanceStays} from './wording';

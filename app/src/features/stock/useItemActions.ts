@@ -1,13 +1,24 @@
-import {itemsUsedBy, type Movement, type StockItem} from '@coffee/domain';
-import {useFormat} from '../../components';
+import {
+  itemsUsedBy,
+  settledBy,
+  type Settler,
+  type Movement,
+  type StockItem,
+} from '@coffee/domain';
+import {useState} from 'react';
 import {useAll, useSave} from '../../store';
-import {confirm, inform} from '../../utils/dialog';
+import {confirm} from '../../utils/dialog';
 import {messageOf} from '../../utils/errors';
-import {toast} from '../../utils/toast';
-import {nameList} from './wording';
+import {dismissToast, toast} from '../../utils/toast';
+import {namesOf} from './wording';
+
+type ItemSheet = 'waste' | 'opening' | 'cost';
 
 export interface ItemActions {
-  /** The names of the products whose recipes use the item; missing until the menu has loaded. */
+  sheet: ItemSheet | undefined;
+  open: (sheet: ItemSheet) => void;
+  close: () => void;
+  /** The names of the products and options that use the item; missing until the menu has loaded. */
   usedIn: string[] | undefined;
   archive: () => Promise<void>;
   restore: () => Promise<void>;
@@ -15,6 +26,12 @@ export interface ItemActions {
 }
 
 const MOST_NAMED = 20;
+
+/** What keeps the balance as it is when a movement is undone. */
+export const settlerOf = (
+  item: StockItem,
+  {type, at}: Movement,
+): Settler | null => (type === 'cost' ? null : settledBy(item, Date.parse(at)));
 
 /** These actions have no form to show a failure in, so they ask whether to try again. */
 async function withRetry(task: () => Promise<void>): Promise<void> {
@@ -31,11 +48,13 @@ async function withRetry(task: () => Promise<void>): Promise<void> {
 }
 
 export function useItemActions(item: StockItem): ItemActions {
-  const format = useFormat();
   const save = useSave();
-  const usedIn = useAll('listProducts')
-    .data?.filter(product => itemsUsedBy(product).includes(item.id))
-    .map(product => product.name);
+  const [sheet, setSheet] = useState<ItemSheet>();
+  const products = useAll('listProducts').data;
+  const options = useAll('listOptions').data ?? [];
+  const users =
+    products &&
+    [...products, ...options].filter(one => itemsUsedBy(one).includes(item.id));
 
   const setArchived = (archived: boolean): Promise<void> =>
     withRetry(async () => {
@@ -44,15 +63,22 @@ export function useItemActions(item: StockItem): ItemActions {
     });
 
   function effectOnRecipes(): string {
-    if (usedIn?.length === 0) return 'No recipe uses it.';
-    const recipes = usedIn
-      ? `It is used in ${nameList(usedIn, MOST_NAMED)}.`
+    if (users?.length === 0) return 'No recipe uses it.';
+    const recipes = users
+      ? `It is used in ${namesOf(users, MOST_NAMED)}.`
       : 'The menu has not loaded, so the recipes that use it cannot be named.';
     return `${recipes} A recipe keeps the line, but writes nothing off until you restore the item.`;
   }
 
   return {
-    usedIn,
+    sheet,
+    open(next) {
+      // The last action's toast would cover the field.
+      dismissToast();
+      setSheet(next);
+    },
+    close: () => setSheet(undefined),
+    usedIn: users?.map(one => one.name),
     restore: () => setArchived(false),
     async archive() {
       const agreed = await confirm({
@@ -65,22 +91,9 @@ export function useItemActions(item: StockItem): ItemActions {
     },
     undo: movement =>
       withRetry(async () => {
-        const {reply} = await save('undoMovement', {}, movement);
-        const {lastCountedAt} = item;
-        const countedSince =
-          movement.qty !== 0 &&
-          lastCountedAt !== null &&
-          Date.parse(movement.at) < Date.parse(lastCountedAt);
-        const countedAt = reply
-          ? reply.correctedCounts?.[0]?.countedAt
-          : countedSince && lastCountedAt;
-        if (!countedAt) {
-          return toast('Undone');
-        }
-        await inform(
-          'Undone, and a count corrected',
-          `${item.name} was counted after this (${format.dayTime(countedAt)}). Its balance stays as counted, and that count’s variance has changed.`,
-        );
+        await save('undoMovement', {}, movement);
+        const settler = settlerOf(item, movement);
+        toast(settler ? 'Undone. The balance stays as it is' : 'Undone');
       }),
   };
 }

@@ -1,7 +1,11 @@
 import {
   bulkMeasure,
+  Exact,
   field,
   measuresOf,
+  measureToEnter,
+  quoteText,
+  toInputText,
   unitCostOfQuote,
   type Measure,
   type Parsed,
@@ -10,6 +14,7 @@ import {
 import {useState} from 'react';
 import type {z} from 'zod';
 import {useFormat} from '../../components';
+import {separator} from '../../utils/locale';
 import {typed} from '../../utils/typed';
 
 export type Measured = Pick<StockItem, 'unit' | 'packs'>;
@@ -31,11 +36,14 @@ function useMeasuredInput(
   measures: Measure[],
   usual: Measure,
   ruleFor: (size: number) => z.ZodType<number, string>,
+  presetFor: (size: number) => string,
 ): MeasuredInput {
-  const [text, setText] = useState('');
+  const [typedText, setText] = useState<string>();
   const [chosen, setChosen] = useState<string>();
   const [submitted, setSubmitted] = useState(false);
   const measure = measures.find(({name}) => name === chosen) ?? usual;
+  const preset = presetFor(measure.qty);
+  const text = typedText ?? preset;
   const {data, error} = ruleFor(measure.qty).safeParse(text);
   return {
     field: {
@@ -46,7 +54,7 @@ function useMeasuredInput(
     measure,
     measures,
     chooseMeasure: ({name}) => setChosen(name),
-    dirty: text.trim() !== '',
+    dirty: text.trim() !== preset,
     value: data,
     submit() {
       setSubmitted(true);
@@ -55,25 +63,48 @@ function useMeasuredInput(
   };
 }
 
-export function useQuantityInput(item: Measured): MeasuredInput {
+/** A quantity above 0, unless another `rule` is given. It starts at `initial`. */
+export function useQuantityInput(
+  item: Measured,
+  {
+    rule = field.quantity,
+    initial,
+  }: {rule?: typeof field.level; initial?: number} = {},
+): MeasuredInput {
   const {parseQuantity} = useFormat();
-  return useMeasuredInput(measuresOf(item), {name: item.unit, qty: 1}, size =>
-    typed(
-      text => parseQuantity(text, size),
-      field.quantity,
-      'Enter a quantity',
-    ),
+  const usual = initial
+    ? measureToEnter(item, null, initial)
+    : {name: item.unit, qty: 1};
+  return useMeasuredInput(
+    measuresOf(item),
+    usual,
+    size => typed(text => parseQuantity(text, size), rule, 'Enter a quantity'),
+    // The number stays when the measure changes: 10 kg may be a slip for 10 g.
+    () =>
+      initial === undefined
+        ? ''
+        : toInputText(new Exact(initial).div(usual.qty), separator),
   );
 }
 
-export function useCostInput({unit, packs}: Measured): MeasuredInput {
+/** A cost per kg, litre or piece, or per the pack that it `follows`. The `initial` cost stands until another is typed. */
+export function useCostInput(
+  {unit, packs}: Measured,
+  {follows, initial}: {follows?: Measure; initial?: number} = {},
+): MeasuredInput {
   const {parsePrice, currency} = useFormat();
   const bulk = bulkMeasure(unit);
-  const read = (text: string, size: number): Parsed<number> => {
+  const presetFor = (size: number): string =>
+    initial === undefined ? '' : quoteText(initial, size, currency, separator);
+  function read(text: string, size: number): Parsed<number> {
+    if (initial && text === presetFor(size)) return {ok: true, value: initial};
     const price = parsePrice(text);
     return price.ok ? unitCostOfQuote(price.value, size, currency) : price;
-  };
-  return useMeasuredInput([...packs, bulk], bulk, size =>
-    typed(text => read(text, size), field.unitCost, 'Enter a cost'),
+  }
+  return useMeasuredInput(
+    [...packs, bulk],
+    packs.find(({name}) => name === follows?.name) ?? bulk,
+    size => typed(text => read(text, size), field.unitCost, 'Enter a cost'),
+    presetFor,
   );
 }

@@ -1,31 +1,9 @@
-import {COST_CORRECTION, LATE_ENTRY, OPENING} from '@coffee/domain';
-import type {Movement} from '@coffee/domain';
-import type {IconName} from '../../components';
+import type {Settler} from '@coffee/domain';
 import {plural} from '../../utils/plural';
 
 /** "staff_use" as "Staff use". */
 export const reasonLabel = (reason: string): string =>
   reason.charAt(0).toUpperCase() + reason.slice(1).replaceAll('_', ' ');
-
-export function describeMovement({kind, reason, qty, isReversal}: Movement): {
-  title: string;
-  icon: IconName;
-} {
-  if (kind === 'delivery') return {title: 'Delivery', icon: 'local-shipping'};
-  if (kind === 'sale_writeoff') return {title: 'Sale', icon: 'local-cafe'};
-  if (kind === 'inventory_adjust') {
-    const late = reason === LATE_ENTRY;
-    const title = late ? 'Inventory correction' : 'Inventory adjustment';
-    return {title, icon: 'fact-check'};
-  }
-  if (reason === OPENING) return {title: 'Opening stock', icon: 'inventory-2'};
-  if (reason === COST_CORRECTION)
-    return {title: 'Cost correction', icon: 'sell'};
-  const why = (reason ?? 'other').replaceAll('_', ' ');
-  return (isReversal ? qty > 0 : qty < 0)
-    ? {title: `Waste: ${why}`, icon: 'delete-outline'}
-    : {title: reasonLabel(why), icon: 'swap-vert'};
-}
 
 const A_LONG_TIME = 365;
 
@@ -44,3 +22,17 @@ export function nameList(names: readonly string[], most: number): string {
     .filter(Boolean)
     .join(' and ');
 }
+
+export const namesOf = (named: readonly {name: string}[], most = 2): string =>
+  nameList([...new Set(named.map(one => one.name))], most);
+
+/** Why something that is entered, changed or undone leaves these items' balances alone. */
+export const whyBalanceStays = (
+  settler: Settler,
+  items: readonly {name: string}[],
+): string =>
+  settler === 'count'
+    ? `You counted ${namesOf(items)} after this, so the balance stays as counted. That count’s variance changes instead.`
+    : `The opening stock of ${namesOf(items)} came after this and already allows for it, so the balance stays as it is.`;
+
+export const ESTIMATED = 'Estimated until your edits are sent';

@@ -1,12 +1,21 @@
-import {addQuantities, type CountLine, type StockItem} from '@coffee/domain';
+import {type CountLine, type StockItem} from '@coffee/domain';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
-import {NumberField, Text, useFormat} from '../../../components';
-import {radius, space, themedStyles, toneOfSign} from '../../../utils/theme';
+import {
+  Button,
+  Notice,
+  NumberField,
+  Row,
+  Text,
+  useFormat,
+} from '../../../components';
+import {radius, space, themedStyles} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
-import {LOOSE, tallyOf, textIn} from '../entries';
+import {slotsOf, tallyOf, textIn} from '../entries';
+import {meaningQuestion, MEANINGS} from '../recount';
 import {useSettled} from '../useSettled';
+import {Outcome} from './Outcome';
 
 interface Props {
   item: StockItem;
@@ -50,13 +59,9 @@ export const CountRow = memo(function CountRow(props: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const entry = useSettled(sheet, AFTER_KEY, item.id)[item.id];
-  const {counted, expected, value, error} = tallyOf(item, line, entry);
+  const tally = tallyOf(item, line, entry);
+  const {counted, expected, error, unsure} = tally;
   const {name, unit, packs} = item;
-  const difference = addQuantities(counted ?? expected, -expected);
-
-  const input = (slot: string, measure: string): ReactElement => (
-    <CountInput key={slot} {...props} {...{slot, measure}} invalid={!!error} />
-  );
 
   return (
     <View role="group" aria-label={name} style={styles.card}>
@@ -67,27 +72,36 @@ export const CountRow = memo(function CountRow(props: Props): ReactElement {
             {`Expected ${format.quantity(expected, unit)}`}
           </Text>
         </View>
-        {packs.map(pack => input(pack.name, pack.name))}
-        {input(LOOSE, unit)}
+        {slotsOf(item).map(({slot, name: measure}) => (
+          <CountInput
+            key={slot}
+            {...props}
+            {...{slot, measure}}
+            invalid={!!error}
+          />
+        ))}
       </View>
-      <View style={styles.outcome}>
-        <Text variant="label" tone={error ? 'negative' : 'muted'}>
-          {error ??
-            (counted === null
-              ? 'Not counted'
-              : `Counted ${format.quantity(counted, unit)}`)}
-        </Text>
-        {counted !== null && (
-          <Text
-            variant="label"
-            bold
-            tone={difference === 0 ? 'positive' : toneOfSign(difference)}>
-            {difference === 0
-              ? 'Matches'
-              : `${format.signedQuantity(difference, unit)} · ${format.signedMoney(value)}`}
-          </Text>
-        )}
-      </View>
+      <Outcome {...{tally, unit}} />
+      {unsure && counted !== null && (
+        <>
+          <Notice
+            tone="warning"
+            message={meaningQuestion(item, unsure, format)}
+          />
+          <Row wrap>
+            {MEANINGS.map(({label, value}) => (
+              <Button
+                key={value}
+                variant="outline"
+                label={label}
+                disabled={props.disabled}
+                style={styles.answer}
+                onPress={() => sheet.settle(item, value)}
+              />
+            ))}
+          </Row>
+        </>
+      )}
     </View>
   );
 });
@@ -116,10 +130,5 @@ const useStyles = themedStyles(colors => ({
     columnGap: space.sm,
   },
   input: {flexGrow: 1, flexBasis: 124},
-  outcome: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  answer: {flexGrow: 1, maxWidth: '100%'},
 }));

@@ -1,24 +1,33 @@
-import {byBiggestLoss, outcomeOf, sumBy} from '@coffee/domain';
+import {
+  byBiggestLoss,
+  needsAsking,
+  outcomeOf,
+  sumBy,
+  toIso,
+} from '@coffee/domain';
 import type {
   CountLine,
   CountOutcome,
   InventorySession,
   StockItem,
 } from '@coffee/domain';
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {
   FigureCard,
   FigureGrid,
+  IconButton,
   ListPage,
   ListRow,
   Notice,
   WaitingChip,
   useFormat,
 } from '../../../components';
-import {useAll, useRead, type Marked} from '../../../store';
+import {useAll, useOnline, useRead, useShop, type Marked} from '../../../store';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {toneOfSign} from '../../../utils/theme';
+import {CorrectionSheet, type Correction} from '../components/CorrectionSheet';
+import {askMeaning} from '../recount';
 
 const HEADINGS: Record<CountOutcome, string> = {
   short: 'Short, biggest loss first',
@@ -64,31 +73,41 @@ function Totals({count}: {count: Marked<InventorySession>}): ReactElement {
 function LineRow({
   line: {expected, counted, difference, value},
   item: {id, name, unit},
+  onCorrect,
 }: {
   line: CountLine;
   item: StockItem;
+  onCorrect?: () => unknown;
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const open = (): void => navigation.push('ItemDetail', {id});
+  const row = {
+    title: name,
+    onPress: () => navigation.push('ItemDetail', {id}),
+    trailing: onCorrect && (
+      <IconButton icon="edit" label={`Correct ${name}`} onPress={onCorrect} />
+    ),
+  };
   if (counted === null || !difference) {
-    const quantity = format.quantity(expected, unit);
-    return <ListRow title={name} value={quantity} onPress={open} />;
+    return <ListRow {...row} value={format.quantity(expected, unit)} />;
   }
   return (
     <ListRow
-      title={name}
+      {...row}
       subtitle={`Counted ${format.number(counted)} of ${format.quantity(expected, unit)}`}
       value={format.signedMoney(value ?? 0)}
       valueTone={toneOfSign(difference)}
       valueNote={format.signedQuantity(difference, unit)}
-      onPress={open}
     />
   );
 }
 
 export function CountDetailScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const format = useFormat();
+  const {now} = useShop();
+  const online = useOnline();
+  const [correction, setCorrection] = useState<Correction>();
   const query = useRead('getCount', useParams<'CountDetail'>());
   const stock = useAll('listStockItems');
   const count = query.data;
@@ -99,23 +118,62 @@ export function CountDetailScreen(): ReactElement {
       return item ? {line, item} : [];
     });
   }, [count, stock.data]);
+
+  async function correct(line: CountLine, item: StockItem): Promise<void> {
+    if (!count?.finishedAt) return;
+    const countedAt = line.countedAt ?? count.finishedAt;
+    const left = line.counted ?? line.expected;
+    const moved = left !== item.balance;
+    const meaning = needsAsking({moved, since: countedAt, now: now(), online})
+      ? await askMeaning(
+          item,
+          {
+            mended: {countedAt, expected: left},
+            recounted: {countedAt: toIso(now()), expected: item.balance},
+          },
+          format,
+        )
+      : 'mended';
+    if (meaning === 'recounted') {
+      navigation.navigate('Count', {search: item.name});
+    } else if (meaning) {
+      const moment = {countedAt, expected: line.expected};
+      setCorrection({count, line, item, moment});
+    }
+  }
+
   return (
-    <ListPage
-      title="Count"
-      query={stock.data ? query : stock}
-      items={rows}
-      keyOf={({item}) => item.id}
-      sectionOf={({line}) => HEADINGS[outcomeOf(line)]}
-      renderItem={row => <LineRow {...row} />}
-      header={count && <Totals count={count} />}
-      empty={{
-        icon: 'fact-check',
-        title: 'This count has no items',
-        action: {
-          label: 'Add item',
-          onPress: () => navigation.navigate('ItemForm'),
-        },
-      }}
-    />
+    <>
+      <ListPage
+        title="Count"
+        query={stock.data ? query : stock}
+        items={rows}
+        keyOf={({item}) => item.id}
+        sectionOf={({line}) => HEADINGS[outcomeOf(line)]}
+        renderItem={row => (
+          <LineRow
+            {...row}
+            onCorrect={
+              count?.finishedAt ? () => correct(row.line, row.item) : undefined
+            }
+          />
+        )}
+        header={count && <Totals count={count} />}
+        empty={{
+          icon: 'fact-check',
+          title: 'This count has no items',
+          action: {
+            label: 'Add item',
+            onPress: () => navigation.navigate('ItemForm'),
+          },
+        }}
+      />
+      {correction && (
+        <CorrectionSheet
+          {...correction}
+          onClose={() => setCorrection(undefined)}
+        />
+      )}
+    </>
   );
 }

@@ -14,27 +14,20 @@ import {
   useFormat,
 } from '../../../components';
 import {useAll, usePaged} from '../../../store';
-import {confirm, inform} from '../../../utils/dialog';
+import {confirm} from '../../../utils/dialog';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
-import {plural} from '../../../utils/plural';
 import {useAction} from '../../../utils/useAction';
-import {ListSearch, nameList} from '../../stock';
+import {ListSearch} from '../../stock';
 import {CountFooter} from '../components/CountFooter';
 import {CountRow} from '../components/CountRow';
+import {confirmFinish} from '../confirmFinish';
 import {progressOf, type Progress} from '../entries';
 import {useCountSheet} from '../useCountSheet';
 
 const TITLE = 'Inventory';
-const MOST_NAMED = 5;
 
 /** As a flex column, the browser would lay out every row of the list at each key. */
 const STACKED = Platform.select<object>({web: {display: 'block'}}) as ViewStyle;
-
-const names = (items: readonly StockItem[]): string =>
-  nameList(
-    items.map(item => item.name),
-    MOST_NAMED,
-  );
 
 function Counting({
   stock,
@@ -79,30 +72,7 @@ function Counting({
     setRemaining(new Set(progress().uncounted.map(item => item.id)));
 
   async function askToFinish(): Promise<void> {
-    const {uncounted, unreadable, variance} = progress();
-    if (unreadable.length > 0) {
-      return inform(
-        'Some counts cannot be read',
-        `Correct or clear the count of ${names(unreadable)}.`,
-      );
-    }
-    const effect = `Each counted item is set to what you counted, for a variance of ${format.signedMoney(variance)}.`;
-    const agreed = await confirm(
-      uncounted.length > 0
-        ? {
-            title: `${plural(uncounted.length, 'item')} not counted`,
-            message: `${names(uncounted)} will stay at the expected balance. ${effect}`,
-            confirmLabel: 'Finish anyway',
-            cancelLabel: 'Keep counting',
-          }
-        : {
-            title: 'Finish the inventory?',
-            message: effect,
-            confirmLabel: 'Finish',
-            cancelLabel: 'Keep counting',
-          },
-    );
-    if (!agreed) return;
+    if (!(await confirmFinish(sheet, progress, format))) return;
     await action.run(async () =>
       navigation.replace('CountDetail', {id: await sheet.finish()}),
     );

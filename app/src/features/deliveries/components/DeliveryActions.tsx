@@ -7,7 +7,13 @@ import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
 import {useEditable} from '../useEditable';
-import {announce, expenseChange, receiptOf, WINDOW_CLOSED} from '../wording';
+import {
+  announce,
+  effectOfDeleting,
+  expenseChange,
+  receiptOf,
+  WINDOW_CLOSED,
+} from '../wording';
 
 export function DeliveryActions({
   delivery,
@@ -28,7 +34,7 @@ export function DeliveryActions({
       title: 'Delete this delivery?',
       message: [
         expenseChanged && expenseChange(delivery, format),
-        'Its goods are taken back out of stock.',
+        effectOfDeleting(delivery, items, format),
         expense && `The expense of ${format.money(expense.amount)} goes too.`,
       ]
         .filter(Boolean)
@@ -39,7 +45,11 @@ export function DeliveryActions({
     if (!sure) return;
     const {reply} = await save('deleteDelivery', {}, delivery);
     if (navigation.isFocused()) navigation.goBack();
-    announce('Delivery deleted', {reply, items, before: receiptOf(delivery)});
+    announce(
+      'Delivery deleted',
+      {reply, items, before: receiptOf(delivery)},
+      format,
+    );
   }
 
   return (

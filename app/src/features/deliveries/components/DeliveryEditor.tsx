@@ -12,6 +12,7 @@ import {useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {PhotoField} from '../../photos';
+import {confirmPrices} from '../form/confirmPrices';
 import {useArrival} from '../form/useArrival';
 import {readDelivery, type DeliveryValues, type Known} from '../form/values';
 import {announce, expenseChange, receiptOf} from '../wording';
@@ -43,9 +44,9 @@ export function DeliveryEditor({
   const navigation = useAppNavigation();
   const format = useFormat();
   const save = useSave();
-  const arrival = useArrival(values.date, known, editing?.opened);
   const [tried, setTried] = useState(false);
   const read = readDelivery(values, known, format);
+  const arrival = useArrival(read.date, known, editing?.opened);
   const errors = tried ? read.errors : {};
 
   const mayReplaceExpense = async (): Promise<boolean> =>
@@ -58,7 +59,11 @@ export function DeliveryEditor({
 
   async function submit(): Promise<void> {
     setTried(true);
-    if (!read.input || !(await mayReplaceExpense())) return;
+    if (!read.input) return;
+    const sure =
+      (await confirmPrices(read.input, editing?.opened, known, format)) &&
+      (await mayReplaceExpense());
+    if (!sure) return;
     const received = await arrival.settle(read.input);
     if (!received) return;
     const {id, ...fields} = read.input;
@@ -70,12 +75,16 @@ export function DeliveryEditor({
       : await save('createDelivery', {id, ...fields});
     await onSaved?.();
     navigation.goBack();
-    announce('Delivery saved', {
-      reply,
-      items: [...known.items.values()],
-      before: editing && receiptOf(editing.opened),
-      after: {receivedAt: received.at, lines: fields.lines},
-    });
+    announce(
+      'Delivery saved',
+      {
+        reply,
+        items: [...known.items.values()],
+        before: editing && receiptOf(editing.opened),
+        after: {receivedAt: received.at, lines: fields.lines},
+      },
+      format,
+    );
   }
 
   return (
@@ -103,10 +112,10 @@ export function DeliveryEditor({
       />
       <DateField
         label="Date"
-        value={values.date}
+        value={read.date}
         max={format.today}
         error={errors.date}
-        onChange={date => onChange({date})}
+        onChange={chosenDate => onChange({chosenDate})}
       />
       <LinesField
         values={values}

@@ -17,10 +17,9 @@ import {
 } from '../../../components';
 import {plural} from '../../../utils/plural';
 import {toast} from '../../../utils/toast';
-import {NewItemSheet} from '../../stock';
+import {namesOf, NewItemSheet} from '../../stock';
 import {presetLine} from '../form/lines';
 import {repeatedValues, type DeliveryValues, type Known} from '../form/values';
-import {namesOf} from '../wording';
 import {LineCard} from './LineCard';
 
 interface Props {
@@ -32,7 +31,7 @@ interface Props {
 }
 
 export function LinesField({
-  values: {id, supplier, lines},
+  values: {supplier, lines},
   known,
   error,
   showErrors,
@@ -48,10 +47,8 @@ export function LinesField({
   const usual = lastDeliveryFrom(purchasing, supplier);
   const usualIds = new Set(usual?.lines.map(line => line.itemId));
 
-  function lastOf(itemId: string): Purchase | undefined {
-    const last = lastPurchaseOf(purchasing, itemId, supplier);
-    return last?.deliveryId === id ? undefined : last;
-  }
+  const lastOf = (itemId: string): Purchase | undefined =>
+    lastPurchaseOf(purchasing, itemId, supplier);
 
   function add(item: StockItem | undefined): void {
     if (item) onChange({lines: [...lines, presetLine(item, lastOf(item.id))]});

@@ -6,7 +6,6 @@ import {
   Notice,
   Page,
   Spinner,
-  useFormat,
 } from '../../../components';
 import {useDraft, useRead} from '../../../store';
 import {
@@ -34,12 +33,11 @@ function DraftedForm({
   known,
   draft,
 }: Props & {draft?: Draft}): ReactElement {
-  const {today} = useFormat();
   const {keepDraft, clearDraft} = useDraft<Draft>(DRAFT);
   const [initial] = useState<Draft>(() =>
     draft
       ? {...draft, lines: draft.lines.filter(l => known.items.has(l.itemId))}
-      : newValues(order, known, today),
+      : newValues(order, known),
   );
   const [values, setValues] = useState(initial);
   const [keepFailed, setKeepFailed] = useState(false);
@@ -62,7 +60,7 @@ function DraftedForm({
   }
 
   async function startAgain(): Promise<void> {
-    if (await confirmDiscard()) setValues(newValues({}, known, today));
+    if (await confirmDiscard()) setValues(newValues({}, known));
   }
 
   return (

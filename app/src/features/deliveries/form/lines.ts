@@ -1,14 +1,13 @@
 import {
   bulkMeasure,
-  currencyDigits,
   Exact,
   field,
   LIMITS,
   maxPrice,
   measureToEnter,
   priceLine,
+  quoteText,
   refuse,
-  toMajor,
   toInputText,
   type DeliveryLine,
   type Measure,
@@ -29,7 +28,7 @@ export interface LineValues {
   qty: string;
   /** The price or the total, whichever was typed last. The other is worked out from it. */
   typed?: {field: 'price' | 'total'; text: string};
-  /** An earlier cost, unrounded, which stands until something is typed. */
+  /** An earlier cost, unrounded, which stands until another figure is typed. */
   unitCost?: number;
 }
 
@@ -46,7 +45,8 @@ export interface ReadLine {
   errors: LineErrors;
 }
 
-const EXTRA_PRICE_DIGITS = 4;
+const priceText = (cost: number, measure: Measure, format: Format): string =>
+  quoteText(cost, measure.qty, format.currency, separator);
 
 /** A line with the pack and price of an earlier one. */
 export function presetLine(
@@ -67,34 +67,32 @@ export function presetLine(
   };
 }
 
-/** A saved line to edit. The invoice's total stands when its quantity is corrected. */
-export const savedLine = (
+/** A saved line to edit. The figure that was typed stands when its quantity or measure is corrected. */
+export function savedLine(
   line: DeliveryLine,
   unit: Unit,
   format: Format,
-): LineValues => ({
-  ...presetLine(
+): LineValues {
+  const values = presetLine(
     {id: line.itemId, unit, packs: line.pack ? [line.pack] : []},
     line,
     line.qty,
-  ),
-  typed: {field: 'total', text: format.moneyText(line.total)},
-});
+  );
+  const price = priceText(line.unitCost, values.measure, format);
+  return {
+    ...values,
+    typed:
+      line.pricedBy === 'unitCost'
+        ? {field: 'price', text: price}
+        : {field: 'total', text: format.moneyText(line.total)},
+  };
+}
 
 /** The measure to quote a line's price in: a gram or a millilitre is too small to read. */
 export const quotedMeasure = (
   measure: Measure | null,
   {unit}: Pick<StockItem, 'unit'>,
 ): Measure => (measure && measure.name !== unit ? measure : bulkMeasure(unit));
-
-function priceText(cost: number, measure: Measure, currency: string): string {
-  const digits = currencyDigits(currency);
-  const price = toMajor(
-    new Exact(cost).times(measure.qty),
-    currency,
-  ).toDecimalPlaces(digits + EXTRA_PRICE_DIGITS);
-  return toInputText(price, separator, Math.max(digits, price.decimalPlaces()));
-}
 
 function checked(
   parsed: Parsed<number>,
@@ -108,7 +106,12 @@ function readCost(
   {typed, unitCost, measure}: LineValues,
   format: Format,
 ): Parsed<{unitCost?: number; total?: number}> {
-  if (!typed && unitCost !== undefined) return {ok: true, value: {unitCost}};
+  const stands =
+    unitCost !== undefined &&
+    (!typed ||
+      (typed.field === 'price' &&
+        typed.text === priceText(unitCost, measure, format)));
+  if (stands) return {ok: true, value: {unitCost}};
   if (!typed?.text.trim()) return refuse('Enter the price or the total');
   if (typed.field === 'total') {
     const total = checked(format.parseMoney(typed.text), field.amount);
@@ -145,10 +148,7 @@ export function readLine(values: LineValues, format: Format): ReadLine {
     errors.total = 'This amount is too large';
   }
   return {
-    price:
-      unitCost === undefined
-        ? ''
-        : priceText(unitCost, measure, format.currency),
+    price: unitCost === undefined ? '' : priceText(unitCost, measure, format),
     total: line ? format.moneyText(line.total) : '',
     ...(typed && {[typed.field]: typed.text}),
     unitCost,

@@ -3,6 +3,7 @@ import {
   defaultReceivedAt,
   doubtfulCounts,
   localDate,
+  openingsAsCounts,
   RECENT_COUNT_DAYS,
   settleReceivedAt,
   toIso,
@@ -13,7 +14,7 @@ import {
 import {useFormat} from '../../../components';
 import {useOnline, useRead, useShop} from '../../../store';
 import {choose} from '../../../utils/dialog';
-import {namesOf} from '../wording';
+import {namesOf} from '../../stock';
 import type {Known} from './values';
 
 export interface Arrival {
@@ -45,9 +46,10 @@ export function useArrival(
       surplus && item
         ? ` That count found ${format.quantity(surplus.difference, item.unit)} more ${item.name} than expected.`
         : '';
+    const isOpening = count.settler === 'opening';
     return choose({
       title: 'Were these goods already on the shelf?',
-      message: `You counted ${counted} (${format.dayTime(toIso(count.first))}).${found} If this delivery was in that count, it is not added a second time.`,
+      message: `You ${isOpening ? 'entered the opening stock of' : 'counted'} ${counted} (${format.dayTime(toIso(count.first))}).${found} If this delivery was in that ${isOpening ? 'figure' : 'count'}, it is not added a second time.`,
       choices: [
         {label: 'Yes, they were counted', value: true},
         {label: 'No, they came after', value: false},
@@ -69,9 +71,13 @@ export function useArrival(
         saved?.date === input.date
           ? Date.parse(saved.receivedAt)
           : defaultReceivedAt(input.date, registeredAt, timeZone);
+      const lines = [
+        ...(counts.data?.lines ?? []),
+        ...openingsAsCounts([...items.values()]),
+      ];
       const at = await settleReceivedAt(
         assumed,
-        doubtfulCounts(input, counts.data?.lines ?? [], registeredAt, timeZone),
+        doubtfulCounts(input, lines, registeredAt, timeZone),
         ask,
       );
       return at === null ? null : {at, isDefault: !saved && at === assumed};

@@ -20,7 +20,8 @@ export interface DeliveryValues {
   /** Made with the form, so that a draft that was already sent cannot be booked twice. */
   id: string;
   supplier: string;
-  date: string;
+  /** Missing until the owner picks one, so that a draft is dated on the day it is saved. */
+  chosenDate?: string;
   lines: LineValues[];
   otherCharges: string;
   photoUrl: string | null;
@@ -47,12 +48,10 @@ const chargesText = ({otherCharges}: Delivery, format: Format): string =>
 export function newValues(
   {supplier = '', lines = []}: Order,
   {items, purchasing}: Known,
-  today: string,
 ): DeliveryValues {
   return {
     id: newId(),
     supplier,
-    date: today,
     lines: lines.flatMap(({itemId, qty}) => {
       const item = items.get(itemId);
       const last = lastPurchaseOf(purchasing, itemId, supplier);
@@ -70,7 +69,7 @@ export const savedValues = (
 ): DeliveryValues => ({
   id: delivery.id,
   supplier: delivery.supplier,
-  date: delivery.date,
+  chosenDate: delivery.date,
   lines: delivery.lines.map(line =>
     savedLine(line, items.get(line.itemId)?.unit ?? 'pcs', format),
   ),
@@ -93,9 +92,10 @@ export const repeatedValues = (
 });
 
 export interface ReadDelivery {
+  date: string;
   /** The running total of what can be read so far. */
   total: number;
-  errors: Partial<Record<keyof DeliveryValues, string>>;
+  errors: Partial<Record<keyof DeliveryInput, string>>;
   /** The first thing to mend, in words that stand alone. */
   problem?: string;
   /** Missing while there is a problem. */
@@ -107,16 +107,18 @@ export function readDelivery(
   {items, purchasing}: Known,
   format: Format,
 ): ReadDelivery {
+  const date = values.chosenDate ?? format.today;
   const read = values.lines.map(line => readLine(line, format));
   const lines = read.flatMap(({line}) => line ?? []);
   const charges = format.parseMoney(values.otherCharges.trim() || '0');
   const otherCharges = charges.ok ? charges.value : 0;
   const usual = lastDeliveryFrom(purchasing, values.supplier);
   const parsed = deliveryInput.safeParse({
-    ...values,
+    id: values.id,
+    photoUrl: values.photoUrl,
+    date,
     // An earlier spelling is kept, so that one supplier reads the same everywhere.
-    supplier:
-      usual && usual.id !== values.id ? usual.supplier : values.supplier,
+    supplier: usual?.supplier ?? values.supplier,
     lines,
     otherCharges,
   });
@@ -124,7 +126,7 @@ export function readDelivery(
   const errors: ReadDelivery['errors'] = parsed.error
     ? fieldErrors(parsed.error)
     : {};
-  const badDate = dateProblem(values.date, format.today);
+  const badDate = dateProblem(date, format.today);
   if (badDate) errors.date = badDate;
   if (!charges.ok) errors.otherCharges = charges.message;
   const unread = read.findIndex(({line}) => !line);
@@ -145,6 +147,7 @@ export function readDelivery(
     .find(([, message]) => message)
     ?.join(': ');
   return {
+    date,
     total: deliveryTotal(lines, otherCharges),
     errors,
     problem,

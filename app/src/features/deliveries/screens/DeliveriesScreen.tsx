@@ -16,8 +16,8 @@ import {
 } from '../../../components';
 import {useAll, usePaged, useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {namesOf} from '../../stock';
 import {Breakdown} from '../components/Breakdown';
-import {namesOf} from '../wording';
 
 const VIEWS = [
   {value: 'list', label: 'List'},

@@ -1,7 +1,7 @@
-import type {Purchasing} from '@coffee/domain';
-import {useMemo, useState, type ReactElement} from 'react';
+import {purchasingWithout, type Purchasing} from '@coffee/domain';
+import {useMemo, type ReactElement} from 'react';
 import {LoadState, Page} from '../../../components';
-import {useAll, useRead} from '../../../store';
+import {useAll, useOpened, usePaged, useRead} from '../../../store';
 import {useParams} from '../../../utils/navigation';
 import {EditDelivery} from '../components/EditDelivery';
 import {NewDelivery} from '../components/NewDelivery';
@@ -13,21 +13,19 @@ export function DeliveryFormScreen(): ReactElement {
   const {id, ...order} = useParams<'DeliveryForm'>() ?? {};
   const items = useAll('listStockItems');
   const purchasing = useRead('getPurchasing');
-  const saved = useRead('getDelivery', id ? {id} : null);
-  const known = useMemo(
-    () => ({
+  const saved = useOpened('getDelivery', id ? {id} : null);
+  const recent = usePaged('listDeliveries', id ? {} : null).data;
+  const known = useMemo(() => {
+    const history = purchasing.data ?? NO_HISTORY;
+    return {
       items: new Map(items.data?.map(item => [item.id, item])),
-      purchasing: purchasing.data ?? NO_HISTORY,
-    }),
-    [items.data, purchasing.data],
-  );
-  // An open form stays open, even if its delivery is deleted on another phone.
-  const [delivery, setDelivery] = useState(saved.data);
-  if (saved.data && saved.data !== delivery) setDelivery(saved.data);
+      purchasing: id ? purchasingWithout(id, history, recent ?? []) : history,
+    };
+  }, [id, items.data, purchasing.data, recent]);
 
   if (items.data && !purchasing.isPending) {
     if (!id) return <NewDelivery order={order} known={known} />;
-    if (delivery) return <EditDelivery delivery={delivery} known={known} />;
+    if (saved.data) return <EditDelivery opened={saved.data} known={known} />;
   }
   return (
     <Page title={id ? 'Edit delivery' : 'Register delivery'}>

@@ -24,7 +24,9 @@ export const ItemRow = memo(function ItemRow({
       }
       value={format.quantity(balance, unit)}
       valueTone={balanceTone(item)}
-      valueNote={note ?? format.money(value)}
+      valueNote={
+        note ?? `${item.estimated ? 'about ' : ''}${format.money(value)}`
+      }
       onPress={() => navigation.navigate('ItemDetail', {id})}>
       <ItemChips item={item} />
     </ListRow>

@@ -1,5 +1,5 @@
 import {daysLeft, type StockItem} from '@coffee/domain';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Button,
@@ -13,11 +13,11 @@ import {
 } from '../../../components';
 import {useRead, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
-import {dismissToast} from '../../../utils/toast';
 import type {ItemActions} from '../useItemActions';
-import {daysLeftText} from '../wording';
-import {CostCorrectionSheet, OpeningSheet} from './CostSheets';
+import {daysLeftText, ESTIMATED} from '../wording';
+import {CostCorrectionSheet} from './CostCorrectionSheet';
 import {balanceTone, ItemChips} from './ItemChips';
+import {OpeningSheet} from './OpeningSheet';
 import {WasteSheet} from './WasteSheet';
 
 interface Props {
@@ -29,14 +29,9 @@ interface Props {
 export function ItemSummary({item, actions}: Props): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const [sheet, setSheet] = useState<'waste' | 'opening' | 'cost'>();
-  function open(next: typeof sheet): void {
-    // The last action's toast would cover the field.
-    dismissToast();
-    setSheet(next);
-  }
-  const close = (): void => setSheet(undefined);
+  const {sheet, open, close} = actions;
   const {id, unit, balance, archived} = item;
+  const estimate = item.estimated ? ESTIMATED : undefined;
   const dailyUse = useRead('getUsageReport').data?.items.find(
     one => one.itemId === id,
   )?.dailyUse;
@@ -63,10 +58,15 @@ export function ItemSummary({item, actions}: Props): ReactElement {
           note={pace}>
           <ItemChips item={item} />
         </FigureCard>
-        <FigureCard label="Value" value={format.money(item.value)} />
+        <FigureCard
+          label="Value"
+          value={format.money(item.value)}
+          note={estimate}
+        />
         <FigureCard
           label="Average cost"
           value={format.unitCost(item.avgCost, unit)}
+          note={estimate}
         />
       </FigureGrid>
       {balance < 0 && !archived && (
@@ -94,7 +94,7 @@ export function ItemSummary({item, actions}: Props): ReactElement {
             style={styles.action}
             onPress={() => open('waste')}
           />
-          {!item.canOpen && (
+          {(!item.canOpen || item.avgCost > 0) && (
             <Button
               variant="outline"
               label="Correct cost"
@@ -113,9 +113,12 @@ export function ItemSummary({item, actions}: Props): ReactElement {
   );
 }
 
-export function ItemFacts({item, actions: {usedIn}}: Props): ReactElement {
+export function ItemFacts({
+  item,
+  actions: {usedIn, open},
+}: Props): ReactElement {
   const format = useFormat();
-  const {unit, minLevel, packs, lastCountedAt} = item;
+  const {unit, minLevel, packs, lastCountedAt, opening} = item;
   return (
     <Card>
       <KeyValue label="Name" value={item.name} />
@@ -137,6 +140,23 @@ export function ItemFacts({item, actions: {usedIn}}: Props): ReactElement {
       />
       {usedIn && (
         <KeyValue label="Used in" value={usedIn.join(', ') || 'No recipe'} />
+      )}
+      {opening && !item.canOpen && (
+        <>
+          <KeyValue
+            label="Opening stock"
+            value={
+              opening.undone
+                ? 'Undone'
+                : `${format.quantity(opening.qty, unit)} · ${format.day(format.dateOf(opening.at))}`
+            }
+          />
+          <Button
+            variant="outline"
+            label="Correct opening stock"
+            onPress={() => open('opening')}
+          />
+        </>
       )}
     </Card>
   );

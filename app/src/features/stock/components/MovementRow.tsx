@@ -1,10 +1,10 @@
 import {
-  COST_CORRECTION,
-  LATE_ENTRY,
+  describeMove,
   roundNano,
   toNano,
   type Movement,
-  type Unit,
+  type MoveType,
+  type StockItem,
 } from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
@@ -13,11 +13,34 @@ import {
   WaitingChip,
   Text,
   useFormat,
+  type IconName,
 } from '../../../components';
 import type {Marked} from '../../../store';
-import {confirm} from '../../../utils/dialog';
+import {choose} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
-import {describeMovement} from '../wording';
+import {settlerOf, type ItemActions} from '../useItemActions';
+import {whyBalanceStays} from '../wording';
+
+const LOOKS: Record<
+  MoveType,
+  {icon: IconName; remark?: string; undoable?: true}
+> = {
+  receipt: {icon: 'local-shipping'},
+  sale: {icon: 'local-cafe'},
+  waste: {icon: 'delete-outline', undoable: true},
+  addition: {icon: 'swap-vert', undoable: true},
+  cost: {icon: 'sell', undoable: true},
+  opening: {icon: 'inventory-2', undoable: true},
+  count: {icon: 'fact-check'},
+  correction: {
+    icon: 'fact-check',
+    remark: 'A late entry changed this count. The balance stayed as counted.',
+  },
+  clearing: {
+    icon: 'inventory-2',
+    remark: 'Opening stock already allows for what came before it.',
+  },
+};
 
 const SOURCES = {
   delivery: 'DeliveryDetail',
@@ -27,45 +50,52 @@ const SOURCES = {
 
 interface Props {
   movement: Marked<Movement>;
-  unit: Unit;
+  item: StockItem;
   /** Whether the delivery, order or count behind it still holds this item. */
   hasSource: boolean;
-  onUndo: (movement: Movement) => unknown;
+  actions: ItemActions;
 }
 
 export function MovementRow({
   movement,
-  unit,
+  item,
   hasSource,
-  onUndo,
+  actions,
 }: Props): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {kind, reason, refId, qty, note, at, balanceAfter} = movement;
-  const {title, icon} = describeMovement(movement);
+  const {type, kind, refId, qty, note, at, balanceAfter} = movement;
+  const {unit} = item;
+  const title = describeMove(movement);
+  const {icon, remark = note, undoable} = LOOKS[type];
   const cancelled = movement.reversed || movement.isReversal;
-  const isCost = reason === COST_CORRECTION;
+  const isCost = type === 'cost';
   const change = isCost
     ? format.unitCost(movement.unitCost, unit)
     : format.signedQuantity(qty, unit);
   const worth = format.money(Math.abs(roundNano(toNano(movement.value))));
-  const remark =
-    reason === LATE_ENTRY
-      ? 'A late entry changed this count. The balance stayed as counted.'
-      : note;
 
   async function open(): Promise<void> {
     if (kind !== 'manual') {
       return navigation.navigate(SOURCES[kind], {id: refId ?? ''});
     }
-    const agreed = await confirm({
-      title,
-      message: `${change}, ${format.dayTime(at)}. Undoing it puts stock and cost back as they were without it.`,
-      confirmLabel: 'Undo',
-      cancelLabel: 'Keep',
+    const settler = settlerOf(item, movement);
+    const effect = settler
+      ? `It can be undone. ${whyBalanceStays(settler, [item])}`
+      : 'Undoing it puts stock and cost back as they were without it.';
+    const correct = {label: 'Correct', value: () => actions.open('opening')};
+    const undo = {
+      label: 'Undo',
+      value: () => actions.undo(movement),
       destructive: true,
+    };
+    const chosen = await choose<() => unknown>({
+      title,
+      message: `${change}, ${format.dayTime(at)}. ${effect}`,
+      choices: type === 'opening' ? [correct, undo] : [undo],
+      cancelLabel: 'Keep',
     });
-    if (agreed) await onUndo(movement);
+    await chosen?.();
   }
 
   return (
@@ -82,7 +112,11 @@ export function MovementRow({
           ? undefined
           : `${format.quantity(balanceAfter, unit)} left`
       }
-      onPress={(kind === 'manual' ? !cancelled : hasSource) ? open : undefined}>
+      onPress={
+        (kind === 'manual' ? undoable && !cancelled : hasSource)
+          ? open
+          : undefined
+      }>
       {remark ? (
         <Text variant="label" tone="muted">
           {remark}

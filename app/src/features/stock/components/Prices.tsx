@@ -1,7 +1,9 @@
 import {
   bulkMeasure,
   formatDate,
+  isPaid,
   nameKey,
+  priceChange,
   type Purchase,
   type Unit,
 } from '@coffee/domain';
@@ -36,11 +38,13 @@ export function SupplierPrices({
 }: {
   purchases: readonly Purchase[];
   unit: Unit;
-}): ReactElement {
+}): ReactElement | null {
   const format = useFormat();
   const bulk = bulkMeasure(unit);
-  const groups = bySupplier(purchases);
-  const dates = [...new Set(purchases.map(({date}) => date))].reverse();
+  const paid = purchases.filter(isPaid);
+  if (paid.length === 0) return null;
+  const groups = bySupplier(paid);
+  const dates = [...new Set(paid.map(({date}) => date))].reverse();
   return (
     <Card>
       <Text bold role="heading" aria-level={2}>
@@ -88,14 +92,16 @@ export function PurchaseRow({
   const format = useFormat();
   const navigation = useAppNavigation();
   const before = earlier.find(
-    one => nameKey(one.supplier) === nameKey(supplier),
-  )?.unitCost;
-  const percent = before ? Math.round((unitCost / before - 1) * 100) : 0;
+    one => isPaid(one) && nameKey(one.supplier) === nameKey(supplier),
+  );
+  const percent = Math.round(
+    priceChange(unitCost, before?.unitCost ?? 0) * 100,
+  );
   return (
     <ListRow
       title={supplier}
       subtitle={`${format.day(date)} · ${format.quantity(qty, unit)}`}
-      value={format.unitCost(unitCost, unit)}
+      value={isPaid({unitCost}) ? format.unitCost(unitCost, unit) : 'Free'}
       valueNote={`${format.money(total)} in all`}
       onPress={() => navigation.navigate('DeliveryDetail', {id: deliveryId})}>
       {percent !== 0 && (

@@ -14,6 +14,7 @@ import {
 import {useAll} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
+import {ESTIMATED} from '../wording';
 import {ValueFlow} from './ValueFlow';
 
 const FIRST_PRODUCTS = 3;
@@ -67,6 +68,7 @@ export function ReportSummary({report}: {report: StockReport}): ReactElement {
   const {used, sales, costShare, productsWithoutRecipe} = report;
   return (
     <>
+      {report.estimated && <Notice tone="muted" message={ESTIMATED} />}
       <FigureGrid>
         <FigureCard
           label="Ingredients used"

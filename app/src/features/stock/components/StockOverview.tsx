@@ -15,6 +15,7 @@ import {usePaged} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {radius, size, space, themedStyles} from '../../../utils/theme';
+import {ESTIMATED} from '../wording';
 
 const SHORTCUTS = [
   {label: 'Deliveries', icon: 'local-shipping', route: 'Deliveries'},
@@ -69,6 +70,11 @@ export function StockOverview({
             )}
           </Text>
         </Row>
+        {items.some(item => item.estimated) && (
+          <Text variant="caption" tone="muted">
+            {ESTIMATED}
+          </Text>
+        )}
         {shelved !== 0 && (
           <Text variant="caption" tone="muted">
             Includes {format.money(shelved)} in archived items

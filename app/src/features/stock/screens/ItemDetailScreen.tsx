@@ -67,9 +67,8 @@ function ItemDetail({item}: {item: Marked<StockItem>}): ReactElement {
       date: movement.date,
       render: () => (
         <MovementRow
-          {...{movement, unit}}
+          {...{movement, item, actions}}
           hasSource={sources.has(movement.refId)}
-          onUndo={actions.undo}
         />
       ),
     })),

@@ -15,12 +15,11 @@ function ItemEditor({item}: {item?: StockItem}): ReactElement {
   const opening = useOpeningStock(form.measured);
 
   async function save(): Promise<void> {
-    const opens = opening.dirty && opening.quantity.field.value.trim() !== '0';
-    const openingIsValid = !opens || opening.check();
+    const figures = opening.dirty ? opening.check() : {qty: 0};
     const fields = await form.check();
-    if (!fields || !openingIsValid) return;
+    if (!fields || !figures) return;
     await form.save(fields);
-    if (opens) await opening.save(form.id);
+    await opening.add(form.id, figures);
     toast(`${fields.name} ${item ? 'saved' : 'added'}`);
     navigation.goBack();
   }
@@ -38,7 +37,7 @@ function ItemEditor({item}: {item?: StockItem}): ReactElement {
       {!item && (
         <Column>
           <SectionHeading title="Opening stock (optional)" />
-          <OpeningFields opening={opening} unit={form.measured.unit} />
+          <OpeningFields form={opening} unit={form.measured.unit} />
         </Column>
       )}
     </FormPage>

@@ -1,10 +1,11 @@
 import {
-  COST_CORRECTION,
+  describeMove,
   deliveryTotal,
   formatDate,
   formatQuantity,
-  OPENING,
+  motionOf,
   priceLine,
+  worthOf,
   type Delivery,
 } from '@coffee/domain';
 import {locale} from '../../../utils/locale';
@@ -35,9 +36,19 @@ const item = (
   ],
 });
 
-const MANUAL: Record<string, string> = {
-  [OPENING]: 'opening stock',
-  [COST_CORRECTION]: 'cost correction',
+const opening: Wording<'correctOpening'> = {
+  icon: 'inventory-2',
+  action: 'Correct opening stock',
+  subject: ({name, unit}, _words, {args}) =>
+    `${name}, ${formatQuantity(args.qty, unit, locale)}`,
+  facts(record, {money}) {
+    // The edit's own figures lie on the item, beside its `opening`.
+    const {qty = 0, unitCost} = {...record.opening, ...record};
+    return [
+      {label: 'Opening stock', text: formatQuantity(qty, record.unit, locale)},
+      {label: 'Worth', text: money(worthOf(qty, unitCost ?? 0))},
+    ];
+  },
 };
 
 const movement = (
@@ -45,11 +56,11 @@ const movement = (
 ): Wording<'createMovement' | 'undoMovement'> => ({
   icon: 'swap-vert',
   action,
-  subject: ({itemId, qty, reason}, {itemName, quantity}) =>
+  subject: (record, {itemName, quantity}) =>
     [
-      itemName(itemId),
-      qty !== 0 && quantity(qty, itemId),
-      reason && (MANUAL[reason] ?? reason.replaceAll('_', ' ')),
+      itemName(record.itemId),
+      record.qty !== 0 && quantity(record.qty, record.itemId),
+      describeMove(motionOf(record)).toLowerCase(),
     ]
       .filter(Boolean)
       .join(', '),
@@ -94,9 +105,22 @@ const count = (
     ),
 });
 
+const correction: Wording<'correctCount'> = {
+  icon: 'fact-check',
+  action: 'Correct count',
+  subject: ({lines}, {itemName}) =>
+    lines.map(line => itemName(line.itemId)).join(', '),
+  facts: ({lines}, {itemName, quantity}) =>
+    lines.map(({itemId, counted}) => ({
+      label: itemName(itemId),
+      text: counted === null ? 'Not counted' : quantity(counted, itemId),
+    })),
+};
+
 export const stockWordings: Wordings = {
   createStockItem: item('Add item'),
   updateStockItem: item('Edit item'),
+  correctOpening: opening,
   createMovement: movement('Record stock change'),
   undoMovement: movement('Undo stock change'),
   createDelivery: delivery('Register delivery'),
@@ -105,5 +129,6 @@ export const stockWordings: Wordings = {
   startCount: count('Start count'),
   updateCount: count('Save counts'),
   finishCount: count('Finish count'),
+  correctCount: correction,
   discardCount: count('Discard count'),
 };

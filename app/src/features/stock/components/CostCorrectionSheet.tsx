@@ -4,32 +4,11 @@ import {FormSheet, Text, useFormat} from '../../../components';
 import {useSave} from '../../../store';
 import {toast} from '../../../utils/toast';
 import {useCostInput} from '../useMeasuredInput';
-import {useOpeningStock} from '../useOpeningStock';
 import {MeasuredCostField} from './MeasuredFields';
-import {OpeningFields} from './OpeningFields';
 
 interface Props {
   item: StockItem;
   onClose: () => void;
-}
-
-export function OpeningSheet({item, onClose}: Props): ReactElement {
-  const opening = useOpeningStock(item);
-  async function save(): Promise<void> {
-    if (!opening.check()) return;
-    await opening.save(item.id);
-    onClose();
-    toast('Opening stock added');
-  }
-  return (
-    <FormSheet
-      title="Opening stock"
-      dirty={opening.dirty}
-      onSave={save}
-      onClose={onClose}>
-      <OpeningFields opening={opening} unit={item.unit} />
-    </FormSheet>
-  );
 }
 
 export function CostCorrectionSheet({item, onClose}: Props): ReactElement {
