@@ -86,7 +86,7 @@ export const deliverySchema = shopRecord.extend({
 export type Delivery = z.infer<typeof deliverySchema>;
 
 /** One delivered line of one item. */
-export const purchaseSchema = deliveryLine.extend({
+export const purchaseSchema = deliveryLine.omit({pricedBy: true}).extend({
   deliveryId: anyId,
   supplier: z.string(),
   date,

@@ -6,11 +6,11 @@ import {readFormat} from '../../src/db/migrate';
 import {verifyBooks} from '../../src/verify';
 import {PASSWORD, send, startTestServer} from '../harness';
 import {NOON, serveForTests} from '../serve';
-import {onPostgres} from '../storage';
+import {onPostgres, queryPostgres} from '../storage';
 import {storageForTest} from './processes';
 
 const folder = new URL('../fixtures/', import.meta.url);
-const stored = readdirSync(folder).filter(name => name.endsWith('.sqlite.gz'));
+const stored = readdirSync(folder).filter(name => name.startsWith('format-'));
 const fresh = serveForTests();
 const tablesOf = server =>
   server.services.database.db.introspection.getTables();
@@ -21,27 +21,51 @@ test('the current format has a stored database', async () => {
   );
 });
 
+const unpacked = name => gunzipSync(readFileSync(new URL(name, folder)));
+
+/** Starts a server on a stored database, checks its books, and gives a way to read as its owner. */
+async function open(name) {
+  const env = await storageForTest();
+  if (onPostgres)
+    await queryPostgres(unpacked(name).toString(), env.DATABASE_URL);
+  else writeFileSync(path.join(env.DATA_DIR, 'shop.sqlite'), unpacked(name));
+  const server = await startTestServer({now: NOON, env});
+  onTestFinished(server.stop);
+  expect(
+    await tablesOf(server),
+    'A change of tables needs a migration',
+  ).toEqual(await tablesOf(fresh));
+  expect((await verifyBooks(server.services.database)).problems).toEqual([]);
+  const login = await server.attempt('login', {
+    body: {email: 'sample@example.com', password: PASSWORD},
+  });
+  return async (route, request?) =>
+    (await send(server.url, login.body.accessToken, route, request)).body;
+}
+
+// Release 0.1.0 wrote this database and gave these answers. It holds a delivery from before
+// opening stock, several late sales behind one count, reversals and overlapping shifts.
+test('a format 1 shop with late entries gives every figure that it gave then', async () => {
+  const name = `late-entries-1.${onPostgres ? 'postgres' : 'sqlite'}`;
+  const read = await open(`${name}.gz`);
+  const answers = JSON.parse(unpacked(`${name}.json.gz`));
+  for (const [route, request, answer] of answers) {
+    expect.soft(await read(route, request), route).toMatchObject(answer);
+  }
+
+  const [, {params}, {items}] = answers[0];
+  expect(items[0]).toMatchObject({name: 'Beans', balance: 21_863.354});
+  const beans = await read('correctOpening', {
+    params: {...params, id: items[0].id},
+    body: {version: 1, qty: 3000},
+  });
+  expect(beans.balance).toBe(1863.354);
+});
+
 test.skipIf(onPostgres).each(stored)(
   '%s opens with its books intact',
   async name => {
-    const env = await storageForTest();
-    writeFileSync(
-      path.join(env.DATA_DIR, 'shop.sqlite'),
-      gunzipSync(readFileSync(new URL(name, folder))),
-    );
-    const server = await startTestServer({now: NOON, env});
-    onTestFinished(server.stop);
-    expect(
-      await tablesOf(server),
-      'A change of tables needs a migration',
-    ).toEqual(await tablesOf(fresh));
-    expect((await verifyBooks(server.services.database)).problems).toEqual([]);
-
-    const login = await server.attempt('login', {
-      body: {email: 'sample@example.com', password: PASSWORD},
-    });
-    const read = async (route, request?) =>
-      (await send(server.url, login.body.accessToken, route, request)).body;
+    const read = await open(name);
     const params = {shopId: (await read('listShops')).items[0].id};
     const query = {from: '2026-07-01', to: '2026-07-31'};
     expect(await read('getFinanceReport', {params, query})).toMatchObject({
