@@ -64,6 +64,7 @@ async function randomEdit(random, item, lateness) {
     },
     async () => {
       const {id} = await phone.save('startCount', {});
+      server.clock.advance(MINUTE);
       await phone.save(
         'finishCount',
         {lines: [{itemId, counted: qty}]},

@@ -121,12 +121,12 @@ export function project(
   return {marks, knownUntil, past, held, estimated, late, recent: entries};
 }
 
-/** What the projected ledger held when a line of a count was counted. */
+/** What the projected ledger held when a line of a count was counted, if the changes bear on that. */
 export function heldAtCount(
   {knownUntil, past, late, recent}: Projection,
   {id, status}: Pick<InventorySession, 'id' | 'status'>,
   line: CountLine,
-): Holding {
+): Holding | undefined {
   const at = timeOf(line.countedAt);
   const own = recent.find(
     entry => entry.type === 'count' && entry.refId === id,
@@ -136,5 +136,6 @@ export function heldAtCount(
     return recent.findLast(entry => entry.at <= at) ?? past;
   }
   const moved = sumBy(late, entry => (entry.at < at ? entry.qty : 0));
+  if (moved === 0) return undefined;
   return {balance: toMilli(line.expected) + moved, avgCost: past.avgCost};
 }

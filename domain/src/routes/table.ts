@@ -3,6 +3,7 @@ import {accountRoutes} from './accounts';
 import {countRoutes} from './counts';
 import type {PathParams} from './define';
 import {deliveryRoutes} from './deliveries';
+import {feedRoutes} from './feed';
 import {feedbackRoutes} from './feedback';
 import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...countRoutes,
   ...deliveryRoutes,
+  ...feedRoutes,
   ...feedbackRoutes,
   ...menuRoutes,
   ...moneyRoutes,

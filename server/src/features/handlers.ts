@@ -5,6 +5,7 @@ import {authHandlers} from './auth/routes';
 import {baristaHandlers} from './baristas/routes';
 import {countHandlers} from './counts/routes';
 import {deliveryHandlers} from './deliveries/routes';
+import {feedHandlers} from './feed/routes';
 import {feedbackHandlers} from './feedback/routes';
 import {financeHandlers} from './finance/routes';
 import {keyHandlers} from './keys/routes';
@@ -25,6 +26,7 @@ export const handlers: Handlers = {
   ...baristaHandlers,
   ...countHandlers,
   ...deliveryHandlers,
+  ...feedHandlers,
   ...feedbackHandlers,
   ...financeHandlers,
   ...keyHandlers,

@@ -11,9 +11,10 @@ import type {LedgerEntry, Placed, StockTotals} from '@coffee/domain';
 import {toTotals} from '../books/ledger/days';
 import {entriesFrom} from '../books/ledger/entries';
 import {heldIn, toMoveRow, toSale} from '../books/ledger/rows';
+import {inPages} from '../db/paging';
 import type {StockItemRow} from '../db/tables';
 import type {ShopScope} from '../scope/shop';
-import {compare, compareTotals, inPages} from './rows';
+import {compare, compareTotals} from './rows';
 import type {Report} from './rows';
 
 const TOTALS = Object.keys(NO_TOTALS) as (keyof StockTotals)[];

@@ -1,6 +1,7 @@
 import type {Selectable} from 'kysely';
 import type {AccountTables, ShopTable} from './accounts';
 import type {FeedbackTables} from './feedback';
+import type {ImportTables} from './imports';
 import type {MenuTables} from './menu';
 import type {SalesTables} from './sales';
 import type {StockTables} from './stock';
@@ -8,6 +9,7 @@ import type {TeamTables} from './team';
 
 export type * from './accounts';
 export type * from './feedback';
+export type * from './imports';
 export type * from './menu';
 export type * from './sales';
 export type * from './stock';
@@ -22,6 +24,7 @@ export interface Tables
   extends
     AccountTables,
     FeedbackTables,
+    ImportTables,
     MenuTables,
     SalesTables,
     StockTables,

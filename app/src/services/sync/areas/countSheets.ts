@@ -68,14 +68,19 @@ function withMoves(
   if (!edits.some(touchesStock) || (!isDraft && count.lines.length === 0))
     return count;
   const ledgers = ledgersAfter(edits, around.shop);
+  let {corrected} = count;
   const lines = count.lines.map(line => {
     const ledger = line.countedAt !== null && ledgers.get(line.itemId);
-    const next = ledger && recountLine(line, heldAtCount(ledger, count, line));
-    return next && next.expected !== line.expected ? next : line;
+    const held = ledger && heldAtCount(ledger, count, line);
+    const next = held ? recountLine(line, held) : line;
+    corrected ||= !isDraft && next.expected !== line.expected;
+    return next.expected === line.expected && next.value === line.value
+      ? line
+      : next;
   });
   const next = lines.every((line, index) => line === count.lines[index])
     ? count
-    : {...withLines(count, count.lines, lines), corrected: !isDraft};
+    : {...withLines(count, count.lines, lines), corrected};
   return isDraft ? withActiveItems(next, around) : next;
 }
 
