@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {pageOf, pageQuery} from '../records/fields';
 import {
   EXPORT_NAMES,
   exportQuery,
@@ -6,6 +7,9 @@ import {
   importPreview,
   importQuery,
   importResult,
+  stockImportSchema,
+  undoImportQuery,
+  undoImportResult,
 } from '../spreadsheets/records';
 import {defineRoutes, SHOP} from './define';
 
@@ -25,6 +29,23 @@ export const spreadsheetRoutes = defineRoutes({
     topics: ['stock'],
     body: importInput,
     response: importResult,
+  },
+  listStockImports: {
+    method: 'GET',
+    path: `${SHOP}/imports`,
+    summary: 'The imports that have not been undone, newest first',
+    topics: ['stock'],
+    query: pageQuery,
+    response: pageOf(stockImportSchema),
+  },
+  undoStockImport: {
+    method: 'POST',
+    path: `${SHOP}/imports/:id/undo`,
+    summary:
+      'Remove the items that an import added, unless they have been used since',
+    topics: ['stock', 'counts'],
+    query: undoImportQuery,
+    response: undoImportResult,
   },
   exportCsv: {
     method: 'GET',

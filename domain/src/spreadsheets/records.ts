@@ -1,5 +1,14 @@
 import {z} from 'zod';
-import {date, queryInt, signedQuantity, unitCost} from '../records/fields';
+import {
+  date,
+  flag,
+  instant,
+  note,
+  uuid,
+  queryInt,
+  signedQuantity,
+  unitCost,
+} from '../records/fields';
 import {stockItemInput} from '../records/stock';
 
 export const SHEET_LIMITS = {
@@ -139,8 +148,31 @@ export const importInput = z.object({
     .array(importedItem)
     .min(1, 'There is nothing to import')
     .max(SHEET_LIMITS.rows, `Import at most ${SHEET_LIMITS.rows} rows at once`),
+  fileName: note.optional(),
 });
-export const importResult = z.object({created: z.int(), existing: z.int()});
+export const importResult = z.object({
+  created: z.int(),
+  existing: z.int(),
+  /** What to undo it by. There is none if it added nothing. */
+  importId: uuid.optional(),
+});
+
+export const stockImportSchema = z.object({
+  id: uuid,
+  fileName: z.string().nullable(),
+  createdAt: instant,
+  itemCount: z.int(),
+});
+export type StockImport = z.infer<typeof stockImportSchema>;
+
+export const undoImportQuery = z.object({
+  keepUsed: flag
+    .optional()
+    .describe('Keep the items that have been used since, and remove the rest'),
+});
+export const undoImportResult = z.object({removed: z.int(), kept: z.int()});
+/** The `current` of a refused undo. */
+export const blockedUndo = stockImportSchema.extend({unusedCount: z.int()});
 
 export const EXPORT_NAMES = [
   'transactions',

@@ -1,6 +1,6 @@
 import type {ImportProblem, PreviewRow, StockPreview} from '@coffee/domain';
 
-export type Group = 'blocked' | 'check' | 'ready' | 'skipped';
+export type Group = 'waiting' | 'blocked' | 'check' | 'ready' | 'skipped';
 
 /** One row of the sheet as the preview lists it. */
 export interface Line {
@@ -11,10 +11,15 @@ export interface Line {
   messages: string[];
 }
 
-const ORDER: Group[] = ['blocked', 'check', 'ready', 'skipped'];
+const ORDER: Group[] = ['waiting', 'blocked', 'check', 'ready', 'skipped'];
 
 /** Every row of the sheet, with those that need the owner first. */
-export function linesOf({rows, problems, skipped}: StockPreview): Line[] {
+export function linesOf({
+  rows,
+  problems,
+  skipped,
+  question,
+}: StockPreview): Line[] {
   const byRow = new Map<number, ImportProblem[]>();
   for (const problem of problems)
     byRow.set(problem.row, [...(byRow.get(problem.row) ?? []), problem]);
@@ -22,13 +27,20 @@ export function linesOf({rows, problems, skipped}: StockPreview): Line[] {
     byRow.get(row)?.map(problem => problem.message) ?? [];
 
   const lines: Line[] = [];
-  for (const [row, found] of byRow) {
-    const name = found.find(problem => problem.blocking)?.name;
-    if (name !== undefined)
+  const waiting = new Set<number>();
+  for (const [row, [first]] of byRow) {
+    if (!first) continue;
+    const {name, message, blocking} = first;
+    if (message === question?.text) {
+      waiting.add(row);
+      lines.push({row, name, group: 'waiting', messages: []});
+    } else if (blocking) {
       lines.push({row, name, group: 'blocked', messages: messagesOf(row)});
+    }
   }
   for (const item of rows) {
     const {row, name, exists} = item;
+    if (waiting.has(row)) continue;
     if (exists) {
       const messages = ['Already in your stock list, and stays as it is'];
       lines.push({row, name, group: 'skipped', messages});

@@ -7,11 +7,11 @@ import {
   OPENING,
   toIso,
 } from '@coffee/domain';
-import type {ImportedItem, Move, ReplyOf} from '@coffee/domain';
+import type {BodyOf, ImportedItem, Move, ReplyOf} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import {bit} from '../../db/database';
 import type {StockItemRow} from '../../db/tables';
-import {checkPrice} from '../../scope/records';
+import {checkPrice, findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
 import {postMoves} from '../../books/ledger/post';
 import {newItemRow} from '../stock/items';
@@ -27,6 +27,7 @@ export async function itemNames({db, shop}: ShopScope): Promise<string[]> {
 
 async function addItems(
   scope: WriteScope,
+  importId: string,
   imported: readonly ImportedItem[],
 ): Promise<void> {
   const items = new Map<string, StockItemRow>();
@@ -53,19 +54,46 @@ async function addItems(
   // An item that arrives below its minimum has not just run low.
   const shop = {...scope.shop, lowStockAlerts: 0};
   await postMoves({...scope, shop}, {moves, items});
+  const stocked = await findRows(scope, 'stockItems', items.keys());
+  await insertRows(
+    scope.db,
+    'importedItems',
+    [...stocked.values()].map(({id, balance, avgCost}) => ({
+      shop: shop.key,
+      importId,
+      itemId: id,
+      balance,
+      avgCost,
+    })),
+  );
 }
 
 /** Adds the rows whose names are new to the shop, so a repeat adds nothing. */
 export async function importStock(
   scope: WriteScope,
-  rows: readonly ImportedItem[],
+  {rows, fileName}: BodyOf<'confirmStockImport'>,
 ): Promise<ReplyOf<'confirmStockImport'>> {
   rows.forEach(({avgCost = 0}, i) =>
     checkPrice(scope, `rows.${i}.avgCost`, avgCost),
   );
   const exists = nameMatcher(await itemNames(scope));
   const fresh = rows.filter(({name}) => !exists(name));
+  const counts = {created: fresh.length, existing: rows.length - fresh.length};
+  if (fresh.length === 0) return counts;
+
+  const importId = randomUUID();
   for (let i = 0; i < fresh.length; i += LIMITS.batch)
-    await addItems(scope, fresh.slice(i, i + LIMITS.batch));
-  return {created: fresh.length, existing: rows.length - fresh.length};
+    await addItems(scope, importId, fresh.slice(i, i + LIMITS.batch));
+  await insertRows(scope.db, 'stockImports', [
+    {
+      shop: scope.shop.key,
+      id: importId,
+      fileName: fileName ?? null,
+      createdAt: scope.now,
+      seq: scope.nextSeq(),
+      itemCount: fresh.length,
+      undoneAt: null,
+    },
+  ]);
+  return {...counts, importId};
 }

@@ -12,6 +12,7 @@ import {readUpload} from '../../http/requests';
 import {viewShop} from '../../scope/shop';
 import {importStock, itemNames} from './importStock';
 import {openFile} from './openFile';
+import {listStockImports, undoStockImport} from './undoImport';
 
 export const spreadsheetHandlers = {
   previewStockImport: async call => {
@@ -30,7 +31,15 @@ export const spreadsheetHandlers = {
   },
 
   confirmStockImport: call =>
-    writeShop(call, scope => importStock(scope, call.body.rows)),
+    writeShop(call, scope => importStock(scope, call.body)),
+
+  listStockImports: call =>
+    readShop(call, scope => listStockImports(scope, call.query)),
+
+  undoStockImport: call =>
+    writeShop(call, scope =>
+      undoStockImport(scope, call.params.id, call.query.keepUsed),
+    ),
 
   exportCsv: async call => {
     const {services, params, query, reply} = call;

@@ -1,4 +1,4 @@
-import {FIELD_LABELS, IMPORT_FIELDS} from '@coffee/domain';
+import {columnName, FIELD_LABELS, IMPORT_FIELDS} from '@coffee/domain';
 import type {
   FileChoices,
   ImportChoices,
@@ -23,6 +23,14 @@ const BASES = [
   {value: 'pack', label: 'The row’s pack'},
 ] as const;
 
+const WHERE_UNSAID = 'Where the cell and its heading do not say';
+
+const HINTS: Partial<Record<ImportField, string>> = {
+  extra: 'Added to the balance, such as loose units beside full cases',
+  costUnit: 'What the cost is for, such as “kg” or “case”',
+  value: 'Checks each row, and gives the cost where there is none',
+};
+
 const DECIMALS = [
   {value: '.', label: 'Point', detail: '1.250 is one and a quarter'},
   {value: ',', label: 'Comma', detail: '1,250 is one and a quarter'},
@@ -44,9 +52,6 @@ const ENCODINGS = Object.entries({
   GB18030: 'Chinese, simplified',
   Big5: 'Chinese, traditional',
 }).map(([value, label]) => ({value, label}));
-
-export const columnName = ({headings}: StockPreview, column: number): string =>
-  headings[column - 1] || `Column ${column}`;
 
 /** Which column holds what, and how the file is read. */
 export function ColumnsSheet({
@@ -105,26 +110,29 @@ export function ColumnsSheet({
         <PickerField
           key={field}
           label={FIELD_LABELS[field]}
+          hint={HINTS[field]}
           options={options}
           value={columns[field]}
           onChange={column => assign(field, column)}
         />
       ))}
-      {(columns.pack > 0 || columns.packSize > 0) && (
-        <>
-          <PickerField
-            label="Cost is for"
-            options={BASES}
-            value={preview.costPer}
-            onChange={costPer => onChoose({costPer})}
-          />
-          <PickerField
-            label="Balance and minimum count"
-            options={BASES}
-            value={preview.countIn}
-            onChange={countIn => onChoose({countIn})}
-          />
-        </>
+      {preview.countIn && (
+        <PickerField
+          label="Balance and minimum count"
+          hint={WHERE_UNSAID}
+          options={BASES}
+          value={preview.countIn}
+          onChange={countIn => onChoose({countIn})}
+        />
+      )}
+      {preview.costPer && (columns.pack > 0 || columns.packSize > 0) && (
+        <PickerField
+          label="Cost is for"
+          hint={WHERE_UNSAID}
+          options={BASES}
+          value={preview.costPer}
+          onChange={costPer => onChoose({costPer})}
+        />
       )}
       <PickerField
         label="Decimal mark"

@@ -1,4 +1,4 @@
-import {FIELD_LABELS, IMPORT_FIELDS, sumBy} from '@coffee/domain';
+import {columnName, FIELD_LABELS, IMPORT_FIELDS, sumBy} from '@coffee/domain';
 import {usePreventRemove} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
@@ -19,10 +19,12 @@ import {plural} from '../../../utils/plural';
 import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
 import {useHoldScreen} from '../../../utils/useHoldScreen';
-import {linesOf, type Group, type Line} from '../lines';
+import {linesOf, type Group} from '../lines';
+import {undoImport} from '../undoImport';
 import {openUpload, useImport, type Opened} from '../useImport';
-import {columnName, ColumnsSheet} from './ColumnsSheet';
+import {ColumnsSheet} from './ColumnsSheet';
 import {LineRow} from './LineRow';
+import {QuestionCard} from './QuestionCard';
 import {RowSheet} from './RowSheet';
 
 interface Props {
@@ -32,6 +34,7 @@ interface Props {
 }
 
 const GROUPS: Record<Group, string> = {
+  waiting: 'Waiting for your answer',
   blocked: 'Needs fixing',
   check: 'Worth a look',
   ready: 'Ready',
@@ -53,16 +56,17 @@ export function ImportPreview({
   const navigation = useAppNavigation();
   const format = useFormat();
   const action = useAction();
-  const {preview, entries, touched, choose, edit} = useImport(file);
+  const sheet = useImport(file);
+  const {preview, answers, touched} = sheet;
   const [choosing, setChoosing] = useState(false);
-  const [editing, setEditing] = useState<Line>();
+  const [editing, setEditing] = useState<number>();
   useHoldScreen({busy: action.busy, dirty: touched});
   usePreventRemove(touched, async ({data}) => {
     if (action.isRunning() || (await confirmDiscard()))
       navigation.dispatch(data.action);
   });
 
-  const {columns} = preview;
+  const {columns, question} = preview;
   const lines = useMemo(
     () => (preview.columns.name ? linesOf(preview) : []),
     [preview],
@@ -76,7 +80,17 @@ export function ImportPreview({
     ]),
   );
   const fresh = preview.rows.filter(row => !row.exists);
-  const fields = entries.find(entry => entry.row === editing?.row)?.fields;
+  const [dearest] = [...fresh].sort((a, b) => b.value - a.value);
+  const summary =
+    plural(fresh.length, 'new item') +
+    (fresh.length > 1 && dearest?.value
+      ? `. Worth most: ${dearest.name}, ${format.money(dearest.value)}`
+      : '');
+  const saveLabel =
+    fresh.length > 0
+      ? `Import ${plural(fresh.length, 'item')}`
+      : 'Nothing new to import';
+  const entry = sheet.entries.find(({row}) => row === editing);
   const mapping = IMPORT_FIELDS.filter(field => columns[field]).map(field => {
     const [label, heading] = [
       FIELD_LABELS[field],
@@ -97,8 +111,16 @@ export function ImportPreview({
         cancelLabel: 'Go back',
       }));
     if (!goAhead) return;
-    const {created} = await call('confirmStockImport', {rows: preview.rows});
-    toast(`Imported ${plural(created, 'item')}`);
+    const {created, importId} = await call('confirmStockImport', {
+      rows: preview.rows,
+      fileName: upload.name,
+    });
+    if (importId) {
+      const undo = {label: 'Undo', onPress: () => undoImport(importId)};
+      toast(`Imported ${plural(created, 'item')}`, undo);
+    } else {
+      toast('These items are already in your stock list');
+    }
     navigation.popTo('Tabs', {screen: 'Stock'});
   }
 
@@ -125,21 +147,31 @@ export function ImportPreview({
         keyOf={line => String(line.row)}
         sectionOf={line => titles[line.group] ?? ''}
         renderItem={line => (
-          <LineRow line={line} onPress={() => setEditing(line)} />
+          <LineRow line={line} onPress={() => setEditing(line.row)} />
         )}
         header={
           <>
-            <FigureGrid>
-              <FigureCard
-                label="New items"
-                value={format.number(fresh.length)}
-              />
-              <FigureCard
-                label="Stock value"
-                value={format.money(sumBy(fresh, row => row.value))}
-              />
-            </FigureGrid>
+            {question ? (
+              <QuestionCard question={question} onAnswer={sheet.answer} />
+            ) : (
+              <FigureGrid>
+                <FigureCard
+                  wide
+                  label="Stock value"
+                  value={format.money(sumBy(fresh, row => row.value))}
+                  note={summary}
+                />
+              </FigureGrid>
+            )}
             <RowGroup>
+              {answers.length > 0 && (
+                <ListRow
+                  icon="edit"
+                  title="Change your answer"
+                  subtitle={answers.map(({label}) => label).join(' · ')}
+                  onPress={sheet.askAgain}
+                />
+              )}
               <ListRow
                 icon="view-column"
                 title={`Columns of ${file.worksheet ?? upload.name}`}
@@ -161,12 +193,8 @@ export function ImportPreview({
         footer={
           <SaveBar
             action={action}
-            saveLabel={
-              fresh.length > 0
-                ? `Import ${plural(fresh.length, 'item')}`
-                : 'Nothing new to import'
-            }
-            saveDisabled={fresh.length === 0}
+            saveLabel={question ? 'Answer the question first' : saveLabel}
+            saveDisabled={!!question || fresh.length === 0}
             onSave={save}
           />
         }
@@ -175,19 +203,19 @@ export function ImportPreview({
         <ColumnsSheet
           preview={preview}
           file={file}
-          onChoose={choose}
+          onChoose={sheet.choose}
           onReopen={async choices =>
             onReopened(await openUpload(upload, choices))
           }
           onClose={() => setChoosing(false)}
         />
       )}
-      {editing && fields && (
+      {entry && (
         <RowSheet
-          {...preview}
-          line={editing}
-          fields={fields}
-          onSave={changes => edit(editing.row, changes)}
+          entry={entry}
+          columns={columns}
+          tryRow={sheet.tryRow}
+          onSave={changes => sheet.edit(entry.row, changes)}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -4,6 +4,7 @@ import type {Tone} from '../../../utils/theme';
 import type {Group, Line} from '../lines';
 
 const TONES: Record<Group, Tone> = {
+  waiting: 'muted',
   blocked: 'negative',
   check: 'warning',
   ready: 'muted',

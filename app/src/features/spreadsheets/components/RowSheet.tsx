@@ -1,109 +1,133 @@
-import {
-  FIELD_LABELS,
-  parseDecimal,
-  SHEET_UNITS,
-  unitNamed,
-} from '@coffee/domain';
+import {FIELD_LABELS, parseDecimal, unitNamed} from '@coffee/domain';
 import type {
   Cell,
+  Columns,
   ImportField,
+  SheetEntry,
   SheetFields,
-  StockPreview,
+  SheetReading,
 } from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   Column,
   FilterChips,
   FormSheet,
-  NumberField,
+  Notice,
   Text,
   TextField,
   useFormat,
 } from '../../../components';
 import {separator} from '../../../utils/locale';
-import type {Line} from '../lines';
 
-interface Props extends Pick<StockPreview, 'costPer' | 'countIn' | 'columns'> {
-  line: Line;
-  fields: SheetFields;
+interface Props extends Pick<SheetReading, 'tryRow'> {
+  entry: SheetEntry;
+  columns: Columns;
   onSave: (fields: Partial<SheetFields>) => void;
   onClose: () => void;
 }
 
-const UNIT_OPTIONS = SHEET_UNITS.map(({name}) => ({value: name, label: name}));
-const NUMBERS: string[] = ['balance', 'minLevel', 'cost', 'packSize'];
+const UNITS = ['pcs', 'g', 'kg', 'lb', 'ml', 'cl', 'L'];
+const ALWAYS: ImportField[] = ['balance', 'minLevel', 'cost', 'packSize'];
+const IF_IN_FILE: ImportField[] = ['pack', 'extra', 'costUnit', 'value'];
+
+const HINTS: Partial<Record<ImportField, string>> = {
+  balance: 'A number, or with its measure: 3 cases',
+  cost: 'A price, or with what it is for: 15 per case',
+  packSize: 'Such as 50, 250 g bag or case of 12 x 1 L',
+};
 
 /** A number typed here follows the device's decimal mark, whatever the file's is. */
 function toCell(field: string, text: string): Cell {
   const parsed = parseDecimal(text, separator);
-  return NUMBERS.includes(field) && parsed.ok ? parsed.value.toNumber() : text;
+  return field !== 'name' && parsed.ok ? parsed.value.toNumber() : text;
 }
 
-/** Changes one row's cells, as if in the spreadsheet. */
+/** Changes one row's cells, as if in the spreadsheet, and shows what they come to. */
 export function RowSheet({
-  line,
-  fields,
+  entry,
   columns,
-  costPer,
-  countIn,
+  tryRow,
   onSave,
   onClose,
 }: Props): ReactElement {
   const format = useFormat();
   const [typed, setTyped] = useState<Partial<Record<ImportField, string>>>({});
+  const changes = Object.fromEntries(
+    Object.entries(typed).map(([field, text]) => [field, toCell(field, text)]),
+  );
+  const {item, problems} = tryRow({
+    ...entry,
+    fields: {...entry.fields, ...changes},
+  });
+
   function bind(field: ImportField): {
     label: string;
     value: string;
+    hint: string | undefined;
+    error: string | undefined;
     onChange: (text: string) => void;
   } {
-    const cell = fields[field];
+    const cell = entry.fields[field];
+    const label = FIELD_LABELS[field];
+    const problem = problems.find(one => one.field === field);
+    const message = problem?.message
+      .slice(`${label}: `.length)
+      .replace(/^./, first => first.toUpperCase());
     return {
-      label: FIELD_LABELS[field],
+      label,
       value:
         typed[field] ??
         (typeof cell === 'number' ? format.numberText(cell) : cell),
+      hint: message ?? HINTS[field],
+      error: problem?.blocking ? message : undefined,
       onChange: text => setTyped(all => ({...all, [field]: text})),
     };
   }
-  const unitField = bind('unit');
-  const unit =
-    unitNamed(unitField.value)?.name ??
-    (line.item?.unit === 'pcs' ? 'pcs' : '');
-  const counted = countIn === 'pack' ? 'packs' : unit;
-  const per = costPer === 'pack' ? 'pack' : unit || 'unit';
-
-  function save(): void {
-    const changes = Object.entries(typed);
-    onSave(
-      Object.fromEntries(changes.map(([f, text]) => [f, toCell(f, text)])),
-    );
-    onClose();
-  }
+  const unit = bind('unit');
+  const chipFor = (text: string): string =>
+    unitNamed(text)?.name ?? text.trim();
+  const chips = [...new Set([chipFor(String(entry.fields.unit)), ...UNITS])];
 
   return (
     <FormSheet
-      title={`Row ${line.row}`}
+      title={`Row ${entry.row}`}
       saveLabel="Use this row"
       dirty={Object.keys(typed).length > 0}
-      onSave={save}
+      onSave={() => {
+        onSave(changes);
+        onClose();
+      }}
       onClose={onClose}>
-      {line.messages.map(message => (
-        <Text key={message} variant="label" tone="muted">
-          {message}
-        </Text>
-      ))}
+      <Notice
+        tone={item ? 'accent' : 'warning'}
+        message={
+          item
+            ? `${format.quantity(item.balance, item.unit)} at ${format.unitCost(item.avgCost, item.unit)}, worth ${format.money(item.value)}`
+            : 'This row is left out until it is corrected.'
+        }
+      />
       <TextField {...bind('name')} />
       <Column gap="xs">
         <Text variant="label" bold>
-          {unitField.label}
+          {unit.label}
         </Text>
-        <FilterChips {...unitField} options={UNIT_OPTIONS} value={unit} />
+        <FilterChips
+          label={unit.label}
+          options={chips
+            .filter(Boolean)
+            .map(name => ({value: name, label: name}))}
+          value={chipFor(unit.value) || (item?.unit === 'pcs' ? 'pcs' : '')}
+          onChange={unit.onChange}
+        />
+        {unit.error ? (
+          <Text variant="label" tone="negative">
+            {unit.error}
+          </Text>
+        ) : null}
       </Column>
-      <NumberField signed trailing={counted} {...bind('balance')} />
-      <NumberField trailing={counted} {...bind('minLevel')} />
-      <NumberField trailing={`${format.currency} / ${per}`} {...bind('cost')} />
-      {columns.pack > 0 && <TextField {...bind('pack')} />}
-      <NumberField trailing={unit} {...bind('packSize')} />
+      {[...ALWAYS, ...IF_IN_FILE.filter(field => columns[field])].map(field => (
+        <TextField key={field} autoCapitalize="none" {...bind(field)} />
+      ))}
     </FormSheet>
   );
 }

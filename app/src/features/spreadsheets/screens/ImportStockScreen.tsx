@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import {plural} from '../../../utils/plural';
 import {useAction} from '../../../utils/useAction';
+import {EarlierImports} from '../components/EarlierImports';
 import {ImportPreview} from '../components/ImportPreview';
 import {pickSheet} from '../files/pickSheet';
 import {openUpload, type Opened} from '../useImport';
@@ -50,12 +51,13 @@ export function ImportStockScreen(): ReactElement {
           added, and no expense is booked.
         </Text>
       </Card>
+      <EarlierImports />
       <SectionHeading title="Files that work" />
       <RowGroup>
         <ListRow
           icon="table-chart"
           title="Your own sheet"
-          subtitle="A row for each item, with Name and any of Unit, Balance, Minimum, Cost and Pack"
+          subtitle="A row for each item, with its name and any of unit, stock, minimum and cost. Cases, bags and other packs are fine"
         />
         <ListRow
           icon="point-of-sale"
