@@ -6,6 +6,7 @@ export * from './ui/FieldFrame';
 export * from './ui/FieldOrder';
 export * from './ui/FigureCard';
 export * from './ui/FilterChips';
+export {useHoldSave} from './ui/formFields';
 export * from './ui/Icon';
 export * from './ui/IconButton';
 export * from './ui/KeyValue';

@@ -15,6 +15,7 @@ import {
   ShopContext,
   SurroundingsContext,
   useOptionalShop,
+  useShopInMaking,
 } from './shop';
 import {setSurroundings} from './writes';
 
@@ -55,8 +56,10 @@ function WithItems({children}: Props): ReactElement {
 function WithShop({children}: Props): ReactElement {
   const {data: shops} = useAll('listShops');
   const chosen = useStore(useWorkspace().notes.state, n => n[CHOSEN_SHOP]);
-  const shop =
-    shops?.length === 1 ? shops[0] : shops?.find(({id}) => id === chosen);
+  const inMaking = useShopInMaking(state => state.id);
+  const shop = shops?.find(
+    ({id}) => id === chosen || (shops.length === 1 && id !== inMaking),
+  );
   const shopId = shop?.id;
   const shopIds = shops?.map(({id}) => id).join() ?? '';
   const bare = useMemo(() => shop && {shop, items: () => NO_ITEMS}, [shop]);

@@ -18,13 +18,16 @@ function oldestInUse(): number {
   );
 }
 
-/** When the oldest data in use was loaded: "09:41", or "09:41, 3 Mar" on a later day. */
-export function useLastUpdated(wanted: boolean): string | undefined {
+/** "09:41", or "09:41, 3 Mar" on a later day. */
+export function useTimeText(at: number): string | undefined {
   const zone = useOptionalShop()?.timeZone;
-  const at = useSyncExternalStore(subscribe, () =>
-    wanted ? oldestInUse() : Infinity,
-  );
   if (!zone || at === Infinity) return undefined;
   const today = localDate(at, zone) === localDate(engine.clock.now(), zone);
   return formatLocal(at, zone, today ? 'HH:mm' : 'HH:mm, d MMM');
 }
+
+/** When the oldest data in use was loaded. */
+export const useLastUpdated = (wanted: boolean): string | undefined =>
+  useTimeText(
+    useSyncExternalStore(subscribe, () => (wanted ? oldestInUse() : Infinity)),
+  );

@@ -22,6 +22,7 @@ import {
 import {viewSelector} from '../services/sync/view';
 import {messageOf} from '../utils/errors';
 import {toast} from '../utils/toast';
+import {useReportFailure} from './failedReads';
 import {useWorkspace} from './session';
 import {SurroundingsContext, useOptionalShop} from './shop';
 
@@ -95,6 +96,7 @@ function useView(
   const view = useStore(workspace.outbox.state, selectView);
   const data = view?.data;
   const hidden = data !== undefined && failedWith(query.error, 'offline');
+  useReportFailure(hidden ? null : query.error, snapshot?.at, query.refetch);
   return {
     read,
     snapshot,

@@ -1,5 +1,6 @@
 import {localDate, type Shop} from '@coffee/domain';
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {create} from 'zustand';
 import {currentWorkspace, engine} from '../services/engine';
 import type {Surroundings} from '../services/sync/area';
 
@@ -10,6 +11,9 @@ export const ShopContext = createContext<Shop | undefined>(undefined);
 export const SurroundingsContext = createContext<Surroundings | undefined>(
   undefined,
 );
+
+/** The shop in an open Create shop form. It does not open by itself, which would close that form. */
+export const useShopInMaking = create<{id?: string}>(() => ({}));
 
 export const selectShop = (shopId: string): Promise<void> =>
   currentWorkspace().notes.set(CHOSEN_SHOP, shopId);

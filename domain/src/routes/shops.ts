@@ -32,7 +32,7 @@ export const shopRoutes = defineRoutes({
     method: 'PATCH',
     path: SHOP,
     summary: 'Change the details or alert toggles of a shop',
-    topics: ['shop'],
+    topics: ['shop', 'menu'],
     edit: {does: 'patch', record: 'shop'},
     body: shopPatch,
     response: shopSchema,

@@ -28,14 +28,15 @@ export async function checkEdit(
     'stockItems',
     named.map(({id}) => id),
   );
+  const fields: Record<string, string> = {};
   for (const {id, field, unit} of named) {
     const item = items.get(id);
     if (!item) throw invalid(field, 'This stock item does not exist');
     if (unit && unit !== item.unit) {
-      throw new Refusal(
-        'unit_changed',
-        `${item.name} was typed in ${unit}, but is now kept in ${item.unit}. Check the quantity and save it again.`,
-      );
+      fields[field] =
+        `${item.name} was typed in ${unit}, but is now kept in ${item.unit}. Check the quantity and save it again.`;
     }
   }
+  const [message] = Object.values(fields);
+  if (message) throw new Refusal('unit_changed', message, {fields});
 }

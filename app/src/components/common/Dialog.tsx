@@ -5,6 +5,7 @@ import {radius, space, themedStyles} from '../../utils/theme';
 import {Button} from '../ui/Button';
 import {Column} from '../ui/Layout';
 import {Text} from '../ui/Text';
+import {TapShield} from './TapShield';
 
 /** Shows the oldest open question of `choose`, `confirm` and `inform`. */
 export function Dialog(): ReactElement | null {
@@ -45,6 +46,7 @@ export function Dialog(): ReactElement | null {
           </Column>
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

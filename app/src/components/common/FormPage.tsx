@@ -1,14 +1,14 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useAppNavigation} from '../../utils/navigation';
-import {useUnsaved} from '../../utils/unsaved';
-import {useAction} from '../../utils/useAction';
 import {useHoldScreen} from '../../utils/useHoldScreen';
 import {Button} from '../ui/Button';
+import {FormFieldsContext} from '../ui/formFields';
 import {Column} from '../ui/Layout';
 import {Page} from './Page';
 import type {PageProps} from './PageFrame';
-import {confirmDiscard, SaveBar, type Saving} from './SaveBar';
+import {SaveBar, type Saving} from './SaveBar';
+import {useSaving} from './useSaving';
 
 interface Props extends Saving, Pick<PageProps, 'actions'> {
   title: string;
@@ -22,33 +22,33 @@ interface Props extends Saving, Pick<PageProps, 'actions'> {
 export function FormPage({
   title,
   actions,
-  dirty,
   summary,
   remove,
   children,
   ...saving
 }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const action = useAction();
-  useUnsaved(dirty);
+  const {dirty} = saving;
+  const {action, fields, scrollRef, submit, mayLeave} = useSaving(saving);
   useHoldScreen({busy: action.busy, dirty});
   usePreventRemove(dirty, async ({data}) => {
-    if (action.isRunning() || (await confirmDiscard()))
+    if (action.isRunning() || (await mayLeave()))
       navigation.dispatch(data.action);
   });
   return (
     <Page
       title={title}
       actions={actions}
+      scrollRef={scrollRef}
       backDisabled={action.busy}
       footer={
         <>
           {summary}
-          <SaveBar action={action} {...saving} />
+          <SaveBar {...saving} action={action} onSave={submit} />
         </>
       }>
       <Column gap="lg">
-        {children}
+        <FormFieldsContext value={fields}>{children}</FormFieldsContext>
         {remove && (
           <Button
             destructive

@@ -1,28 +1,27 @@
 import type {ReactElement} from 'react';
-import {useUnsaved} from '../../utils/unsaved';
-import {useAction} from '../../utils/useAction';
-import {confirmDiscard, SaveBar, type Saving} from './SaveBar';
+import {FormFieldsContext} from '../ui/formFields';
+import {SaveBar, type Saving} from './SaveBar';
 import {Sheet, type SheetProps} from './Sheet';
+import {useSaving} from './useSaving';
 
 /** A short form in a bottom sheet, with the same saving rules as `FormPage`. */
 export function FormSheet({
   title,
   onClose,
-  dirty,
   children,
   ...saving
 }: Saving & Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
-  const action = useAction();
-  useUnsaved(dirty);
+  const {action, fields, scrollRef, submit, mayLeave} = useSaving(saving);
   async function close(): Promise<void> {
-    if (!action.busy && (!dirty || (await confirmDiscard()))) onClose();
+    if (!action.busy && (!saving.dirty || (await mayLeave()))) onClose();
   }
   return (
     <Sheet
       title={title}
       onClose={close}
-      footer={<SaveBar action={action} {...saving} />}>
-      {children}
+      scrollRef={scrollRef}
+      footer={<SaveBar {...saving} action={action} onSave={submit} />}>
+      <FormFieldsContext value={fields}>{children}</FormFieldsContext>
     </Sheet>
   );
 }

@@ -67,7 +67,7 @@ interface Props<T> {
   children: (data: T) => ReactNode;
 }
 
-/** A read's loading, error and empty states. Data already loaded wins over a later error. */
+/** A read's loading, error and empty states. After a later error the data stays, and the page says that it is old. */
 export function LoadState<T>({
   query,
   empty,

@@ -1,6 +1,7 @@
 import {useEffect, useId, type ReactElement} from 'react';
 import {create} from 'zustand';
 import {Dialog} from './Dialog';
+import {TapShield} from './TapShield';
 import {Toast} from './Toast';
 
 const useLayers = create<string[]>(() => []);
@@ -21,6 +22,7 @@ export function Overlays(): ReactElement | null {
   return (
     <>
       <Toast />
+      <TapShield />
       <Dialog />
     </>
   );

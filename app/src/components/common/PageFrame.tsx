@@ -12,6 +12,7 @@ import {AddButton, type AddAction} from '../ui/AddButton';
 import {FieldOrder} from '../ui/FieldOrder';
 import type {IconAction} from '../ui/IconButton';
 import {Header} from './Header';
+import {OutOfDate} from './OutOfDate';
 
 export interface PageProps {
   /** Without one, the page is a tab: its header has the shop's name and Settings. */
@@ -86,6 +87,7 @@ export function PageFrame({
       />
       <FieldOrder>
         <View role="main" style={styles.body}>
+          <OutOfDate />
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
           {children({
             keyboardShouldPersistTaps: 'handled',

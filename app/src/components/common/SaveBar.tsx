@@ -1,6 +1,7 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {confirm} from '../../utils/dialog';
 import type {Action} from '../../utils/useAction';
+import {useLatest} from '../../utils/useLatest';
 import {Button} from '../ui/Button';
 import {Notice} from '../ui/Notice';
 
@@ -32,10 +33,7 @@ export function SaveBar({
   destructive,
 }: Omit<Saving, 'dirty'> & {action: Action}): ReactElement {
   // Retry sends what the form holds by then.
-  const save = useRef(onSave);
-  useEffect(() => {
-    save.current = onSave;
-  });
+  const save = useLatest(onSave);
   return (
     <>
       {action.error ? (
@@ -50,7 +48,7 @@ export function SaveBar({
         busy={action.busy}
         disabled={saveDisabled}
         destructive={destructive}
-        onPress={() => action.run(() => save.current())}
+        onPress={() => action.run(save)}
       />
     </>
   );

@@ -1,9 +1,8 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode, type Ref} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -17,6 +16,7 @@ import {radius, size, space, themedStyles} from '../../utils/theme';
 import {FieldOrder} from '../ui/FieldOrder';
 import {IconButton} from '../ui/IconButton';
 import {Row} from '../ui/Layout';
+import {ScrollArea, type Scrolling} from '../ui/ScrollArea';
 import {Text} from '../ui/Text';
 import {Overlays} from './Overlays';
 
@@ -27,6 +27,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Full height with no scrolling of its own, for a list. */
   tall?: boolean;
+  scrollRef?: Ref<Scrolling>;
 }
 
 /** A bottom sheet, open for as long as it is rendered. It has the role "dialog". */
@@ -36,6 +37,7 @@ export function Sheet({
   children,
   footer,
   tall,
+  scrollRef,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -78,11 +80,12 @@ export function Sheet({
             {tall ? (
               children
             ) : (
-              <ScrollView
+              <ScrollArea
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}>
                 {children}
-              </ScrollView>
+              </ScrollArea>
             )}
           </FieldOrder>
           {footer ? <View style={styles.content}>{footer}</View> : null}

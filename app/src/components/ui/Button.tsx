@@ -42,6 +42,7 @@ export function Button({
   const tone: TextTone = variant === 'solid' ? 'onAccent' : main;
   return (
     <Touchable
+      once
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}

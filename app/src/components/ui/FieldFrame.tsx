@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {radius, size, space, themedStyles} from '../../utils/theme';
+import {useShownWhenInvalid} from './formFields';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -27,8 +28,10 @@ export function FieldFrame({
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
   const styles = useStyles();
+  const frame = useRef<View>(null);
+  useShownWhenInvalid(frame, !!error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frame} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
         <Text variant="label" bold>
           {label}

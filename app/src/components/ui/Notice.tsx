@@ -8,7 +8,7 @@ import {Text} from './Text';
 interface Props {
   message: string;
   tone?: Tone;
-  action?: {label: string; onPress: () => unknown};
+  action?: {label: string; onPress: () => unknown; busy?: boolean};
 }
 
 const icons: Record<Tone, IconName> = {

@@ -1,3 +1,4 @@
+import {useLayoutEffect, useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {
   Pressable,
@@ -6,18 +7,34 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {ignoreSecond, tapOf, type Tap} from '../../utils/doubleTap';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+  /** A double tap counts once. It always does where the first tap takes the control away. */
+  once?: boolean;
 }
 
 /** Anything tappable: a button to assistive technology, which dips while pressed. */
-export function Touchable({style, disabled, ...rest}: Props): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  once,
+  onPress,
+  ...rest
+}: Props): ReactElement {
+  const tap = useRef<Tap>(undefined);
+  useLayoutEffect(() => () => ignoreSecond(tap.current), []);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={event => {
+        tap.current = tapOf(event);
+        if (once) ignoreSecond(tap.current);
+        return onPress?.(event);
+      }}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

@@ -31,8 +31,12 @@ export async function discardAfterAsking(
   const agreed = await confirm({
     title: 'Discard this edit?',
     message:
-      `${lost} will be lost.` +
-      (later > 0 ? ` So will ${plural(later, 'later edit')} of it.` : ''),
+      (edit.tried
+        ? 'It will not be sent again. It may have reached the server already, so look before you enter it anew.'
+        : `${lost} will be lost.`) +
+      (later > 0
+        ? ` Discarding it also drops ${plural(later, 'later edit')} of it.`
+        : ''),
     confirmLabel: 'Discard',
     cancelLabel: 'Keep',
     destructive: true,
@@ -82,11 +86,19 @@ export function useChoices(edit: Edit): EditChoice[] {
         ? [choice('Save as new', 'saveAsNew')]
         : [];
     }
+    if (isCountEdit(edit) && code === 'unit_changed') {
+      return [choice('Send the other counts', 'dropRefusedItem')];
+    }
     if (code === 'edit_window_closed') return [];
     const again = choice('Send again', 'sendAgain');
-    return openForm && !isDelete(edit) && !edit.tried && edit.shopId === shop.id
-      ? [{label: 'Correct', run: correct}, again]
-      : [again];
+    if (!openForm || isDelete(edit) || edit.tried || edit.shopId !== shop.id) {
+      return [again];
+    }
+    const needsRetyping = ['currency_changed', 'unit_changed'].includes(code);
+    return [
+      {label: 'Correct', run: correct},
+      ...(needsRetyping ? [] : [again]),
+    ];
   };
   return [
     ...remedies(),

@@ -1,5 +1,6 @@
 import {formatLocal, formatMoney, formatQuantity} from '@coffee/domain';
 import type {Edit, SeenItem} from '../../services/sync/edit';
+import {currencyOf} from '../../services/sync/request';
 import {useAll, useShop} from '../../store';
 import {locale} from '../../utils/locale';
 import type {Words} from './wording/words';
@@ -16,7 +17,8 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
     edit.items[itemId] ?? items?.find(({id}) => id === itemId);
   return {
     otherShopName: shop.id === open.id ? undefined : shop.name,
-    money: minor => formatMoney(minor, shop.currency, locale),
+    money: minor =>
+      formatMoney(minor, currencyOf(edit) ?? shop.currency, locale),
     time: at => formatLocal(at, shop.timeZone, 'd MMM, HH:mm'),
     itemName: itemId => itemOf(itemId)?.name ?? 'Unknown item',
     quantity: (qty, itemId) =>

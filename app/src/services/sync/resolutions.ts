@@ -20,6 +20,8 @@ export interface Resolutions {
   saveAsNew: Resolution;
   /** Moves typed counts into the draft that is under way, or else into a new one. */
   moveCounts: Resolution;
+  /** Sends a count without the item whose unit has changed since it was counted. */
+  dropRefusedItem: Resolution;
 }
 
 /** An edit on its way may already be in the books, so it cannot be taken back. */
@@ -99,6 +101,15 @@ export function createResolutions(
     return [{...joined, problem: {code: 'version_conflict', message, current}}];
   }
 
+  function dropRefusedItem(edit: Edit, followers: Edit[]): Edit[] {
+    if (!isCountEdit(edit)) return [edit, ...followers];
+    const refused = Object.keys(edit.problem?.fields ?? {});
+    const lines = edit.args.lines?.filter(
+      (_, index) => !refused.includes(`lines.${index}.itemId`),
+    );
+    return [{...withArgs(edit, {lines}), problem: undefined}, ...followers];
+  }
+
   return {
     sendAgain: resolution((edit, followers) => [
       {...edit, problem: undefined, failures: 0},
@@ -109,5 +120,6 @@ export function createResolutions(
     keepTheirs: resolution(keepTheirs),
     saveAsNew: resolution(saveAsNew),
     moveCounts: resolution(moveCounts),
+    dropRefusedItem: resolution(dropRefusedItem),
   };
 }

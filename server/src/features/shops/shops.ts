@@ -1,10 +1,11 @@
-import {toIso} from '@coffee/domain';
+import {atFaceValue, toIso} from '@coffee/domain';
 import type {BodyOf, Shop} from '@coffee/domain';
 import {bit} from '../../db/database';
 import type {Db} from '../../db/database';
 import type {ShopRow} from '../../db/tables';
 import {checkVersion, invalid, Refusal} from '../../errors';
 import type {WriteScope} from '../../scope/shop';
+import {repriceMenu} from '../menu/repricing';
 
 async function holdsMoney(db: Db, shop: number): Promise<boolean> {
   const row = await db
@@ -74,16 +75,22 @@ export async function createShop(
 }
 
 export async function updateShop(
-  {db, shop}: WriteScope,
+  scope: WriteScope,
   patch: BodyOf<'updateShop'>,
 ): Promise<Shop> {
+  const {db, shop} = scope;
   const current = await toShop(db, shop);
   checkVersion(current, patch.version);
   const next = {...current, ...patch};
-  if (current.currencyLocked && next.currency !== current.currency) {
-    throw invalid(
-      'currency',
-      'The currency is fixed once the shop has a money record',
+  if (next.currency !== current.currency) {
+    if (current.currencyLocked) {
+      throw invalid(
+        'currency',
+        'The currency is fixed once the shop has a money record',
+      );
+    }
+    await repriceMenu(scope, price =>
+      atFaceValue(price, current.currency, next.currency),
     );
   }
   const row = await db

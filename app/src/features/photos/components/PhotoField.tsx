@@ -1,7 +1,14 @@
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {useState, type ReactElement} from 'react';
 import {Linking, Platform, StyleSheet} from 'react-native';
-import {Button, FieldFrame, Notice, Row, Touchable} from '../../../components';
+import {
+  Button,
+  FieldFrame,
+  Notice,
+  Row,
+  Touchable,
+  useHoldSave,
+} from '../../../components';
 import {addPhoto} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
@@ -33,9 +40,16 @@ export function PhotoField({
   const access = usePhotoAccess();
   const action = useAction();
   const [shooting, setShooting] = useState(false);
+  const [attaching, setAttaching] = useState(false);
+  useHoldSave(action.busy || attaching);
 
   async function attach(uri: string): Promise<void> {
-    onChange(await addPhoto(await toJpeg(uri)));
+    setAttaching(true);
+    try {
+      onChange(await addPhoto(await toJpeg(uri)));
+    } finally {
+      setAttaching(false);
+    }
   }
 
   async function shoot(): Promise<void> {

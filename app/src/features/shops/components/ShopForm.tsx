@@ -2,7 +2,7 @@ import {shopSchema, type Shop} from '@coffee/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {FormPage, PickerField, TextField} from '../../../components';
+import {FormPage, Notice, PickerField, TextField} from '../../../components';
 import {useField} from '../../../utils/useField';
 import {currencyOptions, devicePreset, zoneOptions} from '../choices';
 
@@ -21,10 +21,11 @@ export type ShopValues = Pick<
 interface Props {
   /** Without one, the form creates a shop. */
   shop?: Shop;
-  onSave: (values: ShopValues, changed: Partial<ShopValues>) => Promise<void>;
+  onSave: (values: ShopValues) => Promise<void>;
+  currencyWarning?: (currency: string) => string | undefined;
 }
 
-export function ShopForm({shop, onSave}: Props): ReactElement {
+export function ShopForm({shop, onSave, currencyWarning}: Props): ReactElement {
   const [start] = useState<ShopValues>(() => {
     const {name, address, currency, timeZone} = shop ?? {
       name: '',
@@ -38,22 +39,14 @@ export function ShopForm({shop, onSave}: Props): ReactElement {
     resolver: zodResolver(rules),
     defaultValues: start,
   });
-  const save = handleSubmit(values =>
-    onSave(
-      values,
-      Object.fromEntries(
-        Object.entries(values).filter(
-          ([key, value]) => value !== start[key as keyof ShopValues],
-        ),
-      ),
-    ),
-  );
+  const currency = useField(control, 'currency');
+  const warning = currencyWarning?.(currency.value);
   return (
     <FormPage
       title={shop ? 'Shop details' : 'Create shop'}
       saveLabel={shop ? 'Save' : 'Create shop'}
       dirty={formState.isDirty}
-      onSave={save}>
+      onSave={handleSubmit(onSave)}>
       <TextField
         label="Name"
         autoCapitalize="words"
@@ -74,8 +67,9 @@ export function ShopForm({shop, onSave}: Props): ReactElement {
             ? 'Fixed, because the shop has money records.'
             : 'It becomes fixed with the first sale or expense.'
         }
-        {...useField(control, 'currency')}
+        {...currency}
       />
+      {warning ? <Notice tone="warning" message={warning} /> : null}
       <PickerField
         label="Time zone"
         options={zones}

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import type {Edit} from '../../../services/sync/edit';
 import {canDiscard} from '../../../services/sync/resolutions';
+import {useOwnersVersion} from '../../../store';
 import {useWorkspace} from '../../../store/session';
 import {discardAfterAsking} from '../useChoices';
 import {useWords} from '../useWords';
@@ -30,13 +31,14 @@ const STUCK: Status = {
 };
 
 export function EditCard({
-  edit,
+  edit: stored,
   held,
 }: {
   edit: Edit;
   held: boolean;
 }): ReactElement {
   const workspace = useWorkspace();
+  const edit = useOwnersVersion(stored);
   const words = useWords(edit);
   const {icon, action} = wordingOf(edit);
   const subject = subjectOf(edit, words);

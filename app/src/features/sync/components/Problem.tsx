@@ -3,6 +3,7 @@ import {Button, Column, KeyValue, Notice} from '../../../components';
 import {isCountEdit} from '../../../services/sync/areas/counts';
 import {isDelete, type Edit} from '../../../services/sync/edit';
 import {useAction} from '../../../utils/useAction';
+import {Photo} from '../../photos';
 import {useChoices} from '../useChoices';
 import {compare, factsOf} from '../wording';
 import {NONE, type Words} from '../wording/words';
@@ -40,7 +41,7 @@ export function Problem({
       {conflict ? (
         <Versions
           rows={compare(edit, words).filter(
-            row => row.differs || row.mine !== NONE,
+            row => row.differs || row.mine.text !== NONE,
           )}
           mineLabel={isDelete(edit) ? 'When you deleted it' : 'Yours'}
         />
@@ -48,8 +49,13 @@ export function Problem({
         <Column gap="xs">
           {factsOf(edit, words)
             .filter(({text}) => text !== NONE)
-            .map(({label, text}, index) => (
-              <KeyValue key={index} label={label} value={text} />
+            .map(({label, text, photoUrl}, index) => (
+              <Column key={index} gap="xs">
+                <KeyValue label={label} value={text} />
+                {photoUrl ? (
+                  <Photo photoUrl={photoUrl} width="100%" height={96} />
+                ) : null}
+              </Column>
             ))}
         </Column>
       )}

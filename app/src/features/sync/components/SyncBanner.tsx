@@ -2,9 +2,11 @@ import {useRoute} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {useStore} from 'zustand';
 import {Icon, Text, Touchable, type IconName} from '../../../components';
 import {useOnline, useOptionalShop, useWaitingEdits} from '../../../store';
 import {useLastUpdated} from '../../../store/lastUpdated';
+import {useWorkspace} from '../../../store/session';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {size, space, themedStyles, useColors} from '../../../utils/theme';
@@ -40,6 +42,7 @@ function useMessage(): Message | undefined {
   const online = useOnline();
   const updated = useLastUpdated(!online);
   const all = useWaitingEdits();
+  const trouble = useStore(useWorkspace().outbox.state, state => state.trouble);
   const listed = useRoute().name === 'WaitingEdits';
   const inShop = useOptionalShop() !== undefined;
   const opens = all.length > 0 && inShop && !listed;
@@ -55,6 +58,16 @@ function useMessage(): Message | undefined {
       detail: [waiting, attention].filter(Boolean).join(', '),
       icon: 'cloud-off',
       tone: 'warning',
+      opens,
+    };
+  }
+  if (trouble && waiting) {
+    const title = `${waiting}: this device cannot save`;
+    return {
+      title,
+      detail: trouble,
+      icon: 'sd-storage',
+      tone: 'negative',
       opens,
     };
   }

@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Sheet, Text} from '../../../components';
 import type {Edit} from '../../../services/sync/edit';
-import {useWaitingEdits} from '../../../store';
+import {useOwnersVersion, useWaitingEdits} from '../../../store';
 import {useWorkspace} from '../../../store/session';
 import {dismissToast} from '../../../utils/toast';
 import {useAlerts} from '../../alerts';
@@ -13,8 +13,9 @@ import {Problem} from './Problem';
 /** iOS cannot present a sheet while the form's own is still closing. */
 const AFTER_FORM = 350;
 
-function ProblemSheet({edit}: {edit: Edit}): ReactElement | null {
+function ProblemSheet({edit: stored}: {edit: Edit}): ReactElement | null {
   const {outbox} = useWorkspace();
+  const edit = useOwnersVersion(stored);
   const words = useWords(edit);
   const [due, setDue] = useState(false);
   useEffect(() => {

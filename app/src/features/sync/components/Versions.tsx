@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Column, Fill, Icon, Row, Text} from '../../../components';
 import {radius, space, themedStyles} from '../../../utils/theme';
+import {Photo} from '../../photos';
 import type {Comparison} from '../wording';
 
 interface Props {
@@ -30,8 +31,8 @@ export function Versions({rows, mineLabel}: Props): ReactElement {
           role="group"
           aria-label={
             differs
-              ? `${label} differs. ${mineLabel}: ${mine}. On the server: ${theirs}`
-              : `${label}: ${mine}`
+              ? `${label} differs. ${mineLabel}: ${mine.text}. On the server: ${theirs.text}`
+              : `${label}: ${mine.text}`
           }
           style={[styles.field, differs && styles.differs]}>
           <Row gap="xs">
@@ -44,9 +45,13 @@ export function Versions({rows, mineLabel}: Props): ReactElement {
             </Text>
           </Row>
           <Row style={styles.values}>
-            {[mine, theirs].map((text, side) => (
+            {[mine, theirs].map(({text, photoUrl}, side) => (
               <Fill key={side}>
-                <Text bold={differs}>{text}</Text>
+                {photoUrl ? (
+                  <Photo photoUrl={photoUrl} width="100%" height={96} />
+                ) : (
+                  <Text bold={differs}>{text}</Text>
+                )}
               </Fill>
             ))}
           </Row>

@@ -3,9 +3,11 @@ import type {EditRoute} from '../../../services/api/routes';
 import {specOf} from '../../../services/api/routes';
 import {disputedItems, isCountEdit} from '../../../services/sync/areas/counts';
 import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
+import {sameValue} from '../../../utils/sameValue';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
+import {shopWordings} from './shops';
 import {stockWordings} from './stock';
 import {teamWordings} from './team';
 import {
@@ -17,6 +19,7 @@ import {
 } from './words';
 
 const WORDINGS: Wordings = {
+  ...shopWordings,
   ...moneyWordings,
   ...stockWordings,
   ...menuWordings,
@@ -46,8 +49,8 @@ export const factsOf = (edit: Edit, words: Words): Fact[] =>
 
 export interface Comparison {
   label: string;
-  mine: string;
-  theirs: string;
+  mine: Fact;
+  theirs: Fact;
   differs: boolean;
 }
 
@@ -63,17 +66,12 @@ export function compare(edit: Edit, words: Words): Comparison[] {
   const theirs = facts(current);
   const labels = disputed || [...mine, ...theirs].map(fact => fact.label);
   return [...new Set(labels)].map(label => {
-    const [left, right] = [mine, theirs].map(all =>
-      all.filter(fact => fact.label === label),
-    ) as [Fact[], Fact[]];
-    const text = (some: Fact[]): string =>
-      some.map(fact => fact.text).join('\n') || NONE;
-    return {
-      label,
-      mine: text(left),
-      theirs: text(right),
-      differs:
-        text(left) !== text(right) || left[0]?.identity !== right[0]?.identity,
+    const side = (all: Fact[]): Fact => {
+      const some = all.filter(fact => fact.label === label);
+      const text = some.map(fact => fact.text).join('\n') || NONE;
+      return {label, text, photoUrl: some[0]?.photoUrl};
     };
+    const sides = {mine: side(mine), theirs: side(theirs)};
+    return {label, ...sides, differs: !sameValue(sides.mine, sides.theirs)};
   });
 }

@@ -17,8 +17,7 @@ export interface Words {
 export interface Fact {
   label: string;
   text: string;
-  /** What tells two versions apart, where the text does not. */
-  identity?: unknown;
+  photoUrl?: string;
 }
 
 export interface Wording<N extends EditRoute> {
@@ -40,7 +39,7 @@ export const NONE = '—';
 export const photoFact = (photoUrl: string | null | undefined): Fact => ({
   label: 'Photo',
   text: photoUrl ? 'Attached' : NONE,
-  identity: photoUrl ?? null,
+  photoUrl: photoUrl ?? undefined,
 });
 
 export const yesOrNo = (value: boolean): string => (value ? 'Yes' : 'No');
