@@ -7,6 +7,7 @@ import {sameValue} from '../../../utils/sameValue';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
+import {shiftWordings} from './shifts';
 import {shopWordings} from './shops';
 import {stockWordings} from './stock';
 import {teamWordings} from './team';
@@ -24,6 +25,7 @@ const WORDINGS: Wordings = {
   ...stockWordings,
   ...menuWordings,
   ...teamWordings,
+  ...shiftWordings,
   ...feedbackWordings,
 };
 
