@@ -1,17 +1,11 @@
 import {HOUR} from '@coffee/domain';
 import {expect, test} from 'vitest';
+import {remark, shift} from './feedShop';
 import {serveForTests} from './serve';
 import {at, DATE, order, rating, withTeam} from './teamShop';
 
 const server = serveForTests();
 const open = async () => withTeam(await server.addShop());
-const shift = (id, staffId, from, fields = {}) => ({
-  id,
-  staffId,
-  openedAt: at(from),
-  cashOpen: 10_000,
-  ...fields,
-});
 
 test('the cash difference counts cash orders, less cash refunds given during the shift', async () => {
   const shop = await open();
@@ -186,4 +180,112 @@ test('a deactivated barista leaves the service’s list and keeps their history'
   });
   await patch({version: 2, active: true});
   expect(await offered()).toEqual(['Mia K', 'Theo']);
+});
+
+test('A works 07–15 and B covers 11:00–11:30: each keeps their real times', async () => {
+  const shop = await open();
+  const long = shift('long', shop.mia, '07:00');
+  const cover = shift('cover', shop.theo, '11:00');
+  const cash = {total: 1000, paymentMethod: 'cash'};
+  await shop.send('shifts', long, cover);
+  await shop.send('shifts', {
+    ...cover,
+    closedAt: at('11:30'),
+    cashClose: 10_000,
+  });
+  await shop.send(
+    'orders',
+    ...['08:00', '12:00', '14:00'].map(time => order(time, at(time), cash)),
+  );
+  await shop.send('shifts', {
+    ...long,
+    closedAt: at('15:00'),
+    cashClose: 13_000,
+  });
+  expect(await shop.list('listShifts')).toMatchObject([
+    {id: 'cover', ordersServed: 0, overlaps: [{id: 'long'}]},
+    {
+      id: 'long',
+      ordersServed: 3,
+      cashDifference: 0,
+      overlaps: [{staffName: 'Theo'}],
+    },
+  ]);
+  expect((await shop.report()).baristas).toContainEqual(
+    expect.objectContaining({staffId: shop.mia, hours: 8, orderCount: 3}),
+  );
+
+  const refunds = time => [{id: 'r', amount: 100, at: at(time)}];
+  await shop.send(
+    'orders',
+    order('hers', at('11:10'), {staffId: shop.mia, refunds: refunds('11:20')}),
+    order('plain', at('11:10'), {refunds: refunds('11:40')}),
+  );
+  const ordersOf = async shiftId =>
+    (await shop.list('listOrders', {shiftId})).map(({id}) => id);
+  expect(await ordersOf('long')).toEqual(['14:00', '12:00', 'hers', '08:00']);
+  expect(await ordersOf('cover')).toEqual(['plain']);
+  expect(await shop.list('listShifts')).toMatchObject([
+    {refunds: 0},
+    {refunds: 200},
+  ]);
+});
+
+test('a revision corrects a shift’s count, times and barista, and it must be checked again', async () => {
+  const shop = await open();
+  const first = shift('s', shop.mia, '08:00', {
+    closedAt: at('13:00'),
+    cashClose: 1035,
+  });
+  await shop.send('shifts', shift('before', shop.mia, '06:00'), first);
+  await shop.send(
+    'orders',
+    order('early', at('08:30')),
+    order('late', at('13:30'), {paymentMethod: 'cash'}),
+  );
+  await shop.call('updateShift', {
+    params: {id: 's'},
+    body: {version: 1, checked: true},
+  });
+  const mistyped = await shop.offer('shifts', first, {
+    ...first,
+    cashClose: 10_350,
+  });
+  expect(mistyped.rejected).toEqual([remark('read_only', 'cashClose')]);
+  expect((await shop.shift('s')).checked).toBe(true);
+
+  const mended = shift('s', shop.theo, '09:00', {
+    closedAt: at('14:00'),
+    cashClose: 10_350,
+  });
+  await shop.send('shifts', {...mended, revision: 2}, first);
+  expect(await shop.list('listShifts')).toMatchObject([
+    {staffName: 'Theo', ordersServed: 1, cashDifference: 0, checked: false},
+    {
+      id: 'before',
+      ordersServed: 1,
+      closedAt: '2026-07-14T07:00:00.000Z',
+      overlaps: [],
+    },
+  ]);
+  await shop.send('shifts', {
+    ...mended,
+    revision: 3,
+    closedAt: null,
+    cashClose: null,
+  });
+  expect((await shop.call('getDashboard')).openShift.id).toBe('s');
+});
+
+test('a 17-hour shift keeps a mark after it is closed', async () => {
+  const shop = await open();
+  await shop.send(
+    'shifts',
+    shift('17', shop.mia, '06:00', {closedAt: at('23:00'), cashClose: 0}),
+    shift('16', shop.mia, '07:00', {closedAt: at('23:00'), cashClose: 0}),
+  );
+  expect(await shop.list('listShifts')).toMatchObject([
+    {id: '16', ranTooLong: false},
+    {id: '17', ranTooLong: true, notClosed: false},
+  ]);
 });

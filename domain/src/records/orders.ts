@@ -45,7 +45,7 @@ export type LineOption = z.infer<typeof lineOption>;
 
 const orderLine = z.object({
   /** Left out for a custom amount. */
-  productId: serviceId,
+  productId: serviceId.nullish(),
   name: note,
   size: note.nullish(),
   qty: portions,

@@ -9,7 +9,17 @@ const server = serveForTests();
 test('the commands of docs/connecting.md book a day’s trade, once', async () => {
   const shop = await server.addShop();
   const milk = await shop.addItem();
-  await shop.addProduct({recipe: [{itemId: milk.id, qtyPerPortion: 200}]});
+  const oat = await shop.addItem({name: 'Oat milk'});
+  const latte = await shop.addProduct({
+    recipe: [{itemId: milk.id, qtyPerPortion: 200}],
+  });
+  await shop.create('createOption', {
+    group: 'Milk',
+    name: 'Oat milk',
+    price: 50,
+    productIds: [latte.id],
+    replace: [{itemId: milk.id, withItemId: oat.id}],
+  });
   await shop.create('createStaff', {displayName: 'Mia'});
   const page = readFileSync(
     new URL('../../../docs/connecting.md', import.meta.url),
@@ -29,17 +39,18 @@ test('the commands of docs/connecting.md book a day’s trade, once', async () =
 
   expect(
     stdout.match(/\{"accepted":1,"rejected":\[\],"warnings":\[\]\}/g),
-  ).toHaveLength(10);
-  expect((await shop.item(milk)).balance).toBe(-400);
+  ).toHaveLength(18);
+  expect((await shop.item(milk)).balance).toBe(-200);
+  expect((await shop.item(oat)).balance).toBe(-200);
   expect(
     (await shop.call('listTransactions')).items
       .map(({type, amount}) => `${type} ${amount}`)
       .sort(),
-  ).toEqual(['refund 700', 'sale 700']);
+  ).toEqual(['refund 350', 'refund 400', 'sale 750']);
   expect((await shop.call('listShifts')).items).toMatchObject([
-    {status: 'closed', ordersServed: 1, cashDifference: 0},
+    {status: 'closed', ordersServed: 1, tips: 100, cashDifference: 0},
   ]);
   expect((await shop.call('listFeedback')).items).toMatchObject([
-    {rating: 2, staffName: 'Mia'},
+    {rating: 3, reasons: ['temperature'], staffName: 'Mia'},
   ]);
 });

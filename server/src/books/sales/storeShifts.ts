@@ -43,19 +43,23 @@ async function withEnds(
   changes: readonly Change<ShiftRow>[],
 ): Promise<Change<ShiftRow>[]> {
   const ids = new Set(changes.map(({row}) => row.id));
-  const around = await shiftsAround(
-    scope,
-    changes.flatMap(({row, before = row}) => [row.openedAt, before.openedAt]),
-  );
+  const openings = changes.flatMap(({row, before = row}) => [
+    row.openedAt,
+    before.openedAt,
+  ]);
+  const latest = Math.max(...openings);
+  const around = await shiftsAround(scope, openings);
   const timeline = [
     ...around.filter(row => !ids.has(row.id)).map(unchanged),
     ...changes,
   ].sort((a, b) => byOpening(a.row, b.row));
   return timeline.flatMap(({row, before}, i) => {
-    const next = timeline[i + 1]?.row;
-    const endedAt = shiftEnd(row, next);
-    // Without a `next`, a neighbour's follower lies beyond what was read.
-    const isMoved = next && row.closedAt === null && endedAt !== row.endedAt;
+    const endedAt = shiftEnd(row, timeline[i + 1]?.row);
+    // A later neighbour is read only for its opening: its own follower lies beyond.
+    const isMoved =
+      row.openedAt <= latest &&
+      row.closedAt === null &&
+      endedAt !== row.endedAt;
     return ids.has(row.id) || isMoved ? {row: {...row, endedAt}, before} : [];
   });
 }

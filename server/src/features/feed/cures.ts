@@ -12,7 +12,7 @@ type Cured = (scope: ShopScope, notices: FeedNotice[]) => Promise<FeedNotice[]>;
 
 /** An order's line that would meet the gap. */
 const lineWith = ({kind, sent, name, productId}: MenuGap): OrderLine => ({
-  productId: kind === 'product' ? sent : (productId ?? ''),
+  productId: kind === 'product' ? sent : productId,
   name,
   size: kind === 'size' ? sent : null,
   options: kind === 'option' ? [{optionId: sent, name}] : null,

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import {useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {FeedPointer} from '../components/FeedPointer';
 import {OpenShiftCard} from '../components/OpenShiftCard';
 
 export function DashboardScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function DashboardScreen(): ReactElement {
             : formatDate(date, 'EEEE, d MMMM')
         }
       />
+      {dashboard.data && <FeedPointer dashboard={dashboard.data} />}
       <LoadState query={dashboard}>
         {({
           revenue,

@@ -5,18 +5,21 @@ import {
   ListPage,
   ListRow,
   Notice,
+  SectionHeading,
   Spinner,
   Text,
   useFormat,
 } from '../../../components';
-import {call, newId, useAll} from '../../../store';
+import {call, newId, useAll, useRead} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAction} from '../../../utils/useAction';
+import {FeedOverview} from '../../feed';
 import {NewKeySheet} from '../components/NewKeySheet';
 
 export function ServiceKeysScreen(): ReactElement {
   const format = useFormat();
   const keys = useAll('listServiceKeys');
+  const feed = useRead('getFeedStatus');
   const action = useAction();
   const [secret, setSecret] = useState<string>();
 
@@ -44,6 +47,9 @@ export function ServiceKeysScreen(): ReactElement {
     if (agreed) await action.run(() => call('revokeServiceKey', {id}));
   }
 
+  const hasKey = Boolean(keys.data?.length);
+  const hasSent = Object.values(feed.data?.lastArrivals ?? {}).some(Boolean);
+  const isInUse = hasKey || hasSent || Boolean(feed.data?.notices.length);
   const add = {label: 'Create key', onPress: create};
   return (
     <>
@@ -51,10 +57,19 @@ export function ServiceKeysScreen(): ReactElement {
         title="Pre-order service"
         query={keys}
         items={keys.data}
-        add={keys.data?.length ? add : undefined}
+        onRefresh={() => Promise.all([keys.refetch(), feed.refetch()])}
         empty={{icon: 'vpn-key', title: 'No key yet', action: add}}
         header={
           <>
+            {isInUse && (
+              <>
+                <FeedOverview />
+                <SectionHeading
+                  title="Keys"
+                  action={hasKey ? add : undefined}
+                />
+              </>
+            )}
             <Text tone="muted">
               With a key, your pre-order service reads this shop’s menu and
               sends its orders, shifts and feedback.

@@ -12,17 +12,21 @@ import {
   SectionHeading,
   useFormat,
 } from '../../../components';
-import {useShop} from '../../../store';
+import {useAll, useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {Chips} from './Chips';
+import {ShiftCheck} from './ShiftCheck';
 import {durationText, scoreText} from '../wording/scores';
-import {shiftStatuses} from '../wording/findings';
+import {hoursText, shiftStatuses} from '../wording/shifts';
 
 export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const now = useShop().now();
   const {openedAt, closedAt, cashDifference} = shift;
+  const isUnknown = useAll('listStaff').data?.every(
+    ({id}) => id !== shift.staffId,
+  );
   return (
     <>
       <RowGroup>
@@ -30,9 +34,11 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
           icon="person"
           title={shift.staffName}
           onPress={() =>
-            navigation.navigate('BaristaDetail', {id: shift.staffId})
+            isUnknown
+              ? navigation.navigate('ServiceKeys')
+              : navigation.navigate('BaristaDetail', {id: shift.staffId})
           }>
-          <Chips statuses={shiftStatuses(shift, now)} />
+          <Chips statuses={shiftStatuses(shift, now, format)} />
         </ListRow>
       </RowGroup>
       {isNotClosed(shift, now) && (
@@ -45,6 +51,9 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
         <FigureCard
           label="Orders served"
           value={format.number(shift.ordersServed)}
+          onPress={() =>
+            navigation.navigate('ShiftOrders', {shiftId: shift.id})
+          }
         />
         <FigureCard label="Revenue" value={format.money(shift.revenue)} />
       </FigureGrid>
@@ -58,8 +67,27 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
           label={closedAt ? 'Length' : 'Open for'}
           value={durationText(openedAt, closedAt ?? now)}
         />
+        {shift.refunds > 0 && (
+          <KeyValue label="Refunds" value={format.money(shift.refunds)} />
+        )}
+        {shift.tips > 0 && (
+          <KeyValue label="Tips" value={format.money(shift.tips)} />
+        )}
         <KeyValue label="Average rating" value={scoreText(shift)} />
       </Card>
+      {shift.overlaps.length > 0 && (
+        <RowGroup>
+          {shift.overlaps.map(other => (
+            <ListRow
+              key={other.id}
+              icon="layers"
+              title={`Overlaps ${other.staffName}’s shift`}
+              subtitle={hoursText(other, format)}
+              onPress={() => navigation.push('ShiftDetail', {id: other.id})}
+            />
+          ))}
+        </RowGroup>
+      )}
       <SectionHeading title="Cash" />
       <Card>
         <KeyValue
@@ -99,6 +127,7 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
           message="The difference appears once the barista tool sends the closing count."
         />
       )}
+      {closedAt && <ShiftCheck shift={shift} />}
       <SectionHeading title="Feedback" />
     </>
   );

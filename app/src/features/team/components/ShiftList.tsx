@@ -6,7 +6,6 @@ import {
   Row,
   useFormat,
   type PageProps,
-  type Status,
 } from '../../../components';
 import {usePaged, useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
@@ -15,35 +14,20 @@ import {BaristaMenu} from './BaristaMenu';
 import {Chips} from './Chips';
 import {PeriodMenu} from './PeriodMenu';
 import {scoreText} from '../wording/scores';
-import {shiftStatuses} from '../wording/findings';
+import {hoursText, shiftStatuses} from '../wording/shifts';
 
 function ShiftRow({shift}: {shift: Shift}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const {now} = useShop();
-  const {id, date, openedAt, closedAt, cashDifference} = shift;
-  const end =
-    closedAt &&
-    (format.dateOf(closedAt) === date
-      ? format.time(closedAt)
-      : format.dayTime(closedAt));
-  const cash: Status[] = cashDifference
-    ? [
-        {
-          label: `Cash ${format.signedMoney(cashDifference)}`,
-          icon: 'payments',
-          tone: cashDifference < 0 ? 'negative' : 'muted',
-        },
-      ]
-    : [];
   return (
     <ListRow
       title={shift.staffName}
-      subtitle={`${end ? `${format.time(openedAt)} – ${end}` : `Since ${format.time(openedAt)}`}\n${scoreText(shift)}`}
+      subtitle={`${hoursText(shift, format)}\n${scoreText(shift)}`}
       value={format.money(shift.revenue)}
       valueNote={plural(shift.ordersServed, 'order')}
-      onPress={() => navigation.navigate('ShiftDetail', {id})}>
-      <Chips statuses={[...shiftStatuses(shift, now()), ...cash]} />
+      onPress={() => navigation.navigate('ShiftDetail', {id: shift.id})}>
+      <Chips statuses={shiftStatuses(shift, now(), format)} />
     </ListRow>
   );
 }
@@ -51,12 +35,16 @@ function ShiftRow({shift}: {shift: Shift}): ReactElement {
 /** Shifts by date, as a whole page. */
 export function ShiftList({
   initialStaffId,
+  initialPeriod,
   ...page
-}: PageProps & {initialStaffId?: string}): ReactElement {
+}: PageProps & {
+  initialStaffId?: string;
+  initialPeriod?: Period;
+}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const [staffId, setStaffId] = useState(initialStaffId);
-  const [period, setPeriod] = useState<Period>();
+  const [period, setPeriod] = useState(initialPeriod);
   const shifts = usePaged('listShifts', {staffId, ...period});
 
   function showAll(): void {

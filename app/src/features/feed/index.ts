@@ -1,0 +1,1 @@
+export {FeedOverview} from './components/FeedOverview';
