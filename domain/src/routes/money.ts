@@ -9,10 +9,8 @@ import {
   transactionType,
 } from '../records/transactions';
 import {defineRoutes, SHOP} from './define';
-import {feedRoutes} from './feed';
 
 export const moneyRoutes = defineRoutes({
-  ...feedRoutes,
   listTransactions: {
     method: 'GET',
     path: `${SHOP}/transactions`,

@@ -4,12 +4,10 @@ import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
-import {feedHandlers} from '../feed/routes';
 import {takeOrders} from './feed';
 import {toOrder} from '../../books/sales/orderRows';
 
 export const orderHandlers = {
-  ...feedHandlers,
   listOrders: call =>
     readShop(call, async scope => {
       const {shiftId} = call.query;
