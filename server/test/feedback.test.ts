@@ -134,7 +134,9 @@ test('every filter pages newest first, and the spread covers the same ratings', 
   );
   await shop.send(
     'feedback',
-    ...days.map((time, i) => rating(`o${i}`, 1 + (i % 5), time)),
+    ...days.map((time, i) =>
+      rating(`o${i}`, 1 + (i % 5), time, {comment: i % 4 ? 'Slow' : null}),
+    ),
   );
   await shop.call('updateFeedback', {
     params: {id: 'on-o1'},
@@ -143,7 +145,7 @@ test('every filter pages newest first, and the spread covers the same ratings', 
   const all = await shop.list('listFeedback');
   expect(all.map(one => one.orderId)).toEqual(days.map((_, i) => `o${i}`));
 
-  const whose = [
+  for (const query of [
     {},
     {staffId: shop.mia},
     {productId: 'latte'},
@@ -153,13 +155,14 @@ test('every filter pages newest first, and the spread covers the same ratings', 
     {from: '2026-06-29'},
     {from: '2023-10-09', to: '2026-03-20'},
     {from: '2024-01-01', to: '2024-12-31'},
-  ];
-  for (const query of [
-    ...whose,
     {rating: 2},
     {negative: true, reviewed: false},
     {negative: false},
     {reviewed: true},
+    {reason: 'wait', staffId: shop.mia},
+    {reason: 'none', rating: 3},
+    {search: 'slow', from: '2026-01-01'},
+    {commented: true, negative: false},
   ]) {
     const paged = [];
     let cursor;
@@ -172,7 +175,6 @@ test('every filter pages newest first, and the spread covers the same ratings', 
     } while (cursor);
     expect(paged).not.toEqual([]);
     expect(paged).toEqual(all.filter(one => matchesFeedback(one, query)));
-    if (!whose.includes(query)) continue;
     expect((await shop.call('getRatingsReport', {query})).spread).toEqual(
       [1, 2, 3, 4, 5].map(
         stars => paged.filter(one => one.rating === stars).length,

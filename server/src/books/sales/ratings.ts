@@ -1,14 +1,9 @@
-import {
-  dayPartOf,
-  isNegative,
-  isWeekend,
-  LIMITS,
-  minuteOf,
-} from '@coffee/domain';
+import {dayPartOf, isWeekend, LIMITS, minuteOf} from '@coffee/domain';
 import type {OrderLine} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import {bit} from '../../db/database';
 import type {FeedbackRow, OrderRow, RatedProductRow} from '../../db/tables';
+import {withReasons} from '../../reasons/stored';
 import type {ShopScope} from '../../scope/shop';
 import {findNamed} from '../feed/matches';
 import {FeedbackTotals} from './feedbackTotals';
@@ -64,39 +59,34 @@ export async function storeFeedback(
     changes.map(({row}) => row.staffId),
   );
   const named = new Map<string, RatedProductRow>();
-  const placed = changes.map(({row, before}): Change<FeedbackRow> => {
+  const placed = changes.map(({row}): FeedbackRow => {
     const order = orders.get(row.orderId);
     const lines = order ? (JSON.parse(order.lines) as OrderLine[]) : [];
     for (const {productId: id, name} of lines)
       if (id) named.set(id, {shop: shop.key, id, name});
+    const staffId = staff.get(row.staffId ?? '')?.id ?? row.staffId;
     return {
-      before,
-      row: {
-        ...row,
-        reasons: isNegative(row.rating)
-          ? (row.ownReasons ?? row.sentReasons ?? 0)
-          : 0,
-        servedBy:
-          staff.get(row.staffId ?? '')?.id ??
-          row.staffId ??
-          order?.servedBy ??
-          null,
-        servedIn: order?.servedIn ?? null,
-        dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
-        minute: order ? minuteOf(order.at, shop.timeZone) : null,
-        weekend: order ? bit(isWeekend(order.at, shop.timeZone)) : null,
-        products: encodeProducts(
-          new Set(lines.flatMap(line => line.productId ?? [])),
-        ),
-      },
+      ...row,
+      servedBy: staffId ?? order?.servedBy ?? null,
+      servedIn: order?.servedIn ?? null,
+      dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
+      minute: order ? minuteOf(order.at, shop.timeZone) : null,
+      weekend: order ? bit(isWeekend(order.at, shop.timeZone)) : null,
+      products: encodeProducts(
+        new Set(lines.flatMap(line => line.productId ?? [])),
+      ),
     };
   });
-  await writeFeedback(scope, placed);
   await insertRows(db, 'ratedProducts', [...named.values()], {
     key: ['shop', 'id'],
     set: ['name'],
   });
-  return placed.map(({row}) => row);
+  const rows = await withReasons(db, placed);
+  await writeFeedback(
+    scope,
+    changes.map(({before}, i) => ({row: rows[i], before})),
+  );
+  return rows;
 }
 
 /** Brings the ratings of some orders into line with them. */

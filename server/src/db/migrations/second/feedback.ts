@@ -1,5 +1,6 @@
 import {filedUnder, isWeekend, minuteOf, searchWords} from '@coffee/domain';
 import {sql} from 'kysely';
+import {withReasons} from '../../../reasons/stored';
 import {insertRows} from '../../bulk';
 import {bit} from '../../database';
 import type {Db} from '../../database';
@@ -90,11 +91,12 @@ async function fillShop(db: Db, shop: number, zone: string): Promise<void> {
       .orderBy('feedback.id')
       .limit(PAGE)
       .execute();
-    const rows = page.map(({at, ...row}) => ({
+    const timed = page.map(({at, ...row}) => ({
       ...row,
       minute: at === null ? null : minuteOf(at, zone),
       weekend: at === null ? null : bit(isWeekend(at, zone)),
     }));
+    const rows = await withReasons(db, timed);
     await insertRows(db, 'feedback', rows, {
       key: ['shop', 'id'],
       set: ['minute', 'weekend', 'reasons'],
