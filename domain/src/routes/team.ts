@@ -1,6 +1,5 @@
 import {pageOf, pageQuery, periodQuery} from '../records/fields';
-import {ratingsQuery} from '../records/feedback';
-import {baristasReportSchema, ratingsSchema} from '../records/ratings';
+import {baristasReportSchema} from '../records/ratings';
 import {staffInput, staffPatch, staffSchema} from '../records/team';
 import {defineRoutes, SHOP} from './define';
 
@@ -38,14 +37,6 @@ export const teamRoutes = defineRoutes({
     edit: {does: 'patch', record: 'staff'},
     body: staffPatch,
     response: staffSchema,
-  },
-  getRatingsReport: {
-    method: 'GET',
-    path: `${SHOP}/reports/ratings`,
-    summary: 'The average and spread of ratings',
-    topics: ['feedback'],
-    query: ratingsQuery,
-    response: ratingsSchema,
   },
   getBaristasReport: {
     method: 'GET',

@@ -6,7 +6,7 @@ declare global {
   }
   interface StackRoutes {
     ShiftDetail: {id: string};
-    BaristaShifts: {staffId: string};
+    BaristaShifts: {staffId: string; period?: Period};
     BaristaDetail: {id: string; period?: Period};
     DrinkDetail: {productId: string; period: Period};
     TeamComparison: {period: Period};

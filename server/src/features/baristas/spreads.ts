@@ -1,11 +1,5 @@
-import {
-  addDays,
-  addSpreads,
-  countOf,
-  periodAround,
-  ratingsOf,
-} from '@coffee/domain';
-import type {ByBarista, Period, QueryOf, Ratings, Spread} from '@coffee/domain';
+import {addDays, countOf, periodAround} from '@coffee/domain';
+import type {ByBarista, Period, Spread} from '@coffee/domain';
 import {total, within} from '../../db/expressions';
 import type {Facet, RatingTotalRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
@@ -84,26 +78,3 @@ export const spreadsByDay = (
   period: Period,
 ): Promise<Map<string, ByBarista>> =>
   readSpreads(scope, 'all', [{scale: 'day', ...period}], 'day');
-
-export async function ratingsReport(
-  scope: ShopScope,
-  {
-    from = '1999-01-01',
-    to = '2100-12-31',
-    staffId,
-    productId,
-  }: QueryOf<'getRatingsReport'>,
-): Promise<Ratings> {
-  const groups = await spreadsBy(scope, productId ? 'product' : 'all', {
-    from,
-    to,
-  });
-  const spreads = [...(groups.get(productId ?? '') ?? [])];
-  return ratingsOf(
-    addSpreads(
-      spreads.flatMap(([id, spread]) =>
-        !staffId || id === staffId ? [spread] : [],
-      ),
-    ),
-  );
-}

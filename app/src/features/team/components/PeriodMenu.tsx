@@ -19,7 +19,7 @@ const presetOf = (
 ): (typeof PRESETS)[number] | undefined =>
   PRESETS.find(({value}) => period.to === today && daysIn(period) === value);
 
-const periodName = (period: Period, format: Format): string =>
+export const periodName = (period: Period, format: Format): string =>
   presetOf(period, format.today)?.label ?? format.period(period);
 
 interface Props {
