@@ -1,7 +1,8 @@
 import {DEFAULT_SERVER_URL} from '../config';
 import {newId} from '../utils/newId';
+import {notifier} from './alerts/notifier';
 import {signedOutError} from './api/ApiError';
-import {refreshTopics} from './queries';
+import {queryClient, refreshTopics} from './queries';
 import {vault} from './storage/vault';
 import {createEngine} from './sync/engine';
 import type {Workspace} from './sync/workspace';
@@ -11,6 +12,10 @@ export const engine = createEngine({
   newId,
   defaultServerUrl: DEFAULT_SERVER_URL,
   onChanged: refreshTopics,
+  onWiped(ownerId) {
+    queryClient.removeQueries({queryKey: [ownerId]});
+    notifier.clear().catch(() => undefined);
+  },
 });
 
 export function currentWorkspace(): Workspace {

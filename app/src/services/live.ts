@@ -5,7 +5,7 @@ import {createBackOff} from './api/backOff';
 import {engine} from './engine';
 import {queryClient, refreshTopics} from './queries';
 
-const ignore = (): void => undefined;
+const ignore = (): undefined => undefined;
 
 /** Follows one shop's changes, and the alerts of all the owner's shops. Gives a function that stops it. */
 export function followShop(
@@ -26,10 +26,12 @@ export function followShop(
   const retry = createBackOff(connect, {first: 500, longest: 30_000});
   const openedAt = engine.clock.now();
   let stopped = false;
+  let token: string | undefined;
+  let refused: string | undefined;
 
   async function connect(): Promise<void> {
     if (!connection.isOnline() || socket.connected) return;
-    const token = await session.accessToken().catch(ignore);
+    token = await session.accessToken(refused).catch(ignore);
     if (stopped) return;
     if (!token) return retry.later();
     socket.auth = {token};
@@ -52,7 +54,11 @@ export function followShop(
   socket.on('changed', change => refreshTopics(change.shopId, change.topics));
   socket.on('alert', alert => pushGateway.receive([alert]).catch(ignore));
   socket.on('disconnect', dropped);
-  socket.on('connect_error', dropped);
+  socket.on('connect_error', ({message}) => {
+    // Replacing a refused token finds out whether the sign-in has ended, and why.
+    if (message === 'unauthorized') refused = token;
+    dropped();
+  });
 
   const unsubscribe = connection.state.subscribe(({online}) =>
     online ? connect() : socket.disconnect(),

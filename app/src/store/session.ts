@@ -1,8 +1,7 @@
 import type {Tokens} from '@coffee/domain';
 import {createContext, useContext} from 'react';
 import {create, useStore} from 'zustand';
-import {engine} from '../services/engine';
-import {queryClient} from '../services/queries';
+import {currentWorkspace, engine} from '../services/engine';
 import {openStorage} from '../services/storage/open';
 import type {Workspace} from '../services/sync/workspace';
 import {confirm} from '../utils/dialog';
@@ -38,6 +37,8 @@ export interface SessionView {
   signedIn: boolean;
   /** The server ended the last sign-in. That owner's waiting edits are kept. */
   expired: boolean;
+  /** The last account was deleted, here or elsewhere, and this device has wiped it. */
+  deleted: boolean;
   /** Empty on a phone until the owner has given one. */
   serverUrl: string;
 }
@@ -46,6 +47,7 @@ export function useSession(): SessionView {
   return {
     signedIn: useContext(WorkspaceContext) !== undefined,
     expired: useStore(engine.session.state, state => state.expired),
+    deleted: useStore(engine.session.state, state => !!state.deleted),
     serverUrl: useStore(engine.state, state => state.serverUrl),
   };
 }
@@ -62,19 +64,30 @@ export const setServerUrl = (url: string): Promise<void> =>
 export const signIn = (tokens: Tokens): Promise<void> => engine.signIn(tokens);
 
 /** Signs out and wipes the owner's data from this device, without a question. */
-export async function forgetOwner(): Promise<void> {
-  await engine.signOut();
-  queryClient.clear();
+export const forgetOwner = (): Promise<void> => engine.signOut();
+
+/** A draft made of entries, as a count is, marks each one that the outbox has taken as `sent`. */
+const holdsInput = (draft: unknown): boolean =>
+  Object.values<{sent?: boolean} | null>({...(draft as object)}).some(
+    part => !part?.sent,
+  );
+
+/** What only this device has, such as "2 edits" and "an unfinished delivery". */
+function onlyHere({outbox, drafts}: Workspace): string[] {
+  const edits = outbox.edits().filter(edit => !edit.done).length;
+  const forms = Object.entries(drafts.state.getState())
+    .filter(([, draft]) => holdsInput(draft))
+    .map(([key]) => `an unfinished ${key.slice(key.indexOf(' ') + 1)}`);
+  return [...(edits > 0 ? [plural(edits, 'edit')] : []), ...new Set(forms)];
 }
 
-/** Like `forgetOwner`, but asks first where edits would be lost. */
+/** Like `forgetOwner`, but asks first where edits or drafts would be lost. */
 export async function signOut(): Promise<void> {
-  const edits = engine.state.getState().workspace?.queue.edits() ?? [];
-  const unsent = edits.filter(edit => !edit.done).length;
+  const lost = onlyHere(currentWorkspace());
   const agreed =
-    unsent === 0 ||
+    lost.length === 0 ||
     (await confirm({
-      title: `Sign out and lose ${plural(unsent, 'edit')}?`,
+      title: `Sign out and lose ${lost.join(' and ')}?`,
       message:
         'What has not reached the server yet is deleted from this device when you sign out.',
       confirmLabel: 'Sign out and delete',
@@ -82,4 +95,11 @@ export async function signOut(): Promise<void> {
       destructive: true,
     }));
   if (agreed) await forgetOwner();
+}
+
+/** Deletes the account on the server, and then its data on this device. */
+export async function deleteAccount(shopName: string): Promise<void> {
+  const {ownerId} = currentWorkspace();
+  await engine.session.send('deleteAccount', {shopName});
+  await engine.session.forget(ownerId);
 }

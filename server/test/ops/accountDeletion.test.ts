@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {DAY} from '@coffee/domain';
 import {expect, test} from 'vitest';
 import {send} from '../harness';
 import {serveForTests} from '../serve';
@@ -40,7 +41,7 @@ test('removes every record, photo and token at once, and nothing of another owne
   );
   expect((await remove(owner, 'Leaving Café')).status).toBe(200);
 
-  expect(await rowCounts()).toEqual(counts);
+  expect(await rowCounts()).toEqual({...counts, deletedOwners: 1});
   expect(await readEverything(staying)).toEqual(answers);
   expect(
     (await send(server.url, owner.tokens.accessToken, 'listShops')).status,
@@ -75,6 +76,18 @@ test.skipIf(onPostgres)(
     ).toEqual([]);
   },
 );
+
+test('a token of a deleted account is told so, however old, and no other token is', async () => {
+  const [leaving, staying] = [await server.addOwner(), await server.addOwner()];
+  const codeFor = async ({tokens}) =>
+    (await send(server.url, tokens.accessToken, 'getAccount')).body.code;
+  await remove(leaving, leaving.email);
+  expect(await codeFor(leaving)).toBe('account_deleted');
+  server.clock.advance(1000 * DAY);
+  await server.restart();
+  expect(await codeFor(leaving)).toBe('account_deleted');
+  expect(await codeFor(staying)).toBe('unauthorized');
+});
 
 test('an owner without a shop types the e-mail address', async () => {
   const owner = await server.addOwner();

@@ -1,40 +1,20 @@
 import {HOUR, MINUTE} from '@coffee/domain';
-import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {send, startTestServer} from '../harness';
+import {startMailServer} from './mailServer';
 import {PATIENTLY} from './processes';
 
-const inbox = [];
-const smtp = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  allowInsecureAuth: true,
-  onAuth: ({username, password}, _session, done) =>
-    password === 'p@ss'
-      ? done(null, {user: username})
-      : done(new Error('Wrong password')),
-  onData: (stream, {envelope}, done) =>
-    simpleParser(stream).then(mail => {
-      inbox.push({
-        ...mail,
-        recipients: envelope.rcptTo.map(({address}) => address),
-      });
-      done();
-    }),
-});
-let server;
+let server, smtp;
 
 beforeAll(async () => {
-  await new Promise(resolve => smtp.listen(0, '127.0.0.1', resolve));
-  const SMTP_URL = `smtp://shop:p%40ss@127.0.0.1:${smtp.server.address().port}`;
+  smtp = await startMailServer();
   server = await startTestServer({
-    env: {SMTP_URL, PUBLIC_URL: 'https://shop.example.com/'},
+    env: {SMTP_URL: smtp.url, PUBLIC_URL: 'https://shop.example.com/'},
   });
 });
 afterAll(async () => {
   await server.stop();
-  await new Promise(resolve => smtp.close(resolve));
+  await smtp.stop();
 });
 
 const ask = email =>
@@ -43,7 +23,7 @@ const ask = email =>
     headers: {'x-forwarded-host': 'elsewhere.example'},
   });
 const redeem = token => server.attempt('verifyMagicLink', {body: {token}});
-const mailFor = email => inbox.filter(mail => mail.recipients.includes(email));
+const mailFor = email => smtp.mailFor(email);
 
 async function tokenFor(email) {
   const known = mailFor(email).length;
@@ -109,6 +89,39 @@ test('a forgotten password can be replaced in the hour after a link', async () =
     await server.attempt('refresh', {body: {refreshToken: tokens.refreshToken}})
   ).body;
   expect((await setPassword('a later password')).status).toBe(400);
+});
+
+test('a password set after a link lifts the wait for wrong ones, on every network', async () => {
+  const {email} = await server.addOwner();
+  const login = (password, network) =>
+    server.attempt('login', {
+      body: {email, password},
+      headers: {'x-forwarded-for': `198.51.100.${network}`},
+    });
+  for (let i = 0; i < 40; i++) await login('forgotten', i % 5);
+  expect((await login('forgotten', 0)).status).toBe(429);
+  expect((await login('forgotten', 9)).status).toBe(429);
+
+  const {accessToken} = (await redeem(await tokenFor(email))).body;
+  await send(server.url, accessToken, 'setPassword', {
+    body: {password: 'a new password'},
+  });
+  expect((await login('a new password', 0)).status).toBe(200);
+  expect((await login('a new password', 9)).status).toBe(200);
+});
+
+test('links that could not be mailed do not count among the five', async () => {
+  const {id, email} = await server.addOwner();
+  const links = server.services.database.db
+    .selectFrom('magicLinks')
+    .select('hash')
+    .where('ownerId', '=', id);
+  smtp.refusal = 451;
+  for (let i = 0; i < 5; i++) await ask(email);
+  await expect.poll(() => smtp.refused, PATIENTLY).toBe(5);
+  smtp.refusal = 0;
+  await expect.poll(() => links.execute(), {timeout: 5000}).toEqual([]);
+  expect((await redeem(await tokenFor(email))).status).toBe(200);
 });
 
 test('without SMTP, the server says that links are unavailable', async () => {

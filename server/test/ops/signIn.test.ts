@@ -59,6 +59,18 @@ describe('by password', () => {
     expect((await login(owner.email, PASSWORD)).status).toBe(401);
     expect((await login(owner.email, 'a new password')).status).toBe(200);
   });
+
+  test('a change of password that is sent again, its reply lost, succeeds again', async () => {
+    const owner = await server.addOwner();
+    const change = password =>
+      owner.attempt('setPassword', {
+        body: {password, currentPassword: PASSWORD},
+      });
+    await change('a new password');
+    expect((await change('a new password')).status).toBe(200);
+    expect((await change('a third password')).status).toBe(400);
+    expect((await login(owner.email, 'a new password')).status).toBe(200);
+  });
 });
 
 describe('the throttle', () => {

@@ -9,6 +9,8 @@ export interface Notifier {
   /** The device's own push token, where the platform has one. */
   deviceToken: () => Promise<string | undefined>;
   show: (alert: Alert) => Promise<void>;
+  /** Takes the app's notifications off the device. */
+  clear: () => Promise<void>;
   /** Calls back when the owner taps a notification, also one that started the app. */
   onTap: (handler: (alert: Alert) => void) => () => void;
 }

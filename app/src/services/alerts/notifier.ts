@@ -54,6 +54,7 @@ export const notifier: Notifier = {
       trigger: Platform.OS === 'android' ? {channelId: CHANNEL} : null,
     });
   },
+  clear: () => Notifications.dismissAllNotificationsAsync(),
   onTap(handler) {
     function open(response: Notifications.NotificationResponse | null): void {
       const data = response?.notification.request.content.data;

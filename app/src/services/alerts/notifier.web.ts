@@ -2,6 +2,7 @@ import type {Alert} from '@coffee/domain';
 import type {Notifier, PushPermission} from './PushGateway';
 
 const tapHandlers = new Set<(alert: Alert) => void>();
+const showing = new Set<Notification>();
 
 async function permission(): Promise<PushPermission> {
   if (!('Notification' in window)) return 'denied';
@@ -21,12 +22,15 @@ export const notifier: Notifier = {
       body: alert.body,
       tag: alert.id,
     });
+    showing.add(shown);
+    shown.onclose = (): void => void showing.delete(shown);
     shown.onclick = (): void => {
       window.focus();
       shown.close();
       tapHandlers.forEach(handler => handler(alert));
     };
   },
+  clear: async () => showing.forEach(shown => shown.close()),
   onTap(handler) {
     tapHandlers.add(handler);
     return () => tapHandlers.delete(handler);

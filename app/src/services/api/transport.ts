@@ -19,7 +19,6 @@ export interface Extras {
 export interface Answer<T> {
   data: T;
   /** How many of the shop's writes the answer reflects. */
-  revision: number;
   tick: number;
   appliedKeys: string[];
 }
@@ -112,7 +111,6 @@ export function createTransport(options: Options): Send {
     }
     return {
       data: response.data,
-      revision: Number(header(HEADERS.revision)),
       tick: Number(header(HEADERS.revision)),
       appliedKeys: header(HEADERS.appliedKeys).split(',').filter(Boolean),
     };

@@ -19,6 +19,8 @@ export interface EngineOptions {
   newId: () => string;
   defaultServerUrl: string;
   onChanged: WorkspaceParts['onChanged'];
+  /** An owner's data has left the disk, so it must leave memory too. */
+  onWiped?: (ownerId: string) => void;
   deviceTime?: () => number;
   waits?: Waits;
   adapter?: CreateAxiosDefaults['adapter'];
@@ -51,6 +53,7 @@ export function createEngine(options: EngineOptions): Engine {
   const state = createStore<EngineState>(() => ({
     serverUrl: options.defaultServerUrl,
   }));
+  const serverUrl = (): string => state.getState().serverUrl;
   let storage: Storage | undefined;
   let settings: Kept | undefined;
 
@@ -64,24 +67,30 @@ export function createEngine(options: EngineOptions): Engine {
   const transport = createTransport({
     newId,
     adapter: options.adapter,
-    serverUrl: () => state.getState().serverUrl,
+    serverUrl,
     onUnreached: connection.lost,
     onReached(serverTime) {
       clock.observe(serverTime);
       connection.reached();
     },
   });
-  const session = createSession(transport, vault, clock.now);
+  const session = createSession({
+    transport,
+    vault,
+    serverUrl,
+    now: clock.now,
+    wipe,
+  });
 
   const inTurn = oneAtATime();
   const followOwner = (): Promise<void> =>
     inTurn(async () => {
       const ownerId =
         (storage && session.state.getState().ownerId) ?? undefined;
+      connection.watch(!!storage && (!!ownerId || session.isUnsettled()));
       const open = state.getState().workspace;
       if (open?.ownerId === ownerId) return;
       state.setState({workspace: undefined});
-      connection.watch(ownerId !== undefined);
       await open?.close();
       if (!storage || !ownerId) return;
       const {send} = session;
@@ -92,7 +101,15 @@ export function createEngine(options: EngineOptions): Engine {
       state.setState({workspace});
       workspace.flush();
     });
+
+  async function wipe(ownerId: string): Promise<void> {
+    await followOwner();
+    await storage?.wipe(ownerId);
+    options.onWiped?.(ownerId);
+  }
+
   session.state.subscribe(({expired}) => expired && followOwner());
+  connection.state.subscribe(({online}) => online && session.settle());
 
   return {
     state,
@@ -101,36 +118,37 @@ export function createEngine(options: EngineOptions): Engine {
     clock,
     async start(opened) {
       settings = await openKept(opened, DEVICE, 'notes');
-      const {serverUrl, clockOffset} = settings.state.getState();
-      if (typeof serverUrl === 'string') state.setState({serverUrl});
-      clock.restore(Number(clockOffset ?? 0));
+      const kept = settings.state.getState();
+      if (typeof kept.serverUrl === 'string')
+        state.setState({serverUrl: kept.serverUrl});
+      clock.restore(Number(kept.clockOffset ?? 0));
       storage = opened;
       await session.restore();
       // The iOS keychain outlives the app: a new install has tokens but no server.
-      if (!state.getState().serverUrl) await session.end();
+      if (!serverUrl()) await session.end();
       await followOwner();
+      session.settle();
     },
     async stop() {
       storage = settings = undefined;
       await followOwner();
     },
-    async setServerUrl(serverUrl) {
-      if (serverUrl === state.getState().serverUrl) return;
+    async setServerUrl(url) {
+      if (url === serverUrl()) return;
       // Tokens go only to the server that gave them.
       await session.end();
       await followOwner();
-      await settings?.set('serverUrl', serverUrl);
-      state.setState({serverUrl});
+      await settings?.set('serverUrl', url);
+      state.setState({serverUrl: url});
     },
     async signIn(tokens) {
       await session.begin(tokens);
       await followOwner();
     },
     async signOut() {
-      const {ownerId} = state.getState().workspace ?? {};
+      const {ownerId} = session.state.getState();
       await session.end();
-      await followOwner();
-      if (ownerId) await storage?.wipe(ownerId);
+      if (ownerId) await wipe(ownerId);
     },
   };
 }

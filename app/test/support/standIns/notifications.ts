@@ -27,6 +27,9 @@ export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = async () => null;
 export const scheduleNotificationAsync = async ({content}) =>
   String(notifications.shown.push(content));
+export const dismissAllNotificationsAsync = async () => {
+  notifications.shown = [];
+};
 export const getLastNotificationResponse = () => null;
 export const clearLastNotificationResponse = () => {};
 export function addNotificationResponseReceivedListener(listener) {

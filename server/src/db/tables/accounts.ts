@@ -9,6 +9,11 @@ export interface OwnerRow {
   createdAt: number;
 }
 
+/** All that stays of a deleted account: a hash of its random id, by which its devices are told. */
+export interface DeletedOwnerRow {
+  hash: string;
+}
+
 /** One sign-in on one device. */
 export interface SessionRow {
   id: string;
@@ -116,6 +121,7 @@ export interface AlertRow {
 
 export interface AccountTables {
   owners: OwnerRow;
+  deletedOwners: DeletedOwnerRow;
   sessions: SessionRow;
   magicLinks: MagicLinkRow;
   signInAttempts: SignInAttemptRow;

@@ -5,7 +5,7 @@ import {found, invalid} from '../../errors';
 import {writeAccount} from '../../http/call';
 import type {BaseCall, Handlers} from '../../http/call';
 import {clientAddress} from '../../http/clientAddress';
-import {hashPassword} from '../auth/owners';
+import {deleteOwner, hashPassword} from '../auth/owners';
 import {endSessions, replacePassword} from '../auth/passwords';
 import {tryPassword} from '../auth/throttle';
 
@@ -41,7 +41,8 @@ export const accountHandlers = {
     const {email, canReset} = await signedIn(call);
     const attempt = {
       email,
-      password: body.currentPassword ?? '',
+      // When a change is sent again, its reply lost, the new password is the current one.
+      passwords: [body.currentPassword ?? '', body.password],
       address: clientAddress(call.request),
     };
     if (!canReset && !(await tryPassword(services, attempt))) {
@@ -76,7 +77,7 @@ export const accountHandlers = {
         );
       }
       const sessions = await endSessions(db, ownerId);
-      await db.deleteFrom('owners').where('id', '=', ownerId).execute();
+      await deleteOwner(db, ownerId);
       await markForScrub(db);
       return sessions;
     });

@@ -44,7 +44,17 @@ export async function mailMagicLink(
       .execute();
     return true;
   });
-  if (stored) await send(email, `${services.publicUrl()}/#magic=${token}`);
+  if (!stored) return;
+  try {
+    await send(email, `${services.publicUrl()}/#magic=${token}`);
+  } catch (error) {
+    // A link that nobody has must not count among the live ones.
+    await services.database.db
+      .deleteFrom('magicLinks')
+      .where('hash', '=', digest(token))
+      .execute();
+    throw error;
+  }
 }
 
 export async function redeemMagicLink(

@@ -5,6 +5,7 @@ import type {Db} from '../../db/database';
 import type {OwnerRow} from '../../db/tables';
 import {invalid, invalidFields} from '../../errors';
 import type {Services} from '../../services';
+import {digest} from './tokens';
 
 export const hashPassword = (password: string): Promise<string> =>
   hash(password.normalize('NFKC'));
@@ -25,6 +26,26 @@ export const findOwner = (
   value: string,
 ): Promise<OwnerRow | undefined> =>
   db.selectFrom('owners').selectAll().where(by, '=', value).executeTakeFirst();
+
+/** Deletes the owner, and with that every shop, record and photo. */
+export async function deleteOwner(db: Db, ownerId: string): Promise<void> {
+  await db.deleteFrom('owners').where('id', '=', ownerId).execute();
+  await db
+    .insertInto('deletedOwners')
+    .values({hash: digest(ownerId)})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Not the same as missing: an older backup lacks an owner too, and must not make devices wipe their edits. */
+export async function wasDeleted(db: Db, ownerId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('deletedOwners')
+    .select('hash')
+    .where('hash', '=', digest(ownerId))
+    .executeTakeFirst();
+  return row !== undefined;
+}
 
 interface Credentials {
   email: string;

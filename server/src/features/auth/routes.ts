@@ -15,7 +15,8 @@ export const authHandlers = {
 
   login: async ({services, body, request}) => {
     const owner = await tryPassword(services, {
-      ...body,
+      email: body.email,
+      passwords: [body.password],
       address: clientAddress(request),
     });
     if (!owner) {

@@ -3,6 +3,7 @@ import {DAY} from '@coffee/domain';
 import type {AccessClaims, Tokens} from '@coffee/domain';
 import {Refusal} from '../../errors';
 import type {Services} from '../../services';
+import {wasDeleted} from './owners';
 import {issueTokens, readAccessToken, readRefreshToken} from './tokens';
 
 /** A sign-in ends after this long without a refresh. */
@@ -42,7 +43,9 @@ export async function authenticateOwner(
       .where('id', '=', claims.sid)
       .executeTakeFirst(),
   );
-  if (!session) throw signInAgain();
+  if (!session && (await database.read(db => wasDeleted(db, claims.sub))))
+    throw new Refusal('account_deleted', 'This account has been deleted.');
+  if (!session || claims.exp * 1000 <= services.clock()) throw signInAgain();
   if (session.received < claims.gen) {
     // A later request notes it if this one cannot, so that reading works on a full disk.
     await database.db

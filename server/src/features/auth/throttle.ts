@@ -18,11 +18,12 @@ const ALLOWANCES = {
 };
 const FAMILIAR_FOR = 90 * DAY;
 
-type Keys = Record<keyof typeof ALLOWANCES, string>;
+type Keys = Record<keyof typeof ALLOWANCES | 'place', string>;
 
 interface Attempt {
   email: string;
-  password: string;
+  /** It succeeds if any of these is the owner's. */
+  passwords: string[];
   /** The caller's network. */
   address: string;
 }
@@ -32,7 +33,7 @@ async function charge(db: Db, keys: Keys, now: number): Promise<string[]> {
   const familiar = await db
     .selectFrom('familiarPlaces')
     .select('key')
-    .where('key', '=', keys.pair)
+    .where('key', '=', keys.place)
     .executeTakeFirst();
   const kinds = familiar
     ? (['pair'] as const)
@@ -64,7 +65,7 @@ async function charge(db: Db, keys: Keys, now: number): Promise<string[]> {
 async function forgive(
   db: Db,
   [pair = '', ...shared]: string[],
-  ownerId: string,
+  place: {key: string; ownerId: string},
   now: number,
 ): Promise<void> {
   await db.deleteFrom('signInAttempts').where('key', '=', pair).execute();
@@ -78,7 +79,7 @@ async function forgive(
   const expiresAt = now + FAMILIAR_FOR;
   await db
     .insertInto('familiarPlaces')
-    .values({key: pair, ownerId, expiresAt})
+    .values({...place, expiresAt})
     .onConflict(conflict => conflict.column('key').doUpdateSet({expiresAt}))
     .execute();
 }
@@ -99,22 +100,30 @@ function inTurn<T>(key: string, work: () => Promise<T>): Promise<T> {
 /** The owner, if the password is right. An address without an account is throttled alike. */
 export function tryPassword(
   {database, clock, secret}: Services,
-  {email, password, address}: Attempt,
+  {email, passwords, address}: Attempt,
 ): Promise<OwnerRow | undefined> {
   const keyOf = (...parts: string[]): string =>
     createHmac('sha256', secret)
       .update(JSON.stringify(parts))
       .digest('base64url');
-  const keys = {
-    pair: keyOf(email, address),
-    address: keyOf('', address),
-    account: keyOf(email, ''),
-  };
-  return inTurn(keys.address, async () => {
-    const charged = await database.write(db => charge(db, keys, clock()));
+  const network = keyOf('', address);
+  return inTurn(network, async () => {
     const owner = await findOwner(database.db, 'email', email);
-    if (!(await hasPassword(owner, password)) || !owner) return undefined;
-    await database.write(db => forgive(db, charged, owner.id, clock()));
-    return owner;
+    // Guesses count against one password, so setting a new one lifts the wait.
+    const guessed = owner?.passwordHash ?? '';
+    const keys = {
+      place: keyOf(email, address),
+      pair: keyOf(email, address, guessed),
+      address: network,
+      account: keyOf(email, '', guessed),
+    };
+    const charged = await database.write(db => charge(db, keys, clock()));
+    for (const password of passwords) {
+      if (!(await hasPassword(owner, password)) || !owner) continue;
+      const place = {key: keys.place, ownerId: owner.id};
+      await database.write(db => forgive(db, charged, place, clock()));
+      return owner;
+    }
+    return undefined;
   });
 }

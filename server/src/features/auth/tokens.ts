@@ -67,13 +67,13 @@ export function issueTokens(
   };
 }
 
+/** The claims of a token that this server issued, even one that has run out. */
 export function readAccessToken(
-  {secret, clock}: Services,
+  {secret}: Services,
   token: string,
 ): Claims | null {
   try {
-    const claims = verifiers.memo(secret)(token);
-    return claims.exp * 1000 > clock() ? claims : null;
+    return verifiers.memo(secret)(token);
   } catch {
     return null;
   }

@@ -12,7 +12,7 @@ import {serverAddress} from '../serverAddress';
 import {PasswordField} from './PasswordField';
 
 export function PasswordSignIn(): ReactElement {
-  const {serverUrl, expired} = useSession();
+  const {serverUrl, expired, deleted} = useSession();
   const action = useAction();
   const [linkSentTo, setLinkSentTo] = useState<string>();
   const [serverShown, showServer] = useState(!serverUrl);
@@ -60,6 +60,9 @@ export function PasswordSignIn(): ReactElement {
     <Column gap="lg">
       {expired && (
         <Notice message="Your sign-in has ended. Sign in again; any waiting edits are kept." />
+      )}
+      {deleted && (
+        <Notice message="Your account is deleted, so its data has been removed from this device too." />
       )}
       {serverShown && (
         <TextField

@@ -8,16 +8,10 @@ import {
   RowGroup,
   TextField,
 } from '../../../components';
-import {
-  call,
-  forgetOwner,
-  useAll,
-  useOptionalShop,
-  useRead,
-} from '../../../store';
+import {useAll, useOptionalShop, useRead} from '../../../store';
+import {deleteAccount} from '../../../store/session';
 import {confirm} from '../../../utils/dialog';
 import {plural} from '../../../utils/plural';
-import {toast} from '../../../utils/toast';
 
 export function DeleteAccountScreen(): ReactElement {
   const shops = useAll('listShops');
@@ -37,10 +31,7 @@ export function DeleteAccountScreen(): ReactElement {
       confirmLabel: 'Delete for good',
       destructive: true,
     });
-    if (!agreed) return;
-    await call('deleteAccount', {shopName: typed});
-    await forgetOwner();
-    toast('Your account is deleted');
+    if (agreed) await deleteAccount(typed);
   }
 
   return (
