@@ -14,11 +14,11 @@ export function naiveBooks(events, from: number, until: number) {
   const history = events
     .filter(event => !event.struck)
     .sort((a, b) => a.at - b.at || a.entered - b.entered);
-  const opening = history.findIndex(event => event.kind === 'opening');
-  history.forEach(({kind, at, qty, total, id}, index) => {
+  history.forEach(({kind, at, qty, total, id}) => {
     const note = (column, value) => {
       if (at >= from && at < until) sums[column] = sums[column].plus(value);
     };
+    if (kind === 'opening') balance = zero;
     if (kind === 'delivery' || kind === 'opening') {
       cost = balance.gt(0)
         ? balance.times(cost).plus(total).div(balance.plus(qty))
@@ -30,7 +30,7 @@ export function naiveBooks(events, from: number, until: number) {
       differences.set(id, difference.toNumber() || 0);
       note('countVariance', difference.times(cost));
       balance = new Big(qty);
-    } else if (kind === 'waste' || index > opening) {
+    } else {
       note(kind === 'sale' ? 'used' : 'wasted', cost.times(qty));
       balance = balance.minus(qty);
     }
