@@ -39,7 +39,7 @@ test('a day of edits made offline shows what the server then says', async () => 
     ['listStockItems', {}],
     ['getStockItem', {id: milk.id}],
     ['getBalanceHistory', {id: milk.id, from: WEEK.from, to: TODAY}],
-    ['listPurchases', {id: milk.id}],
+    ['listPurchases', {id: milk.id}, ['pricedBy']],
     ['listMovements', {itemId: milk.id}, ['id', 'balanceAfter']],
     ['getDashboard', {}],
     ['getFinanceReport', WEEK],

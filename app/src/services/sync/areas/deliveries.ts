@@ -1,7 +1,9 @@
 import {
   defaultReceivedAt,
   inPeriod,
+  isPaid,
   nameKey,
+  purchasesIn,
   toIso,
   withDeliveries,
   type DeliveriesReport,
@@ -35,12 +37,7 @@ function changes(edit: Edit): Change<Delivery>[] {
 }
 
 const purchasesOf = (delivery: Delivery | undefined): Purchase[] =>
-  delivery?.lines.map(line => ({
-    ...line,
-    deliveryId: delivery.id,
-    supplier: delivery.supplier,
-    date: delivery.date,
-  })) ?? [];
+  delivery ? purchasesIn(delivery) : [];
 
 /** Newest first; of two on one date, the earlier in the list. */
 const newestFirst = <T extends {date: string}>(list: T[]): T[] =>
@@ -106,7 +103,7 @@ const purchasing: Area = {
           delivery => nameKey(delivery.supplier),
         ),
         lastPurchases: latestOfEach(
-          [...purchasesOf(after).filter(line => line.total > 0), ...lines],
+          [...purchasesOf(after).filter(isPaid), ...lines],
           purchase => purchase.itemId,
         ),
       };
