@@ -1,12 +1,13 @@
 import {previewStock} from '../src';
 
-const shop = {name: 'Harbour', currency: 'EUR', itemNames: [], locale: 'en'};
+const shop = {name: 'Harbour', itemNames: [], locale: 'en'};
 
 /** Reads lines whose cells are parted by semicolons, or else by commas. */
 export function read(lines: string[], choices?, edits?) {
-  const mark = lines[0].includes(';') ? ';' : ',';
+  const mark = lines.join().includes(';') ? ';' : ',';
+  const currency = lines.join().includes('£') ? 'GBP' : 'EUR';
   const sheet = lines.map((line, i) => ({row: i + 1, cells: line.split(mark)}));
-  return previewStock(sheet, shop, choices, edits).preview;
+  return previewStock(sheet, {...shop, currency}, choices, edits).preview;
 }
 
 /** "36000 ml 43.20" for each row. */

@@ -1,11 +1,12 @@
 import type Decimal from 'decimal.js';
 import {parsePrice} from '../numbers/money';
+import {parseDecimal} from '../numbers/parse';
 import type {DecimalSeparator, Parsed} from '../numbers/parse';
 import {LONGEST_AMOUNT, notANumber, readNumber, textOf} from './cells';
 import type {Cell} from './records';
 import {NUMBER, PER, readSize, TIMES} from './sizes';
 import type {Size, Wording} from './sizes';
-import {wordKey} from './units';
+import {PIECES, unitNamed, wordKey} from './units';
 
 /** A number, and what its cell says that it counts or is the price of. */
 export interface Amount {
@@ -26,16 +27,33 @@ function readCount(text: string, wording: Wording): Parsed<Amount> {
   // "3 cases of 12 L" gives a case's size, but "3 cases (36 L)" may give the total.
   const [before = ''] = wordKey(rest).split(/\d/);
   const isLinked = before.split(' ').some(word => TIMES.test(word));
-  return size.ok && (!size.value.amount || isLinked)
-    ? {ok: true, value: {value: read.value, of: size.value}}
-    : notANumber(text);
+  if (!size.ok || (size.value.amount && !isLinked)) return notANumber(text);
+  const {amount, times, unit} = size.value;
+  // "250 g × 6" is six of 250 g.
+  const isBackwards =
+    amount &&
+    !times &&
+    unit &&
+    unit === unitNamed(before.split(' ')[0] ?? '') &&
+    unit !== PIECES;
+  return {
+    ok: true,
+    value: isBackwards
+      ? {value: amount, of: {...size.value, amount: read.value}}
+      : {value: read.value, of: size.value},
+  };
 }
 
 /** Reads "2,5", "2.5 kg", "4 × 250 g" or "3 cases + 4 L" into the amounts that add up to it. */
 export function readCounts(cell: Cell, wording: Wording): Parsed<Amount[]> {
-  const plain = readNumber(cell, wording.decimal);
+  const text = textOf(cell)
+    .replace(/^half(?: an?\b)?/i, '½ ')
+    .replace(/ \((\d[^()]{0,20}) each\)$/i, ' of $1');
+  const plain = readNumber(
+    typeof cell === 'number' ? cell : text,
+    wording.decimal,
+  );
   if (plain.ok) return {ok: true, value: [{value: plain.value}]};
-  const text = textOf(cell);
   const terms = text.length > LONGEST_AMOUNT ? [] : text.split(AND);
   if (!COUNT.test(terms[0] ?? '') || !/[^\d\s.,]/.test(text)) return plain;
   const amounts: Amount[] = [];
@@ -47,13 +65,17 @@ export function readCounts(cell: Cell, wording: Wording): Parsed<Amount[]> {
   return {ok: true, value: amounts};
 }
 
-/** Reads "3,50 €" into minor units. */
+/** Reads "3,50 €", "19,-" or "95p" into minor units. */
 export const readMoney = (
   cell: Cell,
   currency: string,
   decimal: DecimalSeparator | undefined,
 ): Parsed<Decimal> =>
-  readNumber(cell, decimal, (text, mark) => parsePrice(text, currency, mark));
+  readNumber(cell, decimal, (text, mark) =>
+    currency === 'GBP' && /\dp$/.test(text)
+      ? parseDecimal(text.slice(0, -1), mark)
+      : parsePrice(text.replace(/[.,][-–]/, ''), currency, mark),
+  );
 
 /** Reads what follows a price: "/ L", "per case", "each" or "for 12". */
 export function readPricedPer(cell: Cell, wording: Wording): Parsed<Size> {

@@ -1,42 +1,9 @@
-import {isBlank, textOf} from './cells';
 import {containerNamed, isSingular} from './containers';
+import type {Content} from './contents';
 import {sizeInHeading, WORDS} from './headings';
 import {IMPORT_FIELDS} from './records';
-import type {Cell, Columns, ImportField, SheetRow} from './records';
-import {readSize} from './sizes';
+import type {Columns, ImportField} from './records';
 import {isUnconvertible, unitNamed} from './units';
-
-/** What most cells of a column hold. */
-export type Content = 'numbers' | 'units' | 'sizes' | 'text' | 'nothing';
-
-const SAMPLE = 50;
-
-function contentOf(cell: Cell): Content {
-  const text = textOf(cell).slice(0, 100);
-  if (/^[-−($€£\s]*[\d½¼¾][\d.,\s½¼¾]*[$€£)]?$/.test(text)) return 'numbers';
-  const size = readSize(text, {decimal: '.', name: ''});
-  if (!size.ok) return 'text';
-  const {unit, unconvertible, inner, container = '', amount} = size.value;
-  if (!unit && !unconvertible && !inner && !containerNamed(container))
-    return 'text';
-  return amount ? 'sizes' : 'units';
-}
-
-export function contentsOf(
-  rows: readonly SheetRow[],
-  width: number,
-): Content[] {
-  const sample = rows.slice(0, SAMPLE);
-  return Array.from({length: width}, (_, i) => {
-    const found = sample
-      .map(({cells}) => cells[i] ?? '')
-      .filter(cell => !isBlank(cell))
-      .map(contentOf);
-    const isMost = (content: Content): boolean =>
-      found.filter(one => one === content).length > found.length / 2;
-    return found.length === 0 ? 'nothing' : (found.find(isMost) ?? 'text');
-  });
-}
 
 interface Column {
   key: string;
@@ -45,7 +12,11 @@ interface Column {
   number: number;
 }
 
-type Test = (column: Column, found: Columns) => unknown;
+type Test = (
+  column: Column,
+  found: Columns,
+  keys: readonly string[],
+) => unknown;
 type Kind = keyof typeof WORDS;
 
 /** The heading has a word of one kind, and none of the others. */
@@ -66,6 +37,10 @@ const isCost = (column: Column): boolean =>
 const isPrice = (column: Column): boolean =>
   says('price', ...NOT_A_COST)(column) || /^[€£$] per /.test(column.key);
 
+/** It may be what a pack holds, or how many packs there are. */
+export const PACK_QUANTITY =
+  /^(?:pack|package|case|box|carton|ctn|outer|packungs) (?:qty|quantity|menge)$/;
+
 /** "Units per case", "Case qty" and "Qty in pack", but not "Stock in cases". */
 function isCountPerPack({key}: Column): boolean {
   if (hasAny(key, MONEY)) return false;
@@ -73,7 +48,8 @@ function isCountPerPack({key}: Column): boolean {
     /.*\b(per|pro|je|par|por|in|w|x) (\S+)/.exec(key) ?? [];
   return (
     (link === 'in' ? isSingular(word) : !!containerNamed(word)) ||
-    /^(?:pack|package|case|box|packungs) (?:qty|quantity|pack|menge)$/.test(key)
+    PACK_QUANTITY.test(key) ||
+    /^(?:case|box|pack) (?:of|pack)$/.test(key)
   );
 }
 
@@ -134,7 +110,13 @@ const SIGNS: [ImportField, Test][] = [
     ({key}) =>
       /^(?:qty|quantity|units|pcs|pieces) per (?:\w+ )?unit$/.test(key),
   ],
-  ['pack', isCountPerPack],
+  // Beside "Pack size", "Pack qty" is the number of packs in stock.
+  [
+    'pack',
+    (column, {packSize}, keys) =>
+      isCountPerPack(column) &&
+      column.key.replace(/qty|quantity/, 'size') !== keys[packSize - 1],
+  ],
   ['extra', says('loose', ...MONEY)],
   [
     'balance',
@@ -228,7 +210,7 @@ export function guessColumns(
     if (found[field] || given[field] !== undefined) continue;
     const taken = Object.values(found);
     found[field] =
-      columns.find(one => !taken.includes(one.number) && fits(one, found))
+      columns.find(one => !taken.includes(one.number) && fits(one, found, keys))
         ?.number ?? 0;
   }
   return found;

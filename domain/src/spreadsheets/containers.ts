@@ -10,16 +10,16 @@ export interface Container {
 const SPELLINGS = {
   /** Whichever pack the row has. */
   anything:
-    'pack pk pkg package, Packung packungen pck pckg, Gebinde ve vpe, confezione confezioni conf cf, ' +
+    'pack pk pkg package, outer, Packung packungen pck pckg, Gebinde ve vpe, confezione confezioni conf cf, ' +
     'envase, embalagem embalagens emb, verpakking verpakkingen, opakowanie opakowania opakowan op opak',
   /** Several smaller things. */
   many:
-    'case cs, box bx, crate, tray, outer, Kiste kisten, Kasten, Schachtel schachteln, Stiege stiegen, ' +
+    'case cs, box bx, crate, tray, Kiste kisten, Kasten, Schachtel schachteln, Stiege stiegen, ' +
     'caisse, colis, plateau plateaux, caja cj, bandeja, cassa casse, scatola scatole, caixa cx, fardo, ' +
-    'doos dozen, krat kratten, skrzynka skrzynki, zgrzewka zgrzewki zgrzewek, pudełko pudelka pudelek',
+    'doos, krat kratten, skrzynka skrzynki, zgrzewka zgrzewki zgrzewek, pudełko pudelka pudelek',
   /** One drink or syrup, and never a number of them. */
   one:
-    'bottle btl, can, Flasche flaschen, Dose dosen, bouteille, canette, brique, botella, lata, brik, ' +
+    'bottle btl, can, Flasche flaschen fl, Dose dosen, bouteille, canette, brique, botella, lata, brik, ' +
     'bottiglia bottiglie, lattina lattine, garrafa, fles flessen, blik blikken blikje, ' +
     'butelka butelki butelek butelke, puszka puszki puszek puszke',
   /** Usually a weight or a volume. */
@@ -54,6 +54,12 @@ export function containerNamed(text: string): Container | undefined {
     .map(form => BY_SPELLING.get(form))
     .find(Boolean);
 }
+
+/** "Cases" and "cs" give "case". Any other name stays as it is. */
+export const singular = (name: string): string =>
+  name.includes(' ') || isSingular(name)
+    ? name
+    : (containerNamed(name)?.name ?? name);
 
 export const isSingular = (word: string): boolean =>
   wordKey(containerNamed(word)?.name ?? '') === wordKey(word);

@@ -1,5 +1,6 @@
+import {toInputText} from '../numbers/parse';
 import {isBlank, isNo, isNumeric, isYes, textOf} from './cells';
-import {headingKey, isTotalRow} from './headings';
+import {dutchBoxes, headingKey, isDutch, isTotalRow} from './headings';
 import type {Layout} from './layout';
 import {IMPORT_FIELDS} from './records';
 import type {Cell, ImportField, SheetRow} from './records';
@@ -10,6 +11,8 @@ export type Fields = Record<ImportField, Cell>;
 export interface Entry {
   row: number;
   fields: Fields;
+  /** The text of the columns that no field uses. */
+  notes: string;
   archived: boolean;
   /** Tells apart two items of one name in our own export. */
   id: string;
@@ -19,6 +22,8 @@ export interface Entry {
   overflows: boolean;
 }
 
+const COUNTED: ImportField[] = ['balance', 'minLevel', 'packSize'];
+const LONGEST_NOTES = 200;
 const UNTRACKED = 'Its stock is not tracked';
 const VARIANT = /^(?:variation name|option \d value)$/;
 
@@ -38,18 +43,58 @@ function decoration(
     : undefined;
 }
 
+/** Gives a function that takes a row's cells by field. */
+function fieldReader({
+  columns,
+  contents,
+  keys,
+  source,
+  decimal,
+}: Layout): (cells: Cell[]) => Fields {
+  const taken = Object.values(columns);
+  // A spare column of units completes the number before it: "Pack size, Pack unit".
+  const completed = COUNTED.filter(
+    field =>
+      source === 'own' &&
+      columns[field] > 0 &&
+      contents[columns[field]] === 'units' &&
+      !taken.includes(columns[field] + 1),
+  );
+  const inDutch = isDutch(keys);
+
+  function cellOf(cells: Cell[], field: ImportField): Cell {
+    let cell = cells[columns[field] - 1] ?? '';
+    const unit = completed.includes(field) && textOf(cells[columns[field]]);
+    if (unit && isNumeric(cell))
+      cell = `${typeof cell === 'number' ? toInputText(cell, decimal) : cell} ${unit}`;
+    return inDutch && field !== 'name' && typeof cell === 'string'
+      ? dutchBoxes(cell)
+      : cell;
+  }
+  return cells =>
+    Object.fromEntries(
+      IMPORT_FIELDS.map(field => [field, cellOf(cells, field)]),
+    ) as Fields;
+}
+
 export function entriesOf(rows: readonly SheetRow[], layout: Layout): Entry[] {
   const {source, keys, columns} = layout;
   const variantColumns = keys.flatMap((key, i) => (VARIANT.test(key) ? i : []));
   const width = Math.max(keys.length, ...Object.values(columns));
+  const noteColumns = layout.contents.flatMap((content, i) =>
+    source === 'own' &&
+    content !== 'numbers' &&
+    !Object.values(columns).includes(i + 1)
+      ? i
+      : [],
+  );
+  const fieldsOf = fieldReader(layout);
   // Loyverse names an item on its first row alone; its variants share the handle.
   const parents = new Map<string, {name: string; tracked: Cell | undefined}>();
 
   return rows.flatMap(({row, cells}): Entry | [] => {
     const under = (key: string): Cell | undefined => cells[keys.indexOf(key)];
-    const fields = Object.fromEntries(
-      IMPORT_FIELDS.map(field => [field, cells[columns[field] - 1] ?? '']),
-    ) as Fields;
+    const fields = fieldsOf(cells);
     const variants = variantColumns
       .map(i => textOf(cells[i]))
       .filter(text => text && !/^regular$/i.test(text));
@@ -83,6 +128,11 @@ export function entriesOf(rows: readonly SheetRow[], layout: Layout): Entry[] {
         ...fields,
         name: name && variant ? `${name} (${variant})` : name,
       },
+      notes: noteColumns
+        .map(i => String(cells[i] ?? '').slice(0, LONGEST_NOTES))
+        .filter(Boolean)
+        .join('; ')
+        .slice(0, LONGEST_NOTES),
       archived: isYes(under('archived')),
       id: source === 'export' ? textOf(under('item id')) : '',
       skip,

@@ -37,17 +37,17 @@ export const WORDS = {
     'description|beschreibung|descripcion|descrizione|descricao|omschrijving',
   ),
   unit: anyOf(
-    'units?|uom|u (per )?m|um|udm|meas|measure(ment)?|einheit|unite|unidade?|unita|medida|misura',
+    'units?|uom|u (per )?m|um|udm|^(un|unid|me)$|meas|measure(ment)?|einheit|unite|unidade?|unita|medida|misura',
     'eenheid|jednostka|j m|jm',
   ),
   balance: anyOf(
-    'balance|stock|qty|quantity|on ?hand|in hand|soh|qoh|count(ed)?|left|remaining',
+    'balance|stock|qty|quantity|on ?hand|in hand|soh|qoh|count(ed)?|left|remaining|how (much|many)',
     'bestand|menge|anzahl|vorrat|auf lager|quantite|qte|cantidad|cant|existencias?|en inventario',
     'quantita|qta|q ta|giacenz[ae]|scort[ae]|rimanenz[ae]|in magazzino|quantidade|qtde?|estoque',
     'voorraad|aantal|hoeveelheid|ilosc|liczba|stan|w magazynie',
   ),
   loose: anyOf(
-    'loose|singles|lose|einzeln|vrac|suelt[ao]s|sfus[ei]|avuls[ao]s|los|losse|luzem',
+    'loose|singles|eaches|odds?|splits?|lose|einzeln|vrac|suelt[ao]s|sfus[ei]|avuls[ao]s|los|losse|luzem',
   ),
   minimum: anyOf(
     'min|minim(um|[aoe]|al[a-z]*)|par level|par (stock|qty)|^par|par$|threshold|low stock',
@@ -96,27 +96,46 @@ const TOTAL_ROW = new RegExp(
 export const isTotalRow = (name: string): boolean =>
   TOTAL_ROW.test(headingKey(name));
 
+export const isDutch = (keys: readonly string[]): boolean =>
+  keys.some(key => /voorraad|aantal|prijs|eenheid/.test(key));
+
+/** In Dutch, "2 dozen" are two boxes. */
+export const dutchBoxes = (text: string): string =>
+  text.replace(/dozen/gi, 'doos');
+
 /** In a heading, these are no units: "Count", "Reorder pt". */
 const NO_UNIT = /^(?:count|ct|x|st|u|un|pt)$/;
 /** The numbers of "Stock 31/12", "Stock au 3 mars" or "Bestand 2026 (kg)" are no sizes. */
 const DATE =
   /\d+(?:(?: per | )\d+)+|\d+\.\d+\.\d+|\b\d\d\.\d\d\b|\b20[1-9]\d\b|\b(?:au|al|du|le|el|for|week|kw) \d\d?\b/g;
 
+/** The "flat" of "Price per flat": it is no unit, so it needs a size. */
+function unknownMeasure(key: string): string | undefined {
+  const word = /\bper ([a-z]{4,})/.exec(key)?.[1] ?? '';
+  const isKnown =
+    /^(?:excl|incl|inkl|netto|brutto|gross)/.test(word) ||
+    Object.values(WORDS).some(words => words.test(word));
+  const isPrice = WORDS.cost.test(key) || WORDS.price.test(key);
+  return word && isPrice && !isKnown ? word : undefined;
+}
+
 /** What a heading says that its numbers count: "Stock (kg)", "Case price", "Cost per 100 g". */
 export function sizeInHeading(key: string): Size | undefined {
   const words = key
     .replace(DATE, '')
+    .replace('case pack', 'case')
+    .replace('hundred', '100')
+    .replace(/thousand|\b1[.,]000\b/, '1000')
     .split(' ')
     .filter(word => !NO_UNIT.test(word));
-  // Of "Bottles per case", the last. Dutch "dozen" are boxes.
-  const container = words
-    .filter((word, i) => word !== 'dozen' || words[i - 1] !== 'per')
-    .flatMap(word => containerNamed(word) ?? [])
-    .at(-1)?.name;
-  const units = words.map(word =>
-    container && word === 'dozen' ? undefined : unitNamed(word),
-  );
-  const unit = units.find(one => one && one !== PIECES);
+  // "Bottles per case" names two.
+  const [container, inner] = words
+    .flatMap(word => containerNamed(word)?.name ?? [])
+    .reverse();
+  const units = words.map(unitNamed);
+  const [unit, another] = new Set(units.filter(one => one && one !== PIECES));
+  if (another)
+    return {container, isMixed: true, vague: container ? undefined : 'unit'};
   const number = words.find(
     (word, i) =>
       /^\d/.test(word) &&
@@ -124,14 +143,16 @@ export function sizeInHeading(key: string): Size | undefined {
         PER.test(words[i - 1] ?? '') ||
         (container && TIMES.test(words[i - 1] ?? ''))),
   );
-  const parsed = parseDecimal(number?.replace(/[.,]000$/, '000') ?? '');
+  const parsed = parseDecimal(number ?? '');
   const amount = parsed.ok ? parsed.value : undefined;
-  const unconvertible = words.filter(isUnconvertible).at(-1);
+  const unconvertible = words.find(isUnconvertible);
   if (container || unit || amount || unconvertible)
-    return {container, unit, amount, unconvertible};
+    return {container, inner, unit, amount, unconvertible};
   const vague = WORDS.loose.test(key)
     ? 'loose'
     : words.map(vagueWord).find(Boolean);
   if (vague) return {vague};
-  return units.includes(PIECES) ? {unit: PIECES} : undefined;
+  if (units.includes(PIECES)) return {unit: PIECES};
+  const unknown = unknownMeasure(key);
+  return unknown ? {container: unknown} : undefined;
 }

@@ -1,10 +1,11 @@
 import {formatMoney, isCurrency} from '../numbers/money';
 import type {DecimalSeparator} from '../numbers/parse';
 import {decimalMarkIn} from './cells';
-import {contentsOf, guessColumns} from './columns';
-import type {Content} from './columns';
+import {guessColumns} from './columns';
+import {contentsOf, isProduct} from './contents';
+import type {Content} from './contents';
 import type {Table} from './header';
-import {headingKey, sizeInHeading} from './headings';
+import {dutchBoxes, headingKey, isDutch, sizeInHeading} from './headings';
 import {IMPORT_FIELDS} from './records';
 import type {Columns, ImportChoices, ImportField} from './records';
 import type {Size} from './sizes';
@@ -53,7 +54,8 @@ function sourceOf(headings: string[]): Pick<Layout, 'source' | 'keys'> {
   const english = loyverseKeys(headings);
   if (english) return {source: 'loyverse', keys: english};
   const isOurs = STOCK_HEADINGS.every(one => keys.includes(headingKey(one)));
-  return {source: isOurs ? 'export' : 'own', keys};
+  if (isOurs) return {source: 'export', keys};
+  return {source: 'own', keys: isDutch(keys) ? keys.map(dutchBoxes) : keys};
 }
 
 /** A code in the heading, or a sign anywhere in the column, that is not the shop's. */
@@ -84,13 +86,19 @@ export function layoutOf(
     headings.length,
   );
   const contents = contentsOf(rows, width);
-  const given = {
+  const given: Partial<Columns> = {
     ...(isTill && tillColumns(keys, shop.name, choices)),
     ...(source !== 'own' && {value: 0}),
     ...(keys.length === 0 && {name: 1}),
     ...choices,
   };
-  const columns = guessColumns(keys, given, contents);
+  let columns = guessColumns(keys, given, contents);
+  if (!columns.value && given.value === undefined && given.cost === undefined) {
+    // In "Qty, Price, Cost", the cost is the row's total.
+    const other = guessColumns(keys, {...given, value: columns.cost}, contents);
+    if (isProduct(rows, [other.value, other.balance, other.cost]))
+      columns = other;
+  }
 
   const numeric = IMPORT_FIELDS.filter(one => one !== 'name' && columns[one]);
   const numbers = rows.flatMap(({cells}) =>

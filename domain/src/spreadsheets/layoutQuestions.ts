@@ -1,9 +1,16 @@
 import {quoted, textOf} from './cells';
-import {isBalance} from './columns';
+import {isBalance, PACK_QUANTITY} from './columns';
+import {askForDecimalMark} from './decimalQuestion';
 import {WORDS} from './headings';
 import {columnName} from './layout';
 import type {Layout} from './layout';
-import type {ImportChoices, ImportQuestion, SheetRow} from './records';
+import type {
+  Cell,
+  ImportChoices,
+  ImportField,
+  ImportQuestion,
+  SheetRow,
+} from './records';
 
 /** Questions about the sheet's columns and decimal mark, which come before any about packs. */
 type Ask = (
@@ -13,7 +20,6 @@ type Ask = (
 ) => ImportQuestion | undefined;
 
 const MOST_ANSWERS = 8;
-const THOUSANDS_OR_DECIMAL = /(?:^|[^\d.,])([1-9]\d{0,2}([.,])\d{3})(?![\d.,])/;
 
 /** The columns of numbers that no field uses, and whose headings do not explain them. */
 function spareColumns({contents, columns, keys, source}: Layout): number[] {
@@ -34,7 +40,7 @@ function spareColumns({contents, columns, keys, source}: Layout): number[] {
 
 function whichColumn(
   text: string,
-  field: 'balance' | 'cost',
+  field: ImportField,
   candidates: number[],
   others: ImportQuestion['answers'],
   rows: readonly SheetRow[],
@@ -42,6 +48,7 @@ function whichColumn(
 ): ImportQuestion {
   const cellsOf = (column: number): string[] =>
     rows
+      .slice(0, 20)
       .map(({cells}) => textOf(cells[column - 1]).slice(0, 20))
       .filter(Boolean);
   return {
@@ -61,15 +68,20 @@ function whichColumn(
 
 const askForBalance: Ask = (rows, layout, choices) => {
   if (choices.balance !== undefined) return undefined;
-  const {columns, keys} = layout;
-  const {balance} = columns;
-  const spare = spareColumns(layout).filter(column =>
-    balance
-      ? isBalance({key: keys[column - 1] ?? '', content: 'numbers'})
-      : ![WORDS.cost, WORDS.price].some(words =>
-          words.test(keys[column - 1] ?? ''),
-        ),
-  );
+  const {columns, keys, headingSizes} = layout;
+  const {balance, packSize} = columns;
+  const spare = spareColumns(layout).filter(column => {
+    const key = keys[column - 1] ?? '';
+    if (WORDS.cost.test(key) || WORDS.price.test(key)) return false;
+    // Whatever follows a count of cases may be the loose units.
+    const isBeside = column === balance + 1 && headingSizes.balance?.container;
+    return !balance || isBeside || isBalance({key, content: 'numbers'});
+  });
+  // With a price per kg, a weight is not needed as a pack's size.
+  const mayBeStock =
+    PACK_QUANTITY.test(keys[packSize - 1] ?? '') ||
+    (headingSizes.cost?.unit && !headingSizes.packSize?.container);
+  if (!balance && packSize && mayBeStock) spare.push(packSize);
   const [rival] = spare;
   if (!rival) return undefined;
   const others: ImportQuestion['answers'] = [];
@@ -92,9 +104,9 @@ const askForBalance: Ask = (rows, layout, choices) => {
       });
     if (!columns.pack && !columns.packSize)
       others.push({
-        label: 'Both, multiplied',
-        detail: `${one} is the size of a pack, and ${other} counts packs`,
-        choices: {packSize: first, balance: second, countIn: 'pack'},
+        label: `${columnName(layout, second)}, with a pack size`,
+        detail: `${one} says how much is in a pack`,
+        choices: {packSize: first, balance: second},
       });
   }
   const candidates = [balance, ...spare].filter(Boolean).sort((a, b) => a - b);
@@ -144,44 +156,42 @@ const askForCost: Ask = (rows, layout, choices) => {
   );
 };
 
-const askForDecimalMark: Ask = (rows, {decimal, columns}) => {
-  if (decimal) return undefined;
-  const numeric = Object.values({...columns, name: 0}).filter(Boolean);
-  const found = rows.flatMap(({row, cells}) => {
-    const text = numeric
-      .map(column => cells[column - 1])
-      .filter(cell => typeof cell === 'string')
-      .join(' | ');
-    const [, number, mark] = THOUSANDS_OR_DECIMAL.exec(text) ?? [];
-    return number && mark ? {row, number, mark} : [];
-  });
-  const [example] = found;
-  if (!example) return undefined;
-  const {row, number, mark} = example;
-  const [whole] = number.split(mark);
-  const [own, other] =
-    mark === '.' ? (['.', ','] as const) : ([',', '.'] as const);
-  const name = mark === '.' ? 'point' : 'comma';
-  return {
-    text: `What does ${number} mean?`,
-    hint: `It is in row ${row}. The file’s other numbers do not show its decimal mark.`,
-    rows: found.map(one => one.row),
-    answers: [
-      {
-        label: number.replace(mark, ''),
-        detail: `The ${name} marks thousands`,
-        choices: {decimal: other},
-      },
-      {
-        label: `Between ${whole} and ${Number(whole) + 1}`,
-        detail: `It is a decimal ${name}`,
-        choices: {decimal: own},
-      },
-    ],
+const NO_PACK_SIZE = /\b(?:level|ideal|needed|usage|week|shelf|aisle|bin|year)/;
+
+/** Packs come in sixes, tens and twenty-fives. */
+const askForPackSize: Ask = (rows, layout, choices) => {
+  const {columns, keys} = layout;
+  if (columns.pack || columns.packSize || !columns.cost) return undefined;
+  // Columns that were passed over for the balance are other counts.
+  if (choices.packSize !== undefined || choices.balance) return undefined;
+  const isRound = (cell: Cell | undefined): boolean =>
+    Number(cell) > 0 && [6, 10, 25].some(step => Number(cell) % step === 0);
+  const spare = spareColumns(layout).filter(
+    column =>
+      ![NO_PACK_SIZE, WORDS.cost, WORDS.price, WORDS.total, WORDS.value].some(
+        words => words.test(keys[column - 1] ?? ''),
+      ) &&
+      rows.filter(({cells}) => isRound(cells[column - 1])).length >=
+        rows.length / 2,
+  );
+  if (spare.length === 0) return undefined;
+  const none = {
+    label: 'No',
+    detail: 'The list has no pack sizes',
+    choices: {packSize: 0},
   };
+  return whichColumn(
+    'Does a column say how much is in a pack?',
+    'packSize',
+    spare,
+    [none],
+    rows,
+    layout,
+  );
 };
 
-export const layoutQuestion: Ask = (...sheet) =>
-  askForBalance(...sheet) ??
-  askForCost(...sheet) ??
-  askForDecimalMark(...sheet);
+export const layoutQuestion: Ask = (rows, layout, choices) =>
+  askForBalance(rows, layout, choices) ??
+  askForCost(rows, layout, choices) ??
+  askForPackSize(rows, layout, choices) ??
+  askForDecimalMark(rows, layout);

@@ -1,5 +1,7 @@
 import type {Measure} from '../numbers/quantity';
+import {isBlank, isNumeric, quoted, textOf} from './cells';
 import {containerNamed, holdsOf, isSameContainer} from './containers';
+import {WORDS} from './headings';
 import {qtyOf} from './packs';
 import type {RowContext} from './rowContext';
 import {packField} from './rowUnit';
@@ -28,6 +30,8 @@ const UNNAMED = 'pack';
 const UNNAMED_INNER = 'piece';
 /** A pack's size without a unit is believed between these, in g or ml. */
 const LIKELY_PACK = {least: 25, most: 60_000};
+/** Up to this, a size is more likely that of one thing in a case than of the case. */
+const LARGEST_PART = 2500;
 
 export const sizeUnknown = (container: string): string =>
   `the row does not say how much one ${containerNamed(container)?.name ?? container} holds. Add its pack size`;
@@ -103,6 +107,24 @@ function asPiece(
   return {name, qty: 1};
 }
 
+/** Beside "3 cases", a size of "1 L" is that of one carton, and the case's own is unknown. */
+function checkCaseSize({name, qty}: Measure, row: RowContext): void {
+  const {fields, layout} = row;
+  const field = packField(row);
+  const heading = layout.headingSizes[field]?.container;
+  const isNamed = [textOf(fields[field]).replace(/\W/g, ' '), heading].some(
+    text => holdsOf(text) === 'many',
+  );
+  const isCount =
+    isNumeric(fields[field]) &&
+    !WORDS.size.test(layout.keys[layout.columns[field] - 1] ?? '');
+  if (holdsOf(name) !== 'many' || isNamed || isCount || isBlank(fields[field]))
+    return;
+  const text = `is ${quoted(fields[field])} a whole ${name}? Write “${name} of” before it, or how many there are, as in “6 × 1 L”`;
+  if (qty <= LARGEST_PART) row.block(field, text);
+  else if (!heading) row.warn(field, text);
+}
+
 export function rowMeasures(
   row: RowContext,
   {stated, packs: written, plain = PIECES}: WrittenUnit,
@@ -129,6 +151,8 @@ export function rowMeasures(
     if (innerName || !isUnnamed(pack) || holdsOf(inner.name) === 'one')
       packs.push(inner);
   }
+
+  if (pack && !inner && !own && plain.unit !== 'pcs') checkCaseSize(pack, row);
 
   const piece = plain.unit === 'pcs' ? PIECES : inner;
   const container = (stated ?? (pack || plain !== PIECES ? {} : counted[0]))

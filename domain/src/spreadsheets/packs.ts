@@ -36,6 +36,7 @@ function readPacks(cell: Cell, wording: Wording): Parsed<Size[]> {
 const under = (heading: Size | undefined, size: Size): Size => ({
   ...size,
   container: size.container ?? heading?.container,
+  inner: size.inner ?? heading?.inner,
   ...(!size.unit &&
     !size.unconvertible && {
       unit: heading?.unit,
@@ -50,43 +51,62 @@ export const qtyOf = ({times, amount, unit}: Size, each = 1): number =>
     .times(unit?.qty ?? each)
     .toNumber() ?? 0;
 
-/** One pack from the Pack and Pack size cells together. */
-function joined(pack: Size, size: Size, row: RowContext): Size | undefined {
-  if (!size.amount) return pack;
+const isBareCount = (size: Size): boolean => !isMeasured(size) && !size.times;
+
+/** "Case of 12" and "1 L bottle" as one pack, if the first can be a number of the second. */
+function nested(outer: Size, inner: Size): Size[] | undefined {
+  const holds = holdsOf(inner.container);
+  if (
+    !isBareCount(outer) ||
+    inner.times ||
+    holds === 'anything' ||
+    holds === 'many'
+  )
+    return undefined;
+  // A case of 1000 and a sleeve of 50 both count cups.
+  if (
+    isBareCount(inner) &&
+    inner.container &&
+    qtyOf(outer) % qtyOf(inner) === 0 &&
+    !outer.inner
+  )
+    return [outer, inner];
+  const {container, amount: times} = outer;
+  return [{...inner, container, times, inner: inner.container}];
+}
+
+/** What the Pack and Pack size cells say together. */
+function joined(pack: Size, size: Size): Size[] | undefined {
+  if (!size.amount || qtyOf(pack) === qtyOf(size)) return [pack];
   const container = pack.container ?? size.container;
-  if (!pack.amount) return {...size, container, unit: size.unit ?? pack.unit};
-  if (qtyOf(pack) === qtyOf(size)) return pack;
-  // "12" or "case of 12", beside "1 L" under Size or Bottle size.
-  const holds = holdsOf(size.container);
-  const isOfWhole = holds === 'anything' || holds === 'many' || size.times;
-  if (!isOfWhole && !isMeasured(pack) && !pack.times)
-    return {
-      ...size,
-      container: pack.container,
-      times: pack.amount,
-      inner: size.container,
-    };
-  if (pack.amount.eq(size.times ?? size.amount))
-    return pack.times ? pack : {...size, container};
-  const {fields} = row;
-  return row.block(
-    'packSize',
-    `${quoted(fields.packSize)} and ${quoted(fields.pack)} do not agree. Keep one of them`,
+  if (!pack.amount) return [{...size, container, unit: size.unit ?? pack.unit}];
+  const isSame = [pack.times, pack.amount].some(one =>
+    one?.eq(size.times ?? size.amount ?? 0),
+  );
+  const same = isMeasured(pack) || pack.times ? pack : size;
+  return (
+    nested(pack, size) ?? (isSame ? [{...same, container}] : nested(size, pack))
   );
 }
 
-/** The packs in a row's Pack and Pack size cells, leaving out any without a size. */
+/** The packs in a row's Pack and Pack size cells. The first may lack a size. */
 export function writtenPacks(row: RowContext): Size[] {
-  const {headingSizes} = row.layout;
+  const {
+    fields,
+    layout: {headingSizes},
+  } = row;
   const packs = (row.read('pack', readPacks) ?? []).map(pack =>
     under(headingSizes.pack, pack),
   );
-  const read = row.read('packSize', readSize);
-  const size = read && under(headingSizes.packSize, read);
-  const [first = {}, ...others] = packs;
-  return [size ? joined(first, size, row) : first, ...others].flatMap(pack =>
-    pack?.amount?.gt(0) ? pack : [],
-  );
+  const size = row.read('packSize', readSize);
+  if (!size) return packs;
+  const together =
+    joined(packs[0] ?? {}, under(headingSizes.packSize, size)) ??
+    row.block(
+      'packSize',
+      `${quoted(fields.packSize)} and ${quoted(fields.pack)} do not agree. Keep one of them`,
+    );
+  return [...(together ?? []), ...packs.slice(1)];
 }
 
 const VESSEL =

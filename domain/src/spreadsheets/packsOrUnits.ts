@@ -1,6 +1,7 @@
 import {sumBy} from '../numbers/fixed';
 import {missesValue, totalOf} from './figures';
-import type {ParsedRow, Reading, RowFigures} from './figures';
+import type {ParsedRow} from './parseRow';
+import type {Reading, RowFigures} from './figures';
 import type {Layout} from './layout';
 import {isOpen} from './meaning';
 import type {ImportChoices, ImportQuestion} from './records';
@@ -31,12 +32,22 @@ const isUnderOnePack = ({balance, measures}: RowFigures): boolean => {
 };
 
 /** Whether the rows that depend on a choice all point to their Unit cell. */
-const POINT_TO_UNITS: Record<Choice, (rows: RowFigures[]) => boolean> = {
-  countIn: rows =>
+function pointsToUnits(
+  choice: Choice,
+  rows: RowFigures[],
+  {keys, columns}: Layout,
+): boolean {
+  const countsUnits =
     rows.every(row => row.isCountedInUnit) &&
-    rows.filter(isUnderOnePack).length < rows.length / 2,
-  costPer: rows => rows.every(row => row.isPricedPerUnit),
-};
+    rows.filter(isUnderOnePack).length < rows.length / 2;
+  if (choice === 'countIn') return countsUnits;
+  // Where packs are counted, a "unit cost" may be a pack's, unless "Units per case" tells the two apart.
+  return (
+    rows.every(row => row.hasUnitCost) &&
+    (countsUnits ||
+      /^units? (?:per|in) /.test(keys[columns.packSize - 1] ?? ''))
+  );
+}
 
 export interface Decision {
   /** While there is a question, this is only the likeliest reading. */
@@ -76,7 +87,7 @@ export function packsOrUnits(
   );
   prefer((_, i) => misses[i] === Math.min(...misses));
   for (const choice of matters) {
-    if (POINT_TO_UNITS[choice](depending(choice)))
+    if (pointsToUnits(choice, depending(choice), layout))
       prefer(reading => reading[choice] === 'unit');
   }
 

@@ -1,3 +1,4 @@
+import {LIMITS} from '../limits';
 import type {Parsed} from '../numbers/parse';
 import {isBlank, quoted, textOf} from './cells';
 import type {Entry, Fields} from './entries';
@@ -9,6 +10,8 @@ import type {Wording} from './sizes';
 /** One row while it is read, and what has been found wrong with it. */
 export interface RowContext extends Wording {
   fields: Fields;
+  /** Its name and notes, which may mention a pack. */
+  asides: string;
   layout: Layout;
   problems: ImportProblem[];
   /** Keeps the row out of the import. */
@@ -28,7 +31,7 @@ export const cannotConvert = (word: Cell): string =>
   `${quoted(word)} cannot be converted. Use pcs, g, kg, lb, ml, cl or L`;
 
 export function rowContext(
-  {row, fields}: Entry,
+  {row, fields, notes}: Entry,
   layout: Layout,
   problems: ImportProblem[] = [],
 ): RowContext {
@@ -48,6 +51,7 @@ export function rowContext(
     name,
     decimal: layout.decimal,
     fields,
+    asides: `${name.slice(0, LIMITS.nameLength)}; ${notes}`,
     layout,
     problems,
     block: report(true),

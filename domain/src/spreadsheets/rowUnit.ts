@@ -1,3 +1,5 @@
+import {packInPassing, pricedInPassing} from './asides';
+import {isBlank} from './cells';
 import {containerNamed, isSameContainer} from './containers';
 import {inPieces, isCapacity, qtyOf, writtenPacks} from './packs';
 import type {ImportField} from './records';
@@ -56,14 +58,23 @@ export function writtenUnit(
   row: RowContext,
   {counted, priced}: Mentions,
 ): WrittenUnit {
-  const stated = readUnitCell(row);
-  const keepsPieces = stated?.unit === PIECES && !stated.amount;
   const inCells = writtenPacks(row);
-  // "4 × 250 g" and "4.50 per sleeve of 50" describe a pack too.
-  const elsewhere = [...counted, ...priced.filter(size => size.container)]
-    .filter(size => size.amount?.gt(0))
-    .slice(0, 1);
-  const packs = (inCells.length > 0 ? inCells : elsewhere)
+  // A Pack cell of only "kg" or "case" stands in for a missing Unit cell.
+  const sizeless = inCells.find(
+    size => !size.amount && (size.container || size.unit || size.unconvertible),
+  );
+  const stated = readUnitCell(row) ?? sizeless;
+  const keepsPieces = stated?.unit === PIECES && !stated.amount;
+  const isSized = (size: Size): boolean => !!size.amount?.gt(0);
+  const sources = [
+    inCells.filter(isSized),
+    // "4 × 250 g" and "4.50 per sleeve of 50" describe a pack too.
+    [...counted, ...priced.filter(size => size.container)]
+      .filter(isSized)
+      .slice(0, 1),
+    stated ? packInPassing(row, stated) : [],
+  ];
+  const packs = (sources.find(found => found.length > 0) ?? [])
     .flatMap(size =>
       keepsPieces || isCapacity(size, row.name) ? (inPieces(size) ?? []) : size,
     )
@@ -73,6 +84,19 @@ export function writtenUnit(
     row.block('unit', cannotConvert(row.fields.unit));
   for (const {unconvertible} of packs)
     if (unconvertible) row.block(packField(row), cannotConvert(unconvertible));
+  const other = sizeless?.container ?? pricedInPassing(row);
+  const isCostBare = !isBlank(row.fields.cost) && priced.length === 0;
+  if (
+    other &&
+    stated?.unit &&
+    packs.length === 0 &&
+    !stated.amount &&
+    isCostBare
+  )
+    row.warn(
+      'cost',
+      `it is read per ${stated.unit === PIECES ? 'piece' : stated.unit.name}, as the size of one ${other} is not given`,
+    );
 
   // "28.00 / kg" says nothing of a pack of 250, or of 4 bags.
   const others = [...counted, ...packs];
@@ -80,5 +104,8 @@ export function writtenUnit(
   const plain =
     stated?.unit ??
     (hints.find(isMeasured) ?? hints.find(size => size.unit))?.unit;
+  const headings = Object.values(row.layout.headingSizes);
+  if (!plain && headings.some(size => size?.isMixed))
+    row.block('unit', 'the heading names several. Choose this row’s');
   return {stated, packs, plain};
 }

@@ -2,7 +2,7 @@ import type Decimal from 'decimal.js';
 import {refuse} from '../numbers/parse';
 import type {DecimalSeparator, Parsed} from '../numbers/parse';
 import {LONGEST_AMOUNT, quoted, readNumber, textOf} from './cells';
-import {containerNamed, isSingular} from './containers';
+import {containerNamed, isSingular, singular} from './containers';
 import type {Cell} from './records';
 import {isUnconvertible, PIECES, unitNamed, wordKey} from './units';
 import type {SheetUnit} from './units';
@@ -21,6 +21,8 @@ export interface Size {
   inner?: string;
   /** A word whose meaning depends on the rest of the row. */
   vague?: 'unit' | 'each' | 'loose';
+  /** A heading such as "Size (g/ml)" leaves the unit to each row. */
+  isMixed?: boolean;
   /** Its word for a measure such as oz. */
   unconvertible?: string;
 }
@@ -37,7 +39,7 @@ const TOKEN = new RegExp(`${NUMBER.source}|[×*=/]|[^\\s\\d().,:×*=/-]+`, 'g');
 
 export const TIMES = /^(?:[x×*=@]|of|a|zu|mit|de|con|da|di|com|van|met|po)$/;
 export const PER = /^(?:\/|per|for|pro|je|par|le|la|au|du|por|el|al|za|w)$/;
-const FILLER = /^(?:an|the|full|whole|large|small|approx|ca|tea)$/;
+const FILLER = /^(?:an|the|full|whole|large|small|approx|ca|tea|['’]?s|er)$/;
 
 export function vagueWord(word: string): Size['vague'] {
   if (/^(?:each|ea|items?|cad|cadauno)$/.test(word)) return 'each';
@@ -67,7 +69,7 @@ function sizeFrom(lead: Part, parts: Part[]): Size {
     undefined,
   );
   const size: Size = {
-    container: lead.words.join(' ') || undefined,
+    container: singular(lead.words.join(' ')) || undefined,
     times: times?.eq(1) ? undefined : times,
     amount: content?.value,
     unit: content?.unit ?? lead.unit,

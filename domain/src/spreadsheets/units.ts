@@ -17,7 +17,7 @@ export const PIECES: SheetUnit = {name: 'pcs', unit: 'pcs', qty: 1};
 const SPELLINGS: [SheetUnit, string][] = [
   [
     PIECES,
-    'pc pce piece unit each ea item count ct x 個 slice portion loaf loaves sheet stick tablet capsule pod ' +
+    'pc pce piece unit each eaches ea item count ct x 個 slice portion loaf loaves sheet stick tablet capsule pod ' +
       'st stk stck stuck stueck einheit einheiten unite u ud un und unid unidad unidades pieza pza ' +
       'pz pezzo pezzi unita unidade peca stuk szt sztuka sztuki sztuk',
   ],
@@ -63,6 +63,6 @@ export function unitNamed(text: string): SheetUnit | undefined {
 
 /** A measure whose size differs between countries, or between weight and volume. */
 export const isUnconvertible = (word: string): boolean =>
-  /^(?:#|fl|(?:fl)?oz|ounce|gal|gallon|qt|quart|pt|pint|tbsp|tsp|onza|galon|galone|libra)s?$/.test(
+  /^(?:#|(?:fl)?oz|ounce|gal|gallon|qt|quart|pt|pint|tbsp|tsp|onza|galon|galone|libra)s?$/.test(
     word,
   );

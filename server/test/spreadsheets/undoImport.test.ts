@@ -99,7 +99,7 @@ test.each([
   await touch(shop, milk);
   expect(await undo()).toMatchObject({
     status: 409,
-    body: {message: `Milk ${use}.`, current: {unusedCount: 2}},
+    body: {message: `“Milk” ${use}.`, current: {unusedCount: 2}},
   });
   expect(await stockOf(shop)).toHaveLength(3);
   expect((await undo({keepUsed: true})).body).toEqual({removed: 2, kept: 1});

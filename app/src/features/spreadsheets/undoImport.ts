@@ -18,7 +18,7 @@ export async function undoImport(id: string, keepUsed = false): Promise<void> {
     const agreed = await confirm({
       title: 'Some of these items have to stay',
       message,
-      confirmLabel: `Remove the other ${plural(unusedCount, 'item')}`,
+      confirmLabel: `Remove ${plural(unusedCount, 'unused item')}`,
       cancelLabel: 'Keep them all',
       destructive: true,
     });

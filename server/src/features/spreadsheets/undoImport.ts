@@ -130,7 +130,7 @@ async function removeItems(scope: ShopScope, ids: string[]): Promise<void> {
 function describeUses(used: AddedItem[]): string {
   const named = used
     .slice(0, MOST_NAMED)
-    .map(({name, use}) => `${name} ${use}.`);
+    .map(({name, use}) => `“${name}” ${use}.`);
   if (used.length > MOST_NAMED)
     named.push(`In all, ${used.length} of its items are in use.`);
   return named.join(' ');
