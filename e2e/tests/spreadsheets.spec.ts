@@ -139,6 +139,7 @@ test('a list in packs asks once, and its import can be undone', async ({
     await expect(figure(page, /^Stock value: €79.20/)).toBeVisible();
     await checkScreen(page, 'import-answered');
     await button(page, 'Import 2 items').click();
+    await button(page, 'Import the rest').click();
     await expect(button(page, /^Milk/)).toBeVisible();
   }
   await open('Stock');
