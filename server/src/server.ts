@@ -2,14 +2,16 @@ import {EventEmitter} from 'node:events';
 import {HOUR} from '@coffee/domain';
 import type {FastifyInstance} from 'fastify';
 import {openDatabase} from './db/open';
+import {startMailer} from './features/alerts/mailer';
 import {startWebhook} from './features/alerts/webhook';
-import {smtpSender} from './features/auth/mail';
+import {linksBy} from './features/auth/magicLinks';
 import {loadSecret} from './features/auth/tokens';
 import {clearExpired} from './housekeeping';
 import {buildApp} from './http/app';
 import type {AppOptions} from './http/app';
 import {announceEvents} from './http/live';
 import {attachSocket} from './http/socket';
+import {smtpSender} from './mail';
 import type {SendMagicLink, Services} from './services';
 import type {Settings} from './settings';
 
@@ -33,13 +35,15 @@ export async function openServices(
   const database = await openDatabase(settings);
   const address =
     settings.PUBLIC_URL ?? `http://${settings.HOST}:${settings.PORT}`;
+  const sendMail = smtpSender(settings);
   return {
     database,
     settings,
     clock,
     events: new EventEmitter(),
     secret: await loadSecret(database.db),
-    sendMagicLink: sendMagicLink ?? smtpSender(settings),
+    sendMail,
+    sendMagicLink: sendMagicLink ?? (sendMail && linksBy(sendMail)),
     publicUrl: () => address.replace(/\/+$/, ''),
   };
 }
@@ -55,11 +59,13 @@ export async function startServer(
   const tidy = (): Promise<void> =>
     clearExpired(services).catch(error => app.log.error(error));
   const timer = setInterval(tidy, HOUR).unref();
-  const webhook = await startWebhook(services, message =>
-    app.log.warn(message),
-  );
+  const warn = (message: string): void => app.log.warn(message);
+  const couriers = [
+    await startWebhook(services, warn),
+    startMailer(services, warn),
+  ];
   app.addHook('preClose', async () => {
-    await webhook?.stop();
+    await Promise.all(couriers.map(courier => courier?.stop()));
     clearInterval(timer);
     io.engine.close();
   });

@@ -1,6 +1,7 @@
 import type {EventEmitter} from 'node:events';
 import type {Alert, ShopChange} from '@coffee/domain';
 import type {Database} from './db/database';
+import type {SendMail} from './mail';
 import type {Settings} from './settings';
 
 /** Raised after the transaction behind them has committed. */
@@ -21,6 +22,8 @@ export interface Services {
   events: EventEmitter<Events>;
   /** Signs tokens. It is made on first run and kept in the database. */
   secret: string;
+  /** Null without `SMTP_URL`. */
+  sendMail: SendMail | null;
   /** Null where magic links are unavailable. */
   sendMagicLink: SendMagicLink | null;
   /** Where owners reach the server, with no trailing slash. */

@@ -10,15 +10,8 @@ import {
   serviceKeySchema,
   tokensSchema,
 } from '../records/accounts';
-import {alertSchema} from '../records/alerts';
-import {
-  done,
-  instant,
-  pageOf,
-  pageQuery,
-  queryInt,
-  uuid,
-} from '../records/fields';
+import {done, instant, pageOf, pageQuery, uuid} from '../records/fields';
+import {alertRoutes} from './alerts';
 import {defineRoutes, SHOP} from './define';
 
 const refreshBody = z.object({refreshToken: secretToken});
@@ -153,19 +146,5 @@ export const accountRoutes = defineRoutes({
     topics: ['keys'],
     response: serviceKeySchema,
   },
-  listAlerts: {
-    method: 'GET',
-    path: `${SHOP}/alerts`,
-    summary: 'Alerts, newest first',
-    topics: ['alerts'],
-    query: pageQuery.extend({after: queryInt.min(0).optional()}),
-    response: pageOf(alertSchema),
-  },
-  getAlert: {
-    method: 'GET',
-    path: `${SHOP}/alerts/:id`,
-    summary: 'One alert',
-    topics: ['alerts'],
-    response: alertSchema,
-  },
+  ...alertRoutes,
 });

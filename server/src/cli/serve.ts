@@ -16,7 +16,9 @@ export async function serve(
     app.log.info('Stopped');
   });
   if (!services.sendMagicLink) {
-    app.log.warn('Magic links are unavailable, as SMTP_URL is not set');
+    app.log.warn(
+      'Magic links are unavailable and alerts are not mailed, as SMTP_URL is not set',
+    );
   }
   const {db} = services.database;
   if (

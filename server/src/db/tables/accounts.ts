@@ -7,6 +7,11 @@ export interface OwnerRow {
   name: string;
   passwordHash: string;
   createdAt: number;
+  alertsByMail: number;
+  /** No alert is mailed before this: a mail is under way, has just gone, or failed. */
+  mailAfter: number;
+  /** Attempts in a row that failed. */
+  mailFailures: number;
 }
 
 /** All that stays of a deleted account: a hash of its random id, by which its devices are told. */
@@ -106,6 +111,8 @@ export interface TombstoneRow {
 
 export interface AlertRow {
   shop: number;
+  /** The shop's owner, so that one index range is the inbox of all their shops. */
+  ownerId: string;
   /** Names the occasion, so that it is raised once. */
   id: string;
   seq: number;
@@ -113,7 +120,11 @@ export interface AlertRow {
   title: string;
   body: string;
   refId: string | null;
+  count: number;
   createdAt: number;
+  unread: number;
+  /** Whether it waits for the owner's next mail. */
+  unmailed: number;
   /** When the webhook is next due; null once it has taken the alert, or after a day. */
   postAt: number | null;
   attempts: number;

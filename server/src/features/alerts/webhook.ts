@@ -1,18 +1,15 @@
 import {createHmac, randomBytes} from 'node:crypto';
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {DAY, HOUR, MINUTE} from '@coffee/domain';
 import type {AlertRow} from '../../db/tables';
 import type {Services} from '../../services';
 import {toAlert} from '../../books/alerts';
+import {GIVE_UP_AFTER, startCourier, waitAfter} from './courier';
+import type {Courier, Warn} from './courier';
 
+/** Shorter than any wait, so the wait is also the claim: no other process takes the alert meanwhile. */
 const TIMEOUT = 10_000;
-const FIRST_WAIT = MINUTE / 2;
 const AT_ONCE = 20;
-
-/** Longer than the timeout, so the wait is also the claim: no other process takes the alert meanwhile. */
-const waitAfter = (attempts: number): number =>
-  Math.min(FIRST_WAIT * 2 ** (attempts - 1), HOUR);
 
 /** The operator's secret, or one that is made once and left in the data folder for them to read. */
 async function signingSecret({
@@ -38,34 +35,28 @@ async function payloadOf(
   {database: {db}}: Services,
   alert: AlertRow,
 ): Promise<{id: string; body: string}> {
-  const {ownerId, ...shop} = await db
+  const shop = await db
     .selectFrom('shops')
-    .select(['id', 'name', 'ownerId'])
+    .select(['id', 'name'])
     .where('key', '=', alert.shop)
     .executeTakeFirstOrThrow();
   const tokens = await db
     .selectFrom('pushTokens')
     .select(['token', 'platform'])
-    .where('ownerId', '=', ownerId)
+    .where('ownerId', '=', alert.ownerId)
     .execute();
   const id = `${shop.id}:${alert.seq}`;
   return {
     id,
-    body: JSON.stringify({id, shop, alert: toAlert(shop.id, alert), tokens}),
+    body: JSON.stringify({id, shop, alert: toAlert(shop, alert), tokens}),
   };
-}
-
-export interface Webhook {
-  /** Posts the alerts that are due, after any round under way. */
-  flush: () => Promise<void>;
-  stop: () => Promise<void>;
 }
 
 /** Posts each alert to `PUSH_WEBHOOK_URL`, signed, until it is taken or a day old. */
 export async function startWebhook(
   services: Services,
-  warn: (message: string) => void,
-): Promise<Webhook | null> {
+  warn: Warn,
+): Promise<Courier | null> {
   const {settings, clock, events} = services;
   const {db} = services.database;
   if (!settings.PUSH_WEBHOOK_URL) return null;
@@ -74,9 +65,8 @@ export async function startWebhook(
     url.username && decodeURIComponent(`${url.username}:${url.password}`);
   url.username = url.password = '';
   const secret = await signingSecret(services);
-  const stopping = new AbortController();
 
-  async function post(alert: AlertRow): Promise<void> {
+  async function post(alert: AlertRow, stopping: AbortSignal): Promise<void> {
     const {id, body} = await payloadOf(services, alert);
     const timestamp = String(Math.floor(clock() / 1000));
     const signature = createHmac('sha256', secret)
@@ -86,7 +76,7 @@ export async function startWebhook(
       method: 'POST',
       body,
       redirect: 'manual',
-      signal: AbortSignal.any([stopping.signal, AbortSignal.timeout(TIMEOUT)]),
+      signal: AbortSignal.any([stopping, AbortSignal.timeout(TIMEOUT)]),
       headers: {
         'content-type': 'application/json',
         'x-webhook-id': id,
@@ -101,7 +91,10 @@ export async function startWebhook(
     if (!response.ok) throw new Error(`it answered ${response.status}`);
   }
 
-  async function attempt(alert: AlertRow): Promise<void> {
+  async function attempt(
+    alert: AlertRow,
+    stopping: AbortSignal,
+  ): Promise<void> {
     const update = db
       .updateTable('alerts')
       .where('shop', '=', alert.shop)
@@ -114,7 +107,7 @@ export async function startWebhook(
       .executeTakeFirst();
     if (!claimed) return;
     try {
-      await post(alert);
+      await post(alert, stopping);
       await update.set({postAt: null}).execute();
     } catch (error) {
       warn(
@@ -123,8 +116,8 @@ export async function startWebhook(
     }
   }
 
-  async function postDue(): Promise<void> {
-    while (!stopping.signal.aborted) {
+  async function postDue(stopping: AbortSignal): Promise<void> {
+    while (!stopping.aborted) {
       const now = clock();
       const due = await db
         .selectFrom('alerts')
@@ -134,37 +127,18 @@ export async function startWebhook(
         .limit(AT_ONCE)
         .execute();
       if (due.length === 0) return;
-      if (due.some(alert => alert.createdAt < now - DAY)) {
+      if (due.some(alert => alert.createdAt < now - GIVE_UP_AFTER)) {
         await db
           .updateTable('alerts')
           .set({postAt: null})
           .where('postAt', '<=', now)
-          .where('createdAt', '<', now - DAY)
+          .where('createdAt', '<', now - GIVE_UP_AFTER)
           .execute();
       } else {
-        await Promise.all(due.map(attempt));
+        await Promise.all(due.map(alert => attempt(alert, stopping)));
       }
     }
   }
 
-  let round = Promise.resolve();
-  const flush = (): Promise<void> =>
-    (round = round
-      .then(postDue)
-      .catch((error: Error) =>
-        warn(`Alerts were not posted: ${error.message}`),
-      ));
-  const wake = (): void => void flush();
-  const timer = setInterval(wake, 5000).unref();
-  events.on('alert', wake);
-  wake();
-  return {
-    flush,
-    stop: () => {
-      clearInterval(timer);
-      events.off('alert', wake);
-      stopping.abort();
-      return round;
-    },
-  };
+  return startCourier(services, warn, postDue);
 }

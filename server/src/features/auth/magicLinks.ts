@@ -2,13 +2,27 @@ import {HOUR, MINUTE} from '@coffee/domain';
 import type {Tokens} from '@coffee/domain';
 import {rowCount} from '../../db/expressions';
 import {Refusal} from '../../errors';
+import type {SendMail} from '../../mail';
 import type {SendMagicLink, Services} from '../../services';
 import {startSession} from './sessions';
 import {digest, randomToken} from './tokens';
 
-export const LINK_MINUTES = 15;
+const LINK_MINUTES = 15;
 /** So that nobody can fill an owner's inbox. */
 const MOST_LIVE_LINKS = 5;
+
+export const linksBy =
+  (sendMail: SendMail): SendMagicLink =>
+  (to, link) =>
+    sendMail({
+      to,
+      subject: 'Your sign-in link',
+      text: [
+        'Open this link to sign in to Coffee Shop Owner, in the app or in your browser:',
+        link,
+        `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this message.`,
+      ].join('\n\n'),
+    });
 
 /** The token is in the fragment, which no server sees: opening the link spends nothing. */
 export async function mailMagicLink(

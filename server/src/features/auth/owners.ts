@@ -71,6 +71,9 @@ export async function addOwner(
       name: email.slice(0, email.indexOf('@')),
       passwordHash: await hashPassword(password),
       createdAt: clock(),
+      alertsByMail: 1,
+      mailAfter: 0,
+      mailFailures: 0,
     })
     .onConflict(conflict => conflict.column('email').doNothing())
     .returningAll()
