@@ -1,4 +1,4 @@
-import {at, order, rating, withTeam} from '../../server/test/teamShop';
+import {at, line, order, rating, withTeam} from '../../server/test/teamShop';
 import {
   button,
   checkScreen,
@@ -42,8 +42,6 @@ test('feedback shows as typed, and is reviewed one after another, with a note an
   await open();
   await button(page, /^Negative feedback: 3/).click();
   await expect(cards(page)).toHaveCount(3);
-  await expect(figure(page, '1 star: 3')).toBeVisible();
-  await checkScreen(page, 'feedback-list');
   await cards(page).first().click();
   await expect(figure(page, 'Time to completion: 12 min')).toBeVisible();
   await expect(figure(page, '1 × Latte: €3.50')).toBeVisible();
@@ -69,6 +67,11 @@ test('feedback shows as typed, and is reviewed one after another, with a note an
   await page.getByRole('checkbox', {name: 'Not reviewed'}).click();
   await pick(page, 'Rating', 'All ratings');
   await expect(cards(page)).toHaveCount(4);
+  await expect(figure(page, '1 star: 3')).toBeVisible();
+  await expect(
+    figure(page, 'Average: 2.0 from 4 ratings, All time'),
+  ).toBeVisible();
+  await checkScreen(page, 'feedback-list');
   await pick(page, 'Barista', 'Theo');
   await expect(cards(page)).toHaveCount(1);
   await pick(page, 'Period', 'Today');
@@ -80,6 +83,77 @@ test('feedback shows as typed, and is reviewed one after another, with a note an
   await expect(
     button(page, /^Mia: 1.0 from 3 ratings, Too few to compare/),
   ).toBeVisible();
+});
+
+test('a backlog is searched, sorted into reasons and reviewed many at once', async ({
+  page,
+  open,
+  shop,
+}) => {
+  const team = await withTeam(shop);
+  const box = name => page.getByRole('checkbox', {name});
+  await team.send('shifts', {
+    id: 's',
+    staffId: team.theo,
+    openedAt: at('07:00', '2026-07-13'),
+    closedAt: at('15:00', '2026-07-13'),
+    cashOpen: 0,
+    cashClose: 0,
+  });
+  const lines = [
+    {...line('Latte'), options: [{optionId: 'oat', name: 'Oat milk'}]},
+  ];
+  await team.send('orders', order('a', at('09:00', '2026-07-13'), {lines}));
+  await team.rate(team.mia, Array(203).fill(2), at('08:00', '2026-07-10'));
+  const cold = rating('a', 1, at('08:15'), {
+    comment: 'No wait at all, but my latte was stone cold',
+  });
+  await team.send('feedback', cold);
+  await open();
+  await button(page, /^Negative feedback: 204/).click();
+  await expect(text(page, '204 ratings')).toBeVisible();
+  await pick(page, 'Reason', 'Wait');
+  await expect(
+    text(page, '204 negative ratings wait outside it.'),
+  ).toBeVisible();
+  await button(page, 'Show all to review').click();
+
+  await button(page, 'Select').click();
+  await box(/of 5 stars/)
+    .nth(1)
+    .click();
+  await expect(button(page, 'Mark 1 reviewed')).toBeVisible();
+  await box('Select all 204').click();
+  await box(/stone cold/).click();
+  await checkScreen(page, 'feedback-select');
+  await team.rate(team.mia, [3], at('08:00', '2026-07-09'));
+  await expect(box('Select all 205')).toBeVisible();
+  await button(page, 'Mark 203 reviewed').dblclick();
+  await expect(text(page, '203 ratings marked reviewed')).toBeVisible();
+  await expect(cards(page)).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(text(page, '205 ratings')).toBeVisible();
+
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('STON');
+  await expect(cards(page)).toHaveCount(1);
+  await expect(cards(page)).toContainText(
+    /Temperature \(suggested\).*Oat milk/,
+  );
+  await checkScreen(page, 'feedback-search');
+  await cards(page).click();
+  await expect(box('Temperature')).toBeChecked();
+  await box('Taste').click();
+  await box('Temperature').click();
+  await expect
+    .poll(() => team.feedback(cold.id))
+    .toMatchObject({reasons: ['taste'], reasonsFrom: 'owner'});
+
+  await button(page, /^Shift from Yesterday/).click();
+  await expect(cards(page)).toContainText('Today, 08:15');
+  await back(page);
+  await team.send('feedback', {...cold, withdrawn: true, revision: 2});
+  await expect(text(page, 'The customer withdrew this rating.')).toBeVisible();
 });
 
 test('an alert opens its feedback', async ({page, open, shop}) => {

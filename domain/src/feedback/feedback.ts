@@ -40,10 +40,10 @@ export function minuteOf(at: number, zone: string): number {
 export const isWeekend = (at: number, zone: string): boolean =>
   new Date(localDate(at, zone)).getUTCDay() % 6 === 0;
 
-/** The reasons that a rating is counted and found under. */
+/** The reasons that a rating is counted and found under. One cached by an earlier release lacks the field. */
 export function filedUnder({
   rating,
-  reasons,
+  reasons = [],
 }: Pick<Feedback, 'rating' | 'reasons'>): ReasonOrNone[] {
   if (!isNegative(rating)) return [];
   return reasons.length > 0 ? reasons : ['none'];

@@ -27,16 +27,19 @@ function hasWords(item: Feedback, search: string): boolean {
   );
 }
 
+const allows = <T>(wanted: T | undefined, value: T): boolean =>
+  wanted === undefined || wanted === value;
+
+export const matchesStars = (query: FeedbackQuery, stars: number): boolean =>
+  allows(query.rating, stars) && allows(query.negative, isNegative(stars));
+
 /** Whether the feedback list, asked with this query, holds a piece of feedback. */
 export function matchesFeedback(item: Feedback, query: FeedbackQuery): boolean {
-  const allows = <T>(wanted: T | undefined, value: T): boolean =>
-    wanted === undefined || wanted === value;
   const {from = item.date, to = item.date, productId, reason, search} = query;
   return (
     from <= item.date &&
     item.date <= to &&
-    allows(query.rating, item.rating) &&
-    allows(query.negative, isNegative(item.rating)) &&
+    matchesStars(query, item.rating) &&
     allows(query.reviewed, item.reviewed) &&
     allows(query.commented, item.comment !== null) &&
     allows<string | null>(query.staffId, item.staffId) &&
@@ -50,15 +53,10 @@ export function matchesFeedback(item: Feedback, query: FeedbackQuery): boolean {
 
 /** Whether a review of several ratings marks this one. */
 export const reviewMarks = (
-  {
-    feedbackIds,
-    filter = {},
-    exceptIds,
-    arrivedBy = Infinity,
-  }: Omit<ReviewInput, 'id'>,
+  {feedbackIds, filter = {}, exceptIds, arrivedBy}: Omit<ReviewInput, 'id'>,
   item: Feedback,
 ): boolean =>
   !item.reviewed &&
-  item.arrival <= arrivedBy &&
+  (arrivedBy === undefined || item.arrival <= arrivedBy) &&
   !exceptIds?.includes(item.id) &&
   (feedbackIds?.includes(item.id) ?? matchesFeedback(item, filter));

@@ -3,8 +3,8 @@ import {
   countOf,
   daysIn,
   HIGHEST_NEGATIVE,
-  isNegative,
   lastDays,
+  matchesStars,
   ratingsOf,
   REASONS,
 } from '@coffee/domain';
@@ -45,13 +45,9 @@ async function spreadFromTotals(
     .selectFrom(stretches.as('totals'))
     .select(STAR_COLUMNS.map(column => total(column).as(column)))
     .executeTakeFirstOrThrow();
-  return STAR_COLUMNS.map((column, i) => {
-    const stars = i + 1;
-    const {rating = stars, negative = isNegative(stars)} = query;
-    return rating === stars && negative === isNegative(stars)
-      ? sums[column]
-      : 0;
-  });
+  return STAR_COLUMNS.map((column, i) =>
+    matchesStars(query, i + 1) ? sums[column] : 0,
+  );
 }
 
 async function spreadFromRows(

@@ -1,4 +1,4 @@
-import type {Feedback} from '@coffee/domain';
+import {isNegative, type Feedback, type Period} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
   Card,
@@ -17,13 +17,17 @@ import {useAppNavigation} from '../../../utils/navigation';
 import {OrderLines, orderStatuses} from '../../finance';
 import {durationText, scoreText, statusesOf} from '../wording/scores';
 import {Chips} from './Chips';
+import {FeedbackReasons} from './FeedbackReasons';
 import {Stars} from './Stars';
 
 /** What the customer said, who served them, and what they ordered. */
 export function FeedbackFacts({
   feedback,
+  period,
 }: {
   feedback: Marked<Feedback>;
+  /** The period that the owner came from, for the barista's page. */
+  period: Period | undefined;
 }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -59,13 +63,16 @@ export function FeedbackFacts({
           </Text>
         </Row>
       </Card>
+      {isNegative(rating) && <FeedbackReasons feedback={feedback} />}
       <RowGroup>
         {staffId && staffName ? (
           <ListRow
             icon="person"
             title={staffName}
             subtitle="Barista"
-            onPress={() => navigation.navigate('BaristaDetail', {id: staffId})}
+            onPress={() =>
+              navigation.navigate('BaristaDetail', {id: staffId, period})
+            }
           />
         ) : (
           <ListRow
@@ -79,7 +86,7 @@ export function FeedbackFacts({
           <ListRow
             icon="schedule"
             title={`Shift from ${format.dayTime(shift.openedAt)}`}
-            subtitle={scoreText(shift)}
+            subtitle={`${scoreText(shift)} in this shift`}
             onPress={() => navigation.navigate('ShiftDetail', {id: shift.id})}
           />
         )}

@@ -1,4 +1,9 @@
-import {FEWEST_TO_COMPARE, isNegative, type Ratings} from '@coffee/domain';
+import {
+  FEWEST_TO_COMPARE,
+  isNegative,
+  type Period,
+  type Ratings,
+} from '@coffee/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
@@ -12,29 +17,37 @@ import {
 } from '../../../components';
 import {plural} from '../../../utils/plural';
 import {oneDecimal, percent, scoreText} from '../wording/scores';
+import {periodName} from './PeriodMenu';
 import {STARS} from './Stars';
 
-/** An average with its count, beside how many ratings gave each number of stars. */
+/** An average with its count and period, beside how many ratings gave each number of stars. */
 export function SpreadCard({
   ratings,
+  period,
   children,
 }: {
   ratings: Ratings;
+  /** Left out for all time. */
+  period?: Period;
   children?: ReactNode;
 }): ReactElement {
   const format = useFormat();
   const {fontScale} = useWindowDimensions();
   const {averageRating, ratingCount, negativeShare, spread} = ratings;
+  const when = period ? periodName(period, format) : 'All time';
   const counts = spread.map(count => format.number(count));
   const countWidth =
     Math.max(...counts.map(count => count.length)) * 7.5 * fontScale;
   return (
     <Card>
+      <Text variant="label" tone="muted">
+        {when}
+      </Text>
       <Row wrap gap="lg">
         <View
           accessible
           role="group"
-          aria-label={`Average: ${scoreText(ratings)}`}
+          aria-label={`Average: ${scoreText(ratings)}, ${when}`}
           style={styles.summary}>
           <Row gap="xs">
             <Text variant="figure">{oneDecimal(averageRating)}</Text>

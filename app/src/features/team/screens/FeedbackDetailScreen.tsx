@@ -1,8 +1,21 @@
-import {field, type Feedback} from '@coffee/domain';
+import {
+  field,
+  type Feedback,
+  type FeedbackQuery,
+  type Period,
+} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {FormPage, LoadState, Page, TextField} from '../../../components';
+import {
+  EmptyState,
+  FormPage,
+  LoadState,
+  Page,
+  TextField,
+} from '../../../components';
 import {TO_REVIEW} from '../../../config';
+import {failedWith} from '../../../services/api/ApiError';
 import {usePaged, useRead, useSave, type Marked} from '../../../store';
+import {messageOf} from '../../../utils/errors';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {dismissToast, toast} from '../../../utils/toast';
 import {FeedbackFacts} from '../components/FeedbackFacts';
@@ -19,9 +32,11 @@ function nextAfter(
 function Review({
   feedback,
   next,
+  period,
 }: {
   feedback: Marked<Feedback>;
   next: Feedback | undefined;
+  period: Period | undefined;
 }): ReactElement {
   const navigation = useAppNavigation();
   const save = useSave();
@@ -69,7 +84,7 @@ function Review({
       dirty={dirty}
       saveDisabled={!note.success}
       {...main}>
-      <FeedbackFacts feedback={feedback} />
+      <FeedbackFacts feedback={feedback} period={period} />
       <TextField
         multiline
         label="Private note"
@@ -93,10 +108,28 @@ export function FeedbackDetailScreen(): ReactElement {
   const feedback =
     query.data ??
     (query.isPending ? list.find(one => one.id === id) : undefined);
-  if (feedback)
+  const {from, to}: FeedbackQuery = among;
+  if (failedWith(query.error, 'not_found')) {
     return (
-      <Review key={id} feedback={feedback} next={nextAfter(feedback, list)} />
+      <Page title="Feedback">
+        <EmptyState
+          icon="remove-circle-outline"
+          title="No longer here"
+          message={messageOf(query.error)}
+        />
+      </Page>
     );
+  }
+  if (feedback) {
+    return (
+      <Review
+        key={id}
+        feedback={feedback}
+        next={nextAfter(feedback, list)}
+        period={from && to ? {from, to} : undefined}
+      />
+    );
+  }
   return (
     <Page title="Feedback">
       <LoadState query={query}>{() => null}</LoadState>

@@ -1,0 +1,1 @@
+export {reasonsText} from './wording/reasons';
