@@ -1,5 +1,6 @@
 import type {z} from 'zod';
 import {accountRoutes} from './accounts';
+import {alertRoutes} from './alerts';
 import {countRoutes} from './counts';
 import type {PathParams} from './define';
 import {deliveryRoutes} from './deliveries';
@@ -17,6 +18,7 @@ import {teamRoutes} from './team';
 /** Every route. The server's handlers, the OpenAPI document and the app's client are typed from it. */
 export const ROUTES = {
   ...accountRoutes,
+  ...alertRoutes,
   ...countRoutes,
   ...deliveryRoutes,
   ...feedRoutes,

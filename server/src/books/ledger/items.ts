@@ -4,6 +4,7 @@ import {
   endOf,
   formatQuantity,
   fromMilli,
+  inLedgerOrder,
   isStocking,
   LIMITS,
   localDate,
@@ -93,6 +94,7 @@ export async function alertIfLow(
   scope: WriteScope,
   before: StockItemRow,
   {id, name, unit, balance, minLevel, archived}: StockItemRow,
+  {add}: ItemChange,
 ): Promise<void> {
   const {shop, now} = scope;
   if (
@@ -109,5 +111,6 @@ export async function alertIfLow(
     title: `${name} is low`,
     body: `${show(balance)} left at ${shop.name}; the minimum is ${show(minLevel)}.`,
     refId: id,
+    at: add.toSorted(inLedgerOrder).at(-1)?.at,
   });
 }

@@ -87,7 +87,7 @@ export async function postMoves(
     const item = found(posting.items?.get(id) ?? read.get(id), 'stock item');
     const rewrite = await rewriteItem(scope, item, change);
     const after = await itemAfter(scope, item, change, rewrite.last);
-    await alertIfLow(scope, item, after);
+    await alertIfLow(scope, item, after, change);
     items.push(after);
     written.push(rewrite.written);
     dropped.push(rewrite.dropped);
