@@ -106,7 +106,7 @@ test('a mistyped recipe is mended for past sales, on saving or later', async ({
   await button(question, 'Save').click();
   await button(page, /^Latte/).click();
   expect(await balance(milk)).toBe(27_800);
-  await button(page, 'Apply to past sales').click();
+  await button(page, 'Apply ingredients to past sales').click();
   await button(page, 'Save and redo sales').click();
   await expect.poll(() => balance(milk)).toBe(28_000);
 });

@@ -31,7 +31,10 @@ type Size = Product['sizes'][number];
 const NOTHING: Usage = {add: [], replace: []};
 
 /** Sizes have no ids. One is renamed if a new label takes its place, with the same price or recipe. */
-function renamedSizes(before: Sold, after: Sold): [was: Size, now: Size][] {
+export function renamedSizes(
+  before: Sold,
+  after: Sold,
+): [was: Size, now: Size][] {
   if ('add' in before || 'add' in after) return [];
   const [had, has] = [usagesOf(before), usagesOf(after)];
   return before.sizes.flatMap((was, index): [Size, Size][] => {

@@ -1,9 +1,10 @@
+import {groupBy} from '../lists';
 import type {Match} from '../records/menu';
 import {nameKey} from '../text';
 import {matchKey} from './history';
 import type {MenuHistory, RecipeVersion} from './history';
 import {addIngredient, ingredientsOf, NO_SIZE} from './recipes';
-import type {Ingredients, PortionPart, Usage} from './recipes';
+import type {Ingredients, PortionPart} from './recipes';
 
 /** What the menu needs to know of an order's line. */
 export interface SoldLine {
@@ -38,79 +39,94 @@ export interface MenuGap {
 export interface Portion {
   /** Its recipe, if it has one, and its options. */
   parts: PortionPart[];
+  /** What one portion of the line takes. */
+  ingredients: Ingredients;
   gaps: MenuGap[];
   /** The product, where it should have written off a recipe and had none. */
-  unreciped?: string;
+  unreciped: string | undefined;
 }
 
 /** Works out what sales write off, each by the recipes in force when it was booked. */
 export class Recipes {
-  /** Newest first. */
+  /** Of products and options, by id. */
   private readonly versions = new Map<string, RecipeVersion[]>();
+  /** By product, then size. */
+  private readonly sizes = new Map<string, Map<string, RecipeVersion[]>>();
   private readonly matches: Map<string, Match['to']>;
+  private readonly lastSeq: number;
+  /** Lines under today's menu: a new order's are each asked about several times. */
+  private readonly current = new Map<SoldLine, Portion>();
 
   constructor({versions, matches}: MenuHistory) {
-    for (const version of versions) {
-      const {id} = version;
-      this.versions.set(id, [version, ...(this.versions.get(id) ?? [])]);
+    for (const [id, all] of groupBy(versions, one => one.id)) {
+      const bySize = groupBy(all, ({size}) => size);
+      this.versions.set(id, bySize.get(NO_SIZE) ?? []);
+      this.sizes.set(id, bySize);
     }
     this.matches = new Map(matches.map(one => [matchKey(one), one.to]));
+    this.lastSeq = versions.reduce((last, {seq}) => Math.max(last, seq), 0);
   }
 
-  /** What something sent means. Null where it is matched to nothing, and undefined where it is unknown. */
+  /**
+   * What something sent means: null where it is matched to nothing, and undefined where it is
+   * unknown. A match or a revision may name what joined the menu after the sale, in its first version.
+   */
   private find(
-    {kind, sent, productId}: Omit<Match, 'name' | 'to'>,
+    kind: Match['kind'],
+    sent: string,
     {date, bookedSeq}: Booked,
+    productId?: string,
   ): RecipeVersion | null | undefined {
-    const inForce = (name: string): RecipeVersion | undefined =>
-      this.versions
-        .get(productId ?? name)
-        ?.find(
-          ({size, seq, applyFrom}) =>
-            size === (productId ? name : NO_SIZE) &&
-            (seq <= bookedSeq || (applyFrom !== null && applyFrom <= date)),
-        );
-    const own = inForce(sent);
+    const versions = productId ? this.sizes.get(productId) : this.versions;
+    const isInForce = ({seq, applyFrom}: RecipeVersion): boolean =>
+      seq <= bookedSeq || (applyFrom !== null && applyFrom <= date);
+    const own = versions?.get(sent)?.findLast(isInForce);
     if (own) return own;
     const to = this.matches.get(matchKey({kind, sent, productId}));
-    return typeof to === 'string' ? inForce(to) : to;
+    if (to === null) return null;
+    const meant = versions?.get(to ?? sent);
+    return meant?.findLast(isInForce) ?? meant?.[0];
+  }
+
+  private read(
+    {productId: sent, name, size, options}: SoldLine,
+    booked: Booked,
+  ): Portion {
+    const parts: PortionPart[] = [];
+    const gaps: MenuGap[] = [];
+    let unreciped: string | undefined;
+
+    const product = sent ? this.find('product', sent, booked) : null;
+    if (product) {
+      const productId = product.id;
+      const own = size
+        ? this.find('size', nameKey(size), booked, productId)
+        : null;
+      const {usage} = own?.usage.add.length ? own : product;
+      if (usage.add.length > 0) parts.push({usage, qty: 1});
+      else unreciped = productId;
+      if (size && own === undefined)
+        gaps.push({kind: 'size', sent: size, name, productId});
+      else if (unreciped)
+        gaps.push({kind: 'recipe', sent: productId, name, productId});
+    } else if (sent && product === undefined) {
+      unreciped = sent;
+      gaps.push({kind: 'product', sent, name});
+    }
+
+    for (const chosen of options ?? []) {
+      const option = this.find('option', chosen.optionId, booked);
+      if (option) parts.push({usage: option.usage, qty: chosen.qty ?? 1});
+      else if (option === undefined)
+        gaps.push({kind: 'option', sent: chosen.optionId, name: chosen.name});
+    }
+    return {parts, ingredients: ingredientsOf(parts), gaps, unreciped};
   }
 
   portionOf(line: SoldLine, booked = BOOKED_NOW): Portion {
-    const portion: Portion = {parts: [], gaps: []};
-    const {parts, gaps} = portion;
-    const lookUp = (sent: Omit<Match, 'to'>): RecipeVersion | undefined => {
-      const key = sent.kind === 'size' ? nameKey(sent.sent) : sent.sent;
-      const version = this.find({...sent, sent: key}, booked);
-      if (version === undefined) gaps.push(sent);
-      return version ?? undefined;
-    };
-
-    const {productId: sent, name, size} = line;
-    const product = sent ? lookUp({kind: 'product', sent, name}) : undefined;
-    if (product) {
-      const productId = product.id;
-      const own: Usage | undefined = size
-        ? lookUp({kind: 'size', sent: size, name, productId})?.usage
-        : undefined;
-      const usage = own?.add.length ? own : product.usage;
-      if (usage.add.length > 0) parts.push({usage, qty: 1});
-      else portion.unreciped = productId;
-      if (portion.unreciped && gaps.length === 0)
-        gaps.push({kind: 'recipe', sent: productId, name, productId});
-    } else if (sent && gaps.length > 0) {
-      portion.unreciped = sent;
-    }
-
-    for (const chosen of line.options ?? []) {
-      const {optionId, qty} = chosen;
-      const option = lookUp({
-        kind: 'option',
-        sent: optionId,
-        name: chosen.name,
-      });
-      if (option) parts.push({usage: option.usage, qty: qty ?? 1});
-    }
+    if (booked.bookedSeq < this.lastSeq) return this.read(line, booked);
+    let portion = this.current.get(line);
+    if (!portion) this.current.set(line, (portion = this.read(line, booked)));
     return portion;
   }
 
@@ -123,59 +139,8 @@ export class Recipes {
   usedBy(lines: readonly SoldLine[], booked?: Booked): Ingredients {
     const used: Ingredients = new Map();
     for (const line of lines) {
-      const {parts} = this.portionOf(line, booked);
-      for (const [itemId, qty] of ingredientsOf(parts))
+      for (const [itemId, qty] of this.portionOf(line, booked).ingredients)
         addIngredient(used, itemId, qty * line.qty);
-    }
-    return used;
-  }
-}
-
-export interface BookedSale extends Booked {
-  lines: readonly SoldLine[];
-}
-
-/** A change to the menu's history, and what it does to sales already booked. */
-export class Redo {
-  readonly was: Recipes;
-  readonly now: Recipes;
-
-  constructor(
-    readonly before: MenuHistory,
-    readonly after: MenuHistory,
-  ) {
-    this.was = new Recipes(before);
-    this.now = new Recipes(after);
-  }
-
-  /** The lines of a sale that now come under another version of a recipe or an option. */
-  touchedLines(sale: BookedSale): SoldLine[] {
-    return sale.lines.filter(line => {
-      const was = this.was.portionOf(line, sale);
-      const now = this.now.portionOf(line, sale);
-      return (
-        was.unreciped !== now.unreciped ||
-        was.parts.length !== now.parts.length ||
-        was.parts.some(({usage}, index) => usage !== now.parts[index]?.usage)
-      );
-    });
-  }
-
-  /**
-   * What a sale writes off in place of `standing`. Its other lines keep what they took, which
-   * may be less than their recipes say: an item that was archived then gave nothing.
-   */
-  usedBy(sale: BookedSale, standing: Ingredients): Ingredients {
-    const touched = this.touchedLines(sale);
-    const used = this.now.usedBy(touched, sale);
-    const rest = sale.lines.filter(line => !touched.includes(line));
-    if (rest.length === 0) return used;
-    const shared = this.was.usedBy(touched, sale);
-    const due = this.was.usedBy(rest, sale);
-    for (const [itemId, taken] of standing) {
-      const isShared = shared.has(itemId) || used.has(itemId);
-      const kept = isShared ? Math.min(taken, due.get(itemId) ?? 0) : taken;
-      if (kept > 0) addIngredient(used, itemId, kept);
     }
     return used;
   }

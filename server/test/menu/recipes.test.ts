@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {afterAll, beforeEach, expect, test} from 'vitest';
 import {verifyBooks} from '../../src/verify';
 import {serveForTests} from '../serve';
@@ -190,6 +191,14 @@ test('a renamed size goes on answering to its old name', async () => {
   expect(await milk()).toBe(-1280);
 });
 
+test('renaming a size to what the service sends redoes those sales', async () => {
+  const {latte} = cafe;
+  await cafe.order([line(latte, {size: 'L'})], on(MONDAY));
+  const [regular, large] = latte.sizes;
+  await cafe.editProduct(latte, {sizes: [regular, {...large, label: 'L'}]});
+  expect(await milk()).toBe(-300);
+});
+
 test('an unknown size, option and product are named in warnings, and matching each redoes its sales', async () => {
   const {latte, mocha, oat} = cafe;
   const lines = [
@@ -244,4 +253,30 @@ test('a wrong match is mended, and one to something not on the menu is refused',
   await expect(match({...gift, sent: cafe.latte.id, to: null})).rejects.toThrow(
     'needs no match',
   );
+});
+
+test('a match or a revision may name what joined the menu after the sale', async () => {
+  const {mocha} = cafe;
+  await cafe.order([line(mocha, {options: [{id: 'x', name: 'Black'}]})]);
+  const {order} = await cafe.order([line(mocha)]);
+  const black = await cafe.create('createOption', {
+    group: 'Milk',
+    name: 'Black',
+    price: 0,
+    ...cafe.instead('milk'),
+  });
+  await match({kind: 'option', sent: 'x', to: black.id});
+  expect(await milk()).toBe(-150);
+  const lines = [line(mocha, {options: [black]})];
+  await cafe.send({...order, revision: 2, lines});
+  expect(await milk()).toBe(0);
+});
+
+test('a product that was sold before it reached the server', async () => {
+  const tea = {id: randomUUID(), name: 'Tea'};
+  await cafe.order([line(tea), line(cafe.mocha)], on(TUESDAY));
+  await cafe.addProduct({...tea, recipe: cafe.recipe({milk: 30})});
+  expect(await milk()).toBe(-150);
+  await cafe.editProduct(tea, {applyFrom: MONDAY});
+  expect([await milk(), await unreciped()]).toEqual([-180, []]);
 });

@@ -54,11 +54,14 @@ export async function loadHistory(
 }
 
 /** The ids of the products and options in some lines. */
-export const idsIn = (lines: readonly SoldLine[]): string[] =>
-  lines.flatMap(({productId, options}) => [
-    ...(productId ? [productId] : []),
-    ...(options ?? []).map(option => option.optionId),
-  ]);
+export function idsIn(lines: readonly SoldLine[]): Set<string> {
+  const ids = new Set<string>();
+  for (const {productId, options} of lines) {
+    if (productId) ids.add(productId);
+    for (const {optionId} of options ?? []) ids.add(optionId);
+  }
+  return ids;
+}
 
 export const loadRecipes = async (
   scope: ShopScope,

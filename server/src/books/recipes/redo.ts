@@ -1,4 +1,4 @@
-import {localDate, Redo} from '@coffee/domain';
+import {MOST_REDONE, Redo} from '@coffee/domain';
 import type {MenuHistory, OrderLine} from '@coffee/domain';
 import {sql} from 'kysely';
 import type {SqlBool} from 'kysely';
@@ -19,6 +19,9 @@ export interface HistoryChange {
   from?: string | null;
   apply: (history: MenuHistory) => MenuHistory;
 }
+
+/** Bounds the memory that redoing years of sales takes. */
+const SALES_AT_ONCE = 5000;
 
 /** The sales from a date on whose lines name any of some ids. */
 async function salesNaming(
@@ -41,20 +44,32 @@ async function salesNaming(
         ),
       ),
     )
+    .limit(MOST_REDONE + 1)
     .execute();
+  if (rows.length > MOST_REDONE) {
+    throw invalid(
+      'applyFrom',
+      `There are over ${MOST_REDONE.toLocaleString('en')} sales since then. Choose a later date`,
+    );
+  }
   return rows.map(({id, at, day, bookedSeq, ...row}) => {
     const lines = JSON.parse(row.lines) as OrderLine[];
     return {orderId: id, at, date: day, bookedSeq, lines, before: lines};
   });
 }
 
-/** The booked sales whose write-offs a change redoes. */
+interface Plan {
+  redo: Redo;
+  /** The sales since the change's date that name its product or option. */
+  named: Sale[];
+  /** Those of them whose write-offs are redone. */
+  sales: Sale[];
+}
+
 export async function planRedo(
   scope: ShopScope,
   {id, means, from, apply}: HistoryChange,
-): Promise<{redo: Redo; sales: Sale[]}> {
-  if (from && from > localDate(scope.now, scope.shop.timeZone))
-    throw invalid('applyFrom', 'Choose today or an earlier date');
+): Promise<Plan> {
   const ids = means ? [id, means] : [id];
   let history = await loadHistory(scope, ids);
   const aliases = history.matches.flatMap(one =>
@@ -62,12 +77,13 @@ export async function planRedo(
   );
   const named = from ? await salesNaming(scope, [id, ...aliases], from) : [];
   if (named.length > 0) {
-    const others = named.flatMap(sale => idsIn(sale.lines));
+    const others = idsIn(named.flatMap(sale => sale.lines));
     history = await loadHistory(scope, [...ids, ...others]);
   }
   const redo = new Redo(history, apply(history));
   return {
     redo,
+    named,
     sales: named.filter(sale => redo.touchedLines(sale).length > 0),
   };
 }
@@ -77,14 +93,18 @@ export async function changeHistory(
   scope: WriteScope,
   change: HistoryChange,
 ): Promise<number> {
-  const {redo, sales} = await planRedo(scope, change);
+  const {redo, named, sales} = await planRedo(scope, change);
   await storeHistory(scope, redo.before, redo.after);
+  if (!change.from || sales.length === 0) return 0;
   const unreciped = new UnrecipedTotals(scope);
-  for (const sale of sales) {
-    unreciped.count(redo.was, sale.lines, sale, -1);
-    unreciped.count(redo.now, sale.lines, sale, 1);
+  for (const sale of named) unreciped.count(redo.was, sale.lines, sale, -1);
+  // Counted afresh, since a sale may be older than the product's history.
+  await unreciped.clear(change.id, change.from);
+  for (const sale of named) unreciped.count(redo.now, sale.lines, sale, 1);
+  for (let done = 0; done < sales.length; done += SALES_AT_ONCE) {
+    const some = sales.slice(done, done + SALES_AT_ONCE);
+    await postUse(scope, some, (sale, taken) => redo.usedBy(sale, taken));
   }
-  await postUse(scope, sales, (sale, standing) => redo.usedBy(sale, standing));
   await unreciped.save();
   return sales.length;
 }

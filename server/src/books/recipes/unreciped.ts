@@ -35,6 +35,19 @@ export class UnrecipedTotals {
     }
   }
 
+  /** Starts one product's totals again from a date. */
+  async clear(productId: string, from: string): Promise<void> {
+    const {db, shop} = this.scope;
+    for (const [key, row] of this.rows)
+      if (row.productId === productId) this.rows.delete(key);
+    await db
+      .deleteFrom('unrecipedDays')
+      .where('shop', '=', shop.key)
+      .where('day', '>=', from)
+      .where('productId', '=', productId)
+      .execute();
+  }
+
   async save(): Promise<void> {
     const {db, shop} = this.scope;
     const rows = [...this.rows.values()];

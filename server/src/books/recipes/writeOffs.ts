@@ -3,8 +3,8 @@ import type {Booked, Ingredients, OrderLine, Recipes} from '@coffee/domain';
 import {invalid} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
-import {postMoves} from '../ledger/post';
 import {standingMoves} from '../ledger/entries';
+import {postMoves} from '../ledger/post';
 import {loadRecipes} from './history';
 import {UnrecipedTotals} from './unreciped';
 
@@ -32,39 +32,38 @@ function checkQuantities(used: Ingredients): void {
 export async function postUse(
   scope: WriteScope,
   sales: readonly Sale[],
-  usedBy: (sale: Sale, standing: Ingredients) => Ingredients,
+  usedBy: (sale: Sale, taken?: Ingredients) => Ingredients,
 ): Promise<void> {
   const replacing = sales.flatMap(({orderId, at, before}) =>
     before ? {refId: orderId, at} : [],
   );
+  const standing = await standingMoves(scope, replacing);
   const taken = new Map<string, Ingredients>();
-  for (const move of await standingMoves(scope, replacing)) {
+  for (const move of standing) {
     if (move.type !== 'sale') continue;
-    const standing = taken.get(move.refId) ?? new Map();
-    addIngredient(standing, move.itemId, -move.qty);
-    taken.set(move.refId, standing);
+    const byOrder = taken.get(move.refId) ?? new Map();
+    addIngredient(byOrder, move.itemId, -move.qty);
+    taken.set(move.refId, byOrder);
   }
-  const uses = sales.map(sale => {
-    const standing: Ingredients = taken.get(sale.orderId) ?? new Map();
-    const used = usedBy(sale, standing);
+  const due = [];
+  for (const sale of sales) {
+    const {orderId: refId, at, date} = sale;
+    const used = usedBy(sale, taken.get(refId));
     checkQuantities(used);
-    return {sale, standing, used};
-  });
+    for (const [itemId, qty] of used)
+      due.push({type: 'sale' as const, itemId, refId, at, date, qty: -qty});
+  }
   const items = await findRows(
     scope,
     'stockItems',
-    uses.flatMap(({standing, used}) => [...standing.keys(), ...used.keys()]),
+    [...standing, ...due].map(move => move.itemId),
   );
-  const moves = uses.flatMap(({sale: {orderId, at, date}, standing, used}) =>
-    [...used].flatMap(([itemId, due]) => {
-      const most =
-        items.get(itemId)?.archived === 0 ? due : (standing.get(itemId) ?? 0);
-      const qty = -Math.min(due, most);
-      return qty < 0
-        ? {type: 'sale' as const, itemId, refId: orderId, at, date, qty}
-        : [];
-    }),
-  );
+  for (const move of due) {
+    if (items.get(move.itemId)?.archived === 0) continue;
+    const given = taken.get(move.refId)?.get(move.itemId) ?? 0;
+    move.qty = Math.max(move.qty, -given);
+  }
+  const moves = due.filter(move => move.qty < 0);
   await postMoves(scope, {moves, replacing, items});
 }
 

@@ -8,8 +8,7 @@ import type {PageQuery} from '../../db/paging';
 import {invalid} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
-
-const FIRST_DATE = '2000-01-01';
+import {matchedFrom} from './recipes';
 
 export const listMatches = async (
   {db, shop}: ShopScope,
@@ -39,7 +38,6 @@ async function namesOnMenu(
   return usagesOf(toRecipes(product));
 }
 
-/** A match holds for all sales, past and to come. */
 export async function setMatch(
   scope: WriteScope,
   {kind, productId, sent, name, to}: Match,
@@ -56,7 +54,7 @@ export async function setMatch(
   const saleCount = await changeHistory(scope, {
     id: match.productId ?? sent,
     means: kind === 'size' ? null : to,
-    from: FIRST_DATE,
+    from: matchedFrom(scope),
     apply: history => withMatch(history, match),
   });
   return {...match, saleCount};

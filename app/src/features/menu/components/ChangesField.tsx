@@ -1,7 +1,8 @@
 import type {StockItem} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {Button, PickerField, PickerSheet, Row, Text} from '../../../components';
+import {StyleSheet, View} from 'react-native';
+import {Button, PickerField, PickerSheet, Text} from '../../../components';
 import {useField} from '../../../utils/useField';
 import {NewItemSheet} from '../../stock';
 import type {OptionControl} from '../form/optionValues';
@@ -109,18 +110,18 @@ export function ChangesField({
           each drink and size.
         </Text>
       )}
-      <Row wrap spread gap="xs">
+      <View style={styles.buttons}>
         {CHANGES.map(({label, icon}) => (
           <Button
             key={label}
             variant="plain"
             icon={icon}
-            label={label}
-            accessibilityLabel={`${label} an ingredient`}
+            style={styles.button}
+            label={`${label} an ingredient`}
             onPress={() => setPicking(label)}
           />
         ))}
-      </Row>
+      </View>
       {picking && (
         <PickerSheet
           title={`${picking} which ingredient?`}
@@ -135,3 +136,8 @@ export function ChangesField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {alignItems: 'flex-start'},
+  button: {maxWidth: '100%'},
+});

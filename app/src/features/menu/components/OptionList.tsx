@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {
   ListPage,
   ListRow,
+  Row,
   StatusChip,
   Switch,
   useFormat,
@@ -47,11 +48,19 @@ function OptionRow({
         />
       }
       onPress={() => navigation.navigate('OptionEditor', {id})}>
-      {!available && <StatusChip label="Sold out" icon="block" tone="muted" />}
-      {productIds.length === 0 && (
-        <StatusChip label="On no product" icon="warning-amber" tone="warning" />
-      )}
-      {option.waiting && <WaitingChip />}
+      <Row wrap gap="xs">
+        {!available && (
+          <StatusChip label="Sold out" icon="block" tone="muted" />
+        )}
+        {productIds.length === 0 && (
+          <StatusChip
+            label="On no product"
+            icon="warning-amber"
+            tone="warning"
+          />
+        )}
+        {option.waiting && <WaitingChip />}
+      </Row>
     </ListRow>
   );
 }

@@ -8,6 +8,7 @@ import {
   Segments,
   useFormat,
 } from '../../../components';
+import {ApiError} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {toast} from '../../../utils/toast';
@@ -35,9 +36,10 @@ function SalesTouched({
             ? `This redoes what ${plural(saleCount, 'sale')} took from stock. A balance that you have counted since stays as counted.`
             : 'It touches no sale since that date.',
         ),
-      () =>
+      error =>
         setMessage(
-          'The sales cannot be counted now. All of them since that date will be redone.',
+          (error instanceof ApiError && error.fields?.applyFrom) ||
+            'The sales cannot be counted now. All of them since that date will be redone.',
         ),
     );
   }, [count, from]);
@@ -103,11 +105,11 @@ function PastSalesSheet({
 }
 
 /** `ask` gives the date from which changed ingredients apply, or undefined if the owner backs out. Render `sheet` in the form. */
-export function usePastSales(): {
+export function usePastSales(suggested: Since = {}): {
   ask: (count: Count) => Promise<Since | undefined>;
   sheet: ReactNode;
 } {
-  const [last, setLast] = useState<Since>({});
+  const [last, setLast] = useState(suggested);
   const [open, setOpen] = useState<{
     count: Count;
     resolve: (since?: Since) => void;
@@ -155,7 +157,7 @@ export function RedoButton({
       <Button
         variant="outline"
         icon="history"
-        label="Apply to past sales"
+        label="Apply ingredients to past sales"
         disabled={disabled}
         onPress={() => setOpen(true)}
       />

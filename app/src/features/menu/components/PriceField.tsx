@@ -1,7 +1,13 @@
 import type {Product} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Column, MoneyField, Notice, useFormat} from '../../../components';
+import {
+  Button,
+  Column,
+  MoneyField,
+  Notice,
+  useFormat,
+} from '../../../components';
 import {useField} from '../../../utils/useField';
 import type {ProductControl} from '../form/productValues';
 
@@ -28,6 +34,7 @@ export function PriceField({
   const change = price.ok ? price.value - (start.price ?? price.value) : 0;
   const areLeftBehind =
     change !== 0 &&
+    sizes.length > 0 &&
     sizes.every((size, index) => size.price === start.sizes?.[index]?.price);
   const paid = sizes
     .map(size => `${size.label} ${format.money(size.price)}`)
@@ -39,20 +46,19 @@ export function PriceField({
         hint={sizes.length > 0 ? 'Only for an order with no size' : undefined}
         {...field}
       />
-      {sizes.length > 0 &&
-        (areLeftBehind ? (
-          <Notice
-            tone="warning"
-            message={`Customers still pay by size: ${paid}.`}
-            action={{
-              label: `${change > 0 ? 'Raise' : 'Lower'} each size by ${format.money(Math.abs(change))}`,
-              onPress: () =>
-                onSizePrices(sizes.map(size => size.price + change)),
-            }}
-          />
-        ) : (
-          <Notice tone="muted" message={`Customers pay by size: ${paid}.`} />
-        ))}
+      {sizes.length > 0 && (
+        <Notice
+          tone={areLeftBehind ? 'warning' : 'muted'}
+          message={`Customers ${areLeftBehind ? 'still ' : ''}pay by size: ${paid}.`}
+        />
+      )}
+      {areLeftBehind && (
+        <Button
+          variant="outline"
+          label={`${change > 0 ? 'Raise' : 'Lower'} each size by ${format.money(Math.abs(change))}`}
+          onPress={() => onSizePrices(sizes.map(size => size.price + change))}
+        />
+      )}
     </Column>
   );
 }

@@ -1,4 +1,10 @@
-import {changesUsage, itemsUsedBy, type Product} from '@coffee/domain';
+import {
+  addDays,
+  changesUsage,
+  itemsUsedBy,
+  MATCH_DAYS,
+  type Product,
+} from '@coffee/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -50,7 +56,11 @@ export function ProductForm({
   const navigation = useAppNavigation();
   const format = useFormat();
   const save = useSave();
-  const pastSales = usePastSales();
+  const hasRecipe = !!product && itemsUsedBy(product).length > 0;
+  // A first recipe is usually one that was missing.
+  const pastSales = usePastSales(
+    hasRecipe ? {} : {applyFrom: addDays(format.today, -MATCH_DAYS)},
+  );
   const [newCategory, setNewCategory] = useState<string>();
   const [opened] = useState(() => productValues(start, options, format));
   const {control, handleSubmit, setValue, formState} = useForm({
@@ -165,7 +175,7 @@ export function ProductForm({
           </Card>
         </Column>
       )}
-      {product && itemsUsedBy(product).length > 0 && (
+      {hasRecipe && (
         <RedoButton
           disabled={formState.isDirty}
           count={applyFrom =>

@@ -20,7 +20,7 @@ export function TickList({choices, value, onChange}: Props): ReactElement[] {
     const held = choices.filter(choice => choice.group === group);
     const ids = held.map(({id}) => id);
     const hasAll = ids.every(id => value.includes(id));
-    const toggle = hasAll ? 'None' : 'All';
+    const toggle = hasAll ? 'Clear' : 'Select all';
     return (
       <View key={group}>
         <Row spread>
@@ -30,7 +30,7 @@ export function TickList({choices, value, onChange}: Props): ReactElement[] {
           <Button
             variant="plain"
             label={toggle}
-            accessibilityLabel={`${toggle} of ${group}`}
+            accessibilityLabel={`${toggle}: ${group}`}
             onPress={() => set(ids, !hasAll)}
           />
         </Row>

@@ -1,4 +1,4 @@
-import type {Match} from '@coffee/domain';
+import {MATCH_DAYS, type Match} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {FormPage, PickerField, Text} from '../../../components';
 import {call} from '../../../store';
@@ -54,7 +54,7 @@ export function MatchNameScreen(): ReactElement {
           </Text>
           <PickerField
             label="It means"
-            hint="Its sales, past and future, then take the right things from stock. The money stays as it is."
+            hint={`New sales, and those of the last ${MATCH_DAYS} days, then take the right things from stock. The money stays as it is.`}
             error={tried && to === undefined ? 'Choose one' : undefined}
             options={matchChoices({kind, productId}, menu)}
             create={
