@@ -277,6 +277,28 @@ test('a revision corrects a shift’s count, times and barista, and it must be c
   expect((await shop.call('getDashboard')).openShift.id).toBe('s');
 });
 
+test('a checked shift stays so until a late order changes its cash', async () => {
+  const shop = await open();
+  await shop.send(
+    'shifts',
+    shift('s', shop.mia, '08:00', {closedAt: at('13:00'), cashClose: 10_000}),
+  );
+  await shop.call('updateShift', {
+    params: {id: 's'},
+    body: {version: 1, checked: true},
+  });
+  await shop.send('orders', order('card', at('09:00')));
+  expect((await shop.shift('s')).checked).toBe(true);
+  await shop.send(
+    'orders',
+    order('cash', at('09:00'), {paymentMethod: 'cash'}),
+  );
+  expect(await shop.shift('s')).toMatchObject({
+    checked: false,
+    cashDifference: -350,
+  });
+});
+
 test('a 17-hour shift keeps a mark after it is closed', async () => {
   const shop = await open();
   await shop.send(

@@ -58,7 +58,7 @@ export const shiftSchema = shopRecord.extend({
       closedAt: instant.nullable(),
     }),
   ),
-  /** The owner has looked it over since the service last changed it. */
+  /** The owner has looked it over since its times, barista or cash last changed. */
   checked: z.boolean(),
 });
 export type Shift = z.infer<typeof shiftSchema>;

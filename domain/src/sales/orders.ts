@@ -114,8 +114,6 @@ function withCompletion(
     status: timed.refundedAt === null ? 'completed' : 'refunded',
     completedAt: timed.completedAt ?? timed.placedAt,
     total: input.total,
-    // An earlier state's tax may be that of a larger order.
-    tax: (timed.tax ?? 0) > input.total ? null : timed.tax,
   };
 }
 
@@ -183,6 +181,8 @@ export function mergeOrder(
   }
   let order = withDetails(known, input, reading);
   if (!booked) order = withCompletion(order, input, reading);
+  // The tax may be from an earlier state, when the order was larger.
+  if ((order.tax ?? 0) > order.total) order = {...order, tax: null};
   const wasRefunded = booked?.status === 'refunded';
   order = withListedRefunds(order, input, wasRefunded, reading);
   if (input.status === 'refunded')

@@ -33,5 +33,3 @@ export function compareTotals<T extends object>(
     compare(name, has.get(name), due.get(name), fields, report);
   }
 }
-
-export {inPages} from '../db/paging';

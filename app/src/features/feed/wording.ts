@@ -53,12 +53,12 @@ const WARNINGS: Record<WarningCode, (notice: FeedNotice) => Explanation> = {
     cure: 'Match the shift',
   }),
   unknown_field: ({subject}) => ({
-    title: `“${subject}” was not read`,
+    title: `Not read: ${subject}`,
     effect:
       'The service sends a detail that this app does not know. The rest was booked. If it is about money or ingredients, tell the service.',
   }),
   field_not_applied: ({subject}) => ({
-    title: `“${subject}” was not used`,
+    title: `Not used: ${subject}`,
     effect:
       'This time does not fit the rest of the order. Check the order, and tell the service if it is wrong.',
   }),

@@ -7,7 +7,7 @@ import {jsonOrNull, refundsIn} from './orderRows';
 import {followOrders} from './ratings';
 import type {Change} from './runningTotals';
 import {SalesTotals} from './salesTotals';
-import {shiftsDuring} from './shifts';
+import {shiftsDuring, uncheckShifts} from './shifts';
 
 const ATTRIBUTION = ['servedIn', 'servedBy', 'refundedIn'] as const;
 
@@ -81,5 +81,6 @@ export async function storeOrders(
     ],
   });
   await totals.save();
+  await uncheckShifts(scope, totals.changedTills());
   await followOrders(scope, rows);
 }

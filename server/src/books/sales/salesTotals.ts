@@ -75,6 +75,13 @@ export class SalesTotals extends RunningTotals {
     }
   }
 
+  /** The shifts whose till should now hold another amount. */
+  changedTills(): string[] {
+    return [...this.shifts.values()]
+      .filter(shift => shift.cashTaken !== shift.cashRefunds)
+      .map(shift => shift.id);
+  }
+
   tables(): TotalsTable[] {
     return [
       {

@@ -48,3 +48,18 @@ export async function shiftsDuring(
     .execute();
   return rows.sort(byOpening);
 }
+
+/** Takes the owner's check mark off some shifts, since it was given for other figures. */
+export async function uncheckShifts(
+  {db, shop}: ShopScope,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await db
+    .updateTable('shifts')
+    .set(eb => ({checked: 0, version: eb('version', '+', 1)}))
+    .where('shop', '=', shop.key)
+    .where('id', 'in', ids)
+    .where('checked', '=', 1)
+    .execute();
+}

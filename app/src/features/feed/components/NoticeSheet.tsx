@@ -1,27 +1,15 @@
 import {gapOfNotice, type FeedNotice} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {
-  Button,
-  Column,
-  ListRow,
-  Notice,
-  RowGroup,
-  Sheet,
-  Text,
-} from '../../../components';
+import {Button, Notice, RowGroup, Sheet, Text} from '../../../components';
 import {call} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
-import {countText, explain, RECORD_NAMES} from '../wording';
+import {countText, explain} from '../wording';
 import {MatchBarista} from './MatchBarista';
 import {MatchShift} from './MatchShift';
+import {RecordRow} from './RecordRow';
 
 const RECORDS_SHOWN = 3;
-const SCREENS = {
-  orders: 'OrderDetail',
-  shifts: 'ShiftDetail',
-  feedback: 'FeedbackDetail',
-} as const;
 
 /** One cause of rejections or warnings: what it means, where it happened, and its cure. */
 export function NoticeSheet({
@@ -47,11 +35,6 @@ export function NoticeSheet({
     else navigation.navigate('MatchName', gap);
   }
 
-  function openRecord(recordId: string): void {
-    onClose();
-    navigation.navigate(SCREENS[feed], {id: recordId});
-  }
-
   async function toggleDismissed(): Promise<void> {
     await call('dismissFeedNotice', {noticeId: id, dismissed: !dismissed});
     onClose();
@@ -64,7 +47,7 @@ export function NoticeSheet({
   const shown = showsAll ? recordIds : recordIds.slice(0, RECORDS_SHOWN);
   return (
     <Sheet
-      title={countText(notice)}
+      title={title}
       onClose={onClose}
       footer={
         <>
@@ -80,31 +63,23 @@ export function NoticeSheet({
           />
         </>
       }>
-      <Column gap="xs">
-        <Text bold>{title}</Text>
-        <Text>{effect}</Text>
-      </Column>
+      <Text>{effect}</Text>
       {!cure && (
-        <Column gap="xs">
-          <Text variant="label" bold tone="muted">
-            What the service was told
-          </Text>
-          <Text selectable variant="label" tone="muted">
-            {notice.message}
-            {rejected && recordIds.length > 0
-              ? `\nReferences: ${recordIds.join(', ')}`
-              : ''}
-          </Text>
-        </Column>
+        <Text selectable variant="label" tone="muted">
+          The service was told: {notice.message}
+        </Text>
       )}
-      {!rejected && shown.length > 0 && (
+      <Text variant="label" bold tone="muted">
+        {countText(notice)}
+      </Text>
+      {shown.length > 0 && (
         <RowGroup>
           {shown.map(recordId => (
-            <ListRow
+            <RecordRow
               key={recordId}
-              title={`Open ${RECORD_NAMES[feed]}`}
-              subtitle={recordId}
-              onPress={() => openRecord(recordId)}
+              feed={feed}
+              id={recordId}
+              onLeave={onClose}
             />
           ))}
           {shown.length < recordIds.length && (

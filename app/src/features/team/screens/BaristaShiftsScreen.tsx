@@ -3,6 +3,13 @@ import {useParams} from '../../../utils/navigation';
 import {ShiftList} from '../components/ShiftList';
 
 export function BaristaShiftsScreen(): ReactElement {
-  const {staffId} = useParams<'BaristaShifts'>();
-  return <ShiftList key={staffId} title="Shifts" initialStaffId={staffId} />;
+  const {staffId, period} = useParams<'BaristaShifts'>();
+  return (
+    <ShiftList
+      key={staffId}
+      title="Shifts"
+      initialStaffId={staffId}
+      initialPeriod={period}
+    />
+  );
 }

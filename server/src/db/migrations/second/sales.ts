@@ -40,6 +40,16 @@ const feedTables: Record<string, TableSpec> = {
   },
 };
 
+const UNFINISHED = ['new', 'preparing', 'ready', 'cancelled'];
+const DETAILS = [
+  'status',
+  'total',
+  'lines',
+  'paymentMethod',
+  'shiftId',
+  'staffId',
+];
+
 const upgradeOrders: Migration = async (db, engine) => {
   await addColumns(db, engine, 'orders', {
     tax: 'int?',
@@ -55,6 +65,14 @@ const upgradeOrders: Migration = async (db, engine) => {
     update orders set "refundedIn" = cast(${listOf}("refundedIn") as text)
     where "refundedAt" is not null
   `.execute(db);
+  for (const [step, status] of UNFINISHED.entries()) {
+    const origins = JSON.stringify(
+      Object.fromEntries(DETAILS.map(field => [field, {step}])),
+    );
+    await sql`update orders set origins = ${origins} where status = ${status}`.execute(
+      db,
+    );
+  }
   await db.schema.dropIndex('orders_refund').execute();
   await db.schema.dropIndex('orders_awaitingShift').execute();
   await createIndexes(db, 'orders', {
