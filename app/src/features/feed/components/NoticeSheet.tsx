@@ -23,7 +23,7 @@ export function NoticeSheet({
   const action = useAction();
   const [matching, setMatching] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
-  const {id, feed, code, rejected, dismissed, recordIds} = notice;
+  const {id, feed, code, dismissed, recordIds} = notice;
   const {title, effect, cure} = explain(notice);
 
   function startCure(): void {
