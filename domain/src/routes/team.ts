@@ -1,7 +1,24 @@
-import {pageOf, pageQuery, periodQuery} from '../records/fields';
-import {baristasReportSchema} from '../records/ratings';
-import {staffInput, staffPatch, staffSchema} from '../records/team';
+import {
+  done,
+  pageOf,
+  pageQuery,
+  periodQuery,
+  versionQuery,
+} from '../records/fields';
+import {baristasReportSchema, ratingChangeSchema} from '../records/ratings';
+import {
+  coachingQuery,
+  noteInput,
+  notePatch,
+  noteSchema,
+  notesQuery,
+  staffInput,
+  staffPatch,
+  staffSchema,
+} from '../records/team';
 import {defineRoutes, SHOP} from './define';
+
+const NOTES = `${SHOP}/coaching-notes`;
 
 export const teamRoutes = defineRoutes({
   listStaff: {
@@ -37,6 +54,58 @@ export const teamRoutes = defineRoutes({
     edit: {does: 'patch', record: 'staff'},
     body: staffPatch,
     response: staffSchema,
+  },
+  listNotes: {
+    method: 'GET',
+    path: NOTES,
+    summary: 'Private coaching notes, newest first',
+    topics: ['staff'],
+    query: notesQuery,
+    response: pageOf(noteSchema),
+  },
+  getNote: {
+    method: 'GET',
+    path: `${NOTES}/:id`,
+    summary: 'One coaching note',
+    topics: ['staff'],
+    response: noteSchema,
+  },
+  createNote: {
+    method: 'POST',
+    path: NOTES,
+    summary: 'Keep a private note on a barista',
+    topics: ['staff'],
+    edit: {does: 'create', record: 'note', names: {staff: ['staffId']}},
+    body: noteInput,
+    status: 201,
+    response: noteSchema,
+  },
+  updateNote: {
+    method: 'PATCH',
+    path: `${NOTES}/:id`,
+    summary: 'Change a coaching note',
+    topics: ['staff'],
+    edit: {does: 'patch', record: 'note'},
+    body: notePatch,
+    response: noteSchema,
+  },
+  deleteNote: {
+    method: 'DELETE',
+    path: `${NOTES}/:id`,
+    summary: 'Delete a coaching note',
+    topics: ['staff'],
+    edit: {does: 'delete', record: 'note'},
+    query: versionQuery,
+    response: done,
+  },
+  getCoachingReport: {
+    method: 'GET',
+    path: `${SHOP}/reports/coaching`,
+    summary:
+      'A barista’s ratings in the four weeks before a date, and after it',
+    topics: ['feedback', 'shifts'],
+    query: coachingQuery,
+    response: ratingChangeSchema,
   },
   getBaristasReport: {
     method: 'GET',

@@ -1,4 +1,6 @@
-import type {Comparison, Ratings, Score, Standing} from '../records/ratings';
+import {addDays, lastDays} from '../periods';
+import type {Period} from '../periods';
+import type {DayPart, Ratings, Score} from '../records/ratings';
 import {HIGHEST_NEGATIVE} from '../feedback/feedback';
 
 /** How many ratings gave 1, 2, 3, 4 and 5 stars. */
@@ -43,59 +45,39 @@ export function ratingsOf(spread: Spread): Ratings {
   };
 }
 
-/** How sure a difference must be, as a normal quantile, and how many stars it must reach. */
-export interface Bar {
-  z: number;
-  stars: number;
-}
-/** The 95% interval excludes zero. */
-export const PLAIN: Bar = {z: 1.959964, stars: 0};
-/** 99% and half a star, where many comparisons are made and some would pass by chance. */
-export const STRICT: Bar = {z: 2.575829, stars: 0.5};
+export const canCompare = (...sides: Spread[]): boolean =>
+  sides.every(side => countOf(side) >= FEWEST_TO_COMPARE);
 
-/** Student's t for a normal quantile, by the Cornish–Fisher expansion. */
-export const studentT = (z: number, freedom: number): number =>
-  z +
-  (z ** 3 + z) / (4 * freedom) +
-  (5 * z ** 5 + 16 * z ** 3 + 3 * z) / (96 * freedom ** 2) +
-  (3 * z ** 7 + 19 * z ** 5 + 17 * z ** 3 - 15 * z) / (384 * freedom ** 3);
+/** The average that some ratings would have without their gap from the rest. */
+export const expectedOf = (own: Spread, gap: number | null): number | null =>
+  gap === null ? null : Math.min(5, Math.max(1, meanOf(own) - gap));
 
-/**
- * Half the width of the interval of a difference of averages: Welch's or the pooled one,
- * whichever is wider. Welch's alone takes a short run of equal ratings for certainty.
- */
-export function marginOf(a: Spread, b: Spread, z = PLAIN.z): number {
-  const [n, m] = [countOf(a), countOf(b)];
-  const [meanA, meanB] = [meanOf(a), meanOf(b)];
-  const squaresA = sumOf(a, stars => (stars - meanA) ** 2);
-  const squaresB = sumOf(b, stars => (stars - meanB) ** 2);
-  if (squaresA + squaresB === 0) return 0;
-  const [u, v] = [squaresA / (n - 1) / n, squaresB / (m - 1) / m];
-  const freedom = (u + v) ** 2 / (u ** 2 / (n - 1) + v ** 2 / (m - 1));
-  const pooled = ((squaresA + squaresB) / (n + m - 2)) * (1 / n + 1 / m);
-  return Math.max(
-    studentT(z, freedom) * Math.sqrt(u + v),
-    studentT(z, n + m - 2) * Math.sqrt(pooled),
-  );
+/** The hours of the shop's clock at which the parts of a day after the morning begin. */
+export const PART_STARTS = {midday: 11, afternoon: 14, evening: 17};
+
+export function dayPartAt(hour: number): DayPart {
+  if (hour < PART_STARTS.midday) return 'morning';
+  if (hour < PART_STARTS.afternoon) return 'midday';
+  return hour < PART_STARTS.evening ? 'afternoon' : 'evening';
 }
 
-/** Whether some ratings are above or below others by more than chance explains. */
-export function standingOf(own: Spread, others: Spread, bar = PLAIN): Standing {
-  if (Math.min(countOf(own), countOf(others)) < FEWEST_TO_COMPARE) {
-    return 'too_few';
-  }
-  const gap = meanOf(own) - meanOf(others);
-  const size = Math.abs(gap);
-  if (size <= marginOf(own, others, bar.z) || size < bar.stars) return 'level';
-  return gap > 0 ? 'above' : 'below';
+/** Two stretches of days whose ratings are set against each other. */
+export interface Sides {
+  earlier: Period;
+  recent: Period;
 }
 
-export const compareRatings = (
-  own: Spread,
-  others: Spread,
-  bar?: Bar,
-): Comparison => ({
-  ...scoreOf(own),
-  others: scoreOf(others),
-  standing: standingOf(own, others, bar),
+export const TREND_WEEKS = 12;
+const FOUR_WEEKS = 28;
+
+/** The four weeks up to a date, and the eight before them. */
+export const trendSides = (to: string): Sides => ({
+  earlier: lastDays(7 * TREND_WEEKS - FOUR_WEEKS, addDays(to, -FOUR_WEEKS)),
+  recent: lastDays(FOUR_WEEKS, to),
+});
+
+/** Four weeks on either side of a coaching note. Its own day is in neither. */
+export const noteSides = (date: string): Sides => ({
+  earlier: lastDays(FOUR_WEEKS, addDays(date, -1)),
+  recent: lastDays(FOUR_WEEKS, addDays(date, FOUR_WEEKS)),
 });

@@ -1,66 +1,45 @@
-import type {Facet, FeedbackRow, RatingTotalRow} from '../../db/tables';
-import {entry, RunningTotals} from './runningTotals';
-import type {Sign, TotalsTable} from './runningTotals';
+import {monthOf, repack} from '@coffee/domain/model';
+import type {Rated} from '@coffee/domain/model';
+import {ratedOf, storeMonth} from '../../db/ratingMonths';
+import type {FeedbackRow} from '../../db/tables';
+import type {ShopScope} from '../../scope/shop';
+import {entry} from './runningTotals';
+import type {Sign} from './runningTotals';
 
-export const STAR_COLUMNS = [
-  'stars1',
-  'stars2',
-  'stars3',
-  'stars4',
-  'stars5',
-] as const;
+type Counts = Map<string, [Rated, number]>;
 
-export const encodeProducts = (ids: Iterable<string>): string =>
-  [...ids].map(id => ` ${encodeURIComponent(id)} `).join('');
+/** What a write changes in the packed months of ratings that the baristas report reads. */
+export class RatingTotals {
+  private readonly months = new Map<string, Counts>();
 
-const decodeProducts = (text: string): string[] =>
-  (text.match(/\S+/g) ?? []).map(decodeURIComponent);
-
-/** What a write changes in the number of ratings of each kind. */
-export class RatingTotals extends RunningTotals {
-  private readonly ratings = new Map<string, RatingTotalRow>();
+  constructor(private readonly scope: ShopScope) {}
 
   countFeedback(feedback: FeedbackRow | undefined, sign: Sign): void {
     if (!feedback) return;
-    const {shop, rating, dayPart} = feedback;
-    const staffId = feedback.servedBy ?? '';
-    const column = `stars${rating}` as (typeof STAR_COLUMNS)[number];
-    const starts = [
-      ['day', feedback.day],
-      ['month', `${feedback.day.slice(0, 7)}-01`],
-      ['year', `${feedback.day.slice(0, 4)}-01-01`],
-    ] as const;
-    const count = (facet: Facet, subject: string): void => {
-      for (const [scale, day] of starts) {
-        const key = [facet, scale, day, subject, staffId].join('\0');
-        entry(this.ratings, key, () => ({
-          shop,
-          facet,
-          scale,
-          day,
-          subject,
-          staffId,
-          stars1: 0,
-          stars2: 0,
-          stars3: 0,
-          stars4: 0,
-          stars5: 0,
-        }))[column] += sign;
-      }
-    };
-    count('all', '');
-    if (dayPart) count('dayPart', dayPart);
-    for (const id of decodeProducts(feedback.products)) count('product', id);
+    const rated = ratedOf(feedback);
+    const counts = entry(
+      this.months,
+      monthOf(rated.date),
+      (): Counts => new Map(),
+    );
+    entry(counts, JSON.stringify(rated), (): [Rated, number] => [
+      rated,
+      0,
+    ])[1] += sign;
   }
 
-  tables(): TotalsTable[] {
-    return [
-      {
-        table: 'ratingTotals',
-        rows: [...this.ratings.values()],
-        key: ['shop', 'facet', 'scale', 'day', 'subject', 'staffId'],
-        add: STAR_COLUMNS,
-      },
-    ];
+  async save(): Promise<void> {
+    const {db, shop} = this.scope;
+    for (const [month, counts] of this.months) {
+      const changes = [...counts.values()].filter(([, count]) => count !== 0);
+      if (changes.length === 0) continue;
+      const stored = await db
+        .selectFrom('ratingMonths')
+        .selectAll()
+        .where('shop', '=', shop.key)
+        .where('month', '=', month)
+        .executeTakeFirst();
+      await storeMonth(db, shop.key, repack(month, stored, changes));
+    }
   }
 }

@@ -1,3 +1,5 @@
+import type {Reason} from '@coffee/domain';
+
 export interface StaffRow {
   shop: number;
   id: string;
@@ -8,26 +10,28 @@ export interface StaffRow {
   version: number;
 }
 
-export type Facet = 'all' | 'product' | 'dayPart';
-
-/** How many ratings of each kind one barista had in a day, month or year. */
-export interface RatingTotalRow {
+/** A month's ratings as the domain packs them. */
+export interface RatingMonthRow {
   shop: number;
-  facet: Facet;
-  scale: 'day' | 'month' | 'year';
-  /** The day, or the first day of the month or year. */
-  day: string;
-  /** The product's id or the part of the day; empty for `all`. */
-  subject: string;
+  month: string;
+  ids: string;
+  bytes: Buffer;
+}
+
+export interface NoteRow {
+  shop: number;
+  id: string;
   staffId: string;
-  stars1: number;
-  stars2: number;
-  stars3: number;
-  stars4: number;
-  stars5: number;
+  day: string;
+  text: string;
+  reason: Reason | null;
+  feedbackIds: string;
+  createdAt: number;
+  version: number;
 }
 
 export interface TeamTables {
   staff: StaffRow;
-  ratingTotals: RatingTotalRow;
+  ratingMonths: RatingMonthRow;
+  coachingNotes: NoteRow;
 }

@@ -1,48 +1,61 @@
 import {
-  addSpreads,
-  compareRatings,
-  DAY_PARTS,
-  judgeDrink,
+  hasWorked,
   localDate,
-  othersRatings,
-  ownRatings,
-  ratingsOf,
-  STRICT,
-  trendOf,
-  trendPeriod,
-  without,
+  noteSides,
+  trendSides,
+  workOf,
 } from '@coffee/domain';
 import type {
   BaristasReport,
-  ByBarista,
   DrinkFigures,
   Period,
+  QueryOf,
+  RatingChange,
 } from '@coffee/domain';
+import {
+  changeAround,
+  monthOf,
+  trendsOf,
+  unpack,
+  Verdicts,
+} from '@coffee/domain/model';
+import type {Sample} from '@coffee/domain/model';
+import {within} from '../../db/expressions';
 import {findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {spreadsBy, spreadsByDay} from './spreads';
 import {allStaff} from '../staff/staff';
-import {NO_WORK, salesByBarista, workByBarista} from './work';
+import {salesByBarista, shiftsByBarista} from './work';
 
-async function drinksOf(
+/** The ratings of the months that a period touches. */
+async function sampleOf(
+  {db, shop}: ShopScope,
+  {from, to}: Period,
+): Promise<Sample> {
+  return unpack(
+    await db
+      .selectFrom('ratingMonths')
+      .selectAll()
+      .where('shop', '=', shop.key)
+      .where(within('month', {from: monthOf(from), to}))
+      .execute(),
+  );
+}
+
+async function named(
   scope: ShopScope,
-  period: Period,
-  all: ByBarista,
+  drinks: readonly Omit<DrinkFigures, 'name'>[],
 ): Promise<DrinkFigures[]> {
-  const drinks = await spreadsBy(scope, 'product', period);
-  const onMenu = await findRows(scope, 'products', drinks.keys());
-  const asSold = await findRows(scope, 'ratedProducts', drinks.keys());
-  return [...drinks]
-    .map(([productId, ratings]) => ({
-      productId,
-      name: (onMenu.get(productId) ?? asSold.get(productId))?.name ?? '',
-      ...judgeDrink(ratings, all),
+  const ids = drinks.map(drink => drink.productId);
+  const onMenu = await findRows(scope, 'products', ids);
+  const gone = ids.filter(id => !onMenu.has(id));
+  const asSold = await findRows(scope, 'ratedProducts', gone);
+  return drinks
+    .map(({productId: id, ...drink}) => ({
+      productId: id,
+      name: (onMenu.get(id) ?? asSold.get(id))?.name ?? '',
+      ...drink,
     }))
-    .sort(
-      (a, b) =>
-        (a.averageRating ?? 0) - (b.averageRating ?? 0) ||
-        (a.productId < b.productId ? -1 : 1),
-    );
+    .sort((a, b) => (a.averageRating ?? 0) - (b.averageRating ?? 0));
 }
 
 /** The active baristas, and the others who worked in the period, side by side. */
@@ -52,55 +65,45 @@ export async function baristasReport(
 ): Promise<BaristasReport> {
   const today = localDate(scope.now, scope.shop.timeZone);
   const trendEnd = period.to < today ? period.to : today;
+  const trendStart = trendSides(trendEnd).earlier.from;
+  const from = period.from < trendStart ? period.from : trendStart;
   const staff = await allStaff(scope);
   const sales = await salesByBarista(scope, period);
-  const work = await workByBarista(scope, period);
-  const all: ByBarista =
-    (await spreadsBy(scope, 'all', period)).get('') ?? new Map();
-  const parts = await spreadsBy(scope, 'dayPart', period);
-  const days = await spreadsByDay(scope, trendPeriod(trendEnd));
+  const shifts = await shiftsByBarista(scope, period);
+  const sample = await sampleOf(scope, {from, to: period.to});
+  const verdicts = new Verdicts(sample, period);
+  const trendOf = trendsOf(sample, trendEnd);
 
   const baristas = [...staff.values()]
-    .filter(
-      ({id, active}) =>
-        active || sales.get(id)?.orderCount || work.has(id) || all.has(id),
-    )
     .map(({id, displayName, active}) => ({
       staffId: id,
       displayName,
       active: active === 1,
       ...(sales.get(id) ?? {orderCount: 0, revenue: 0}),
-      ...ratingsOf(ownRatings(all, id)),
-      ...compareRatings(ownRatings(all, id), othersRatings(all, id)),
-      trend: trendOf(days, id, trendEnd),
-      ...(work.get(id) ?? NO_WORK),
-      dayParts: DAY_PARTS.map(part => ({
-        part,
-        ...compareRatings(
-          ownRatings(parts.get(part), id),
-          othersRatings(parts.get(part), id),
-          STRICT,
-        ),
-      })),
-    }));
+      ...verdicts.barista(id),
+      trend: trendOf(id),
+      ...workOf(shifts.get(id) ?? [], scope.now),
+    }))
+    .filter(barista => barista.active || hasWorked(barista));
 
-  const everyRating = addSpreads(all.values());
   const sum = (figure: 'orderCount' | 'revenue'): number =>
     [...sales.values()].reduce((total, row) => total + row[figure], 0);
   return {
     team: {
-      ...ratingsOf(everyRating),
+      ...verdicts.team(),
       orderCount: sum('orderCount'),
       revenue: sum('revenue'),
-      dayParts: DAY_PARTS.map(part => {
-        const own = addSpreads(parts.get(part)?.values() ?? []);
-        return {
-          part,
-          ...compareRatings(own, without(everyRating, own), STRICT),
-        };
-      }),
     },
     baristas,
-    drinks: await drinksOf(scope, period, all),
+    drinks: await named(scope, verdicts.drinks()),
   };
+}
+
+export async function coachingReport(
+  scope: ShopScope,
+  {staffId, date}: QueryOf<'getCoachingReport'>,
+): Promise<RatingChange> {
+  const sides = noteSides(date);
+  const period = {from: sides.earlier.from, to: sides.recent.to};
+  return changeAround(await sampleOf(scope, period), staffId, sides);
 }

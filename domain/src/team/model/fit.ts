@@ -1,0 +1,205 @@
+import {CholeskyDecomposition, Matrix} from 'ml-matrix';
+import type {Rating} from './sample';
+
+/** Something that is true of some ratings, such as "made by Mia": a column of the regression. */
+export type Term = number;
+const STARS = 0;
+/** The term that is true of every rating. Others are numbered from after it. */
+export const EVERY: Term = 1;
+
+export interface Design {
+  ratings: readonly Rating[];
+  termCount: number;
+  /** Calls `take` with each term, other than `EVERY`, that is true of a rating. */
+  termsOf: (rating: Rating, take: (term: Term) => void) => void;
+}
+
+/** How some ratings differ from the rest, once all that the fit is given has been allowed for. */
+export interface Gap {
+  stars: number;
+  /** How many ratings' worth of evidence is left to measure it with. */
+  evidence: number;
+  /** Whether that is enough to tell these ratings from what was allowed for. */
+  separable: boolean;
+  /** The gap in standard errors. */
+  t: number;
+}
+
+/** Lets terms overlap entirely, as "every rating" and the hours of the day do. */
+const RIDGE = 1e-6;
+/** No ratings from 1 to 5 vary by more. */
+const MOST_VARIANCE = 4;
+
+/** An eighth of the evidence that a plain comparison would have, from 3 up to 20 ratings' worth. */
+const evidenceNeeded = (plain: number): number =>
+  Math.max(3, Math.min(20, plain / 8));
+
+/** Student's t for a normal quantile, by the Cornish–Fisher expansion. */
+export const studentT = (z: number, freedom: number): number =>
+  z +
+  (z ** 3 + z) / (4 * freedom) +
+  (5 * z ** 5 + 16 * z ** 3 + 3 * z) / (96 * freedom ** 2) +
+  (3 * z ** 7 + 19 * z ** 5 + 17 * z ** 3 - 15 * z) / (384 * freedom ** 3);
+
+function crossProducts({ratings, termCount: size, termsOf}: Design): Matrix {
+  const sums = new Float64Array(size * size);
+  const add = (a: Term, b: Term, value: number): void => {
+    sums[a * size + b] = (sums[a * size + b] ?? 0) + value;
+  };
+  const seen = [EVERY];
+  let [count, stars] = [0, 0];
+  function take(term: Term): void {
+    seen[count++] = term;
+    add(term, STARS, stars);
+    for (let i = 0; i < count; i++) add(term, seen[i] ?? 0, 1);
+  }
+  for (const rating of ratings) {
+    count = 0;
+    stars = rating.stars;
+    add(STARS, STARS, stars * stars);
+    take(EVERY);
+    termsOf(rating, take);
+  }
+  const half = Matrix.from1DArray(size, size, sums);
+  return half.transpose().add(half).sub(Matrix.diag(half.diag()));
+}
+
+interface Step {
+  given: readonly Term[];
+  rest: readonly Term[];
+  /** How each of the rest follows from the given. */
+  slopes: Matrix;
+}
+
+/**
+ * A least-squares fit of the stars on some of a design's terms. It keeps what those leave
+ * unexplained of all the other terms, so the worth of adding any one is read off at once.
+ */
+export class Fit {
+  private readonly places: Map<Term, number>;
+  private readonly freedom: number;
+
+  private constructor(
+    private readonly design: Design,
+    private readonly counts: readonly number[],
+    private readonly sums: Matrix,
+    private readonly steps: readonly Step[],
+  ) {
+    const open = steps.at(-1)?.rest ?? [...counts.keys()];
+    this.places = new Map(open.map((term, place) => [term, place]));
+    const used = steps.flatMap(step => step.given).filter(term => counts[term]);
+    this.freedom = Math.max(1, design.ratings.length - used.length - 1);
+  }
+
+  /** The fit that knows only the overall average. */
+  static of(design: Design): Fit {
+    const sums = crossProducts(design);
+    return new Fit(design, sums.diag(), sums, []).given([EVERY]);
+  }
+
+  private placesOf(terms: readonly Term[]): number[] {
+    return terms.flatMap(term => this.places.get(term) ?? []);
+  }
+
+  private sum(a: readonly number[], b: readonly number[]): number {
+    let sum = 0;
+    for (const i of a) for (const j of b) sum += this.sums.get(i, j);
+    return sum;
+  }
+
+  /** The fit that also allows for these terms. */
+  given(terms: readonly Term[]): Fit {
+    const wanted = new Set(terms);
+    const open = [...this.places.keys()];
+    const given = open.filter(term => wanted.has(term));
+    const rest = open.filter(term => !wanted.has(term));
+    if (given.length === 0) return this;
+    const [a, b] = [this.placesOf(given), this.placesOf(rest)];
+    const among = this.sums.selection(a, a);
+    const across = this.sums.selection(a, b);
+    // Rounding leaves the sums a hair from symmetric, which the decomposition refuses.
+    const slopes = new CholeskyDecomposition(
+      among
+        .add(among.transpose())
+        .div(2)
+        .add(Matrix.eye(a.length, a.length, RIDGE)),
+    ).solve(across);
+    const sums = this.sums.selection(b, b).sub(across.transpose().mmul(slopes));
+    const steps = [...this.steps, {given, rest, slopes}];
+    return new Fit(this.design, this.counts, sums, steps);
+  }
+
+  /** How many ratings one of these terms is true of. Here and below, the terms must not overlap. */
+  countOf(terms: readonly Term[]): number {
+    return terms.reduce((sum, term) => sum + (this.counts[term] ?? 0), 0);
+  }
+
+  gapOf(terms: readonly Term[]): Gap {
+    const places = this.placesOf(terms);
+    const evidence = Math.max(RIDGE, this.sum(places, places));
+    const stars = this.sum(places, [STARS]) / evidence;
+    const squares = this.sums.get(STARS, STARS) - evidence * stars ** 2;
+    const variance = Math.max(RIDGE, squares / this.freedom);
+    const count = this.countOf(terms);
+    const plain = count * (1 - count / this.design.ratings.length);
+    return {
+      stars,
+      evidence,
+      separable: evidence >= evidenceNeeded(plain),
+      t: stars * Math.sqrt(evidence / variance),
+    };
+  }
+
+  /** How far two kinds of rating go together, from −1 to 1. */
+  correlation(one: readonly Term[], other: readonly Term[]): number {
+    const [a, b] = [this.placesOf(one), this.placesOf(other)];
+    const scale = Math.sqrt(Math.abs(this.sum(a, a) * this.sum(b, b)));
+    return scale < 1 ? 0 : this.sum(a, b) / scale;
+  }
+
+  /** For each rating, what the given terms leave unexplained of these terms, or of its stars. */
+  private residuals(terms: readonly Term[]): (rating: Rating) => number {
+    const weights = new Float64Array(this.design.termCount);
+    for (const term of terms) weights[term] = 1;
+    for (const {given, rest, slopes} of this.steps.toReversed()) {
+      const column = Matrix.columnVector(rest.map(term => weights[term] ?? 0));
+      const explained = slopes.mmul(column);
+      given.forEach((term, i) => (weights[term] = -explained.get(i, 0)));
+    }
+    let sum = 0;
+    const take = (term: Term): number => (sum += weights[term] ?? 0);
+    return rating => {
+      sum = rating.stars * (weights[STARS] ?? 0);
+      this.design.termsOf(rating, take);
+      return take(EVERY);
+    };
+  }
+
+  /**
+   * Whether a gap reaches a normal quantile, both by the scatter of all ratings and by that of
+   * the ratings it rests on. The first alone takes a few one-stars for proof, and the second a run of fives.
+   */
+  isSure(terms: readonly Term[], z: number): boolean {
+    const {stars, evidence, t} = this.gapOf(terms);
+    if (Math.abs(t) < studentT(z, this.freedom)) return false;
+    const reaches = (variance: number, freedom: number): boolean =>
+      Math.abs(stars) >= studentT(z, freedom) * Math.sqrt(variance);
+    if (reaches(MOST_VARIANCE / evidence, evidence)) return true;
+
+    const {ratings} = this.design;
+    const weightOf = this.residuals(terms);
+    const errorOf = this.residuals([STARS]);
+    let [scatter, fourths] = [0, 0];
+    for (const rating of ratings) {
+      const weight = weightOf(rating);
+      const error = errorOf(rating) - stars * weight;
+      const square = weight * weight;
+      scatter += square * error * error;
+      fourths += square * square;
+    }
+    return reaches(
+      (scatter / evidence ** 2) * (ratings.length / this.freedom),
+      Math.min(this.freedom, Math.max(1, evidence ** 2 / fourths - 1)),
+    );
+  }
+}
