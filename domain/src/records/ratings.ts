@@ -51,11 +51,13 @@ const teamRatings = ratingsSchema.extend({
 });
 export type TeamRatings = z.infer<typeof teamRatings>;
 
+const datedScore = scoreSchema.extend({from: date, to: date});
+
 export const ratingChangeSchema = z.object({
   /** The recent ratings against the earlier ones, on the same hours and drinks. */
   standing,
-  recent: scoreSchema,
-  earlier: scoreSchema,
+  recent: datedScore,
+  earlier: datedScore,
   /** Whether the others moved the same way, which points away from the barista. */
   shared: z.boolean(),
 });

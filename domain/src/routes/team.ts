@@ -1,10 +1,4 @@
-import {
-  done,
-  pageOf,
-  pageQuery,
-  periodQuery,
-  versionQuery,
-} from '../records/fields';
+import {pageOf, pageQuery, periodQuery, versionQuery} from '../records/fields';
 import {baristasReportSchema, ratingChangeSchema} from '../records/ratings';
 import {
   coachingQuery,
@@ -96,7 +90,7 @@ export const teamRoutes = defineRoutes({
     topics: ['staff'],
     edit: {does: 'delete', record: 'note'},
     query: versionQuery,
-    response: done,
+    response: noteSchema,
   },
   getCoachingReport: {
     method: 'GET',

@@ -1,3 +1,4 @@
 export * from './findings';
+export * from './praise';
 export * from './ratings';
 export * from './work';

@@ -1,6 +1,6 @@
 import {HOUR} from '../periods';
 import type {ShiftWork} from '../records/ratings';
-import {cashDifference, expectedCash, LONGEST_SHIFT} from '../sales/shifts';
+import {cashDifference, expectedCash, ranTooLong} from '../sales/shifts';
 
 export type WorkedShift = Parameters<typeof cashDifference>[0] & {
   openedAt: number;
@@ -34,7 +34,7 @@ export function workOf(shifts: readonly WorkedShift[], now: number): ShiftWork {
   let [time, orders, sales, leftOpenShifts, clearlyShort] = [0, 0, 0, 0, 0];
   for (const shift of shifts) {
     const {openedAt, closedAt, endedAt} = shift;
-    const tooLong = (endedAt ?? now) - openedAt > LONGEST_SHIFT;
+    const tooLong = ranTooLong(shift, now);
     if (tooLong || (endedAt !== null && closedAt === null)) leftOpenShifts++;
     if (!tooLong) {
       time += Math.max(0, (endedAt ?? now) - openedAt);

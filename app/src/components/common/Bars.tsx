@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, size, space, useColors, type Tone} from '../../utils/theme';
-import {Column, Row} from '../ui/Layout';
+import {Column, Fill, Row} from '../ui/Layout';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
@@ -46,8 +46,10 @@ export function HorizontalBars({bars}: {bars: readonly Bar[]}): ReactElement {
         const content = (
           <>
             <Row spread>
-              <Text variant="label">{label}</Text>
-              <Text variant="label" bold style={styles.figure}>
+              <Fill>
+                <Text variant="label">{label}</Text>
+              </Fill>
+              <Text variant="label" bold align="right" style={styles.figure}>
                 {text}
               </Text>
             </Row>

@@ -12,6 +12,8 @@ export interface Series {
   /** One for each of the chart's labels; null leaves a gap. */
   values: readonly (number | null)[];
   tone?: Tone;
+  /** On a line chart, draws large dots and no line. */
+  marks?: boolean;
 }
 
 interface Props {
@@ -26,6 +28,11 @@ interface Props {
 }
 
 const TONES: Tone[] = ['accent', 'positive', 'warning', 'negative', 'muted'];
+
+const MARKS = {
+  strokeOpacity: 0,
+  dot: {shape: 'diamond', radius: 8, fill: 'series'},
+} as const;
 
 function chartTheme(colors: Colors): CartesianChartTheme {
   return {
@@ -94,7 +101,8 @@ function Frame({
               ),
             })),
             xKey: 'x',
-            series: series.map(({label, tone}, n) => ({
+            series: series.map(({label, tone, marks}, n) => ({
+              ...(marks && MARKS),
               yKey: `y${n}`,
               label,
               color: colors[tone ?? TONES[n] ?? 'muted'],

@@ -1,4 +1,8 @@
-import type {FeedbackQuery, Period} from '@coffee/domain';
+import type {CoachingNote, FeedbackQuery, Period} from '@coffee/domain';
+
+/** What a new coaching note starts with. */
+export type NoteStart = Pick<CoachingNote, 'staffId'> &
+  Partial<Pick<CoachingNote, 'reason' | 'feedbackIds'>>;
 
 declare global {
   interface TabRoutes {
@@ -10,6 +14,8 @@ declare global {
     BaristaDetail: {id: string; period?: Period};
     DrinkDetail: {productId: string; period: Period};
     TeamComparison: {period: Period};
+    TimesOfDay: {period: Period};
+    CoachingNote: {id: string} | NoteStart;
     FeedbackList:
       | {
           negative?: boolean;

@@ -71,8 +71,8 @@ function changesOf(
     const barista = all.staffIds.indexOf(staffId);
     return {
       ...judge(barista),
-      earlier: scoreOf(earlier.own(barista)),
-      recent: scoreOf(recent.own(barista)),
+      earlier: {...sides.earlier, ...scoreOf(earlier.own(barista))},
+      recent: {...sides.recent, ...scoreOf(recent.own(barista))},
     };
   };
 }

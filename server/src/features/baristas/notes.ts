@@ -86,7 +86,9 @@ export async function deleteNote(
   scope: ShopScope,
   id: string,
   version: number,
-): Promise<void> {
-  checkVersion(await getNote(scope, id), version);
+): Promise<CoachingNote> {
+  const note = await getNote(scope, id);
+  checkVersion(note, version);
   await deleteRow(scope, 'coachingNotes', id);
+  return note;
 }

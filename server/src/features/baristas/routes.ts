@@ -14,8 +14,7 @@ export const baristaHandlers = {
   updateNote: call =>
     writeShop(call, scope => updateNote(scope, call.params.id, call.body)),
   deleteNote: call =>
-    writeShop(call, async scope => {
-      await deleteNote(scope, call.params.id, call.query.version);
-      return {ok: true};
-    }),
+    writeShop(call, scope =>
+      deleteNote(scope, call.params.id, call.query.version),
+    ),
 } satisfies Partial<Handlers>;

@@ -24,6 +24,9 @@ import {
   TOO_FEW,
   VERDICTS,
 } from '../wording/findings';
+import {Coaching} from './Coaching';
+import {PeriodHeading} from './PeriodHeading';
+import {Praise} from './Praise';
 import {DayParts} from './DayParts';
 import {ScoreRow} from './ScoreRow';
 import {TrendCard} from './TrendCard';
@@ -54,7 +57,7 @@ function Drinks({barista, drinks, period}: Props): ReactElement | null {
   if (made.length === 0) return null;
   return (
     <>
-      <SectionHeading title="By drink, lowest first" />
+      <PeriodHeading title="By drink, lowest first" period={period} />
       <RowGroup>
         {(all ? made : made.slice(0, DRINKS_AT_FIRST)).map(
           ({drink: {productId, name, verdict}, own, small}) => (
@@ -108,14 +111,10 @@ export function BaristaReport(props: Props): ReactElement {
         )}
       </SpreadCard>
       <SectionHeading title="Weekly trend" />
-      <TrendCard name={barista.displayName} trend={barista.trend} />
-      <SectionHeading
-        title="On shift"
-        action={{
-          label: 'Shifts',
-          onPress: () => navigation.navigate('BaristaShifts', {staffId}),
-        }}
-      />
+      <TrendCard barista={barista} />
+      <Coaching staffId={staffId} />
+      <Praise staffId={staffId} period={period} />
+      <PeriodHeading title="On shift" period={period} />
       <FigureGrid>
         <FigureCard
           label="Orders per hour"
@@ -148,9 +147,23 @@ export function BaristaReport(props: Props): ReactElement {
             tone="warning"
           />
         )}
+        {barista.leftOpenShifts > 0 && (
+          <KeyValue
+            label="Left open"
+            value={format.number(barista.leftOpenShifts)}
+            tone="warning"
+          />
+        )}
+        <Button
+          variant="plain"
+          label="Open their shifts"
+          onPress={() =>
+            navigation.navigate('BaristaShifts', {staffId, period})
+          }
+        />
       </Card>
       <Drinks {...props} />
-      <DayParts ofBarista parts={barista.dayParts} />
+      <DayParts ofBarista parts={barista.dayParts} period={period} />
     </>
   );
 }

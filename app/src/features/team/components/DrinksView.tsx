@@ -1,16 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  LoadState,
-  Page,
-  Row,
-  RowGroup,
-  SectionHeading,
-} from '../../../components';
+import {LoadState, Page, Row, RowGroup} from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
 import {PeriodMenu} from './PeriodMenu';
 import type {TeamReport} from '../useTeamReport';
 import {VERDICTS} from '../wording/findings';
-import {DayParts} from './DayParts';
+import {ShopTimes} from './DayParts';
+import {PeriodHeading} from './PeriodHeading';
 import {ScoreRow} from './ScoreRow';
 
 export function DrinksView({
@@ -34,12 +29,12 @@ export function DrinksView({
           message: 'Each rating counts for every product in its order.',
           action: {
             label: 'Open feedback',
-            onPress: () => navigation.navigate('FeedbackList'),
+            onPress: () => navigation.navigate('FeedbackList', {period}),
           },
         }}>
         {({drinks, team}) => (
           <>
-            <SectionHeading title="Lowest rated first" />
+            <PeriodHeading title="Lowest rated first" period={period} />
             <RowGroup>
               {/* One bad rating of a rare drink must not head the list. */}
               {[...drinks]
@@ -63,7 +58,7 @@ export function DrinksView({
                   />
                 ))}
             </RowGroup>
-            <DayParts parts={team.dayParts} />
+            <ShopTimes team={team} period={period} />
           </>
         )}
       </LoadState>

@@ -1,11 +1,13 @@
-import type {BaristasReport, Period} from '@coffee/domain';
-import type {ReactElement} from 'react';
-import {ListRow, RowGroup, SectionHeading} from '../../../components';
+import {findingsOf} from '@coffee/domain';
+import type {BaristasReport, Finding, Period} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
+import {Button, ListRow, RowGroup, useFormat} from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
-import {scoreText} from '../wording/scores';
-import {isSlipping, nameOf} from '../wording/findings';
+import {wordFinding} from '../wording/worthALook';
+import {PeriodHeading} from './PeriodHeading';
 
-/** The few things in a report that chance does not explain and the owner can act on. */
+const AT_FIRST = 5;
+
 export function Findings({
   report,
   period,
@@ -14,58 +16,43 @@ export function Findings({
   period: Period;
 }): ReactElement | null {
   const navigation = useAppNavigation();
-  const active = report.baristas.filter(barista => barista.active);
-  const rows = [
-    ...active
-      .filter(({trend}) => isSlipping(trend))
-      .map(({staffId: id, displayName, trend}) => (
-        <ListRow
-          key={id}
-          icon="trending-down"
-          iconTone="negative"
-          title={`${displayName}’s ratings are slipping`}
-          subtitle={`${scoreText(trend.recent)} in the last 4 weeks; ${scoreText(trend.earlier)} before`}
-          onPress={() => navigation.navigate('BaristaDetail', {id, period})}
-        />
-      )),
-    ...report.drinks.flatMap(drink => {
-      const {productId, name, verdict} = drink;
-      const open = (): void =>
-        navigation.navigate('DrinkDetail', {productId, period});
-      if (verdict === 'weak' || verdict === 'unclear') {
-        return (
-          <ListRow
-            key={productId}
-            icon="local-cafe"
-            iconTone="negative"
-            title={`${name} is rated low${verdict === 'weak' ? ' for everyone' : ''}`}
-            subtitle={`${scoreText(drink)}; other orders ${scoreText(drink.others)}`}
-            onPress={open}
-          />
-        );
-      }
-      return drink.baristas
-        .filter(
-          ({needsHelp, staffId}) =>
-            needsHelp && active.some(one => one.staffId === staffId),
-        )
-        .map(maker => (
-          <ListRow
-            key={productId + maker.staffId}
-            icon="school"
-            iconTone="warning"
-            title={`${nameOf(report, maker.staffId)} may need help with ${name}`}
-            subtitle={`${scoreText(maker)}; the others ${scoreText(maker.others)}`}
-            onPress={open}
-          />
-        ));
-    }),
-  ];
-  if (rows.length === 0) return null;
+  const format = useFormat();
+  const [all, setAll] = useState(false);
+  const findings = findingsOf(report);
+  if (findings.length === 0) return null;
+
+  function open(finding: Finding): void {
+    if (finding.kind === 'time') navigation.navigate('TimesOfDay', {period});
+    else if (finding.kind === 'drink' || finding.kind === 'helpWithDrink') {
+      const {productId} = finding.drink;
+      navigation.navigate('DrinkDetail', {productId, period});
+    } else {
+      const {staffId} = finding.barista;
+      if (finding.kind === 'short' || finding.kind === 'leftOpen')
+        navigation.navigate('BaristaShifts', {staffId, period});
+      else navigation.navigate('BaristaDetail', {id: staffId, period});
+    }
+  }
+
   return (
     <>
-      <SectionHeading title="Worth a look" />
-      <RowGroup>{rows}</RowGroup>
+      <PeriodHeading title="Worth a look" period={period} />
+      <RowGroup>
+        {findings.slice(0, all ? undefined : AT_FIRST).map((finding, i) => (
+          <ListRow
+            key={i}
+            {...wordFinding(finding, format)}
+            onPress={() => open(finding)}
+          />
+        ))}
+      </RowGroup>
+      {!all && findings.length > AT_FIRST && (
+        <Button
+          variant="plain"
+          label={`Show all ${findings.length}`}
+          onPress={() => setAll(true)}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
   Page,
   Row,
   RowGroup,
-  SectionHeading,
+  useFormat,
   WAITING,
 } from '../../../components';
 import {useAll, useRead, type Marked} from '../../../store';
@@ -16,8 +16,9 @@ import {messageOf} from '../../../utils/errors';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {Chips} from './Chips';
-import {PeriodMenu} from './PeriodMenu';
-import {scoreText} from '../wording/scores';
+import {PeriodHeading} from './PeriodHeading';
+import {PeriodMenu, periodName} from './PeriodMenu';
+import {oneDecimal, scoreText} from '../wording/scores';
 import type {TeamReport} from '../useTeamReport';
 import {baristaStatuses} from '../wording/findings';
 import {Findings} from './Findings';
@@ -31,6 +32,7 @@ export function TeamView({
   setPeriod,
 }: TeamReport & {toolbar: ReactNode}): ReactElement {
   const navigation = useAppNavigation();
+  const format = useFormat();
   const staff = useAll('listStaff');
   const toReview = useRead('getDashboard').data?.newNegativeFeedbackCount;
   const [adding, setAdding] = useState(false);
@@ -44,13 +46,21 @@ export function TeamView({
       <ScoreRow
         key={id}
         title={displayName}
-        subtitle={`${plural(figures.orderCount, 'order')} · ${plural(figures.shiftCount, 'shift')}`}
+        subtitle={
+          figures.expected === null
+            ? `${plural(figures.orderCount, 'order')} · ${plural(figures.shiftCount, 'shift')}`
+            : `Others get ${oneDecimal(figures.expected)} on the same hours and drinks`
+        }
         score={figures}
         statuses={[...baristaStatuses(figures), ...unsent]}
         onPress={open}
       />
     ) : (
-      <ListRow key={id} title={displayName} onPress={open}>
+      <ListRow
+        key={id}
+        title={displayName}
+        subtitle={report.data && 'No work in this period'}
+        onPress={open}>
         <Chips statuses={unsent} />
       </ListRow>
     );
@@ -76,8 +86,11 @@ export function TeamView({
         <ListRow
           icon="star"
           title="Feedback"
-          subtitle={report.data && scoreText(report.data.team)}
-          onPress={() => navigation.navigate('FeedbackList')}>
+          subtitle={
+            report.data &&
+            `${scoreText(report.data.team)} · ${periodName(period, format)}`
+          }
+          onPress={() => navigation.navigate('FeedbackList', {period})}>
           <Chips
             statuses={
               toReview
@@ -121,7 +134,7 @@ export function TeamView({
             return (
               group.length > 0 && (
                 <Fragment key={title}>
-                  <SectionHeading title={title} />
+                  <PeriodHeading title={title} period={period} />
                   <RowGroup>{group.map(row)}</RowGroup>
                 </Fragment>
               )

@@ -1,18 +1,28 @@
-import {formatDate, type Trend} from '@coffee/domain';
+import {formatDate, periodAround, type BaristaFigures} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {Button, Card, KeyValue, LineChart, Text} from '../../../components';
+import {
+  Button,
+  Card,
+  KeyValue,
+  LineChart,
+  Text,
+  useFormat,
+} from '../../../components';
 import {Chips} from './Chips';
 import {oneDecimal, scoreText} from '../wording/scores';
-import {explainTrend, trendStatuses} from '../wording/findings';
+import {useNotes} from '../useNotes';
+import {explainChange, sideName, trendStatuses} from '../wording/findings';
 
-/** A barista's weekly average beside that of the others. */
+/** A barista's weekly average beside that of the others, with the weeks of coaching notes marked. */
 export function TrendCard({
-  name,
-  trend,
+  barista: {staffId, displayName: name, trend},
 }: {
-  name: string;
-  trend: Trend;
+  barista: BaristaFigures;
 }): ReactElement {
+  const format = useFormat();
+  const noted = new Set(
+    useNotes(staffId).map(note => periodAround('week', note.date).from),
+  );
   const [listed, setListed] = useState(false);
   const {weeks, recent, earlier} = trend;
   const own = weeks.map(week => week.averageRating);
@@ -21,22 +31,29 @@ export function TrendCard({
     3,
     ...[...own, ...others].map(value => Math.floor(value ?? 5)),
   );
+  const notes = weeks.map(week =>
+    noted.has(week.from) ? (week.averageRating ?? lowest) : null,
+  );
+  const hasNotes = notes.some(value => value !== null);
   return (
     <Card>
       <Chips statuses={trendStatuses(trend)} />
-      <KeyValue label="Last 4 weeks" value={scoreText(recent)} />
+      <KeyValue label={sideName(recent, format)} value={scoreText(recent)} />
       <KeyValue label="8 weeks before" value={scoreText(earlier)} />
       <Text variant="label" tone="muted">
-        {explainTrend(trend)}
+        {explainChange(trend)}
       </Text>
       {own.some(value => value !== null) && (
         <>
           <LineChart
-            description={`Weekly average rating of ${name} and of the others, over ${weeks.length} weeks`}
+            description={`Weekly average rating of ${name} and of the others, over ${weeks.length} weeks${hasNotes ? ', with coaching notes marked' : ''}`}
             labels={weeks.map(week => formatDate(week.from, 'd MMM'))}
             series={[
-              {label: [...name].slice(0, 16).join(''), values: own},
+              {label: [...name].slice(0, 10).join(''), values: own},
               {label: 'Others', values: others, tone: 'muted'},
+              ...(hasNotes
+                ? [{label: 'Note', values: notes, marks: true}]
+                : []),
             ]}
             range={[lowest, 5]}
             formatValue={oneDecimal}
@@ -45,7 +62,7 @@ export function TrendCard({
             weeks.map(week => (
               <KeyValue
                 key={week.from}
-                label={`From ${formatDate(week.from, 'd MMM')}`}
+                label={`From ${formatDate(week.from, 'd MMM')}${noted.has(week.from) ? ', note' : ''}`}
                 value={scoreText(week)}
               />
             ))}

@@ -1,8 +1,7 @@
-import type {Staff} from '@coffee/domain';
+import {hasWorked, type Staff} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   Button,
-  EmptyState,
   LoadState,
   Notice,
   Page,
@@ -17,9 +16,12 @@ import {useAction} from '../../../utils/useAction';
 import {Chips} from '../components/Chips';
 import {PeriodMenu} from '../components/PeriodMenu';
 import {BaristaReport} from '../components/BaristaReport';
+import {Coaching} from '../components/Coaching';
+import {NoWork} from '../components/NoWork';
+import {SummarySheet} from '../components/SummarySheet';
 import {StaffSheet} from '../components/StaffSheet';
 import {useTeamReport} from '../useTeamReport';
-import {DEACTIVATED, hasWorked} from '../wording/findings';
+import {DEACTIVATED} from '../wording/findings';
 
 function ActiveButton({barista}: {barista: Staff}): ReactElement {
   const save = useSave();
@@ -68,6 +70,10 @@ export function BaristaDetailScreen(): ReactElement {
   const {report, period, setPeriod} = useTeamReport(params.period);
   const barista = useAll('listStaff').data?.find(({id}) => id === params.id);
   const [renaming, setRenaming] = useState(false);
+  const [sharing, setSharing] = useState(false);
+  const figures = report.data?.baristas.find(
+    one => one.staffId === params.id && hasWorked(one),
+  );
   return (
     <Page
       title={barista?.displayName ?? 'Barista'}
@@ -77,8 +83,17 @@ export function BaristaDetailScreen(): ReactElement {
           {icon: 'edit', label: 'Rename', onPress: () => setRenaming(true)},
         ]
       }>
-      <Row>
+      <Row spread wrap>
         <PeriodMenu period={period} onChange={setPeriod} />
+        {!!figures?.ratingCount && (
+          <Button
+            variant="plain"
+            icon="share"
+            label="Share"
+            accessibilityLabel="Share a summary"
+            onPress={() => setSharing(true)}
+          />
+        )}
       </Row>
       <Chips
         statuses={[
@@ -87,22 +102,25 @@ export function BaristaDetailScreen(): ReactElement {
         ]}
       />
       <LoadState query={report}>
-        {({baristas, drinks}) => {
-          const figures = baristas.find(({staffId}) => staffId === params.id);
-          return figures && hasWorked(figures) ? (
+        {({drinks}) =>
+          figures ? (
             <BaristaReport barista={figures} drinks={drinks} period={period} />
           ) : (
-            <EmptyState
-              icon="event-busy"
-              title="No work in this period"
-              message="Their shifts and ratings appear here once the pre-order service sends them."
-            />
-          );
-        }}
+            <NoWork staffId={params.id} onPeriod={setPeriod} />
+          )
+        }
       </LoadState>
+      {!figures && <Coaching staffId={params.id} />}
       {barista && <ActiveButton barista={barista} />}
       {renaming && (
         <StaffSheet barista={barista} onClose={() => setRenaming(false)} />
+      )}
+      {sharing && figures && (
+        <SummarySheet
+          barista={figures}
+          period={period}
+          onClose={() => setSharing(false)}
+        />
       )}
     </Page>
   );

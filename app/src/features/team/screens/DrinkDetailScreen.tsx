@@ -9,13 +9,13 @@ import {
   Page,
   Row,
   RowGroup,
-  SectionHeading,
   Text,
 } from '../../../components';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {Chips} from '../components/Chips';
+import {PeriodHeading} from '../components/PeriodHeading';
 import {PeriodMenu} from '../components/PeriodMenu';
-import {scoreText} from '../wording/scores';
+import {oneDecimal, scoreText} from '../wording/scores';
 import {ScoreRow} from '../components/ScoreRow';
 import {useTeamReport} from '../useTeamReport';
 import {
@@ -58,6 +58,8 @@ export function DrinkDetailScreen(): ReactElement {
                   value={scoreText(drink.others)}
                 />
                 <Text variant="label" tone="muted">
+                  {drink.expected !== null &&
+                    `The same baristas get ${oneDecimal(drink.expected)} for other orders at the same hours. `}
                   {explainDrink(drink, data)}
                 </Text>
                 <Button
@@ -67,7 +69,7 @@ export function DrinkDetailScreen(): ReactElement {
                 />
               </Card>
               {drink.baristas.length > 0 && (
-                <SectionHeading title="By barista" />
+                <PeriodHeading title="By barista" period={period} />
               )}
               <RowGroup>
                 {[...drink.baristas]

@@ -1,4 +1,8 @@
-import {FEWEST_TO_COMPARE, type BaristaFigures} from '@coffee/domain';
+import {
+  FEWEST_TO_COMPARE,
+  hasWorked,
+  type BaristaFigures,
+} from '@coffee/domain';
 import {Fragment, type ReactElement} from 'react';
 import {
   Card,
@@ -6,7 +10,6 @@ import {
   LoadState,
   Page,
   Row,
-  SectionHeading,
   Text,
   useFormat,
   type Bar,
@@ -14,10 +17,11 @@ import {
 } from '../../../components';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
+import {PeriodHeading} from '../components/PeriodHeading';
 import {PeriodMenu} from '../components/PeriodMenu';
 import {oneDecimal, percent, scoreText} from '../wording/scores';
 import {useTeamReport} from '../useTeamReport';
-import {hasWorked, standingStatuses} from '../wording/findings';
+import {standingStatuses} from '../wording/findings';
 
 interface Measure {
   title: string;
@@ -31,7 +35,7 @@ interface Measure {
 const MEASURES: Measure[] = [
   {
     title: 'Average rating',
-    note: `Someone is marked above or below the others only with ${FEWEST_TO_COMPARE} or more ratings, and a gap that chance does not explain.`,
+    note: `These averages also follow the hours and drinks that each one gets. Someone is marked above or below only with ${FEWEST_TO_COMPARE} or more ratings, and a gap that hours, drinks and chance do not explain.`,
     bar: barista => {
       const [status] = standingStatuses(barista);
       return {
@@ -112,7 +116,7 @@ export function TeamComparisonScreen(): ReactElement {
         {() =>
           MEASURES.map(({title, note, bar}) => (
             <Fragment key={title}>
-              <SectionHeading title={title} />
+              <PeriodHeading title={title} period={period} />
               <Card>
                 <HorizontalBars
                   bars={worked.map(barista => ({

@@ -1,12 +1,14 @@
 import type {ScreenList} from '../../../utils/navigation';
 import {BaristaDetailScreen} from './BaristaDetailScreen';
 import {BaristaShiftsScreen} from './BaristaShiftsScreen';
+import {CoachingNoteScreen} from './CoachingNoteScreen';
 import {DrinkDetailScreen} from './DrinkDetailScreen';
 import {FeedbackDetailScreen} from './FeedbackDetailScreen';
 import {FeedbackListScreen} from './FeedbackListScreen';
 import {ShiftDetailScreen} from './ShiftDetailScreen';
 import {StaffScreen} from './StaffScreen';
 import {TeamComparisonScreen} from './TeamComparisonScreen';
+import {TimesOfDayScreen} from './TimesOfDayScreen';
 
 export const teamScreens: ScreenList = {
   Staff: () => StaffScreen,
@@ -15,6 +17,8 @@ export const teamScreens: ScreenList = {
   BaristaDetail: () => BaristaDetailScreen,
   DrinkDetail: () => DrinkDetailScreen,
   TeamComparison: () => TeamComparisonScreen,
+  TimesOfDay: () => TimesOfDayScreen,
+  CoachingNote: () => CoachingNoteScreen,
   FeedbackList: () => FeedbackListScreen,
   FeedbackDetail: () => FeedbackDetailScreen,
 };

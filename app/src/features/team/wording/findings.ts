@@ -1,15 +1,23 @@
-import {DAY_PART_STARTS, FEWEST_TO_COMPARE, isNotClosed} from '@coffee/domain';
+import {
+  FEWEST_TO_COMPARE,
+  isImproving,
+  isNotClosed,
+  isSlipping,
+  PART_STARTS,
+} from '@coffee/domain';
 import type {
   BaristaFigures,
   BaristasReport,
   DayPart,
   DrinkFigures,
+  Period,
+  RatingChange,
   Shift,
   Standing,
   Trend,
 } from '@coffee/domain';
-import type {Status} from '../../../components';
-import {scoreText} from './scores';
+import type {Format, Status} from '../../../components';
+import {oneDecimal, scoreText} from './scores';
 
 export const TOO_FEW: Status = {
   label: 'Too few to compare',
@@ -33,7 +41,14 @@ const STANDINGS: Record<Standing, Status[]> = {
     {label: 'Below the others', icon: 'arrow-downward', tone: 'negative'},
   ],
   level: [],
+  unclear: [{label: 'No fair comparison', icon: 'help-outline', tone: 'muted'}],
   too_few: [TOO_FEW],
+};
+
+export const TIME_STANDINGS: Record<Standing, Status[]> = {
+  ...STANDINGS,
+  above: [{label: 'Above other times', icon: 'arrow-upward', tone: 'positive'}],
+  below: [{label: 'Below other times', icon: 'schedule', tone: 'warning'}],
 };
 
 /** Nothing is said of no ratings at all. */
@@ -45,16 +60,10 @@ export const standingStatuses = ({
   ratingCount: number;
 }): Status[] => (ratingCount > 0 ? STANDINGS[standing] : []);
 
-export const hasWorked = (barista: BaristaFigures): boolean =>
-  barista.orderCount + barista.shiftCount + barista.ratingCount > 0;
-
-export const isSlipping = ({standing, shared}: Trend): boolean =>
-  standing === 'below' && !shared;
-
 export function trendStatuses(trend: Trend): Status[] {
   if (isSlipping(trend))
     return [{label: 'Slipping', icon: 'trending-down', tone: 'negative'}];
-  return trend.standing === 'above'
+  return isImproving(trend)
     ? [{label: 'Improving', icon: 'trending-up', tone: 'positive'}]
     : [];
 }
@@ -64,27 +73,55 @@ export const baristaStatuses = (barista: BaristaFigures): Status[] => [
   ...trendStatuses(barista.trend),
 ];
 
-export function explainStanding({
-  standing,
-  others,
-  ratingCount,
-}: BaristaFigures): string {
+export const explainTangle = ({tangle}: BaristaFigures): string =>
+  tangle?.with === 'drinks'
+    ? 'Hardly anyone else makes the same drinks, so ratings cannot tell the barista from the drinks. Share them out to find out.'
+    : 'Hardly anyone else was rated in the same hours, so ratings cannot tell the barista from the hours. Swap a few shifts to find out.';
+
+export function explainStanding(barista: BaristaFigures): string {
+  const {standing, others, ratingCount, averageRating, expected} = barista;
   if (ratingCount === 0) return 'No ratings in this period.';
-  const theirs = others.ratingCount
-    ? `The others have ${scoreText(others)}.`
-    : 'No one else was rated.';
+  if (others.ratingCount === 0) return 'No one else was rated.';
+  if (standing === 'unclear') return explainTangle(barista);
   if (standing === 'too_few')
-    return `${theirs} A fair comparison takes ${FEWEST_TO_COMPARE} ratings on each side.`;
-  return `${theirs} ${standing === 'level' ? 'Chance alone could explain the gap.' : 'The gap is more than chance explains.'}`;
+    return `The others have ${scoreText(others)}. A fair comparison takes ${FEWEST_TO_COMPARE} ratings on each side.`;
+  const verdict =
+    standing === 'level'
+      ? 'There is no clear difference.'
+      : 'The gap is more than chance explains.';
+  return `${oneDecimal(averageRating)}, where others get ${oneDecimal(expected)} on the same hours and drinks. ${verdict}`;
 }
 
-export function explainTrend({standing, shared}: Trend): string {
-  if (standing === 'too_few') return 'Too few ratings to tell a trend.';
-  if (standing === 'level') return 'No change beyond what chance explains.';
+/** The recent side of a trend. */
+export const sideName = (side: Period, format: Format): string =>
+  side.to === format.today ? 'Last 4 weeks' : format.period(side);
+
+export function explainChange({standing, shared}: RatingChange): string {
+  if (standing === 'too_few') return 'Too few ratings to tell a change.';
+  if (standing === 'level')
+    return 'No clear change on the same hours and drinks.';
+  if (standing === 'unclear')
+    return 'Too few ratings come from the same hours and drinks to tell a change.';
   const move = standing === 'below' ? 'fallen' : 'risen';
   return shared
-    ? `Ratings have ${move}, but so have the others’ taken together, so the cause may lie elsewhere.`
-    : `Ratings have ${move} by more than chance explains.`;
+    ? `Ratings have ${move}, but so have the others’, so the cause may lie elsewhere.`
+    : `Ratings have ${move} by more than chance explains, on the same hours and drinks.`;
+}
+
+export function noteStatuses(change: RatingChange): Status[] {
+  if (isSlipping(change))
+    return [{label: 'Lower after', icon: 'trending-down', tone: 'warning'}];
+  return isImproving(change)
+    ? [{label: 'Better after', icon: 'trending-up', tone: 'positive'}]
+    : [];
+}
+
+export function explainNote(change: RatingChange, isOver: boolean): string {
+  if (change.earlier.ratingCount < FEWEST_TO_COMPARE)
+    return 'There were too few ratings in the 4 weeks before it to tell a change.';
+  return change.standing === 'too_few' && !isOver
+    ? `Before and after show once ${FEWEST_TO_COMPARE} ratings have followed it. So far: ${change.recent.ratingCount}.`
+    : explainChange(change);
 }
 
 export const VERDICTS: Record<DrinkFigures['verdict'], Status[]> = {
@@ -113,11 +150,11 @@ export function explainDrink(
 ): string {
   switch (drink.verdict) {
     case 'weak':
-      return 'It stays low even without the barista who pulls it down most. Look at the recipe, the ingredients or the price.';
+      return 'It is low whoever makes it and whenever it is ordered. Look at the recipe, the ingredients or the price.';
     case 'barista':
       return `It is rated lower from ${needingHelp(drink, report)} than from the others, and lower than their other drinks. Practice may help.`;
     case 'unclear':
-      return 'It is rated below the rest of the menu, but the ratings do not yet show whether the drink or one barista is the cause.';
+      return 'It is rated below the rest of the menu, but the ratings do not yet show whether the cause is the drink, who makes it, its hours or what is ordered with it.';
     case 'fine':
       return 'It is not clearly below the rest of the menu.';
     case 'too_few':
@@ -125,12 +162,15 @@ export function explainDrink(
   }
 }
 
-const {midday, afternoon, evening} = DAY_PART_STARTS;
+export const clockText = (hour: number): string =>
+  `${String(hour).padStart(2, '0')}:00`;
+
+const {midday, afternoon, evening} = PART_STARTS;
 export const DAY_PART_NAMES: Record<DayPart, string> = {
-  morning: `Before ${midday}:00`,
-  midday: `${midday}:00 – ${afternoon}:00`,
-  afternoon: `${afternoon}:00 – ${evening}:00`,
-  evening: `After ${evening}:00`,
+  morning: `Before ${clockText(midday)}`,
+  midday: `${clockText(midday)} – ${clockText(afternoon)}`,
+  afternoon: `${clockText(afternoon)} – ${clockText(evening)}`,
+  evening: `After ${clockText(evening)}`,
 };
 
 export function shiftStatuses(shift: Shift, now: number): Status[] {

@@ -1,5 +1,5 @@
 import {searchKey, toIso} from '@coffee/domain';
-import type {Staff} from '@coffee/domain';
+import type {CoachingNote, Staff} from '@coffee/domain';
 import type {Area} from '../area';
 import {fieldsOf, type Edit} from '../edit';
 import {
@@ -8,6 +8,7 @@ import {
   collection,
   newRecord,
   patched,
+  removed,
   type Change,
 } from './collection';
 
@@ -18,6 +19,14 @@ function staffChanges(edit: Edit): Change<Staff>[] {
   return [added({...fresh, ...fieldsOf(edit)})];
 }
 
+function noteChanges(edit: Edit): Change<CoachingNote>[] {
+  if (edit.route === 'updateNote') return [patched(edit)];
+  if (edit.route === 'deleteNote') return [removed(edit.args.id)];
+  if (edit.route !== 'createNote') return [];
+  const fresh = {...newRecord(edit), createdAt: toIso(edit.at)};
+  return [added({...fresh, reason: null, feedbackIds: [], ...fieldsOf(edit)})];
+}
+
 export const teamAreas: Area[] = [
   collection({
     list: 'listStaff',
@@ -25,5 +34,13 @@ export const teamAreas: Area[] = [
     changes: staffChanges,
     order: (a, b) =>
       ascending(searchKey(a.displayName), searchKey(b.displayName)),
+  }),
+  collection({
+    list: 'listNotes',
+    get: 'getNote',
+    changes: noteChanges,
+    matches: (note, {staffId = note.staffId}) => note.staffId === staffId,
+    order: (a, b) =>
+      ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt),
   }),
 ];
