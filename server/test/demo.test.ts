@@ -1,10 +1,30 @@
-import {DAY, lastDays, localDate} from '@coffee/domain';
+import {
+  addDays,
+  DAY,
+  eachDay,
+  findingsOf,
+  HOUR,
+  lastDays,
+  localDate,
+  startOfLocalDay,
+} from '@coffee/domain';
 import {expect, test} from 'vitest';
 import {prepareDemo, runDemo} from '../src/demo';
+import {furnish} from '../src/demo/furnish';
+import {deliverMessages, writeAt} from '../src/demo/history';
+import {idFor} from '../src/demo/random';
+import {tradeOn} from '../src/demo/trade';
+import {baristasReport, coachingReport} from '../src/features/baristas/report';
 import {send} from './harness';
 import {serveForTests} from './serve';
 
 const server = serveForTests();
+
+const STORY = [
+  {kind: 'drink', drink: {name: 'Matcha latte', verdict: 'weak'}},
+  {kind: 'time', time: {days: 'weekdays', fromHour: 8, toHour: 9}},
+  {kind: 'improving', barista: {displayName: 'Theo'}},
+];
 
 test(
   'the demo is a trading café, and carries on where it was left',
@@ -19,7 +39,7 @@ test(
     const quarter = () =>
       lastDays(90, localDate(server.clock.now(), demo.zone));
     const stock = await read('getStockReport', quarter());
-    expect(stock.items).toHaveLength(25);
+    expect(stock.items).toHaveLength(27);
     expect(stock.costShare).toBeGreaterThan(0.15);
     expect(stock.costShare).toBeLessThan(0.35);
     expect(stock.wasted).toBeGreaterThan(0);
@@ -27,6 +47,25 @@ test(
     expect((await read('getDashboard')).lowStockCount).toBeGreaterThanOrEqual(
       3,
     );
+
+    const month = lastDays(30, quarter().to);
+    expect(findingsOf(await read('getBaristasReport', month))).toMatchObject(
+      STORY,
+    );
+    const {items: notes} = await read('listNotes');
+    expect(notes).toMatchObject([
+      {staffId: idFor('Theo'), date: addDays(month.to, -31)},
+    ]);
+    expect(notes[0].feedbackIds).toHaveLength(3);
+    const {items: orders} = await read('listOrders', {limit: 500});
+    expect(orders.some(({lines}) => lines[0].options?.length)).toBe(true);
+    expect(orders.some(({tip}) => tip > 0)).toBe(true);
+    expect(
+      orders.some(
+        ({status, refunds}) => status === 'completed' && refunds.length,
+      ),
+    ).toBe(true);
+    expect((await read('getFeedStatus')).notices).toEqual([]);
 
     server.clock.advance(3 * DAY);
     expect(await prepareDemo(server.services)).toMatchObject({
@@ -48,5 +87,51 @@ test(
       })
       .toBe(orderCount + 1);
     stop();
+  },
+);
+
+test.each(eachDay({from: '2026-07-06', to: '2026-07-12'}))(
+  'a demo made on %s names its weak drink, its rush and its coached barista, at any hour',
+  {timeout: 180_000},
+  async today => {
+    const {id: shopId, ownerId, timeZone} = await server.addShop();
+    const write = (at, work) =>
+      writeAt(server.services, {ownerId, shopId}, at, work);
+    const midnight = startOfLocalDay(today, timeZone);
+    const trade = eachDay(lastDays(84, today)).flatMap(date =>
+      tradeOn(date, timeZone, midnight),
+    );
+    // Only rated orders and the till's bear on the findings.
+    const rated = new Set(trade.map(({record}) => record.orderId));
+    const messages = trade.filter(
+      ({kind, record}) =>
+        kind !== 'orders' ||
+        rated.has(record.id) ||
+        record.paymentMethod === 'cash',
+    );
+    await write(midnight - 90 * DAY, furnish);
+    for (
+      let since = 0, now = midnight;
+      now < midnight + DAY;
+      since = now, now += HOUR
+    ) {
+      await write(now, async scope => {
+        await deliverMessages(
+          scope,
+          messages.filter(({at}) => since < at && at <= now),
+        );
+        const report = await baristasReport(scope, lastDays(30, today));
+        expect(findingsOf(report)).toMatchObject(STORY);
+        expect(report.baristas.map(one => one.standing)).toEqual(
+          Array(4).fill('level'),
+        );
+        expect(
+          await coachingReport(scope, {
+            staffId: idFor('Theo'),
+            date: addDays(today, -31),
+          }),
+        ).toMatchObject({standing: 'above', shared: false});
+      });
+    }
   },
 );

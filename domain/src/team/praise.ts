@@ -1,4 +1,4 @@
-import {isNegative} from '../feedback/feedback';
+import {firstNameOf, isNegative} from '../feedback/feedback';
 import {searchWords} from '../feedback/filters';
 import type {Feedback} from '../records/feedback';
 
@@ -12,10 +12,12 @@ export function quotablePraise(
   colleagues: readonly string[],
 ): string[] {
   const customers = feedback.map(one => one.customerFirstName);
+  const own = searchWords(barista);
   const names = new Set(
-    [...customers, ...colleagues].flatMap(name => searchWords(name)),
+    searchWords(...customers, ...colleagues.map(firstNameOf))
+      .filter(name => !own.includes(name))
+      .flatMap(name => [name, `${name}s`]),
   );
-  for (const word of searchWords(barista)) names.delete(word);
   const comments = feedback.flatMap(({rating, comment}) =>
     comment && !isNegative(rating) ? comment : [],
   );

@@ -2,7 +2,7 @@ import {quotablePraise, type BaristaFigures, type Period} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {FormSheet, Spinner, TextField} from '../../../components';
 import {useAll, useRead} from '../../../store';
-import {shareText} from '../../stock';
+import {shareText} from '../../../utils/shareText';
 import {summaryText} from '../wording/summary';
 import {usePraise} from './Praise';
 
