@@ -1,4 +1,9 @@
-import type {CoachingNote, FeedbackQuery, Period} from '@coffee/domain';
+import type {
+  CoachingNote,
+  FeedbackQuery,
+  Period,
+  ReasonOrNone,
+} from '@coffee/domain';
 
 /** What a new coaching note starts with. */
 export type NoteStart = Pick<CoachingNote, 'staffId'> &
@@ -21,6 +26,7 @@ declare global {
           negative?: boolean;
           unreviewed?: boolean;
           staffId?: string;
+          reason?: ReasonOrNone;
           drink?: {productId: string; name: string};
           period?: Period;
         }

@@ -1,5 +1,5 @@
 import {formatDate} from '@coffee/domain';
-import {REASON_LABELS} from '../../team';
+import {reasonsText} from '../../team';
 import {NONE, yesOrNo, type Wording, type Wordings} from './words';
 
 const barista = (action: string): Wording<'createStaff' | 'updateStaff'> => ({
@@ -21,7 +21,7 @@ const note = (
   facts: ({text, date, reason, feedbackIds = []}) => [
     {label: 'Note', text},
     {label: 'Date', text: formatDate(date)},
-    {label: 'Reason', text: reason ? REASON_LABELS[reason] : NONE},
+    {label: 'Reason', text: reason ? reasonsText([reason]) : NONE},
     {
       label: 'Ratings',
       text: String(feedbackIds.length),

@@ -28,6 +28,7 @@ import {Coaching} from './Coaching';
 import {PeriodHeading} from './PeriodHeading';
 import {Praise} from './Praise';
 import {DayParts} from './DayParts';
+import {ReasonsCard} from './ReasonsCard';
 import {ScoreRow} from './ScoreRow';
 import {TrendCard} from './TrendCard';
 
@@ -97,7 +98,7 @@ export function BaristaReport(props: Props): ReactElement {
   const {staffId, cash} = barista;
   return (
     <>
-      <SpreadCard ratings={barista}>
+      <SpreadCard ratings={barista} period={period}>
         <Chips statuses={standingStatuses(barista)} />
         <Text variant="label" tone="muted">
           {explainStanding(barista)}
@@ -110,6 +111,7 @@ export function BaristaReport(props: Props): ReactElement {
           />
         )}
       </SpreadCard>
+      <ReasonsCard period={period} staffId={staffId} />
       <SectionHeading title="Weekly trend" />
       <TrendCard barista={barista} />
       <Coaching staffId={staffId} />

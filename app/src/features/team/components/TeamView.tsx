@@ -22,6 +22,7 @@ import {oneDecimal, scoreText} from '../wording/scores';
 import type {TeamReport} from '../useTeamReport';
 import {baristaStatuses} from '../wording/findings';
 import {Findings} from './Findings';
+import {ReasonsCard} from './ReasonsCard';
 import {ScoreRow} from './ScoreRow';
 import {StaffSheet} from './StaffSheet';
 
@@ -142,6 +143,7 @@ export function TeamView({
           })
         }
       </LoadState>
+      <ReasonsCard period={period} />
       {adding && <StaffSheet onClose={() => setAdding(false)} />}
     </Page>
   );

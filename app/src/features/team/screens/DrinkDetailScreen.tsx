@@ -16,6 +16,7 @@ import {Chips} from '../components/Chips';
 import {PeriodHeading} from '../components/PeriodHeading';
 import {PeriodMenu} from '../components/PeriodMenu';
 import {oneDecimal, scoreText} from '../wording/scores';
+import {ReasonsCard} from '../components/ReasonsCard';
 import {ScoreRow} from '../components/ScoreRow';
 import {useTeamReport} from '../useTeamReport';
 import {
@@ -68,6 +69,10 @@ export function DrinkDetailScreen(): ReactElement {
                   onPress={read}
                 />
               </Card>
+              <ReasonsCard
+                period={period}
+                drink={{productId, name: drink.name}}
+              />
               {drink.baristas.length > 0 && (
                 <PeriodHeading title="By barista" period={period} />
               )}

@@ -1,7 +1,6 @@
 import {
   FEWEST_TO_COMPARE,
   isImproving,
-  isNotClosed,
   isSlipping,
   PART_STARTS,
 } from '@coffee/domain';
@@ -12,7 +11,6 @@ import type {
   DrinkFigures,
   Period,
   RatingChange,
-  Shift,
   Standing,
   Trend,
 } from '@coffee/domain';
@@ -172,13 +170,3 @@ export const DAY_PART_NAMES: Record<DayPart, string> = {
   afternoon: `${clockText(afternoon)} – ${clockText(evening)}`,
   evening: `After ${clockText(evening)}`,
 };
-
-export function shiftStatuses(shift: Shift, now: number): Status[] {
-  if (isNotClosed(shift, now))
-    return [{label: 'Not closed', icon: 'warning-amber', tone: 'warning'}];
-  if (shift.status === 'open')
-    return [{label: 'Open', icon: 'schedule', tone: 'accent'}];
-  return shift.closedWithoutCount
-    ? [{label: 'Closed without a count', icon: 'help-outline', tone: 'warning'}]
-    : [];
-}
