@@ -57,10 +57,9 @@ const WARNINGS: Record<WarningCode, (notice: FeedNotice) => Explanation> = {
     effect:
       'The service sends a detail that this app does not know. The rest was booked. If it is about money or ingredients, tell the service.',
   }),
-  field_not_applied: ({subject}) => ({
+  field_not_applied: ({subject, feed}) => ({
     title: `Not used: ${subject}`,
-    effect:
-      'This time does not fit the rest of the order. Check the order, and tell the service if it is wrong.',
+    effect: `This detail does not fit the rest of the ${RECORD_NAMES[feed]}. Open it, and tell the service if it looks wrong.`,
   }),
   time_ahead: () => ({
     title: 'The service’s clock is ahead',
