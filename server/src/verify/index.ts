@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {Database} from '../db/database';
 import {checkTeamTotals} from './sales';
 import {verifyMoney} from './money';
+import {checkRatingMonths} from './ratings';
 import type {Report} from './rows';
 import {verifyStock} from './stock';
 
@@ -49,6 +50,7 @@ export async function verifyBooks(database: Database): Promise<Verdict> {
       await verifyStock(scope, report);
       await verifyMoney(scope, report);
       (await checkTeamTotals(scope)).forEach(report);
+      (await checkRatingMonths(scope)).forEach(report);
     });
   }
   return verdict;

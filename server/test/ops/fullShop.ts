@@ -70,6 +70,13 @@ export async function fullShop(server, mark = 'Sample') {
     createdAt: at,
   };
   await shop.call('sendFeedback', {body: {feedback: [rating]}});
+  await shop.create('createNote', {
+    staffId: staff.id,
+    date: shop.today(),
+    text: `${mark} note`,
+    feedbackIds: [rating.id],
+  });
+  await shop.create('createReview', {filter: {}});
   await shop.create('createMovement', {
     itemId: item.id,
     qty: -100,

@@ -41,7 +41,7 @@ test.each([
   ['orders', 'total', /Orders booked on 2026-07-15/],
   ['shiftTotals', 'cashTaken', /shiftTotals of Sample-shift/],
   ['staffDays', 'revenue', /staffDays of 2026-07-15/],
-  ['ratingTotals', 'stars2', /ratingTotals of/],
+  ['feedback', 'minute', /ratingMonths of 2026-07-01/],
 ])('finds %s.%s off by one', async (table, column, problem) => {
   expect(await problems()).toEqual([]);
   expect((await whileOffByOne(table, column, problems)).join('\n')).toMatch(
