@@ -108,6 +108,7 @@ export async function startDevice(server, shop, options = {}) {
         email,
         password,
       });
+      if (options.offline) device.goOffline();
       await device.engine.signIn(data);
     },
     /** Nothing that was under way gets any further, as when the system kills an app. */
@@ -152,7 +153,8 @@ export async function startDevice(server, shop, options = {}) {
 
   await boot();
   await device.signIn();
-  await device.load(ITEMS.route);
+  if (options.offline) itemsSnapshot = await snapshotOf(ITEMS);
+  else await device.load(ITEMS.route);
   return device;
 }
 

@@ -1,3 +1,5 @@
+import {laterPatchesOf} from '../../src/services/sync/merging';
+
 export function seededRandom(seed: number) {
   let state = seed % 2147483647 || 1;
   const next = () => (state = (state * 48271) % 2147483647) / 2147483647;
@@ -143,7 +145,11 @@ export function createEditor(setting, reads) {
       else if (code !== 'version_conflict' && edit.route.endsWith('Count'))
         await resolve.moveCounts(edit.key);
       else {
-        const text = JSON.stringify(edit.args);
+        const givenUp =
+          code === 'version_conflict'
+            ? laterPatchesOf(edit, device.waiting)
+            : [];
+        const text = JSON.stringify([edit, ...givenUp].map(one => one.args));
         made
           .filter(({mark}) => text.includes(mark))
           .forEach(one => (one.mayBeVoid = true));

@@ -4,6 +4,7 @@ import {openSqlite} from '../../src/services/storage/sqlite';
 import {STORAGE_FORMAT} from '../../src/services/storage/storage';
 import {FAULTS} from '../support/device';
 import {amountsOn, engineForTests, expense} from '../support/engine';
+import {shopOfFormat1} from '../support/format1';
 import {databaseFolder} from '../support/standIns/sqlite';
 
 const world = engineForTests();
@@ -37,6 +38,29 @@ test('an outbox stored in format 1 is opened and sent', async () => {
   expect((await shop.call('listProducts')).items).toMatchObject([
     {name: 'Chai'},
   ]);
+});
+
+test('format 1 shows its stock edits offline, and the server then books the same', async () => {
+  const {shop, milk, beans, sql} = await shopOfFormat1(
+    world.shop.owner,
+    fixture('phone-format-1-stock.sql', 'utf8'),
+  );
+  writeDatabase('stock.db', sql);
+  const phone = await world.addDevice(shop, {file: 'stock.db', offline: true});
+  const figures = [
+    {name: 'Beans', balance: 1900, avgCost: 2.5},
+    {name: 'Milk', balance: 2800, avgCost: 0.1},
+  ];
+  expect(phone.waiting).toHaveLength(9);
+  expect([beans, milk].map(phone.item)).toMatchObject(figures);
+  expect((await phone.show('listDeliveries')).items).toMatchObject([
+    {total: 5000},
+    {total: 2400},
+  ]);
+  await phone.sync();
+  expect(phone.waiting).toEqual([]);
+  expect((await shop.call('listStockItems')).items).toMatchObject(figures);
+  expect(await amountsOn(shop)).toEqual([1250, 2400, 5000]);
 });
 
 test('a database of a newer format is refused and left as it is', async () => {

@@ -1,5 +1,6 @@
 import {keysPastLimit, NewerFormatError, STORAGE_FORMAT} from './storage';
 import type {Storage} from './storage';
+import {fromFormat1} from './upgrade';
 
 const STORE = 'entries';
 
@@ -19,10 +20,31 @@ const resultOf = <T>(request: IDBRequest<T>): Promise<T> =>
 const under = (...parts: string[]): IDBKeyRange =>
   IDBKeyRange.bound(parts, [...parts, []]);
 
-export async function openIndexedDb(): Promise<Storage> {
+function upgrade(store: IDBObjectStore): void {
+  const walk = store.openCursor();
+  walk.onsuccess = (): void => {
+    const cursor = walk.result;
+    if (!cursor) return;
+    const [, shelf = ''] = cursor.key as string[];
+    const row = cursor.value as Row;
+    const json = fromFormat1(shelf, row.key, row.json);
+    if (json === undefined) cursor.delete();
+    else if (json !== row.json) cursor.update({...row, json});
+    cursor.continue();
+  };
+}
+
+/** An upgrade waits for any tab that still runs the older app, and says so through `onOpenElsewhere`. */
+export async function openIndexedDb(
+  onOpenElsewhere: () => void,
+): Promise<Storage> {
   const opening = indexedDB.open('coffee-shop-owner', STORAGE_FORMAT);
-  opening.onupgradeneeded = (): unknown =>
-    opening.result.createObjectStore(STORE);
+  opening.onblocked = onOpenElsewhere;
+  opening.onupgradeneeded = ({oldVersion}): void => {
+    if (oldVersion === 0) opening.result.createObjectStore(STORE);
+    else if (opening.transaction)
+      upgrade(opening.transaction.objectStore(STORE));
+  };
   const db = await resultOf(opening).catch((error: DOMException) => {
     throw error.name === 'VersionError' ? new NewerFormatError() : error;
   });

@@ -12,7 +12,7 @@ export async function openStorage(
   onOpenElsewhere: () => void,
 ): Promise<Storage> {
   // Over plain HTTP a browser withholds the files that SQLite needs.
-  if (!window.isSecureContext) return openIndexedDb();
+  if (!window.isSecureContext) return openIndexedDb(onOpenElsewhere);
   if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {});
   const timer = setTimeout(onOpenElsewhere, HAND_OVER);
   await (locked ??= new Promise(granted => {

@@ -1,7 +1,8 @@
-import {openDatabaseAsync} from 'expo-sqlite';
+import {openDatabaseAsync, type SQLiteDatabase} from 'expo-sqlite';
 import {oneAtATime} from '../../utils/oneAtATime';
 import {keysPastLimit, NewerFormatError, STORAGE_FORMAT} from './storage';
 import type {Storage} from './storage';
+import {fromFormat1} from './upgrade';
 
 export const DATABASE_NAME = 'coffee-shop-owner.db';
 
@@ -20,6 +21,24 @@ const SCHEMA = `
 
 const SHELF = 'FROM entries WHERE owner = ? AND shelf = ?';
 
+async function upgrade(db: SQLiteDatabase): Promise<void> {
+  const rows = await db.getAllAsync<
+    {id: number} & Record<'shelf' | 'key' | 'value', string>
+  >(`SELECT rowid AS id, shelf, key, value FROM entries
+     WHERE shelf IN ('edits', 'reads')`);
+  for (const {id, shelf, key, value} of rows) {
+    const json = fromFormat1(shelf, key, value);
+    await (json === undefined
+      ? db.runAsync('DELETE FROM entries WHERE rowid = ?', [id])
+      : db.runAsync('UPDATE entries SET size = ?, value = ? WHERE rowid = ?', [
+          json.length,
+          json,
+          id,
+        ]));
+  }
+  await db.execAsync(`PRAGMA user_version = ${STORAGE_FORMAT}`);
+}
+
 export async function openSqlite(name = DATABASE_NAME): Promise<Storage> {
   const db = await openDatabaseAsync(name);
   const stored = await db.getFirstAsync<{user_version: number}>(
@@ -32,6 +51,7 @@ export async function openSqlite(name = DATABASE_NAME): Promise<Storage> {
   }
   await db.execAsync('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
   if (format === 0) await db.execAsync(SCHEMA);
+  if (format === 1) await db.withTransactionAsync(() => upgrade(db));
 
   // One connection: a statement must not slip into another caller's transaction.
   const inTurn = oneAtATime();

@@ -1,5 +1,5 @@
-/** Rises when stored edits or drafts change shape; an upgrade must then carry the old ones over. */
-export const STORAGE_FORMAT = 1;
+/** Rises when stored edits, drafts or reads change shape; upgrade.ts must then carry the old ones over. */
+export const STORAGE_FORMAT = 2;
 
 export type Shelf =
   'edits' | 'reads' | 'drafts' | 'notes' | 'waitingPhotos' | 'seenPhotos';
