@@ -9,7 +9,7 @@ import {
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
-import {shopOfFormat1} from '../../app/test/support/format1';
+import {shopOfFormat1} from '../../server/test/phoneFormat1';
 import {
   button,
   expect,

@@ -36,6 +36,7 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listFeedback', TO_REVIEW),
     read('listFeedback', {limit: FEEDBACK_PAGE}),
     read('getRatingsReport', {}),
+    read('getRatingsReport', {negative: true, reviewed: false}),
     read('getReasonsReport', lastDays(RATING_DAYS, today)),
     read('listShifts', {}),
     read('getBaristasReport', lastDays(RATING_DAYS, today)),

@@ -4,7 +4,7 @@ import {openSqlite} from '../../src/services/storage/sqlite';
 import {STORAGE_FORMAT} from '../../src/services/storage/storage';
 import {FAULTS} from '../support/device';
 import {amountsOn, engineForTests, expense} from '../support/engine';
-import {shopOfFormat1} from '../support/format1';
+import {shopOfFormat1} from '../../../server/test/phoneFormat1';
 import {databaseFolder} from '../support/standIns/sqlite';
 
 const world = engineForTests();

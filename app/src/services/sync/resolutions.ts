@@ -28,6 +28,12 @@ export interface Resolutions {
 export const canDiscard = (edit: Edit): boolean =>
   !edit.done && (!edit.tried || edit.problem !== undefined);
 
+/** Whether a conflict over this edit is settled item by item. */
+export const setsCounts = (
+  edit: Edit,
+): edit is Parameters<typeof disputedItems>[0] =>
+  isCountEdit(edit) || edit.route === 'correctCount';
+
 export function createResolutions(
   outbox: Outbox,
   newId: () => string,
@@ -55,7 +61,7 @@ export function createResolutions(
     withMineOnTop([edit, ...followers], edit, edit.problem?.current);
 
   function keepTheirs(edit: Edit, followers: Edit[]): Edit[] {
-    if (!isCountEdit(edit)) {
+    if (!setsCounts(edit)) {
       const givenUp = laterPatchesOf(edit, followers);
       return followers.filter(one => !givenUp.includes(one));
     }

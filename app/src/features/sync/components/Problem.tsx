@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Button, Column, KeyValue, Notice} from '../../../components';
-import {isCountEdit} from '../../../services/sync/areas/counts';
 import {isDelete, type Edit} from '../../../services/sync/edit';
+import {setsCounts} from '../../../services/sync/resolutions';
 import {useAction} from '../../../utils/useAction';
 import {Photo} from '../../photos';
 import {useChoices} from '../useChoices';
@@ -12,7 +12,7 @@ import {Versions} from './Versions';
 function reasonOf(edit: Edit): string {
   const {code, message = '', fields} = edit.problem ?? {};
   if (code === 'version_conflict') {
-    return isCountEdit(edit)
+    return setsCounts(edit)
       ? 'These items were also counted on another device. Choose which counts stand; your other counts are kept either way.'
       : 'This was changed on another device too. Choose which version to keep.';
   }

@@ -1,8 +1,9 @@
 import type {InventorySession} from '@coffee/domain';
 import type {EditRoute} from '../../../services/api/routes';
 import {specOf} from '../../../services/api/routes';
-import {disputedItems, isCountEdit} from '../../../services/sync/areas/counts';
+import {disputedItems} from '../../../services/sync/areas/counts';
 import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
+import {setsCounts} from '../../../services/sync/resolutions';
 import {sameValue} from '../../../utils/sameValue';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
@@ -62,7 +63,7 @@ export function compare(edit: Edit, words: Words): Comparison[] {
   const facts = (record: unknown): Fact[] =>
     wordingOf(edit).facts?.(record as never, words) ?? [];
   const disputed =
-    isCountEdit(edit) &&
+    setsCounts(edit) &&
     disputedItems(edit, current as InventorySession).map(words.itemName);
   const mine = facts(isDelete(edit) ? edit.record : withEdit(current, edit));
   const theirs = facts(current);
