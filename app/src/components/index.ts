@@ -22,6 +22,7 @@ export * from './ui/Text';
 export * from './ui/TextField';
 export * from './ui/Themed';
 export * from './ui/Touchable';
+export * from './common/ActionError';
 export * from './common/Bars';
 export * from './common/Charts';
 export * from './common/FormPage';

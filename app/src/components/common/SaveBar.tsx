@@ -3,7 +3,7 @@ import {confirm} from '../../utils/dialog';
 import type {Action} from '../../utils/useAction';
 import {useLatest} from '../../utils/useLatest';
 import {Button} from '../ui/Button';
-import {Notice} from '../ui/Notice';
+import {ActionError} from './ActionError';
 
 export interface Saving {
   /** Saves, then closes the form. What it throws is shown in place, with Retry. */
@@ -36,13 +36,7 @@ export function SaveBar({
   const save = useLatest(onSave);
   return (
     <>
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
       <Button
         label={saveLabel}
         busy={action.busy}

@@ -26,7 +26,6 @@ export interface Kept {
 export interface Workspace {
   ownerId: string;
   outbox: Outbox;
-  queue: Outbox;
   reads: Reads;
   photos: Photos;
   drafts: Kept;
@@ -99,7 +98,6 @@ export async function openWorkspace(
   return {
     ownerId,
     outbox,
-    queue: outbox,
     photos,
     drafts,
     notes,
