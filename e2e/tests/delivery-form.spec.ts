@@ -97,7 +97,7 @@ test('the usual delivery is repeated in four taps from Stock', async ({
   expect((await deliveriesOf(shop))[0]).toMatchObject({
     date: '2026-07-13',
     total,
-    lines: lines.map(({pack: _pack, ...line}) => line),
+    lines: lines.map(({pack: _pack, pricedBy: _by, ...line}) => line),
   });
 });
 

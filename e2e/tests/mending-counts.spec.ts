@@ -76,7 +76,7 @@ test('a finished count’s lines are mended, added and taken back, offline too',
   await button(page, 'Correct that count').click();
   await textbox(page, 'Milk, case').fill('6');
   await textbox(page, 'Milk, ml').fill('10000');
-  await expect(figure(page, 'Balance now: 80,000 ml')).toBeVisible();
+  await expect(figure(page, 'New balance: 80,000 ml')).toBeVisible();
   await checkScreen(page, 'count-correction');
   await button(page, 'Save').click();
   await expect(row(page, 'Milk')).toContainText('−2,000 ml');

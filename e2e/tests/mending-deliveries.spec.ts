@@ -154,6 +154,33 @@ test('a draft from the 12th is saved on the 14th, then moved across the count of
   }
 });
 
+test('a draft follows a pack and a unit that were mended meanwhile', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const milk = await shop.addItem({packs: [{...CASE, qty: 12}]});
+  const cups = await shop.addItem({name: 'Cups', unit: 'g'});
+  await open('Stock');
+  await register(page);
+  await textbox(page, 'Supplier').fill('Dairy');
+  await addLine(page, 'Milk', '2', '28.80');
+  await addLine(page, 'Cups', '50', '4.50');
+  await back(page);
+  const mend = ({id, version}, fields) =>
+    shop.call('updateStockItem', {params: {id}, body: {version, ...fields}});
+  await mend(milk, {packs: [CASE]});
+  await mend(cups, {unit: 'pcs'});
+  await expect(row(page, 'Cups')).toContainText('0 pcs');
+
+  await register(page);
+  await expect(textbox(page, 'Quantity of Cups')).toHaveValue('');
+  await textbox(page, 'Quantity of Cups').fill('50');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Milk')).toContainText('24,000 ml');
+  await expect(row(page, 'Cups')).toContainText('50 pcs€4.50');
+});
+
 test('a free line is no price: the next one is compared with the last that was paid', async ({
   page,
   shop,

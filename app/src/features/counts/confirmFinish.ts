@@ -1,10 +1,11 @@
+import type {StockItem} from '@coffee/domain';
 import type {Format} from '../../components';
 import {confirm, inform} from '../../utils/dialog';
 import {plural} from '../../utils/plural';
 import {namesOf} from '../stock';
 import type {CountSheet} from './countSheet';
 import type {Progress} from './entries';
-import {askMeaning} from './recount';
+import {askMeaning, type Meaning} from './recount';
 
 const MOST_NAMED = 5;
 
@@ -22,11 +23,13 @@ export async function confirmFinish(
     );
     return false;
   }
+  const answers = new Map<StockItem, Meaning>();
   for (const [item, moments] of unsure) {
     const meaning = await askMeaning(item, moments, format);
     if (!meaning) return false;
-    sheet.settle(item, meaning);
+    answers.set(item, meaning);
   }
+  answers.forEach((meaning, item) => sheet.settle(item, meaning));
   const effect = `Each counted item is set to what you counted, for a variance of ${format.signedMoney(progress().variance)}.`;
   return confirm(
     uncounted.length > 0

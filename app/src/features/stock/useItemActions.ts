@@ -1,16 +1,16 @@
 import {
-  itemsUsedBy,
   settledBy,
   type Settler,
   type Movement,
   type StockItem,
 } from '@coffee/domain';
 import {useState} from 'react';
-import {useAll, useSave} from '../../store';
+import {useSave} from '../../store';
 import {confirm} from '../../utils/dialog';
 import {messageOf} from '../../utils/errors';
 import {dismissToast, toast} from '../../utils/toast';
-import {namesOf} from './wording';
+import {useRecipesWith} from './useRecipesWith';
+import {nameList} from './wording';
 
 type ItemSheet = 'waste' | 'opening' | 'cost';
 
@@ -18,7 +18,6 @@ export interface ItemActions {
   sheet: ItemSheet | undefined;
   open: (sheet: ItemSheet) => void;
   close: () => void;
-  /** The names of the products and options that use the item; missing until the menu has loaded. */
   usedIn: string[] | undefined;
   archive: () => Promise<void>;
   restore: () => Promise<void>;
@@ -50,11 +49,7 @@ async function withRetry(task: () => Promise<void>): Promise<void> {
 export function useItemActions(item: StockItem): ItemActions {
   const save = useSave();
   const [sheet, setSheet] = useState<ItemSheet>();
-  const products = useAll('listProducts').data;
-  const options = useAll('listOptions').data ?? [];
-  const users =
-    products &&
-    [...products, ...options].filter(one => itemsUsedBy(one).includes(item.id));
+  const usedIn = useRecipesWith(item.id);
 
   const setArchived = (archived: boolean): Promise<void> =>
     withRetry(async () => {
@@ -63,9 +58,9 @@ export function useItemActions(item: StockItem): ItemActions {
     });
 
   function effectOnRecipes(): string {
-    if (users?.length === 0) return 'No recipe uses it.';
-    const recipes = users
-      ? `It is used in ${namesOf(users, MOST_NAMED)}.`
+    if (usedIn?.length === 0) return 'No recipe uses it.';
+    const recipes = usedIn
+      ? `It is used in ${nameList(usedIn, MOST_NAMED)}.`
       : 'The menu has not loaded, so the recipes that use it cannot be named.';
     return `${recipes} A recipe keeps the line, but writes nothing off until you restore the item.`;
   }
@@ -78,7 +73,7 @@ export function useItemActions(item: StockItem): ItemActions {
       setSheet(next);
     },
     close: () => setSheet(undefined),
-    usedIn: users?.map(one => one.name),
+    usedIn,
     restore: () => setArchived(false),
     async archive() {
       const agreed = await confirm({

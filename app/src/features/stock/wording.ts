@@ -15,7 +15,7 @@ export function daysLeftText(balance: number, days: number | null): string {
 }
 
 /** "Milk, Beans and 3 more". */
-export function nameList(names: readonly string[], most: number): string {
+export function nameList(names: readonly string[], most = 2): string {
   const rest = names.length - most;
   const parts = rest > 1 ? [...names.slice(0, most), `${rest} more`] : names;
   return [parts.slice(0, -1).join(', '), parts.at(-1)]
@@ -23,8 +23,10 @@ export function nameList(names: readonly string[], most: number): string {
     .join(' and ');
 }
 
-export const namesOf = (named: readonly {name: string}[], most = 2): string =>
-  nameList([...new Set(named.map(one => one.name))], most);
+export const namesOf = (
+  named: readonly {name: string}[],
+  most?: number,
+): string => nameList([...new Set(named.map(one => one.name))], most);
 
 /** Why something that is entered, changed or undone leaves these items' balances alone. */
 export const whyBalanceStays = (

@@ -91,7 +91,7 @@ export function CorrectionSheet({
         <Notice message={whyBalanceStays(settler, [item])} />
       ) : (
         <KeyValue
-          label="Balance now"
+          label="New balance"
           value={error ? '—' : format.quantity(balance, unit)}
         />
       )}

@@ -5,6 +5,28 @@ import {Text, useFormat} from '../../../components';
 import {space, toneOfSign} from '../../../utils/theme';
 import type {Tally} from '../entries';
 
+export function Difference({
+  difference,
+  value,
+  unit,
+}: {
+  difference: number;
+  value: number;
+  unit: Unit;
+}): ReactElement {
+  const format = useFormat();
+  return (
+    <Text
+      variant="label"
+      bold
+      tone={difference === 0 ? 'positive' : toneOfSign(difference)}>
+      {difference === 0
+        ? 'Matches'
+        : `${format.signedQuantity(difference, unit)} · ${format.signedMoney(value)}`}
+    </Text>
+  );
+}
+
 /** What was counted, and how that differs from the books. */
 export function Outcome({
   tally: {counted, expected, value, error},
@@ -23,16 +45,7 @@ export function Outcome({
             ? 'Not counted'
             : `Counted ${format.quantity(counted, unit)}`)}
       </Text>
-      {counted !== null && (
-        <Text
-          variant="label"
-          bold
-          tone={difference === 0 ? 'positive' : toneOfSign(difference)}>
-          {difference === 0
-            ? 'Matches'
-            : `${format.signedQuantity(difference, unit)} · ${format.signedMoney(value)}`}
-        </Text>
-      )}
+      {counted !== null && <Difference {...{difference, value, unit}} />}
     </View>
   );
 }

@@ -27,6 +27,7 @@ import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {toneOfSign} from '../../../utils/theme';
 import {CorrectionSheet, type Correction} from '../components/CorrectionSheet';
+import {Difference} from '../components/Outcome';
 import {askMeaning} from '../recount';
 
 const HEADINGS: Record<CountOutcome, string> = {
@@ -81,24 +82,29 @@ function LineRow({
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const row = {
-    title: name,
-    onPress: () => navigation.push('ItemDetail', {id}),
-    trailing: onCorrect && (
-      <IconButton icon="edit" label={`Correct ${name}`} onPress={onCorrect} />
-    ),
-  };
-  if (counted === null || !difference) {
-    return <ListRow {...row} value={format.quantity(expected, unit)} />;
-  }
+  const books = format.quantity(expected, unit);
   return (
     <ListRow
-      {...row}
-      subtitle={`Counted ${format.number(counted)} of ${format.quantity(expected, unit)}`}
-      value={format.signedMoney(value ?? 0)}
-      valueTone={toneOfSign(difference)}
-      valueNote={format.signedQuantity(difference, unit)}
-    />
+      title={name}
+      subtitle={
+        difference
+          ? `Counted ${format.number(counted ?? 0)} of ${books}`
+          : books
+      }
+      onPress={() => navigation.push('ItemDetail', {id})}
+      trailing={
+        onCorrect && (
+          <IconButton
+            icon="edit"
+            label={`Correct ${name}`}
+            onPress={onCorrect}
+          />
+        )
+      }>
+      {!!difference && (
+        <Difference {...{difference, unit}} value={value ?? 0} />
+      )}
+    </ListRow>
   );
 }
 

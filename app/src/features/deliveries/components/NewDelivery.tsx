@@ -11,6 +11,7 @@ import {useDraft, useRead} from '../../../store';
 import {
   isBlank,
   newValues,
+  resumedValues,
   type DeliveryValues,
   type Known,
   type Order,
@@ -35,9 +36,7 @@ function DraftedForm({
 }: Props & {draft?: Draft}): ReactElement {
   const {keepDraft, clearDraft} = useDraft<Draft>(DRAFT);
   const [initial] = useState<Draft>(() =>
-    draft
-      ? {...draft, lines: draft.lines.filter(l => known.items.has(l.itemId))}
-      : newValues(order, known),
+    draft ? resumedValues(draft, known) : newValues(order, known),
   );
   const [values, setValues] = useState(initial);
   const [keepFailed, setKeepFailed] = useState(false);

@@ -32,7 +32,7 @@ export async function confirmPrices(
     const usual = {last, average: last && own.length > 0 ? 0 : item.avgCost};
     const from = farOffFrom(unitCost, usual);
     if (!from) return;
-    return `${item.name}: ${format.quantity(qty, item.unit)} for ${format.money(total)} is ${price(unitCost)}. ${USUAL[from]} ${price(usual[from])}.`;
+    return `${item.name}: ${format.quantity(qty, item.unit)} for ${format.money(total)} is ${price(unitCost)}.\n${USUAL[from]} ${price(usual[from])}.`;
   }
 
   const doubts = lines.flatMap(line => doubtAbout(priceLine(line)) ?? []);

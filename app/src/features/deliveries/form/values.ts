@@ -5,6 +5,7 @@ import {
   fieldErrors,
   lastDeliveryFrom,
   lastPurchaseOf,
+  measuresOf,
   totalProblem,
   type Delivery,
   type DeliveryInput,
@@ -61,6 +62,25 @@ export function newValues(
     photoUrl: null,
   };
 }
+
+/** A draft, with its items as they are now: a pack may have been resized, or a unit changed. */
+export const resumedValues = <Values extends DeliveryValues>(
+  draft: Values,
+  {items}: Known,
+): Values => ({
+  ...draft,
+  lines: draft.lines.flatMap(line => {
+    const item = items.get(line.itemId);
+    if (!item) return [];
+    const measure = measuresOf(item).find(
+      one => one.name === line.measure.name,
+    );
+    if (measure) return {...line, measure};
+    // A quantity or price in a measure that is gone has to be typed again.
+    const typed = line.typed?.field === 'total' ? line.typed : undefined;
+    return {...presetLine(item, undefined), typed};
+  }),
+});
 
 export const savedValues = (
   delivery: Delivery,

@@ -70,7 +70,8 @@ export function ItemFields({
   autoFocus,
 }: {
   form: ItemForm;
-  unitFixed?: boolean;
+  /** Why the unit cannot be changed, if so. */
+  unitFixed?: string;
   autoFocus?: boolean;
 }): ReactElement {
   const {unit} = measured;
@@ -83,19 +84,13 @@ export function ItemFields({
         autoFocus={autoFocus}
         {...useField(control, 'name')}
       />
-      <FieldFrame
-        label="Unit"
-        hint={
-          unitFixed
-            ? 'The unit is fixed, because this item has stock movements.'
-            : UNIT_HINTS[unit]
-        }>
+      <FieldFrame label="Unit" hint={unitFixed ?? UNIT_HINTS[unit]}>
         <Segments
           label="Unit"
           options={UNIT_OPTIONS}
           value={unit}
           onChange={setUnit}
-          disabled={unitFixed}
+          disabled={!!unitFixed}
         />
       </FieldFrame>
       <QuantityField

@@ -8,11 +8,26 @@ import {OpeningFields} from '../components/OpeningFields';
 import {WithItem} from '../components/WithItem';
 import {useItemForm} from '../useItemForm';
 import {useOpeningStock} from '../useOpeningStock';
+import {useRecipesWith} from '../useRecipesWith';
+import {nameList} from '../wording';
+
+function whyUnitIsFixed(
+  item?: StockItem,
+  recipes: string[] = [],
+): string | undefined {
+  if (item?.hasMovements) {
+    return 'The unit is fixed while this item has stock movements that are not undone.';
+  }
+  return recipes.length > 0
+    ? `The unit is fixed while this item is used in ${nameList(recipes)}.`
+    : undefined;
+}
 
 function ItemEditor({item}: {item?: StockItem}): ReactElement {
   const navigation = useAppNavigation();
   const form = useItemForm(item);
   const opening = useOpeningStock(form.measured);
+  const recipes = useRecipesWith(form.id);
 
   async function save(): Promise<void> {
     const figures = opening.dirty ? opening.check() : {qty: 0};
@@ -31,7 +46,7 @@ function ItemEditor({item}: {item?: StockItem}): ReactElement {
       onSave={save}>
       <ItemFields
         form={form}
-        unitFixed={item?.hasMovements}
+        unitFixed={whyUnitIsFixed(item, recipes)}
         autoFocus={!item}
       />
       {!item && (
