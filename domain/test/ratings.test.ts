@@ -127,7 +127,7 @@ test('a packed month holds the same ratings after some are put in and taken out'
   const passing = rated('a', POOR, 'Bun+Apple');
   const undone = passing.map(([rating, count]) => [rating, -count]);
   const month = repack('2026-07-01', pack(passing, ...kept), undone);
-  expect(unpack([month]).ratings).toHaveLength(41);
+  expect(unpack([month]).toArray()).toHaveLength(41);
   expect(contentsOf(month)).toBe(contentsOf(pack(...kept.toReversed())));
   expect(contentsOf(month)).toContain('"drink 299"');
 });

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {anyId, date} from './fields';
+import {anyId} from './fields';
 
 const figure = z.number();
 
@@ -51,7 +51,7 @@ const teamRatings = ratingsSchema.extend({
 });
 export type TeamRatings = z.infer<typeof teamRatings>;
 
-const datedScore = scoreSchema.extend({from: date, to: date});
+const datedScore = scoreSchema.extend({from: z.iso.date(), to: z.iso.date()});
 
 export const ratingChangeSchema = z.object({
   /** The recent ratings against the earlier ones, on the same hours and drinks. */
@@ -65,7 +65,7 @@ export type RatingChange = z.infer<typeof ratingChangeSchema>;
 
 /** The last four weeks against the eight before. */
 const trendSchema = ratingChangeSchema.extend({
-  weeks: z.array(scoreSchema.extend({from: date, others: scoreSchema})),
+  weeks: z.array(scoreSchema.extend({from: z.iso.date(), others: scoreSchema})),
 });
 export type Trend = z.infer<typeof trendSchema>;
 

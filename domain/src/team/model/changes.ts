@@ -1,8 +1,8 @@
 import {addDays, periodAround} from '../../periods';
 import type {RatingChange, Trend} from '../../records/ratings';
-import {canCompare, scoreOf, TREND_WEEKS, trendSides} from '../ratings';
+import {canCompare, meanOf, scoreOf, TREND_WEEKS, trendSides} from '../ratings';
 import type {Sides} from '../ratings';
-import {dayNumber, during, NO_TIME, NOBODY, Tally} from './sample';
+import {dayNumber, NO_TIME, NOBODY, Tally} from './sample';
 import type {Sample} from './sample';
 import {BARS, isMark, sharedBy, standingIn} from './standings';
 import type {Bar} from './standings';
@@ -11,23 +11,16 @@ import {Terms} from './terms';
 /** So many of the most rated products may have got better or worse by themselves. */
 const CHANGING_PRODUCTS = 10;
 
-/** How each barista's ratings changed from one stretch of days to another, on the same hours and drinks. */
-function changesOf(
+type Verdict = Pick<RatingChange, 'standing' | 'shared'>;
+
+/** Fits the ratings of both sides, and gives a function that judges one barista's change between them. */
+function judgeOf(
   all: Sample,
   sides: Sides,
-  barFor: (baristas: number) => Bar,
-): (staffId: string) => RatingChange {
-  const before = during(all, sides.earlier).ratings;
-  const after = during(all, sides.recent).ratings;
-  const [earlier, recent] = [new Tally(), new Tally()];
-  for (const rating of before) earlier.add(rating);
-  for (const rating of after) recent.add(rating);
-  const isRated = (barista: number): boolean =>
-    canCompare(earlier.own(barista), recent.own(barista));
-  const bar = barFor(recent.baristas().filter(isRated).length);
-
+  bar: Bar,
+): (barista: number) => Verdict {
+  const terms = new Terms(all.during(sides.earlier, sides.recent));
   // Each of these terms is true only of the recent ratings.
-  const terms = new Terms({...all, ratings: before.concat(after)});
   const shop = terms.add();
   const baristas = all.staffIds.map(() => terms.add());
   const times = new Int32Array(NO_TIME + 1).fill(terms.add());
@@ -49,8 +42,7 @@ function changesOf(
     })
     .given([...terms.times, ...terms.products, ...terms.baristas]);
 
-  function judge(barista: number): Pick<RatingChange, 'standing' | 'shared'> {
-    if (!isRated(barista)) return {standing: 'too_few', shared: false};
+  return barista => {
     const own = baristas.slice(barista, barista + 1);
     const alone = fit.given(baristas.toSpliced(barista, 1));
     const standing = standingIn(alone, own, bar);
@@ -65,12 +57,37 @@ function changesOf(
       return {standing, shared: true};
     const holds = standingIn(beside, own, bar) === standing;
     return {standing: holds ? standing : 'level', shared: false};
+  };
+}
+
+/** How each barista's ratings changed. A change must show in their plain average, and on the same hours and drinks. */
+function changesOf(
+  all: Sample,
+  sides: Sides,
+  barFor: (baristas: number) => Bar,
+): (staffId: string) => RatingChange {
+  const [earlier, recent] = [new Tally(), new Tally()];
+  all.during(sides.earlier).each(rating => earlier.add(rating));
+  all.during(sides.recent).each(rating => recent.add(rating));
+  const isRated = (barista: number): boolean =>
+    canCompare(earlier.own(barista), recent.own(barista));
+  const bar = barFor(recent.baristas().filter(isRated).length);
+  let judge: ReturnType<typeof judgeOf> | undefined;
+
+  function verdictOn(barista: number): Verdict {
+    if (!isRated(barista)) return {standing: 'too_few', shared: false};
+    const plain = meanOf(recent.own(barista)) - meanOf(earlier.own(barista));
+    if (Math.abs(plain) >= bar.stars) {
+      const verdict = (judge ??= judgeOf(all, sides, bar))(barista);
+      if (verdict.standing !== (plain > 0 ? 'below' : 'above')) return verdict;
+    }
+    return {standing: 'level', shared: false};
   }
 
   return staffId => {
     const barista = all.staffIds.indexOf(staffId);
     return {
-      ...judge(barista),
+      ...verdictOn(barista),
       earlier: {...sides.earlier, ...scoreOf(earlier.own(barista))},
       recent: {...sides.recent, ...scoreOf(recent.own(barista))},
     };
@@ -95,8 +112,9 @@ export function trendsOf(all: Sample, to: string): (staffId: string) => Trend {
     tally: new Tally(),
   }));
   const first = dayNumber(from);
-  for (const rating of during(all, {from, to}).ratings)
+  all.during({from, to}).each(rating => {
     weeks[Math.floor((rating.day - first) / 7)]?.tally.add(rating);
+  });
 
   return staffId => {
     const barista = all.staffIds.indexOf(staffId);

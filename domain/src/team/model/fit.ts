@@ -1,5 +1,5 @@
 import {CholeskyDecomposition, Matrix} from 'ml-matrix';
-import type {Rating} from './sample';
+import type {Rating, Sample} from './sample';
 
 /** Something that is true of some ratings, such as "made by Mia": a column of the regression. */
 export type Term = number;
@@ -8,7 +8,7 @@ const STARS = 0;
 export const EVERY: Term = 1;
 
 export interface Design {
-  ratings: readonly Rating[];
+  sample: Sample;
   termCount: number;
   /** Calls `take` with each term, other than `EVERY`, that is true of a rating. */
   termsOf: (rating: Rating, take: (term: Term) => void) => void;
@@ -41,10 +41,27 @@ export const studentT = (z: number, freedom: number): number =>
   (5 * z ** 5 + 16 * z ** 3 + 3 * z) / (96 * freedom ** 2) +
   (3 * z ** 7 + 19 * z ** 5 + 17 * z ** 3 - 15 * z) / (384 * freedom ** 3);
 
-function crossProducts({ratings, termCount: size, termsOf}: Design): Matrix {
-  const sums = new Float64Array(size * size);
+/** A symmetric matrix, from the values on and below its diagonal. */
+function matrixOf(
+  size: number,
+  valueAt: (row: number, column: number) => number,
+): Matrix {
+  const matrix = new Matrix(size, size);
+  for (let i = 0; i < size; i++) {
+    for (let j = 0; j <= i; j++) {
+      const value = valueAt(i, j);
+      matrix.set(i, j, value).set(j, i, value);
+    }
+  }
+  return matrix;
+}
+
+/** For each two terms, how many ratings both are true of; and for each term, the sum of its stars. */
+function crossProducts({sample, termCount: size, termsOf}: Design): Matrix {
+  const half = new Float64Array(size * size);
+  const at = (a: Term, b: Term): number => half[a * size + b] ?? 0;
   const add = (a: Term, b: Term, value: number): void => {
-    sums[a * size + b] = (sums[a * size + b] ?? 0) + value;
+    half[a * size + b] = at(a, b) + value;
   };
   const seen = [EVERY];
   let [count, stars] = [0, 0];
@@ -53,15 +70,14 @@ function crossProducts({ratings, termCount: size, termsOf}: Design): Matrix {
     add(term, STARS, stars);
     for (let i = 0; i < count; i++) add(term, seen[i] ?? 0, 1);
   }
-  for (const rating of ratings) {
+  sample.each(rating => {
     count = 0;
     stars = rating.stars;
     add(STARS, STARS, stars * stars);
     take(EVERY);
     termsOf(rating, take);
-  }
-  const half = Matrix.from1DArray(size, size, sums);
-  return half.transpose().add(half).sub(Matrix.diag(half.diag()));
+  });
+  return matrixOf(size, (a, b) => (a === b ? at(a, a) : at(a, b) + at(b, a)));
 }
 
 interface Step {
@@ -77,6 +93,7 @@ interface Step {
  */
 export class Fit {
   private readonly places: Map<Term, number>;
+  private readonly size: number;
   private readonly freedom: number;
 
   private constructor(
@@ -88,7 +105,8 @@ export class Fit {
     const open = steps.at(-1)?.rest ?? [...counts.keys()];
     this.places = new Map(open.map((term, place) => [term, place]));
     const used = steps.flatMap(step => step.given).filter(term => counts[term]);
-    this.freedom = Math.max(1, design.ratings.length - used.length - 1);
+    this.size = this.countOf([EVERY]);
+    this.freedom = Math.max(1, this.size - used.length - 1);
   }
 
   /** The fit that knows only the overall average. */
@@ -116,15 +134,15 @@ export class Fit {
     if (given.length === 0) return this;
     const [a, b] = [this.placesOf(given), this.placesOf(rest)];
     const among = this.sums.selection(a, a);
-    const across = this.sums.selection(a, b);
-    // Rounding leaves the sums a hair from symmetric, which the decomposition refuses.
-    const slopes = new CholeskyDecomposition(
-      among
-        .add(among.transpose())
-        .div(2)
-        .add(Matrix.eye(a.length, a.length, RIDGE)),
-    ).solve(across);
-    const sums = this.sums.selection(b, b).sub(across.transpose().mmul(slopes));
+    a.forEach((_, i) => among.set(i, i, among.get(i, i) + RIDGE));
+    const slopes = new CholeskyDecomposition(among).solve(
+      this.sums.selection(a, b),
+    );
+    const explained = this.sums.selection(b, a).mmul(slopes);
+    const sums = matrixOf(
+      b.length,
+      (i, j) => this.sums.get(b[i] ?? 0, b[j] ?? 0) - explained.get(i, j),
+    );
     const steps = [...this.steps, {given, rest, slopes}];
     return new Fit(this.design, this.counts, sums, steps);
   }
@@ -141,7 +159,7 @@ export class Fit {
     const squares = this.sums.get(STARS, STARS) - evidence * stars ** 2;
     const variance = Math.max(RIDGE, squares / this.freedom);
     const count = this.countOf(terms);
-    const plain = count * (1 - count / this.design.ratings.length);
+    const plain = count * (1 - count / this.size);
     return {
       stars,
       evidence,
@@ -186,19 +204,18 @@ export class Fit {
       Math.abs(stars) >= studentT(z, freedom) * Math.sqrt(variance);
     if (reaches(MOST_VARIANCE / evidence, evidence)) return true;
 
-    const {ratings} = this.design;
     const weightOf = this.residuals(terms);
     const errorOf = this.residuals([STARS]);
     let [scatter, fourths] = [0, 0];
-    for (const rating of ratings) {
+    this.design.sample.each(rating => {
       const weight = weightOf(rating);
       const error = errorOf(rating) - stars * weight;
       const square = weight * weight;
       scatter += square * error * error;
       fourths += square * square;
-    }
+    });
     return reaches(
-      (scatter / evidence ** 2) * (ratings.length / this.freedom),
+      (scatter / evidence ** 2) * (this.size / this.freedom),
       Math.min(this.freedom, Math.max(1, evidence ** 2 / fourths - 1)),
     );
   }

@@ -1,5 +1,5 @@
-import {dayNumber, NO_TIME, WEEKEND} from './sample';
-import type {Rating, Sample} from './sample';
+import {dayNumber, NO_TIME, Sample, WEEKEND} from './sample';
+import type {Month, Rating} from './sample';
 
 /** All that the model needs to know of a rating. */
 export interface Rated {
@@ -24,35 +24,48 @@ export interface PackedMonth {
 
 export const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
 
-function pack(month: string, sample: Sample): PackedMonth {
+function pack(month: string, ratings: readonly Rating[]): Uint8Array {
   const start = dayNumber(month);
   const bytes: number[] = [];
   function write(value: number): void {
     for (; value >= 128; value >>>= 7) bytes.push(128 | (value & 127));
     bytes.push(value);
   }
-  for (const {day, time, stars, barista, products} of sample.ratings) {
+  for (const {day, time, stars, barista, products} of ratings) {
     [day - start, time, stars, barista, products.length].forEach(write);
     products.forEach(write);
   }
-  const ids = JSON.stringify([sample.staffIds, sample.productIds]);
-  return {month, ids, bytes: Uint8Array.from(bytes)};
+  return Uint8Array.from(bytes);
 }
 
 /** Several lists of ids as one, sorted so that arrival order leaves no trace, and each list's places in it. */
 function merged(lists: string[][]): {ids: string[]; places: number[][]} {
-  const ids = [...new Set(lists.flat())].sort();
+  const known = new Set<string>();
+  for (const list of lists) for (const id of list) known.add(id);
+  const ids = [...known].sort();
   const placeOf = new Map(ids.map((id, place) => [id, place]));
   const places = lists.map(list => list.map(id => placeOf.get(id) ?? 0));
   return {ids, places};
+}
+
+/** The products of an order, and the baskets that hold one product more. */
+interface Basket {
+  place: number;
+  products: number[];
+  larger?: Basket[];
 }
 
 export function unpack(months: readonly PackedMonth[]): Sample {
   const lists = months.map(({ids}) => JSON.parse(ids) as [string[], string[]]);
   const staff = merged([...lists.map(([ids]) => ids), ['']]);
   const menu = merged(lists.map(([, ids]) => ids));
-  const ratings: Rating[] = [];
-  months.forEach(({month, bytes}, index) => {
+  const empty: Basket = {place: 0, products: [], larger: []};
+  const baskets = [empty.products];
+  function enlarge(basket: Basket, product: number): Basket {
+    const products = [...basket.products, product];
+    return {place: baskets.push(products) - 1, products, larger: undefined};
+  }
+  const unpacked = months.map(({month, bytes}, index): Month => {
     const start = dayNumber(month);
     const staffPlaces = staff.places[index] ?? [];
     const menuPlaces = menu.places[index] ?? [];
@@ -61,18 +74,23 @@ export function unpack(months: readonly PackedMonth[]): Sample {
       const byte = bytes[at++] ?? 0;
       return byte < 128 ? byte : (byte & 127) | (read() << 7);
     }
+    const cells = new Int32Array(bytes.length);
+    let filled = 0;
     while (at < bytes.length) {
-      const day = start + read();
-      const time = read();
-      const stars = read();
-      const barista = staffPlaces[read()] ?? 0;
-      const products = new Array<number>(read());
-      for (let i = 0; i < products.length; i++)
-        products[i] = menuPlaces[read()] ?? 0;
-      ratings.push({day, time, stars, barista, products});
+      cells[filled++] = start + read();
+      cells[filled++] = read();
+      cells[filled++] = read();
+      cells[filled++] = staffPlaces[read()] ?? 0;
+      let basket = empty;
+      for (let left = read(); left > 0; left--) {
+        const product = menuPlaces[read()] ?? 0;
+        basket = (basket.larger ??= [])[product] ??= enlarge(basket, product);
+      }
+      cells[filled++] = basket.place;
     }
+    return {start, cells: cells.subarray(0, filled)};
   });
-  return {ratings, staffIds: staff.ids, productIds: menu.ids};
+  return new Sample(staff.ids, menu.ids, baskets, unpacked);
 }
 
 function placeIn(ids: string[], id: string): number {
@@ -94,7 +112,8 @@ export function repack(
   changes: Iterable<readonly [Rated, number]>,
 ): PackedMonth {
   const sample = unpack(stored ? [stored] : []);
-  const {ratings, staffIds, productIds} = sample;
+  const ratings = sample.toArray();
+  const [staffIds, productIds] = [[...sample.staffIds], [...sample.productIds]];
   for (const [{minute, ...rated}, count] of changes) {
     const rating = {
       day: dayNumber(rated.date),
@@ -109,13 +128,16 @@ export function repack(
       if (place >= 0) ratings.splice(place, 1);
     }
   }
-  return pack(month, sample);
+  const ids = JSON.stringify([staffIds, productIds]);
+  return {month, ids, bytes: pack(month, ratings)};
 }
 
 /** Text that is equal for two months which hold the same ratings, in whatever order. */
 export function contentsOf(month: PackedMonth | undefined): string {
-  const {ratings, staffIds, productIds} = unpack(month ? [month] : []);
-  return ratings
+  const sample = unpack(month ? [month] : []);
+  const {staffIds, productIds} = sample;
+  return sample
+    .toArray()
     .map(({day, time, stars, barista, products}) =>
       JSON.stringify([
         [day, time, stars, staffIds[barista]],

@@ -14,13 +14,6 @@ export interface Rating {
   products: readonly number[];
 }
 
-export interface Sample {
-  ratings: Rating[];
-  /** The first is empty, and stands for `NOBODY`. */
-  staffIds: string[];
-  productIds: string[];
-}
-
 export const NOBODY = 0;
 export const WEEKEND = 24 * 60;
 export const NO_TIME = 2 * WEEKEND;
@@ -30,10 +23,64 @@ export const dayNumber = (date: string): number => Date.parse(date) / DAY;
 export const hourOf = (time: number): number =>
   Math.floor((time % WEEKEND) / 60);
 
-export function during(sample: Sample, {from, to}: Period): Sample {
-  const [first, last] = [dayNumber(from), dayNumber(to)];
-  const ratings = sample.ratings.filter(({day}) => first <= day && day <= last);
-  return {...sample, ratings};
+/** A month's ratings, five numbers each: day, time, stars, barista, and a place in the list of baskets. */
+export interface Month {
+  start: number;
+  cells: Int32Array;
+}
+
+/** Ratings kept as plain numbers, since years of them as objects take longer to make than to fit. */
+export class Sample {
+  constructor(
+    /** The first is empty, and stands for `NOBODY`. */
+    readonly staffIds: readonly string[],
+    readonly productIds: readonly string[],
+    private readonly baskets: readonly Rating['products'][],
+    private readonly months: readonly Month[],
+    private readonly spans = [{first: -Infinity, last: Infinity}],
+  ) {}
+
+  /** The ratings of some periods, which must not overlap. */
+  during(...periods: Period[]): Sample {
+    const {staffIds, productIds, baskets, months} = this;
+    const spans = periods.map(({from, to}) => ({
+      first: dayNumber(from),
+      last: dayNumber(to),
+    }));
+    return new Sample(staffIds, productIds, baskets, months, spans);
+  }
+
+  /** Shows each rating in turn, in one object that the visitor must not keep. */
+  each(visit: (rating: Readonly<Rating>) => void): void {
+    const {baskets} = this;
+    const rating: Rating = {
+      day: 0,
+      time: 0,
+      stars: 0,
+      barista: 0,
+      products: [],
+    };
+    for (const {first, last} of this.spans) {
+      for (const {start, cells} of this.months) {
+        if (start > last || start + 30 < first) continue;
+        for (let at = 0; at < cells.length; at += 5) {
+          rating.day = cells[at] ?? 0;
+          if (rating.day < first || rating.day > last) continue;
+          rating.time = cells[at + 1] ?? 0;
+          rating.stars = cells[at + 2] ?? 0;
+          rating.barista = cells[at + 3] ?? 0;
+          rating.products = baskets[cells[at + 4] ?? 0] ?? [];
+          visit(rating);
+        }
+      }
+    }
+  }
+
+  toArray(): Rating[] {
+    const ratings: Rating[] = [];
+    this.each(rating => ratings.push({...rating}));
+    return ratings;
+  }
 }
 
 /** The ratings of one thing, such as a drink or a week, counted by barista. */

@@ -29,6 +29,7 @@ function handoverIn(
     const whole = mixOf(own, all);
     for (let cut = from + 1; cut < to && 2 * whole > best.ratio; cut++) {
       const allBefore = upTo(everyone, cut);
+      if (allBefore === upTo(everyone, cut - 1)) continue;
       const ownBefore = upTo(counts, cut);
       const apart =
         mixOf(ownBefore, allBefore) + mixOf(own - ownBefore, all - allBefore);
@@ -43,14 +44,14 @@ function handoverIn(
  * The rated hours, each cut again wherever the rota hands over within it. A rush that ends
  * at half past, as one barista leaves, is then not laid at that barista's door.
  */
-export function slotsOf({ratings, staffIds}: Sample): Slot[] {
+export function slotsOf(sample: Sample): Slot[] {
   // How many ratings came before each minute.
   const everyone = new Int32Array(NO_TIME + 2);
-  const baristas = staffIds.map(() => everyone.slice());
-  for (const {barista, time} of ratings) {
+  const baristas = sample.staffIds.map(() => everyone.slice());
+  sample.each(({barista, time}) => {
     const counts = baristas[barista] ?? everyone;
     counts[time + 1] = (counts[time + 1] ?? 0) + 1;
-  }
+  });
   for (const counts of baristas) {
     for (let time = 0, sum = 0; time < counts.length; time++) {
       counts[time] = sum += counts[time] ?? 0;

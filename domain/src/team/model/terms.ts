@@ -30,12 +30,12 @@ export class Terms {
     this.times = [this.noTime, ...this.slots.map(slot => slot.term)];
     this.baristas = sample.staffIds.map(() => this.add());
     const counts = sample.productIds.map((_, product) => ({product, count: 0}));
-    for (const {products} of sample.ratings) {
+    sample.each(({products}) => {
       for (const product of products) {
         const counted = counts[product];
         if (counted) counted.count++;
       }
-    }
+    });
     this.common = counts
       .filter(({count}) => count >= FEWEST_FOR_A_TERM)
       .sort((a, b) => b.count - a.count)
@@ -60,7 +60,7 @@ export class Terms {
     const times = new Int32Array(NO_TIME + 1).fill(this.noTime);
     for (const {from, to, term} of this.slots) times.fill(term, from, to);
     return Fit.of({
-      ratings: this.sample.ratings,
+      sample: this.sample,
       termCount: this.last + 1,
       termsOf(rating, take) {
         take(times[rating.time] ?? 0);

@@ -63,8 +63,9 @@ export function hardTimes(fit: Fit, terms: Terms, sample: Sample): HardTime[] {
       .sort((a, b) => a.gap.t - b.gap.t)[0];
     if (!worst || standingIn(fit, worst.some, bar) !== 'below') break;
     const tally = new Tally();
-    for (const rating of sample.ratings)
+    sample.each(rating => {
       if (holds(worst.stretch, rating.time)) tally.add(rating);
+    });
     found.push({
       ...worst.stretch,
       ...scoreOf(tally.all),

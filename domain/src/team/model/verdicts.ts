@@ -18,7 +18,7 @@ import {
 } from '../ratings';
 import type {Spread} from '../ratings';
 import type {Fit, Term} from './fit';
-import {during, hourOf, NO_TIME, NOBODY, Tally} from './sample';
+import {hourOf, NO_TIME, NOBODY, Tally} from './sample';
 import type {Rating, Sample} from './sample';
 import {BARS, NOT_RANKED, rank, sharedBy, standingIn} from './standings';
 import type {Ranked} from './standings';
@@ -62,40 +62,46 @@ export class Verdicts {
       time !== NO_TIME && dayPartAt(hourOf(time)) === part,
   }));
   private readonly terms: Terms;
-  /** The fit that allows for nothing, and the one that allows for the time alone. */
+  /** The fit that allows for nothing, the one for the time alone, and the one for the products alone. */
   private readonly plain: Fit;
   private readonly timed: Fit;
+  private readonly ordered: Fit;
   private readonly weakSpots: Spot[];
   private readonly baristas: Map<number, Ranked>;
 
   constructor(all: Sample, period: Period) {
     const {everyone, parts} = this;
-    this.sample = during(all, period);
+    this.sample = all.during(period);
     this.products = all.productIds.map((productId, product) => ({
       productId,
       tally: new Tally(),
       covers: ({products}) => products.includes(product),
     }));
-    for (const rating of this.sample.ratings) {
+    const byHour = Array.from({length: 24}, (_, hour) =>
+      parts.find(({part}) => part === dayPartAt(hour)),
+    );
+    this.sample.each(rating => {
       everyone.add(rating);
       for (const product of rating.products)
         this.products[product]?.tally.add(rating);
-      if (rating.time === NO_TIME) continue;
-      const part = DAY_PARTS.indexOf(dayPartAt(hourOf(rating.time)));
-      parts[part]?.tally.add(rating);
-    }
+      if (rating.time !== NO_TIME)
+        byHour[hourOf(rating.time)]?.tally.add(rating);
+    });
 
     const terms = (this.terms = new Terms(this.sample));
     const subjects = [...this.products, ...parts];
     const suspects = new Suspects(terms, everyone, subjects);
     this.plain = terms.fit(suspects.termsOf);
-    this.timed = this.plain.given([...terms.times, ...terms.ofBarista(NOBODY)]);
-    this.weakSpots = suspects.confirmed(this.timed, terms);
+    const times = [...terms.times, ...terms.ofBarista(NOBODY)];
+    this.timed = this.plain.given(times);
+    this.ordered = this.plain.given(terms.products);
+    const alike = this.ordered.given(times);
+    this.weakSpots = suspects.confirmed(alike.given(terms.baristas));
     const rated = everyone
       .baristas()
       .filter(one => canCompare(everyone.own(one), everyone.others(one)));
     this.baristas = rank(
-      this.timed.given(terms.products),
+      alike,
       new Map(rated.map(one => [one, terms.ofBarista(one)])),
       sharedBy(rated.length, BARS.barista),
     );
@@ -187,8 +193,7 @@ export class Verdicts {
 
   team(): TeamRatings {
     const {terms, everyone} = this;
-    const allowed = [terms.noTime, ...terms.products, ...this.people];
-    const fit = this.plain.given(allowed);
+    const fit = this.ordered.given([terms.noTime, ...this.people]);
     const ranked = rankDayParts(fit, terms);
     return {
       ...ratingsOf(everyone.all),

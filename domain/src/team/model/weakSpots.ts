@@ -48,11 +48,10 @@ export class Suspects {
       if (barista === rating.barista && subject.covers(rating)) take(term);
   };
 
-  /** Those that stay low once every hour, product and barista is allowed for. */
-  confirmed(fit: Fit, {times, products, baristas}: Terms): Spot[] {
-    if (this.spots.length === 0) return [];
+  /** Those that stay low in a fit that allows for every hour, product and barista. */
+  confirmed(fit: Fit): Spot[] {
     const ranked = rank(
-      fit.given([...times, ...products, ...baristas]),
+      fit,
       new Map(this.spots.map(spot => [spot, [spot.term]])),
       sharedBy(this.comparisons, BARS.weakSpot),
     );

@@ -97,7 +97,7 @@ export const sideName = (side: Period, format: Format): string =>
 export function explainChange({standing, shared}: RatingChange): string {
   if (standing === 'too_few') return 'Too few ratings to tell a change.';
   if (standing === 'level')
-    return 'No clear change on the same hours and drinks.';
+    return 'No change beyond what chance, hours and drinks explain.';
   if (standing === 'unclear')
     return 'Too few ratings come from the same hours and drinks to tell a change.';
   const move = standing === 'below' ? 'fallen' : 'risen';
