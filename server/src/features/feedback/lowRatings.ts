@@ -2,7 +2,7 @@ import {isNegative, localDate} from '@coffee/domain';
 import type {Alert} from '@coffee/domain';
 import {isHistory, raiseAlert, READ} from '../../books/alerts';
 import type {FeedbackRow, StaffRow} from '../../db/tables';
-import type {WriteScope} from '../../scope/shop';
+import type {ShopScope, WriteScope} from '../../scope/shop';
 
 type Staff = ReadonlyMap<string, StaffRow>;
 
@@ -102,7 +102,7 @@ export async function followRatings(
 
 /** Marks as read the alerts of ratings that the owner has reviewed. */
 export async function readRatingAlerts(
-  {db, shop}: WriteScope,
+  {db, shop}: ShopScope,
   feedbackIds: readonly string[],
 ): Promise<void> {
   if (feedbackIds.length === 0) return;
