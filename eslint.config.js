@@ -36,6 +36,7 @@ const importsPastAnIndex = appFeatures.map(feature => ({
 
 // On the server, other features may import only these, and each of these only those after it.
 const sharedFeatures = [
+  'counts',
   'deliveries',
   'feedback',
   'shifts',
