@@ -103,7 +103,7 @@ base.describe(() => {
       await button(page, /^Beans.*(1,900 g|1\.9 kg)/).click();
       await button(page, /9 edits waiting/).click();
       await expect(
-        figure(page, 'Edit delivery: Roaster, €50.00'),
+        figure(page, /^Edit delivery: Roaster, €50.00/),
       ).toBeVisible();
       await page.unrouteAll();
       await expect(button(page, 'Done')).toBeVisible({timeout: 30_000});

@@ -33,6 +33,7 @@ function neededOffline(shopId: string, today: string): Read[] {
     ]),
     read('listTransactions', {type: 'expense'}),
     read('listStaff', {}, true),
+    read('listNotes', {}, true),
     read('listFeedback', TO_REVIEW),
     read('listFeedback', {limit: FEEDBACK_PAGE}),
     read('getRatingsReport', {}),

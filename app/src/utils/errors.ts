@@ -3,3 +3,7 @@ export function messageOf(error: unknown): string {
     ? error.message
     : 'Something went wrong. Try again.';
 }
+
+/** Whether the save that failed with this error is still going to be sent. */
+export const isOnItsWay = (error: unknown): boolean =>
+  (error as {isKept?: () => boolean} | undefined)?.isKept?.() ?? false;

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {messageOf} from './errors';
+import {isOnItsWay, messageOf} from './errors';
 import {dismissToast} from './toast';
 
 export interface Action {
@@ -8,6 +8,8 @@ export interface Action {
   retry: () => Promise<void>;
   /** Up to date inside the task itself, unlike `busy`. */
   isRunning: () => boolean;
+  /** Whether a task that failed has left an edit which will be sent all the same. */
+  isOnItsWay: () => boolean;
   busy: boolean;
   error: string | undefined;
 }
@@ -15,6 +17,7 @@ export interface Action {
 export function useAction(): Action {
   const running = useRef(false);
   const last = useRef<() => unknown>(() => undefined);
+  const failures = useRef<unknown[]>([]);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
 
@@ -27,6 +30,7 @@ export function useAction(): Action {
     try {
       await task();
     } catch (failure) {
+      failures.current.push(failure);
       // A toast would cover the error.
       dismissToast();
       setError(messageOf(failure));
@@ -40,6 +44,7 @@ export function useAction(): Action {
     run,
     retry: () => run(last.current),
     isRunning: () => running.current,
+    isOnItsWay: () => failures.current.some(isOnItsWay),
     busy,
     error,
   };

@@ -7,7 +7,7 @@ import {FormFieldsContext} from '../ui/formFields';
 import {Column} from '../ui/Layout';
 import {Page} from './Page';
 import type {PageProps} from './PageFrame';
-import {SaveBar, type Saving} from './SaveBar';
+import {confirmDiscard, SaveBar, type Saving} from './SaveBar';
 import {useSaving} from './useSaving';
 
 interface Props extends Saving, Pick<PageProps, 'actions'> {
@@ -29,10 +29,10 @@ export function FormPage({
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   const {dirty} = saving;
-  const {action, fields, scrollRef, submit, mayLeave} = useSaving(saving);
+  const {action, fields, scrollRef, submit} = useSaving(saving);
   useHoldScreen({busy: action.busy, dirty});
   usePreventRemove(dirty, async ({data}) => {
-    if (action.isRunning() || (await mayLeave()))
+    if (action.isRunning() || (await confirmDiscard(action)))
       navigation.dispatch(data.action);
   });
   return (

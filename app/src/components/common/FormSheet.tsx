@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {FormFieldsContext} from '../ui/formFields';
-import {SaveBar, type Saving} from './SaveBar';
+import {confirmDiscard, SaveBar, type Saving} from './SaveBar';
 import {Sheet, type SheetProps} from './Sheet';
 import {useSaving} from './useSaving';
 
@@ -11,9 +11,10 @@ export function FormSheet({
   children,
   ...saving
 }: Saving & Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
-  const {action, fields, scrollRef, submit, mayLeave} = useSaving(saving);
+  const {action, fields, scrollRef, submit} = useSaving(saving);
   async function close(): Promise<void> {
-    if (!action.busy && (!saving.dirty || (await mayLeave()))) onClose();
+    if (!action.busy && (!saving.dirty || (await confirmDiscard(action))))
+      onClose();
   }
   return (
     <Sheet

@@ -15,7 +15,17 @@ export interface Saving {
   destructive?: boolean;
 }
 
-export function confirmDiscard(): Promise<boolean> {
+/** Asks before what was typed is left behind. `saving` is the action that has tried to save it. */
+export function confirmDiscard(saving?: Action): Promise<boolean> {
+  if (saving?.isOnItsWay()) {
+    return confirm({
+      title: 'This is already on its way',
+      message:
+        'It may have reached the server, so it cannot be discarded. Do not enter it again. Changes made since you saved are lost if you leave.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Keep editing',
+    });
+  }
   return confirm({
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
