@@ -1,6 +1,6 @@
 import {isNegative} from '@coffee/domain';
 import type {Db} from '../db/database';
-import {encodeReasons} from '../db/reasonBits';
+import {encodeReasons} from '../db/ratingColumns';
 import type {FeedbackRow} from '../db/tables';
 import {suggestReasons} from '.';
 

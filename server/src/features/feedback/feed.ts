@@ -6,7 +6,7 @@ import {storeFeedback} from '../../books/sales/ratings';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {allStaff} from '../staff/staff';
-import {alertLowRatings} from './lowRatings';
+import {alertLowRatings, followRatings} from './lowRatings';
 import {applyMessage} from './messages';
 import type {KnownRating, RatingState} from './messages';
 import {forgetWithdrawals, withdraw} from './withdrawals';
@@ -43,10 +43,8 @@ export async function takeFeedback(
     row,
     before: stored.get(row.id),
   }));
-  await withdraw(
-    scope,
-    changes.filter(({withdrawn}) => withdrawn),
-  );
+  const gone = changes.filter(({withdrawn}) => withdrawn);
+  await withdraw(scope, gone);
   const standing = changes.filter(({withdrawn}) => !withdrawn);
   const orders = await findRows(
     scope,
@@ -58,10 +56,19 @@ export async function takeFeedback(
     scope,
     rows.flatMap(({id}) => (erased.has(id) ? id : [])),
   );
+  const staff = await allStaff(scope);
+  await followRatings(
+    scope,
+    {
+      revised: rows.filter(({id}) => stored.has(id)),
+      withdrawn: gone.map(({row}) => row.id),
+    },
+    staff,
+  );
   await alertLowRatings(
     scope,
     rows.filter(({id}) => !isNegative(stored.get(id)?.rating ?? Infinity)),
-    await allStaff(scope),
+    staff,
   );
   return intake.finish();
 }

@@ -4,15 +4,14 @@ import {toOrder} from '../../books/sales/orderRows';
 import {writeFeedback} from '../../books/sales/ratings';
 import {bit} from '../../db/database';
 import {pageRows} from '../../db/paging';
-import {decodeReasons, encodeReasons} from '../../db/reasonBits';
+import {decodeReasons, encodeReasons} from '../../db/ratingColumns';
 import type {FeedbackRow} from '../../db/tables';
 import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
-import type {ShopScope} from '../../scope/shop';
+import type {ShopScope, WriteScope} from '../../scope/shop';
 import {allStaff} from '../staff/staff';
 import {matching} from './filters';
-
-export {newNegativeCount} from './summary';
+import {readRatingAlerts} from './lowRatings';
 
 export function reasonsFrom(row: FeedbackRow): Feedback['reasonsFrom'] {
   if (!isNegative(row.rating)) return null;
@@ -91,7 +90,7 @@ export async function getFeedback(
 }
 
 export async function updateFeedback(
-  scope: ShopScope,
+  scope: WriteScope,
   id: string,
   {version, reviewed, note, reasons}: BodyOf<'updateFeedback'>,
 ): Promise<Feedback> {
@@ -112,5 +111,6 @@ export async function updateFeedback(
     );
   }
   await writeFeedback(scope, [{row, before}]);
+  if (reviewed) await readRatingAlerts(scope, [id]);
   return getFeedback(scope, id);
 }

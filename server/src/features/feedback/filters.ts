@@ -2,10 +2,9 @@ import {HIGHEST_NEGATIVE, searchWords} from '@coffee/domain';
 import type {FeedbackQuery} from '@coffee/domain';
 import {expressionBuilder, sql} from 'kysely';
 import type {Expression, SqlBool} from 'kysely';
-import {encodeProducts} from '../../books/sales/ratingRows';
 import {bit} from '../../db/database';
 import {within} from '../../db/expressions';
-import {encodeReasons} from '../../db/reasonBits';
+import {encodeProducts, encodeReasons} from '../../db/ratingColumns';
 import type {Tables} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 

@@ -7,7 +7,7 @@ import {
   revise,
 } from '@coffee/domain';
 import type {FeedbackInput, Reading, Revisable} from '@coffee/domain';
-import {encodeReasons} from '../../db/reasonBits';
+import {encodeReasons} from '../../db/ratingColumns';
 import type {FeedbackRow, ShopRow} from '../../db/tables';
 
 /** A rating as the messages so far leave it. */

@@ -1,12 +1,15 @@
+import {isNegative, LIMITS} from '@coffee/domain';
 import type {Review, ReviewInput} from '@coffee/domain';
 import type {ExpressionOrFactory, SqlBool} from 'kysely';
-import {COUNTED_BY, FeedbackTotals} from '../../books/sales/feedbackTotals';
+import {FeedbackTotals} from '../../books/sales/feedbackTotals';
 import {bit} from '../../db/database';
+import {COUNTED_BY} from '../../db/feedbackTotals';
 import type {Tables} from '../../db/tables';
 import {checkVersion, found} from '../../errors';
 import {deleteRow, findCreated, findRow} from '../../scope/records';
-import type {ShopScope} from '../../scope/shop';
+import type {ShopScope, WriteScope} from '../../scope/shop';
 import {matching} from './filters';
+import {readRatingAlerts} from './lowRatings';
 
 const toReview = (
   {shop}: ShopScope,
@@ -20,7 +23,7 @@ const toReview = (
 
 /** Marks ratings as reviewed by a review, or for null as new again. Gives how many. */
 async function mark(
-  scope: ShopScope,
+  scope: WriteScope,
   reviewId: string | null,
   which: ExpressionOrFactory<Tables, 'feedback', SqlBool>,
 ): Promise<number> {
@@ -29,7 +32,7 @@ async function mark(
     .updateTable('feedback')
     .set(eb => ({reviewed, reviewId, version: eb('version', '+', 1)}))
     .where(which)
-    .returning(COUNTED_BY)
+    .returning(['id', ...COUNTED_BY])
     .execute();
   const totals = new FeedbackTotals(scope);
   for (const row of rows) {
@@ -37,11 +40,16 @@ async function mark(
     totals.countFeedback(row, 1);
   }
   await totals.save();
+  const read = reviewed
+    ? rows.filter(row => isNegative(row.rating)).map(row => row.id)
+    : [];
+  for (let i = 0; i < read.length; i += LIMITS.batch)
+    await readRatingAlerts(scope, read.slice(i, i + LIMITS.batch));
   return rows.length;
 }
 
 export async function createReview(
-  scope: ShopScope,
+  scope: WriteScope,
   {id, feedbackIds, filter, exceptIds, arrivedBy}: ReviewInput,
 ): Promise<Review> {
   const made = await findCreated(scope, 'reviews', id);
@@ -63,7 +71,7 @@ export async function createReview(
 
 /** Makes new again what a review marked, except what the owner has marked alone since. */
 export async function deleteReview(
-  scope: ShopScope,
+  scope: WriteScope,
   id: string,
   version: number,
 ): Promise<Review> {

@@ -16,10 +16,9 @@ import type {
   ReasonsReport,
   Spread,
 } from '@coffee/domain';
-import {STAR_COLUMNS} from '../../books/sales/ratingRows';
-import {stretchesOf} from '../../books/sales/scales';
 import {bit} from '../../db/database';
 import {rowCount, total, within} from '../../db/expressions';
+import {STAR_COLUMNS, stretchesOf} from '../../db/feedbackTotals';
 import type {ShopScope} from '../../scope/shop';
 import {matching} from './filters';
 

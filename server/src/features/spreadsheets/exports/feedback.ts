@@ -1,6 +1,6 @@
 import type {Period} from '@coffee/domain';
 import {mapPage, pageRows} from '../../../db/paging';
-import {decodeReasons} from '../../../db/reasonBits';
+import {decodeReasons} from '../../../db/ratingColumns';
 import {findRows} from '../../../scope/records';
 import {reasonsFrom} from '../../feedback/feedback';
 import {upTo, yesOrNo} from './table';

@@ -10,3 +10,9 @@ export const encodeReasons = (reasons: readonly string[]): number =>
 
 export const decodeReasons = (bits: number): Reason[] =>
   REASONS.filter((_, i) => bits & (1 << i));
+
+export const encodeProducts = (ids: Iterable<string>): string =>
+  [...ids].map(id => ` ${encodeURIComponent(id)} `).join('');
+
+export const decodeProducts = (text: string): string[] =>
+  (text.match(/\S+/g) ?? []).map(decodeURIComponent);
