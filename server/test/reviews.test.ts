@@ -55,7 +55,10 @@ test('chosen ratings are marked, though one has been withdrawn, and a review of 
     rating('b', 1, NOON, {withdrawn: true, revision: 2}),
   );
   expect(
-    await shop.create('createReview', {feedbackIds: ['on-a', 'on-b']}),
+    await shop.create('createReview', {
+      filter: {},
+      feedbackIds: ['on-a', 'on-b'],
+    }),
   ).toMatchObject({count: 1});
   expect(
     (await shop.attempt('createReview', {body: {id: randomUUID()}})).status,

@@ -44,6 +44,7 @@ test('reasons, a review of all and an undone review show offline as the server t
 
   const seen = {feedback: items.slice(0, 2), unloaded: [], filter: NEW};
   const {id} = await phone.save('createReview', {
+    filter: NEW,
     feedbackIds: seen.feedback.map(one => one.id),
     seen,
   });

@@ -53,10 +53,11 @@ export function matchesFeedback(item: Feedback, query: FeedbackQuery): boolean {
 
 /** Whether a review of several ratings marks this one. */
 export const reviewMarks = (
-  {feedbackIds, filter = {}, exceptIds, arrivedBy}: Omit<ReviewInput, 'id'>,
+  {feedbackIds, filter, exceptIds, arrivedBy}: Omit<ReviewInput, 'id'>,
   item: Feedback,
 ): boolean =>
   !item.reviewed &&
   (arrivedBy === undefined || item.arrival <= arrivedBy) &&
   !exceptIds?.includes(item.id) &&
-  (feedbackIds?.includes(item.id) ?? matchesFeedback(item, filter));
+  (!feedbackIds || feedbackIds.includes(item.id)) &&
+  matchesFeedback(item, filter);

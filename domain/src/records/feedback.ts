@@ -135,20 +135,18 @@ export type ReasonsReport = z.infer<typeof reasonsReportSchema>;
 
 const feedbackIds = z.array(anyId).max(LIMITS.batch);
 
-/** Marks the ratings named, or else all that a filter finds. */
-export const reviewInput = z
-  .object({
-    id: uuid,
-    feedbackIds: feedbackIds.min(1).optional(),
-    filter: feedbackQuery.optional(),
-    exceptIds: feedbackIds.optional(),
-    /** From the summary that the owner saw, so that what has arrived since stays new. */
-    arrivedBy: z.int().min(0).optional(),
-  })
-  .refine(input => !input.feedbackIds !== !input.filter, {
-    path: ['feedbackIds'],
-    error: 'Send either feedbackIds or a filter',
-  });
+/** Marks the ratings that a filter finds. */
+export const reviewInput = z.object({
+  id: uuid,
+  filter: feedbackQuery,
+  feedbackIds: feedbackIds.min(1).optional().describe('Only these'),
+  exceptIds: feedbackIds.optional(),
+  arrivedBy: z
+    .int()
+    .min(0)
+    .optional()
+    .describe('From GET /reports/ratings. What has arrived since stays new'),
+});
 export type ReviewInput = z.infer<typeof reviewInput>;
 
 export const reviewSchema = shopRecord.extend({

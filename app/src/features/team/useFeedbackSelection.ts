@@ -7,8 +7,8 @@ import {plural} from '../../utils/plural';
 import {toast} from '../../utils/toast';
 import type {Choice} from './components/FeedbackCard';
 
-/** With a `filter`, `spread` is of the ratings that it found when the owner chose them all. */
-type Chosen = Omit<ReviewInput, 'id'> & {spread?: number[]};
+/** Without `feedbackIds` the owner chose all, and `spread` is of those that there were then. */
+type Chosen = Omit<ReviewInput, 'id' | 'filter'> & {spread?: number[]};
 
 export interface Selection {
   active: boolean;
@@ -40,7 +40,7 @@ export function useFeedbackSelection(
   const all = useRead('getRatingsReport', isLong ? filter : null).data;
   const most = all?.ratingCount ?? open.length;
 
-  const {spread = [], ...input} = chosen ?? NONE;
+  const {spread = [], ...input} = {...(chosen ?? NONE), filter};
   const feedback = open.filter(item => reviewMarks(input, item));
   const loaded = open.filter(item =>
     reviewMarks({...input, exceptIds: []}, item),
@@ -78,10 +78,10 @@ export function useFeedbackSelection(
     choiceOf: item =>
       chosen && {
         checked: feedback.includes(item),
-        disabled: !reviewMarks({arrivedBy: chosen.arrivedBy}, item),
+        disabled: !reviewMarks({filter, arrivedBy: chosen.arrivedBy}, item),
         onPress: () =>
           setChosen(now =>
-            now?.filter
+            now?.spread
               ? {...now, exceptIds: toggled(now.exceptIds, item.id)}
               : {feedbackIds: toggled(now?.feedbackIds, item.id)},
           ),

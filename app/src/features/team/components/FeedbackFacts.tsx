@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import {useRead, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
-import {OrderLines, orderStatuses} from '../../finance';
+import {OrderLines, statusOf} from '../../finance';
 import {durationText, scoreText, statusesOf} from '../wording/scores';
 import {Chips} from './Chips';
 import {FeedbackReasons} from './FeedbackReasons';
@@ -96,9 +96,7 @@ export function FeedbackFacts({
         <>
           <OrderLines order={order} />
           <Card>
-            {order.status !== 'completed' && (
-              <StatusChip {...orderStatuses[order.status]} />
-            )}
+            <StatusChip {...statusOf(order)} />
             <KeyValue label="Placed" value={format.dayTime(order.placedAt)} />
             {order.completedAt && order.completedAt !== order.placedAt && (
               <KeyValue
