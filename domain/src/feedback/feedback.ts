@@ -1,6 +1,5 @@
 import {LIMITS} from '../limits';
 import {formatLocal, localDate} from '../periods';
-import type {DayPart} from '../records/ratings';
 import type {Feedback, ReasonOrNone} from '../records/feedback';
 
 export const HIGHEST_NEGATIVE = 3;
@@ -21,16 +20,6 @@ export function firstNameOf(name: string | null | undefined): string | null {
   return [...beforeDot].slice(0, LIMITS.nameLength).join('') || null;
 }
 
-/** The hours of the shop's clock at which the parts of a day after the morning begin. */
-export const DAY_PART_STARTS = {midday: 11, afternoon: 14, evening: 17};
-
-export function dayPartOf(at: number, zone: string): DayPart {
-  const hour = Number(formatLocal(at, zone, 'H'));
-  if (hour < DAY_PART_STARTS.midday) return 'morning';
-  if (hour < DAY_PART_STARTS.afternoon) return 'midday';
-  return hour < DAY_PART_STARTS.evening ? 'afternoon' : 'evening';
-}
-
 /** Minutes since midnight on the shop's clock. */
 export function minuteOf(at: number, zone: string): number {
   const time = formatLocal(at, zone, 'HHmm');
@@ -40,10 +29,10 @@ export function minuteOf(at: number, zone: string): number {
 export const isWeekend = (at: number, zone: string): boolean =>
   new Date(localDate(at, zone)).getUTCDay() % 6 === 0;
 
-/** The reasons that a rating is counted and found under. One cached by an earlier release lacks the field. */
+/** The reasons that a rating is counted and found under. */
 export function filedUnder({
   rating,
-  reasons = [],
+  reasons,
 }: Pick<Feedback, 'rating' | 'reasons'>): ReasonOrNone[] {
   if (!isNegative(rating)) return [];
   return reasons.length > 0 ? reasons : ['none'];

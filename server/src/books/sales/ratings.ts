@@ -1,4 +1,4 @@
-import {dayPartOf, isWeekend, LIMITS, minuteOf} from '@coffee/domain';
+import {isWeekend, LIMITS, minuteOf} from '@coffee/domain';
 import type {OrderLine} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
 import {bit} from '../../db/database';
@@ -69,7 +69,6 @@ export async function storeFeedback(
       ...row,
       servedBy: staffId ?? order?.servedBy ?? null,
       servedIn: order?.servedIn ?? null,
-      dayPart: order ? dayPartOf(order.at, shop.timeZone) : null,
       minute: order ? minuteOf(order.at, shop.timeZone) : null,
       weekend: order ? bit(isWeekend(order.at, shop.timeZone)) : null,
       products: encodeProducts(

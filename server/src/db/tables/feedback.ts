@@ -1,4 +1,4 @@
-import type {DayPart, ReasonOrNone} from '@coffee/domain';
+import type {ReasonOrNone} from '@coffee/domain';
 
 export interface FeedbackRow {
   shop: number;
@@ -26,7 +26,6 @@ export interface FeedbackRow {
   /** From here on, what follows from its order. */
   servedBy: string | null;
   servedIn: string | null;
-  dayPart: DayPart | null;
   /** Since midnight on the shop's clock. */
   minute: number | null;
   weekend: number | null;

@@ -36,7 +36,6 @@ const blankRating = (shop: ShopRow, input: FeedbackInput): RatingState => ({
   version: 1,
   servedBy: null,
   servedIn: null,
-  dayPart: null,
   minute: null,
   weekend: null,
   products: '',

@@ -26,18 +26,23 @@ export function FeedbackReasons({
 }): ReactElement {
   const save = useSave();
   const [error, setError] = useState<string>();
-  const {reasons = [], reasonsFrom, comment} = feedback;
+  /** The choice being saved, for a quick second tap to build on. */
+  const [saving, setSaving] = useState<Reason[]>();
+  const {reasonsFrom, comment} = feedback;
+  const reasons = saving ?? feedback.reasons;
 
   async function toggle(tapped: Reason): Promise<void> {
     setError(undefined);
     const next = REASONS.filter(
       reason => reasons.includes(reason) !== (reason === tapped),
     );
+    setSaving(next);
     try {
       await save('updateFeedback', {reasons: next}, feedback);
     } catch (failure) {
       setError(messageOf(failure));
     }
+    setSaving(latest => (latest === next ? undefined : latest));
   }
 
   return (

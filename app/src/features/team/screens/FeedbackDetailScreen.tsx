@@ -18,6 +18,7 @@ import {usePaged, useRead, useSave, type Marked} from '../../../store';
 import {messageOf} from '../../../utils/errors';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {dismissToast, toast} from '../../../utils/toast';
+import {CoachButton} from '../components/CoachButton';
 import {FeedbackFacts} from '../components/FeedbackFacts';
 
 /** The next older one that is not reviewed, or else the newest that was passed over. */
@@ -97,6 +98,7 @@ function Review({
           setTyped({text, on: typed?.on ?? feedback});
         }}
       />
+      <CoachButton feedback={feedback} />
     </FormPage>
   );
 }

@@ -13,5 +13,5 @@ export const REASON_LABELS: Record<ReasonOrNone, string> = {
 
 export const ALL_REASONS = Object.keys(REASON_LABELS) as ReasonOrNone[];
 
-export const reasonsText = (reasons: readonly ReasonOrNone[] = []): string =>
+export const reasonsText = (reasons: readonly ReasonOrNone[]): string =>
   reasons.map(reason => REASON_LABELS[reason]).join(', ');

@@ -103,6 +103,7 @@ async function fillShop(db: Db, shop: number, zone: string): Promise<void> {
 }
 
 export const upgradeFeedback: Migration = async (db, engine) => {
+  await db.schema.alterTable('feedback').dropColumn('dayPart').execute();
   await addColumns(db, engine, 'feedback', {
     origins: 'text',
     arrival: 'int',
