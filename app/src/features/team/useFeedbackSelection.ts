@@ -71,8 +71,7 @@ export function useFeedbackSelection(
     stop: () => setChosen(undefined),
     toggleAll() {
       if (count >= most) setChosen(NONE);
-      else if (all)
-        setChosen({filter, arrivedBy: all.arrivedBy, spread: all.spread});
+      else if (all) setChosen({arrivedBy: all.arrivedBy, spread: all.spread});
       else setChosen({feedbackIds: open.map(({id}) => id)});
     },
     choiceOf: item =>

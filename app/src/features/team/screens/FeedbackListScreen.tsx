@@ -115,10 +115,14 @@ export function FeedbackListScreen(): ReactElement {
       )}
       header={
         <>
-          {!hasAny(byContent) && !!summary.data?.ratingCount && (
-            <SpreadCard ratings={summary.data} period={period} />
+          {!selection.active &&
+            !hasAny(byContent) &&
+            !!summary.data?.ratingCount && (
+              <SpreadCard ratings={summary.data} period={period} />
+            )}
+          {!selection.active && (
+            <FeedbackFilters filters={filters} onChange={narrow} />
           )}
-          <FeedbackFilters filters={filters} onChange={narrow} />
           {!!list.data?.length && (
             <Row spread wrap style={styles.count}>
               <Text bold>
@@ -144,5 +148,9 @@ export function FeedbackListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: {minHeight: size.target, marginVertical: -space.sm},
+  count: {
+    minHeight: size.target,
+    alignContent: 'center',
+    marginVertical: -space.sm,
+  },
 });
