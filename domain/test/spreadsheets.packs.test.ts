@@ -38,6 +38,8 @@ describe('a list that says what its numbers count is read', () => {
     Item,Size,Unit,Per case,Cases,Case cost | Syrup,750,ml,6,2,48.00 | 9000 ml 96.00
     Item,Size,Per case,Cases,Case cost | Paper cups,350 ml,1000,2,60.00 | 2000 pcs 120.00
     Item,Unit,Units per case,Full cases,Loose,Case price | Milk,L,12,3,4,14.40 | 40000 ml 48.00
+    Item,Unit,Per case,Cases,Case price | Milk,L,１２,３,1.44E+01 | 36000 ml 43.20
+    Item,Size,Qty,Cost | Apples,kg,3,2.00 | 3000 g 6.00
     Item,Case size,Cases,Unit cost,Case price | Lids,1000,2,0.04,42.50 | 2000 pcs 85.00
     Item,Bag size (kg),Bags,Price per kg | Beans,2.5,4,28.00 | 10000 g 280.00
     Item,250 g bags in stock,Price per bag | Decaf,6,7.50 | 1500 g 45.00
@@ -146,6 +148,7 @@ describe('a row that cannot be worked out is never ready', () => {
     cases(`
     Item,Unit,Stock,Cost | Cups,pcs,400,4.50 / sleeve | how much one sleeve holds
     Item,Unit,Stock,Case price | Milk,L,36,14.40 | how much one case holds
+    Item,Unit,Per case,Cases,Loose | Milk,L,,3,4 | how much one case holds
     Item,Unit,Stock,Cost | Beans,kg,3 bags,28 | how much one bag holds
     Item,Unit,Stock,Cost | Beans,bag,3,28 / kg | this is in kg
     Item,Pack,Stock,Cost | Milk,case of 12 L,3 bottles,1 / L | how much one bottle holds

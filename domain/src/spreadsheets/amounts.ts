@@ -14,6 +14,7 @@ export interface Amount {
   of?: Size;
 }
 
+const MOST_TERMS = 4;
 const AND = /\s*[+&]\s*|, (?=\d)| (?:and|plus|und|et|y|e|en|i) (?=\d)/i;
 const COUNT = new RegExp(`^([-−]?(?:${NUMBER.source}))\\s*([^\\d\\s].*)$`);
 
@@ -54,7 +55,9 @@ export function readCounts(cell: Cell, wording: Wording): Parsed<Amount[]> {
     wording.decimal,
   );
   if (plain.ok) return {ok: true, value: [{value: plain.value}]};
-  const terms = text.length > LONGEST_AMOUNT ? [] : text.split(AND);
+  if (text.length > LONGEST_AMOUNT) return plain;
+  const terms = text.split(AND);
+  if (terms.length > MOST_TERMS) return plain;
   if (!COUNT.test(terms[0] ?? '') || !/[^\d\s.,]/.test(text)) return plain;
   const amounts: Amount[] = [];
   for (const term of terms) {
@@ -96,6 +99,8 @@ export function readCost(
     return plain;
   const end = [...text.matchAll(/\/| (?=\(?[^\d\s(])/g)]
     .map(({index}) => index)
+    // A price is a number and at most one word, its currency.
+    .slice(0, 2)
     .reverse()
     .find(index => readMoney(text.slice(0, index), currency, '.').ok);
   if (!end) return plain;

@@ -26,6 +26,7 @@ function fits(size: Size, {unit, container = ''}: Size): boolean {
 export function packInPassing(row: RowContext, stated: Size): Size[] {
   if (row.layout.source !== 'own' || stated.amount) return [];
   return (row.asides.match(PHRASE) ?? [])
+    .filter(phrase => /[a-z]/i.test(phrase))
     .map(phrase => readSize(phrase, row))
     .flatMap(read => (read.ok ? read.value : []))
     .filter(size => size.amount?.gt(0) && fits(size, stated))

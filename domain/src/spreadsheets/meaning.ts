@@ -49,7 +49,12 @@ function ofContainer(
   // A heading has to serve rows that are packed otherwise, or not at all.
   const {columns} = row.layout;
   const isAllThereIs = !columns.unit && unit === PIECES;
-  if (!isHeading || !(columns.pack || columns.packSize || isAllThereIs))
+  const hasLoose = !pack && /[1-9]/.test(String(row.fields.extra));
+  if (
+    !isHeading ||
+    hasLoose ||
+    !(columns.pack || columns.packSize || isAllThereIs)
+  )
     return row.block(field, sizeUnknown(name));
   if (pack) row.warn(field, `one ${name} is taken as one ${pack.name}`);
   else {

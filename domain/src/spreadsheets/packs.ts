@@ -1,5 +1,6 @@
+import {LIMITS} from '../limits';
 import type {DecimalSeparator, Parsed} from '../numbers/parse';
-import {toInputText} from '../numbers/parse';
+import {refuse, toInputText} from '../numbers/parse';
 import type {Measure} from '../numbers/quantity';
 import {quoted, textOf} from './cells';
 import {holdsOf} from './containers';
@@ -21,6 +22,8 @@ export const packsText = (
 /** Reads one pack, or a list as `packsText` writes it. */
 function readPacks(cell: Cell, wording: Wording): Parsed<Size[]> {
   const text = textOf(cell).slice(0, LONGEST_LIST);
+  if (text.split('=').length > LIMITS.packs + 1)
+    return refuse(`An item can have at most ${LIMITS.packs} packs`);
   const listed = [...text.matchAll(/(.+?) ?= ?(\d[^;=]*)(?:; ?|$)/gy)];
   const isList = listed.map(([all]) => all).join('') === textOf(cell);
   const sizes: Size[] = [];
@@ -77,7 +80,10 @@ function nested(outer: Size, inner: Size): Size[] | undefined {
 
 /** What the Pack and Pack size cells say together. */
 function joined(pack: Size, size: Size): Size[] | undefined {
-  if (!size.amount || qtyOf(pack) === qtyOf(size)) return [pack];
+  // A size of only "kg" gives the unit, but "L" may be Large.
+  if (!size.amount)
+    return size.unit?.unit === 'g' ? [pack, {unit: size.unit}] : [pack];
+  if (qtyOf(pack) === qtyOf(size)) return [pack];
   const container = pack.container ?? size.container;
   if (!pack.amount) return [{...size, container, unit: size.unit ?? pack.unit}];
   const isSame = [pack.times, pack.amount].some(one =>
@@ -99,6 +105,11 @@ export function writtenPacks(row: RowContext): Size[] {
     under(headingSizes.pack, pack),
   );
   const size = row.read('packSize', readSize);
+  if (size && !size.amount && (size.unit?.unit ?? 'ml') === 'ml')
+    row.warn(
+      'packSize',
+      `${quoted(fields.packSize)} has no number, and is left out`,
+    );
   if (!size) return packs;
   const together =
     joined(packs[0] ?? {}, under(headingSizes.packSize, size)) ??

@@ -79,7 +79,7 @@ export function packsOrUnits(
   }
   for (const choice of CHOICES) {
     prefer(reading => reading[choice] === choices[choice]);
-    if (layout.source !== 'own' || !matters.includes(choice))
+    if (layout.source === 'export' || !matters.includes(choice))
       prefer(reading => reading[choice] === 'unit');
   }
   const misses = readings.map(reading =>

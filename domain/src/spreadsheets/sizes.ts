@@ -35,11 +35,13 @@ export interface Wording {
 
 export const NUMBER =
   /(?:\d+ )?(?:1\/2|[13]\/4)(?![\d.,])|(?:\d+ ?)?[½¼¾]|\d+(?:[.,'’]\d+|\s\d{3}(?!\d))*|^[.,]\d+/;
+const MOST_TOKENS = 12;
 const TOKEN = new RegExp(`${NUMBER.source}|[×*=/]|[^\\s\\d().,:×*=/-]+`, 'g');
 
 export const TIMES = /^(?:[x×*=@]|of|a|zu|mit|de|con|da|di|com|van|met|po)$/;
 export const PER = /^(?:\/|per|for|pro|je|par|le|la|au|du|por|el|al|za|w)$/;
-const FILLER = /^(?:an|the|full|whole|large|small|approx|ca|tea|['’]?s|er)$/;
+const FILLER =
+  /^(?:an|the|full|whole|large|small|about|approx|ca|tea|['’]?s|er)$/;
 
 export function vagueWord(word: string): Size['vague'] {
   if (/^(?:each|ea|items?|cad|cadauno)$/.test(word)) return 'each';
@@ -97,6 +99,8 @@ export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
       `${quoted(cell)} is not understood. Write it like “kg”, “250 g bag” or “case of 12 × 1 L”`,
     );
   if (text.length > LONGEST_AMOUNT || /^[-−]/.test(text)) return unclear();
+  const bare = readNumber(cell, decimal);
+  if (bare.ok) return {ok: true, value: {amount: bare.value}};
   const only = unitNamed(text);
   if (only)
     return {ok: true, value: {unit: only, vague: vagueWord(wordKey(text))}};
@@ -105,12 +109,14 @@ export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
   const parts: Part[] = [];
   let link: 'times' | 'per' | undefined;
   const spaced = text.replace('(s)', '').replace(/(\d ?[kmc]?[gl])x/i, '$1 x');
-  for (const token of spaced.match(TOKEN) ?? []) {
+  const tokens = spaced.match(TOKEN) ?? [];
+  if (tokens.length > MOST_TOKENS) return unclear();
+  for (const token of tokens) {
     const word = wordKey(token);
     const part = parts.at(-1) ?? lead;
     const unit = unitNamed(word);
     if (NUMBER.test(token)) {
-      const read = readNumber(typeof cell === 'number' ? cell : token, decimal);
+      const read = readNumber(token, decimal);
       if (!read.ok) return read;
       if (part !== lead && link !== 'times') return unclear();
       parts.push({value: read.value, words: []});
@@ -120,7 +126,7 @@ export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
     else if (isUnconvertible(word)) part.unconvertible = token;
     else if (unit && !part.unit) part.unit = unit;
     else if (unit === PIECES || FILLER.test(word)) continue;
-    else if (unit) return unclear();
+    else if (unit || /\d/.test(word)) return unclear();
     else if (part === lead || containerNamed(word))
       (link ? lead : part).words.push(token);
     else if (word.length > 2 && wordKey(name).includes(word.replace(/s$/, '')))

@@ -147,7 +147,12 @@ export function ImportPreview({
         keyOf={line => String(line.row)}
         sectionOf={line => titles[line.group] ?? ''}
         renderItem={line => (
-          <LineRow line={line} onPress={() => setEditing(line.row)} />
+          <LineRow
+            line={line}
+            onPress={
+              line.group === 'waiting' ? undefined : () => setEditing(line.row)
+            }
+          />
         )}
         header={
           <>
@@ -174,7 +179,11 @@ export function ImportPreview({
               )}
               <ListRow
                 icon="view-column"
-                title={`Columns of ${file.worksheet ?? upload.name}`}
+                title={
+                  file.worksheets.length > 1
+                    ? `Columns of ${file.worksheet}`
+                    : 'Columns'
+                }
                 subtitle={mapping.join(' · ') || 'None chosen'}
                 onPress={() => setChoosing(true)}
               />
