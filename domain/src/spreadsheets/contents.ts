@@ -1,5 +1,5 @@
 import {parseDecimal} from '../numbers/parse';
-import {isBlank, textOf} from './cells';
+import {isBlank, readNumber, textOf} from './cells';
 import {containerNamed} from './containers';
 import type {Cell, SheetRow} from './records';
 import {readSize} from './sizes';
@@ -11,7 +11,7 @@ const SAMPLE = 50;
 
 function contentOf(cell: Cell): Content {
   const text = textOf(cell).slice(0, 100);
-  if (/^[-−($€£\s]*[\d½¼¾][\d.,\s½¼¾]*[$€£)]?$/.test(text)) return 'numbers';
+  if (readNumber(cell, '.').ok || /^[-−($€£\s]*\d[\d.,\s]*[$€£)]?$/.test(text)) return 'numbers';
   const size = readSize(text, {decimal: '.', name: ''});
   if (!size.ok) return 'text';
   const {unit, unconvertible, inner, container = '', amount} = size.value;

@@ -26,6 +26,8 @@ export interface RowMeasures {
   packs: Measure[];
 }
 
+type Packs = Omit<RowMeasures, 'unit' | 'piece'>;
+
 const UNNAMED = 'pack';
 const UNNAMED_INNER = 'piece';
 /** A pack's size without a unit is believed between these, in g or ml. */
@@ -43,7 +45,7 @@ const isUnnamed = ({name}: Measure): boolean => holdsOf(name) === 'anything';
 
 /** Gives "6 × 750 ml" the names that the rest of the row uses: "2 cases", "Price per bottle". */
 function adoptNames(
-  {plain, pack, inner, packs}: Omit<RowMeasures, 'unit' | 'piece'>,
+  {plain, pack, inner, packs}: Packs,
   mentions: Size[],
 ): void {
   for (const {container = ''} of mentions) {
@@ -94,14 +96,20 @@ function packInUnitCell(
   return {name: stated?.container ?? UNNAMED, qty};
 }
 
-/** A container of no known size is itself the piece that is counted. */
-function asPiece(
+/** The pack that a unit such as "sleeve" names. One of no known size is itself the piece that is counted. */
+function containerAsUnit(
   container: string,
-  plain: SheetUnit,
+  {plain, pack, inner, packs}: Packs,
   row: RowContext,
 ): Measure {
+  const named = [...packs, inner].find(
+    one => one && isSameContainer(one.name, container),
+  );
+  if (named) return named;
   const {name = container, holds} = containerNamed(container) ?? {};
-  if (plain !== PIECES) row.block('unit', sizeUnknown(name));
+  if (pack && holds === 'anything') return pack;
+  if (plain !== PIECES || (pack && holds === 'many'))
+    row.block('unit', sizeUnknown(name));
   else if (holds !== 'one')
     row.warn('packSize', `none is given, so one ${name} counts as 1 piece`);
   return {name, qty: 1};
@@ -158,16 +166,7 @@ export function rowMeasures(
   const container = (stated ?? (pack || plain !== PIECES ? {} : counted[0]))
     ?.container;
   let unit: Measure = own ?? (stated?.unit ? plain : (piece ?? plain));
-  if (container && !own) {
-    const named = [...packs, inner].find(
-      one => one && isSameContainer(one.name, container),
-    );
-    const holds = holdsOf(container);
-    if (!named && pack && holds === 'many')
-      row.block('unit', sizeUnknown(container));
-    unit =
-      named ??
-      (holds === 'anything' && pack ? pack : asPiece(container, plain, row));
-  }
+  if (container && !own)
+    unit = containerAsUnit(container, {plain, pack, inner, packs}, row);
   return {plain, unit, pack, inner, piece, packs};
 }

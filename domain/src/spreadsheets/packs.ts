@@ -78,8 +78,8 @@ function nested(outer: Size, inner: Size): Size[] | undefined {
   return [{...inner, container, times, inner: inner.container}];
 }
 
-/** What the Pack and Pack size cells say together. */
-function joined(pack: Size, size: Size): Size[] | undefined {
+/** What two cells about one pack say together, or nothing if they disagree. */
+export function joined(pack: Size, size: Size): Size[] | undefined {
   // A size of only "kg" gives the unit, but "L" may be Large.
   if (!size.amount)
     return size.unit?.unit === 'g' ? [pack, {unit: size.unit}] : [pack];

@@ -1,4 +1,3 @@
-import type Decimal from 'decimal.js';
 import {bulkMeasure} from '../numbers/quantity';
 import {readCost, readCounts, readMoney, readPricedPer} from './amounts';
 import type {Amount} from './amounts';

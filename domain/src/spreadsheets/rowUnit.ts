@@ -1,7 +1,7 @@
 import {packInPassing, pricedInPassing} from './asides';
 import {isBlank} from './cells';
 import {containerNamed, isSameContainer} from './containers';
-import {inPieces, isCapacity, qtyOf, writtenPacks} from './packs';
+import {inPieces, isCapacity, joined, qtyOf, writtenPacks} from './packs';
 import type {ImportField} from './records';
 import {cannotConvert} from './rowContext';
 import type {RowContext} from './rowContext';
@@ -34,6 +34,28 @@ function readUnitCell(row: RowContext): Size | undefined {
   return inPieces(size) ?? {unit: PIECES};
 }
 
+/** The unit "case of 6" beside the size "750 ml" is a case, and its pack is "case of 6 × 750 ml". */
+function readCells(row: RowContext): {unitCell?: Size; inCells: Size[]} {
+  const unitCell = readUnitCell(row);
+  const inCells = writtenPacks(row);
+  const [size] = inCells;
+  if (
+    !unitCell?.amount ||
+    isMeasured(unitCell) ||
+    !size?.amount ||
+    !isMeasured(size)
+  )
+    return {unitCell, inCells};
+  const {container = 'pack'} = unitCell;
+  const together =
+    joined({...unitCell, container}, size) ??
+    row.block(
+      'unit',
+      `write it with its size, as in “${container} of 6 × 1 L”, and clear the pack size`,
+    );
+  return {unitCell: {container}, inCells: together ?? []};
+}
+
 /** A pack size of 12 beside the unit "case of 12 L" adds nothing. */
 const restates = (pack: Size, stated: Size = {}): boolean =>
   qtyOf(pack) === qtyOf(stated) ||
@@ -58,12 +80,12 @@ export function writtenUnit(
   row: RowContext,
   {counted, priced}: Mentions,
 ): WrittenUnit {
-  const inCells = writtenPacks(row);
+  const {unitCell, inCells} = readCells(row);
   // A Pack cell of only "kg" or "case" stands in for a missing Unit cell.
   const sizeless = inCells.find(
     size => !size.amount && (size.container || size.unit || size.unconvertible),
   );
-  const stated = readUnitCell(row) ?? sizeless;
+  const stated = unitCell ?? sizeless;
   const keepsPieces = stated?.unit === PIECES && !stated.amount;
   const isSized = (size: Size): boolean => !!size.amount?.gt(0);
   const sources = [
