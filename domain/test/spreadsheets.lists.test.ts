@@ -77,7 +77,11 @@ test.each(PACKS)(
     );
     const isRight = preview => stockOf(preview)[0] === '9000 ml 108.00';
     // A list that counts bottles has to give their size.
-    const complete = lists.filter(lines => pack[1].includes('75') || !/bottle/i.test(lines.join()));
-    expect(complete.filter(lines => !outcomes(lines).some(isRight))).toEqual([]);
+    const complete = lists.filter(
+      lines => pack[1].includes('75') || !/bottle/i.test(lines.join()),
+    );
+    expect(complete.filter(lines => !outcomes(lines).some(isRight))).toEqual(
+      [],
+    );
   },
 );

@@ -1,7 +1,7 @@
 export * from './preview';
 export * from './records';
-export {findTable, HEADER_SEARCH} from './header';
-export {columnName, STOCK_HEADINGS} from './layout';
-export {packsText} from './packs';
-export {SHEET_UNITS, unitNamed} from './units';
-export type {Entry as SheetEntry, Fields as SheetFields} from './entries';
+export {findTable, HEADER_SEARCH} from './sheet/header';
+export {columnName, STOCK_HEADINGS} from './sheet/layout';
+export {packsText} from './row/packs';
+export {SHEET_UNITS, unitNamed} from './words/units';
+export type {Entry as SheetEntry, Fields as SheetFields} from './sheet/entries';

@@ -1,16 +1,16 @@
 import {worthOf} from '../stock/costing';
 import {nameKey} from '../text';
-import {textOf} from './cells';
-import {entriesOf} from './entries';
-import type {Entry, Fields} from './entries';
-import {findTable} from './header';
-import {parseRow} from './parseRow';
-import type {ParsedRow} from './parseRow';
-import {itemOf} from './item';
-import {layoutQuestion} from './layoutQuestions';
-import {packsOrUnits} from './packsOrUnits';
-import {layoutOf} from './layout';
-import type {Layout} from './layout';
+import {textOf} from './words/cells';
+import {entriesOf} from './sheet/entries';
+import type {Entry, Fields} from './sheet/entries';
+import {findTable} from './sheet/header';
+import {parseRow} from './row/parseRow';
+import type {ParsedRow} from './row/parseRow';
+import {itemOf} from './row/item';
+import {layoutQuestion} from './questions/layoutQuestions';
+import {packsOrUnits} from './questions/packsOrUnits';
+import {layoutOf} from './sheet/layout';
+import type {Layout} from './sheet/layout';
 import type {
   ImportChoices,
   ImportProblem,

@@ -166,11 +166,15 @@ describe('limits', () => {
   const listOf = count =>
     `Name,Unit,Balance,Cost\n${Array.from({length: count}, (_, i) => `Item ${i},kg,2,1.50\n`).join('')}`;
 
-  test('10,000 rows import', {timeout: 60_000}, async () => {
+  test('10,000 rows import, and are undone', {timeout: 60_000}, async () => {
     const shop = await server.addShop();
-    expect((await importFile(shop, listOf(10_000))).created).toBe(10_000);
+    const {created, importId} = await importFile(shop, listOf(10_000));
+    expect(created).toBe(10_000);
     const report = await shop.call('getStockReport', {query: TODAY});
     expect(report.closingValue).toBe(3_000_000);
+    await shop.call('undoStockImport', {params: {id: importId}});
+    expect(await stockOf(shop)).toEqual([]);
+    expect((await shop.call('listMovements')).items).toEqual([]);
   });
 
   test.each([

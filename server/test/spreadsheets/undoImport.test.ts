@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {verifyBooks} from '../../src/verify';
 import {serveForTests} from '../serve';
 import {importFile, stockOf} from './files';
 
@@ -126,6 +127,10 @@ test('what was taken back, or passed the items by, is no obstacle', async () => 
     {itemId: sugar.id},
   ]);
   expect((await shop.call('getDashboard')).orderCount).toBe(1);
+});
+
+test('the books of all these shops verify', async () => {
+  expect((await verifyBooks(server.services.database)).problems).toEqual([]);
 });
 
 test('another owner cannot undo it', async () => {

@@ -1,9 +1,9 @@
 import type Decimal from 'decimal.js';
-import {refuse} from '../numbers/parse';
-import type {DecimalSeparator, Parsed} from '../numbers/parse';
+import {refuse} from '../../numbers/parse';
+import type {DecimalSeparator, Parsed} from '../../numbers/parse';
 import {LONGEST_AMOUNT, quoted, readNumber, textOf} from './cells';
 import {containerNamed, isSingular, singular} from './containers';
-import type {Cell} from './records';
+import type {Cell} from '../records';
 import {isUnconvertible, PIECES, unitNamed, wordKey} from './units';
 import type {SheetUnit} from './units';
 

@@ -1,8 +1,8 @@
-import {parseDecimal} from '../numbers/parse';
-import {isBlank, readNumber, textOf} from './cells';
-import {containerNamed} from './containers';
-import type {Cell, SheetRow} from './records';
-import {readSize} from './sizes';
+import {parseDecimal} from '../../numbers/parse';
+import {isBlank, readNumber, textOf} from '../words/cells';
+import {containerNamed} from '../words/containers';
+import type {Cell, SheetRow} from '../records';
+import {readSize} from '../words/sizes';
 
 /** What most cells of a column hold. */
 export type Content = 'numbers' | 'units' | 'sizes' | 'text' | 'nothing';
@@ -11,7 +11,8 @@ const SAMPLE = 50;
 
 function contentOf(cell: Cell): Content {
   const text = textOf(cell).slice(0, 100);
-  if (readNumber(cell, '.').ok || /^[-−($€£\s]*\d[\d.,\s]*[$€£)]?$/.test(text)) return 'numbers';
+  if (readNumber(cell, '.').ok || /^[-−($€£\s]*\d[\d.,\s]*[$€£)]?$/.test(text))
+    return 'numbers';
   const size = readSize(text, {decimal: '.', name: ''});
   if (!size.ok) return 'text';
   const {unit, unconvertible, inner, container = '', amount} = size.value;

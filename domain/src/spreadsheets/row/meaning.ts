@@ -1,13 +1,13 @@
-import type {Measure} from '../numbers/quantity';
-import {containerNamed, holdsOf, isSameContainer} from './containers';
+import type {Measure} from '../../numbers/quantity';
+import {containerNamed, holdsOf, isSameContainer} from '../words/containers';
 import {otherUnit, sizeUnknown} from './measures';
 import type {RowMeasures} from './measures';
 import {qtyOf} from './packs';
-import type {Basis, ImportField} from './records';
+import type {Basis, ImportField} from '../records';
 import {cannotConvert} from './rowContext';
 import type {RowContext} from './rowContext';
-import type {Size} from './sizes';
-import {PIECES} from './units';
+import type {Size} from '../words/sizes';
+import {PIECES} from '../words/units';
 
 /** What a number counts if the sheet is in units, and if it is in packs. The two are one where the sheet says. */
 export type Meaning = Record<Basis, Measure>;

@@ -1,14 +1,14 @@
-import type {Measure} from '../numbers/quantity';
-import {isBlank, isNumeric, quoted, textOf} from './cells';
-import {containerNamed, holdsOf, isSameContainer} from './containers';
-import {WORDS} from './headings';
+import type {Measure} from '../../numbers/quantity';
+import {isBlank, isNumeric, quoted, textOf} from '../words/cells';
+import {containerNamed, holdsOf, isSameContainer} from '../words/containers';
+import {WORDS} from '../words/headings';
 import {qtyOf} from './packs';
 import type {RowContext} from './rowContext';
 import {packField} from './rowUnit';
 import type {Mentions, WrittenUnit} from './rowUnit';
-import type {Size} from './sizes';
-import {PIECES} from './units';
-import type {SheetUnit} from './units';
+import type {Size} from '../words/sizes';
+import {PIECES} from '../words/units';
+import type {SheetUnit} from '../words/units';
 
 /** Everything that a row's numbers could count. Sizes are in g, ml or pcs. */
 export interface RowMeasures {

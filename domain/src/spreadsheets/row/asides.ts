@@ -1,9 +1,9 @@
-import {containerNamed, isSameContainer} from './containers';
+import {containerNamed, isSameContainer} from '../words/containers';
 import {qtyOf} from './packs';
 import type {RowContext} from './rowContext';
-import {isMeasured, readSize} from './sizes';
-import type {Size} from './sizes';
-import {PIECES} from './units';
+import {isMeasured, readSize} from '../words/sizes';
+import type {Size} from '../words/sizes';
+import {PIECES} from '../words/units';
 
 const AMOUNT = String.raw`\d[\d.,]*(?: ?[x×] ?\d[\d.,]*)?(?: ?(?:k?g|[mc]?l|ltr?|lbs?)\b)?`;
 const PHRASE = new RegExp(

@@ -1,14 +1,19 @@
-import {formatMoney, isCurrency} from '../numbers/money';
-import type {DecimalSeparator} from '../numbers/parse';
-import {decimalMarkIn} from './cells';
+import {formatMoney, isCurrency} from '../../numbers/money';
+import type {DecimalSeparator} from '../../numbers/parse';
+import {decimalMarkIn} from '../words/cells';
 import {guessColumns} from './columns';
 import {contentsOf, isProduct} from './contents';
 import type {Content} from './contents';
 import type {Table} from './header';
-import {dutchBoxes, headingKey, isDutch, sizeInHeading} from './headings';
-import {IMPORT_FIELDS} from './records';
-import type {Columns, ImportChoices, ImportField} from './records';
-import type {Size} from './sizes';
+import {
+  dutchBoxes,
+  headingKey,
+  isDutch,
+  sizeInHeading,
+} from '../words/headings';
+import {IMPORT_FIELDS} from '../records';
+import type {Columns, ImportChoices, ImportField} from '../records';
+import type {Size} from '../words/sizes';
 import {LOCATION, loyverseKeys, tillColumns} from './tills';
 
 /** The headings of the stock export, which the import knows again. */

@@ -1,11 +1,11 @@
-import {LIMITS} from '../limits';
-import type {Parsed} from '../numbers/parse';
-import {isBlank, quoted, textOf} from './cells';
-import type {Entry, Fields} from './entries';
-import type {Layout} from './layout';
-import {FIELD_LABELS} from './records';
-import type {Cell, ImportField, ImportProblem} from './records';
-import type {Wording} from './sizes';
+import {LIMITS} from '../../limits';
+import type {Parsed} from '../../numbers/parse';
+import {isBlank, quoted, textOf} from '../words/cells';
+import type {Entry, Fields} from '../sheet/entries';
+import type {Layout} from '../sheet/layout';
+import {FIELD_LABELS} from '../records';
+import type {Cell, ImportField, ImportProblem} from '../records';
+import type {Wording} from '../words/sizes';
 
 /** One row while it is read, and what has been found wrong with it. */
 export interface RowContext extends Wording {

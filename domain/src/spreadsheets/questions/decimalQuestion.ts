@@ -1,5 +1,5 @@
-import type {Layout} from './layout';
-import type {ImportQuestion, SheetRow} from './records';
+import type {Layout} from '../sheet/layout';
+import type {ImportQuestion, SheetRow} from '../records';
 
 const THOUSANDS_OR_DECIMAL = /(?:^|[^\d.,])([1-9]\d{0,2}([.,])\d{3})(?![\d.,])/;
 

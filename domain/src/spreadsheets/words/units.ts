@@ -1,5 +1,5 @@
-import type {Unit} from '../numbers/quantity';
-import {searchKey} from '../text';
+import type {Unit} from '../../numbers/quantity';
+import {searchKey} from '../../text';
 
 /** A unit that a sheet may count in, and its size in the unit that is stored. */
 export interface SheetUnit {

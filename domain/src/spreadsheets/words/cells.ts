@@ -1,7 +1,7 @@
 import type Decimal from 'decimal.js';
-import {parseDecimal, refuse, toInputText} from '../numbers/parse';
-import type {DecimalSeparator, Parsed} from '../numbers/parse';
-import type {Cell} from './records';
+import {parseDecimal, refuse, toInputText} from '../../numbers/parse';
+import type {DecimalSeparator, Parsed} from '../../numbers/parse';
+import type {Cell} from '../records';
 
 /** The apostrophe that keeps a spreadsheet from taking text for a formula or a number. */
 const TEXT_MARK = /^'(?=[=+\-@＝＋－＠])/;

@@ -1,7 +1,7 @@
-import {isNumeric, textOf} from './cells';
+import {isNumeric, textOf} from '../words/cells';
 import {guessColumns} from './columns';
-import {headingKey} from './headings';
-import type {SheetRow} from './records';
+import {headingKey} from '../words/headings';
+import type {SheetRow} from '../records';
 
 /** How many filled rows may stand above the header. */
 export const HEADER_SEARCH = 30;

@@ -1,15 +1,15 @@
-import {formatNumber} from '../numbers/format';
-import {formatMoney} from '../numbers/money';
-import {bulkMeasure, formatUnitCost} from '../numbers/quantity';
-import type {Measure} from '../numbers/quantity';
-import {quoted} from './cells';
-import type {Entry} from './entries';
-import {totalOf, unitCostOf, valueOf} from './figures';
-import type {Reading, RowFigures} from './figures';
-import type {Layout} from './layout';
-import {isOpen} from './meaning';
-import type {ImportQuestion} from './records';
-import {PIECES, SHEET_UNITS} from './units';
+import {formatNumber} from '../../numbers/format';
+import {formatMoney} from '../../numbers/money';
+import {bulkMeasure, formatUnitCost} from '../../numbers/quantity';
+import type {Measure} from '../../numbers/quantity';
+import {quoted} from '../words/cells';
+import type {Entry} from '../sheet/entries';
+import {totalOf, unitCostOf, valueOf} from '../row/figures';
+import type {Reading, RowFigures} from '../row/figures';
+import type {Layout} from '../sheet/layout';
+import {isOpen} from '../row/meaning';
+import type {ImportQuestion} from '../records';
+import {PIECES, SHEET_UNITS} from '../words/units';
 
 type Answer = ImportQuestion['answers'][number];
 

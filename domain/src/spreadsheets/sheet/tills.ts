@@ -1,5 +1,5 @@
-import {headingKey, WORDS} from './headings';
-import type {Columns, ImportChoices} from './records';
+import {headingKey, WORDS} from '../words/headings';
+import type {Columns, ImportChoices} from '../records';
 
 /** The start of a heading over one location's balances. */
 export const LOCATION = /^(?:in stock|current quantity)\b ?/;

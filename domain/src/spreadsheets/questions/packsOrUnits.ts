@@ -1,10 +1,10 @@
-import {sumBy} from '../numbers/fixed';
-import {missesValue, totalOf} from './figures';
-import type {ParsedRow} from './parseRow';
-import type {Reading, RowFigures} from './figures';
-import type {Layout} from './layout';
-import {isOpen} from './meaning';
-import type {ImportChoices, ImportQuestion} from './records';
+import {sumBy} from '../../numbers/fixed';
+import {missesValue, totalOf} from '../row/figures';
+import type {ParsedRow} from '../row/parseRow';
+import type {Reading, RowFigures} from '../row/figures';
+import type {Layout} from '../sheet/layout';
+import {isOpen} from '../row/meaning';
+import type {ImportChoices, ImportQuestion} from '../records';
 import {packQuestion} from './packQuestion';
 
 export type Choice = keyof Reading;

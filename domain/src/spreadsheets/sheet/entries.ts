@@ -1,9 +1,9 @@
-import {toInputText} from '../numbers/parse';
-import {isBlank, isNo, isNumeric, isYes, textOf} from './cells';
-import {dutchBoxes, headingKey, isDutch, isTotalRow} from './headings';
+import {toInputText} from '../../numbers/parse';
+import {isBlank, isNo, isNumeric, isYes, textOf} from '../words/cells';
+import {dutchBoxes, headingKey, isDutch, isTotalRow} from '../words/headings';
 import type {Layout} from './layout';
-import {IMPORT_FIELDS} from './records';
-import type {Cell, ImportField, SheetRow} from './records';
+import {IMPORT_FIELDS} from '../records';
+import type {Cell, ImportField, SheetRow} from '../records';
 
 export type Fields = Record<ImportField, Cell>;
 

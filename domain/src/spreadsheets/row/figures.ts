@@ -1,8 +1,8 @@
 import type Decimal from 'decimal.js';
-import {Exact} from '../numbers/fixed';
+import {Exact} from '../../numbers/fixed';
 import type {Meaning} from './meaning';
 import type {RowMeasures} from './measures';
-import type {Basis} from './records';
+import type {Basis} from '../records';
 
 /** A number, and what it may count. */
 export interface Figure {

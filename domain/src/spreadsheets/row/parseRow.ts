@@ -1,20 +1,20 @@
-import {bulkMeasure} from '../numbers/quantity';
-import {readCost, readCounts, readMoney, readPricedPer} from './amounts';
-import type {Amount} from './amounts';
-import type {Entry} from './entries';
+import {bulkMeasure} from '../../numbers/quantity';
+import {readCost, readCounts, readMoney, readPricedPer} from '../words/amounts';
+import type {Amount} from '../words/amounts';
+import type {Entry} from '../sheet/entries';
 import {DEAR} from './figures';
 import type {Figure, RowFigures} from './figures';
-import type {Layout} from './layout';
+import type {Layout} from '../sheet/layout';
 import {meaningOf} from './meaning';
 import type {Meaning} from './meaning';
 import {rowMeasures} from './measures';
 import type {RowMeasures} from './measures';
-import type {ImportField, ImportProblem} from './records';
+import type {ImportField, ImportProblem} from '../records';
 import {isBlocked, rowContext} from './rowContext';
 import type {RowContext} from './rowContext';
 import {writtenUnit} from './rowUnit';
 import type {WrittenUnit} from './rowUnit';
-import type {Size} from './sizes';
+import type {Size} from '../words/sizes';
 
 /** In "Size: 250, Unit: g", the unit belongs to the size. */
 function isUnitOfSize({layout}: RowContext, {packs}: WrittenUnit): boolean {

@@ -1,14 +1,14 @@
 import {packInPassing, pricedInPassing} from './asides';
-import {isBlank} from './cells';
-import {containerNamed, isSameContainer} from './containers';
+import {isBlank} from '../words/cells';
+import {containerNamed, isSameContainer} from '../words/containers';
 import {inPieces, isCapacity, joined, qtyOf, writtenPacks} from './packs';
-import type {ImportField} from './records';
+import type {ImportField} from '../records';
 import {cannotConvert} from './rowContext';
 import type {RowContext} from './rowContext';
-import {isMeasured, readSize} from './sizes';
-import type {Size} from './sizes';
-import {PIECES} from './units';
-import type {SheetUnit} from './units';
+import {isMeasured, readSize} from '../words/sizes';
+import type {Size} from '../words/sizes';
+import {PIECES} from '../words/units';
+import type {SheetUnit} from '../words/units';
 
 /** What the cells and headings of a row's balance and cost say that they count. */
 export interface Mentions {

@@ -1,9 +1,9 @@
 import type Decimal from 'decimal.js';
-import {parsePrice} from '../numbers/money';
-import {parseDecimal} from '../numbers/parse';
-import type {DecimalSeparator, Parsed} from '../numbers/parse';
+import {parsePrice} from '../../numbers/money';
+import {parseDecimal} from '../../numbers/parse';
+import type {DecimalSeparator, Parsed} from '../../numbers/parse';
 import {LONGEST_AMOUNT, notANumber, readNumber, textOf} from './cells';
-import type {Cell} from './records';
+import type {Cell} from '../records';
 import {NUMBER, PER, readSize, TIMES} from './sizes';
 import type {Size, Wording} from './sizes';
 import {PIECES, unitNamed, wordKey} from './units';

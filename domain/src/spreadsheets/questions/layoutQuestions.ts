@@ -1,16 +1,16 @@
-import {quoted, textOf} from './cells';
-import {isBalance, PACK_QUANTITY} from './columns';
+import {quoted, textOf} from '../words/cells';
+import {isBalance, PACK_QUANTITY} from '../sheet/columns';
 import {askForDecimalMark} from './decimalQuestion';
-import {WORDS} from './headings';
-import {columnName} from './layout';
-import type {Layout} from './layout';
+import {WORDS} from '../words/headings';
+import {columnName} from '../sheet/layout';
+import type {Layout} from '../sheet/layout';
 import type {
   Cell,
   ImportChoices,
   ImportField,
   ImportQuestion,
   SheetRow,
-} from './records';
+} from '../records';
 
 /** Questions about the sheet's columns and decimal mark, which come before any about packs. */
 type Ask = (

@@ -1,9 +1,9 @@
-import {containerNamed, isSingular} from './containers';
+import {containerNamed, isSingular} from '../words/containers';
 import type {Content} from './contents';
-import {sizeInHeading, WORDS} from './headings';
-import {IMPORT_FIELDS} from './records';
-import type {Columns, ImportField} from './records';
-import {isUnconvertible, unitNamed} from './units';
+import {sizeInHeading, WORDS} from '../words/headings';
+import {IMPORT_FIELDS} from '../records';
+import type {Columns, ImportField} from '../records';
+import {isUnconvertible, unitNamed} from '../words/units';
 
 interface Column {
   key: string;

@@ -1,15 +1,15 @@
-import {LIMITS} from '../limits';
-import {Exact} from '../numbers/fixed';
-import {formatMoney, maxPrice} from '../numbers/money';
-import {formatUnitCost} from '../numbers/quantity';
-import {isBlank, quoted, textOf} from './cells';
-import {holdsOf} from './containers';
+import {LIMITS} from '../../limits';
+import {Exact} from '../../numbers/fixed';
+import {formatMoney, maxPrice} from '../../numbers/money';
+import {formatUnitCost} from '../../numbers/quantity';
+import {isBlank, quoted, textOf} from '../words/cells';
+import {holdsOf} from '../words/containers';
 import {DEAR, missesValue, totalOf, unitCostOf} from './figures';
 import type {ParsedRow} from './parseRow';
 import type {Reading, RowFigures} from './figures';
-import type {Layout} from './layout';
-import {importedItem} from './records';
-import type {ImportedItem, ImportField, ImportProblem} from './records';
+import type {Layout} from '../sheet/layout';
+import {importedItem} from '../records';
+import type {ImportedItem, ImportField, ImportProblem} from '../records';
 import {isBlocked, rowContext} from './rowContext';
 import type {RowContext} from './rowContext';
 

@@ -1,7 +1,7 @@
-import {parseDecimal} from '../numbers/parse';
+import {parseDecimal} from '../../numbers/parse';
 import {textOf} from './cells';
 import {containerNamed} from './containers';
-import type {Cell} from './records';
+import type {Cell} from '../records';
 import {PER, TIMES, vagueWord} from './sizes';
 import type {Size} from './sizes';
 import {isUnconvertible, PIECES, unitNamed, wordKey} from './units';

@@ -1,14 +1,14 @@
-import {LIMITS} from '../limits';
-import type {DecimalSeparator, Parsed} from '../numbers/parse';
-import {refuse, toInputText} from '../numbers/parse';
-import type {Measure} from '../numbers/quantity';
-import {quoted, textOf} from './cells';
-import {holdsOf} from './containers';
-import type {Cell} from './records';
+import {LIMITS} from '../../limits';
+import type {DecimalSeparator, Parsed} from '../../numbers/parse';
+import {refuse, toInputText} from '../../numbers/parse';
+import type {Measure} from '../../numbers/quantity';
+import {quoted, textOf} from '../words/cells';
+import {holdsOf} from '../words/containers';
+import type {Cell} from '../records';
 import type {RowContext} from './rowContext';
-import {isMeasured, readSize} from './sizes';
-import type {Size, Wording} from './sizes';
-import {wordKey} from './units';
+import {isMeasured, readSize} from '../words/sizes';
+import type {Size, Wording} from '../words/sizes';
+import {wordKey} from '../words/units';
 
 const LONGEST_LIST = 1500;
 
