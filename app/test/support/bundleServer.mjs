@@ -12,6 +12,9 @@ export default async function bundleServer() {
     platform: 'node',
     format: 'esm',
     packages: 'external',
-    alias: {'@coffee/domain': pathOf('../../../domain/src/index.ts')},
+    alias: {
+      '@coffee/domain': pathOf('../../../domain/src/index.ts'),
+      '@coffee/domain/model': pathOf('../../../domain/src/team/model/index.ts'),
+    },
   });
 }
