@@ -1,9 +1,9 @@
 import type {FeedMatch} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
+  ActionError,
   Button,
   ListRow,
-  Notice,
   RowGroup,
   SectionHeading,
 } from '../../../components';
@@ -39,13 +39,7 @@ export function Matches({
   return (
     <>
       <SectionHeading title="Matches" />
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
       <RowGroup>
         {hasMenuMatches && (
           <ListRow

@@ -1,6 +1,6 @@
 import {gapOfNotice, type FeedNotice} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {Button, Notice, RowGroup, Sheet, Text} from '../../../components';
+import {ActionError, Button, RowGroup, Sheet, Text} from '../../../components';
 import {call} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
@@ -51,9 +51,7 @@ export function NoticeSheet({
       onClose={onClose}
       footer={
         <>
-          {action.error ? (
-            <Notice tone="negative" message={action.error} />
-          ) : null}
+          <ActionError action={action} />
           {cure ? <Button label={cure} onPress={startCure} /> : null}
           <Button
             variant={cure ? 'plain' : 'outline'}

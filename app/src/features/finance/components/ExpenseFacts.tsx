@@ -1,6 +1,13 @@
 import type {Transaction} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Button, Card, Notice, Text, useFormat} from '../../../components';
+import {
+  ActionError,
+  Button,
+  Card,
+  Notice,
+  Text,
+  useFormat,
+} from '../../../components';
 import {useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
@@ -74,13 +81,7 @@ export function ExpenseFacts({
           }
         />
       )}
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
       <Button
         icon="edit"
         label="Edit"

@@ -1,10 +1,10 @@
 import type {ServiceKey} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
+  ActionError,
   Button,
   ListPage,
   ListRow,
-  Notice,
   SectionHeading,
   Spinner,
   Text,
@@ -75,13 +75,7 @@ export function ServiceKeysScreen(): ReactElement {
               sends its orders, shifts and feedback.
             </Text>
             {action.busy && <Spinner />}
-            {action.error ? (
-              <Notice
-                tone="negative"
-                message={action.error}
-                action={{label: 'Retry', onPress: action.retry}}
-              />
-            ) : null}
+            <ActionError action={action} />
           </>
         }
         renderItem={key => (

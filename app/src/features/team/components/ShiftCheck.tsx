@@ -1,6 +1,6 @@
 import type {Shift} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Notice, RowGroup, SwitchRow} from '../../../components';
+import {ActionError, RowGroup, SwitchRow} from '../../../components';
 import {useSave} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 
@@ -18,13 +18,7 @@ export function ShiftCheck({shift}: {shift: Shift}): ReactElement {
           }
         />
       </RowGroup>
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
     </>
   );
 }
