@@ -1,2 +1,2 @@
 export {OrderLines} from './components/OrderLines';
-export {describeLine, orderStatuses, statusOf} from './wording';
+export {describeLine, statusOf} from './wording';
