@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {HeaderContent} from '../components';
+import {Bell} from '../features/alerts';
 import {LinkFollowUp} from '../features/auth/components/LinkFollowUp';
 import {SyncBanner} from '../features/sync/components/SyncBanner';
 import {SyncHost} from '../features/sync/components/SyncHost';
@@ -40,7 +41,7 @@ export function RootStack(): ReactElement {
   const {id: shopId, name: shopName} = useOptionalShop() ?? {};
   const names = shopId ? IN_SHOP : signedIn ? WITHOUT_SHOP : SIGNED_OUT;
   const header = useMemo(
-    () => ({shopName, banner: signedIn && <SyncBanner />}),
+    () => ({shopName, bell: <Bell />, banner: signedIn && <SyncBanner />}),
     [shopName, signedIn],
   );
 

@@ -1,6 +1,6 @@
 import type {ClientEvents, ServerEvents} from '@coffee/domain';
 import {io, type Socket} from 'socket.io-client';
-import {catchUp, pushGateway, registerDevice} from './alerts/gateway';
+import {lookForAlerts, registerDevice} from './alerts/gateway';
 import {createBackOff} from './api/backOff';
 import {engine} from './engine';
 import {queryClient, refreshTopics} from './queries';
@@ -10,7 +10,7 @@ const ignore = (): undefined => undefined;
 /** Follows one shop's changes, and the alerts of all the owner's shops. Gives a function that stops it. */
 export function followShop(
   shopId: string,
-  shopIds: readonly string[],
+  _shopIds?: readonly string[],
 ): () => void {
   const {connection, session, state} = engine;
   const socket: Socket<ServerEvents, ClientEvents> = io(
@@ -48,11 +48,16 @@ export function followShop(
     retry.reset();
     // Whatever changed before the join was not announced.
     socket.emit('join', shopId, () => queryClient.invalidateQueries());
-    for (const id of shopIds) catchUp(id, openedAt).catch(ignore);
+    lookForAlerts(openedAt).catch(ignore);
     registerDevice().catch(ignore);
   });
   socket.on('changed', change => refreshTopics(change.shopId, change.topics));
-  socket.on('alert', alert => pushGateway.receive([alert]).catch(ignore));
+  socket.on('alert', alert => {
+    // Its shop may be one that another device has just added.
+    refreshTopics(alert.shopId, ['alerts', 'shop']);
+    // The inbox gives all that came with this one, so that they are announced together.
+    lookForAlerts(openedAt).catch(ignore);
+  });
   socket.on('disconnect', dropped);
   socket.on('connect_error', ({message}) => {
     // Replacing a refused token finds out whether the sign-in has ended, and why.

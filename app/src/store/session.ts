@@ -13,7 +13,7 @@ export const useStartUp = create<{
   message?: string;
 }>(() => ({status: 'opening'}));
 
-export async function startUp(): Promise<void> {
+async function open(): Promise<void> {
   try {
     const storage = await openStorage(() =>
       useStartUp.setState({status: 'openElsewhere'}),
@@ -23,6 +23,14 @@ export async function startUp(): Promise<void> {
   } catch (error) {
     useStartUp.setState({status: 'failed', message: messageOf(error)});
   }
+}
+
+let opening: Promise<void> | undefined;
+
+/** Opens the device's data once, whether the screens or the background task ask first. */
+export async function startUp(): Promise<void> {
+  if (useStartUp.getState().status === 'ready') return;
+  await (opening ??= open().finally(() => (opening = undefined)));
 }
 
 export const WorkspaceContext = createContext<Workspace | undefined>(undefined);

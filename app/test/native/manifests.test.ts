@@ -80,6 +80,7 @@ test('iOS explains each permission in our words, and asks for no other', () => {
     LocalNetwork: expect.stringContaining('server'),
   });
   expect(plist).toContain('<string>coffeeshopowner</string>');
+  expect(plist).toContain('com.expo.modules.backgroundtask.processing');
   expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   expect(
     existsSync(

@@ -41,5 +41,7 @@ test.each([
   await waitFor(() =>
     expect(screen.queryByRole('button', {name: 'Allow'})).toBeNull(),
   );
-  expect(screen.queryAllByRole('switch', {disabled})).toHaveLength(2);
+  expect(
+    screen.queryAllByRole('switch', {disabled, name: /^Low/}),
+  ).toHaveLength(2);
 });

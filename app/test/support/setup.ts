@@ -19,6 +19,8 @@ jest.mock('expo-notifications', () => require('./standIns/notifications'));
 jest.mock('@react-native-community/netinfo', () =>
   require('./standIns/network'),
 );
+jest.mock('expo-background-task', () => require('./standIns/background'));
+jest.mock('expo-task-manager', () => require('./standIns/background'));
 jest.mock('expo-camera', () => require('./standIns/photos').camera);
 jest.mock('expo-image-picker', () => require('./standIns/photos').picker);
 jest.mock(

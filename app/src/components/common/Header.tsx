@@ -13,9 +13,10 @@ import {IconButton, type IconAction} from '../ui/IconButton';
 import {Text} from '../ui/Text';
 import {Touchable} from '../ui/Touchable';
 
-/** What every header shows: the current shop's name, and a banner underneath. */
+/** What headers show: on a tab the shop's name and the bell, and a banner under each. */
 export const HeaderContent = createContext<{
   shopName?: string;
+  bell?: ReactNode;
   banner?: ReactNode;
 }>({});
 
@@ -30,7 +31,7 @@ export function Header({title, actions, backDisabled}: Props): ReactElement {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const {shopName = '', banner} = useContext(HeaderContent);
+  const {shopName = '', bell, banner} = useContext(HeaderContent);
   const buttons = actions.map(action => (
     <IconButton key={action.label} tone="onHeader" {...action} />
   ));
@@ -54,6 +55,7 @@ export function Header({title, actions, backDisabled}: Props): ReactElement {
             </Touchable>
             <View style={[styles.side, styles.end]}>
               {buttons}
+              {bell}
               <IconButton
                 icon="settings"
                 label="Settings"

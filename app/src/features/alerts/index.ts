@@ -1,1 +1,3 @@
+export {useBackgroundWork} from './background';
+export {Bell} from './components/Bell';
 export {useAlerts} from './useAlerts';

@@ -1,4 +1,14 @@
-import type {Alert} from '@coffee/domain';
+import {alertSchema, type Alert} from '@coffee/domain';
+import type {z} from 'zod';
+
+/** What it takes to open an alert. */
+export const alertTarget = alertSchema.pick({
+  id: true,
+  shopId: true,
+  kind: true,
+  refId: true,
+});
+export type AlertTarget = z.infer<typeof alertTarget>;
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -12,7 +22,7 @@ export interface Notifier {
   /** Takes the app's notifications off the device. */
   clear: () => Promise<void>;
   /** Calls back when the owner taps a notification, also one that started the app. */
-  onTap: (handler: (alert: Alert) => void) => () => void;
+  onTap: (handler: (alert: AlertTarget) => void) => () => void;
 }
 
 export interface PushGateway {
@@ -23,6 +33,6 @@ export interface PushGateway {
   permission: () => Promise<PushPermission>;
   /** Asks the owner, if the system still lets us. */
   requestPermission: () => Promise<PushPermission>;
-  /** Hands in alerts from the socket or a catch-up. Those already shown are dropped. */
+  /** Hands in alerts directly. Those already shown are dropped. */
   receive: (alerts: readonly Alert[]) => Promise<void>;
 }

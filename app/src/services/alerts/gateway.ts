@@ -1,46 +1,45 @@
-import type {Alert} from '@coffee/domain';
+import {describeAlerts, type Alert} from '@coffee/domain';
 import {Platform} from 'react-native';
 import {oneAtATime} from '../../utils/oneAtATime';
 import {currentWorkspace, engine} from '../engine';
 import {notifier} from './notifier';
 import type {PushGateway} from './PushGateway';
+import {seenAlerts, type SeenAlerts} from './seen';
 
-/** More missed alerts of one kind than this become one summary. */
+/** More alerts of one kind and shop than this become one notification. */
 const MOST_SHOWN = 3;
-const MOST_MISSED = 100;
+const PAGE = 50;
 
 const handlers = new Set<(alert: Alert) => void>();
 const inTurn = oneAtATime();
 
-const markOf = (shopId: string): string => `lastAlert ${shopId}`;
-const lastShown = (shopId: string): number | undefined =>
-  currentWorkspace().notes.state.getState()[markOf(shopId)] as
-    number | undefined;
-
-function summarised(alerts: Alert[], kind: Alert['kind']): Alert[] {
-  const some = alerts.filter(alert => alert.kind === kind);
-  const last = some.at(-1);
-  if (!last || some.length <= MOST_SHOWN) return some;
-  const count = some.length < MOST_MISSED ? some.length : `${MOST_MISSED}+`;
-  const title = `${count} ${kind === 'low_stock' ? 'low-stock alerts' : 'low ratings'}`;
-  return [{...last, refId: null, title, body: 'Since you last looked.'}];
+function summarised(alerts: readonly Alert[]): Alert[] {
+  const groups = new Map<string, Alert[]>();
+  for (const alert of alerts) {
+    const key = `${alert.shopId} ${alert.kind}`;
+    groups.set(key, [...(groups.get(key) ?? []), alert]);
+  }
+  return [...groups.values()].flatMap(group => {
+    const last = group.at(-1);
+    if (!last || group.length <= MOST_SHOWN) return group;
+    const title = describeAlerts(group);
+    return {...last, refId: null, title, body: 'Since you last looked.'};
+  });
 }
 
-async function present(alerts: readonly Alert[]): Promise<void> {
+async function present(
+  alerts: readonly Alert[],
+  seen: SeenAlerts,
+): Promise<void> {
   const fresh = alerts
-    .filter(alert => alert.seq > (lastShown(alert.shopId) ?? 0))
+    .filter(alert => seen.isNew(alert) && !alert.read)
     .sort((a, b) => a.seq - b.seq);
-  for (const [shopId, seq] of new Map(fresh.map(a => [a.shopId, a.seq]))) {
-    await currentWorkspace().notes.set(markOf(shopId), seq);
-  }
-  const allowed = (await notifier.permission()) === 'granted';
-  for (const alert of [
-    ...summarised(fresh, 'low_stock'),
-    ...summarised(fresh, 'low_rating'),
-  ]) {
-    handlers.forEach(handler => handler(alert));
+  await seen.add(alerts);
+  for (const alert of fresh) handlers.forEach(handler => handler(alert));
+  if ((await notifier.permission()) !== 'granted') return;
+  for (const alert of summarised(fresh)) {
     // Some phone browsers grant the permission and still refuse a page's notification.
-    if (allowed) await notifier.show(alert).catch(() => undefined);
+    await notifier.show(alert).catch(() => undefined);
   }
 }
 
@@ -58,7 +57,8 @@ export const pushGateway: PushGateway = {
     registerDevice().catch(() => undefined);
     return permission;
   },
-  receive: alerts => inTurn(() => present(alerts)),
+  receive: alerts =>
+    inTurn(() => present(alerts, seenAlerts(currentWorkspace().notes))),
 };
 
 export async function registerDevice(): Promise<void> {
@@ -67,18 +67,28 @@ export async function registerDevice(): Promise<void> {
   if (token) await pushGateway.register(token, Platform.OS);
 }
 
-/** Shows what a shop raised while the app was away; on a new device, only since it was opened. */
-export const catchUp = (shopId: string, openedAt: number): Promise<void> =>
-  inTurn(async () => {
-    const after = lastShown(shopId);
-    const {data} = await engine.session.send('listAlerts', {
-      shopId,
-      after,
-      limit: MOST_MISSED,
+async function look(openedAt: number): Promise<void> {
+  const workspace = currentWorkspace();
+  const seen = seenAlerts(workspace.notes);
+  const alerts: Alert[] = [];
+  let cursor: string | undefined;
+  do {
+    const {data} = await engine.session.send('listInbox', {
+      limit: PAGE,
+      cursor,
     });
-    if (after === undefined) {
-      const old = data.items.find(a => Date.parse(a.createdAt) <= openedAt);
-      await currentWorkspace().notes.set(markOf(shopId), old?.seq ?? 0);
-    }
-    await present(data.items);
-  });
+    await seen.start(data.items, openedAt);
+    alerts.push(...data.items);
+    cursor = data.nextCursor ?? undefined;
+  } while (cursor && alerts.every(seen.isNew));
+  if (workspace === currentWorkspace()) await present(alerts, seen);
+}
+
+let nextLook: Promise<void> | undefined;
+
+/** Announces the alerts of all the owner's shops that this device has not; on a new device, only those since `openedAt`. */
+export const lookForAlerts = (openedAt = engine.clock.now()): Promise<void> =>
+  (nextLook ??= inTurn(() => {
+    nextLook = undefined;
+    return look(openedAt);
+  }));

@@ -1,7 +1,6 @@
-import {alertSchema} from '@coffee/domain';
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
-import type {Notifier, PushPermission} from './PushGateway';
+import {alertTarget, type Notifier, type PushPermission} from './PushGateway';
 
 const CHANNEL = 'alerts';
 
@@ -49,8 +48,13 @@ export const notifier: Notifier = {
     });
     await openChannel();
     await Notifications.scheduleNotificationAsync({
-      identifier: alert.id,
-      content: {title: alert.title, body: alert.body, data: alert},
+      identifier: `${alert.shopId} ${alert.id}`,
+      content: {
+        title: alert.title,
+        subtitle: alert.shopName,
+        body: alert.body,
+        data: alert,
+      },
       trigger: Platform.OS === 'android' ? {channelId: CHANNEL} : null,
     });
   },
@@ -58,7 +62,7 @@ export const notifier: Notifier = {
   onTap(handler) {
     function open(response: Notifications.NotificationResponse | null): void {
       const data = response?.notification.request.content.data;
-      const alert = alertSchema.safeParse(data);
+      const alert = alertTarget.safeParse(data);
       if (!alert.success) return;
       Notifications.clearLastNotificationResponse();
       handler(alert.data);

@@ -19,8 +19,8 @@ export const notifier: Notifier = {
   deviceToken: async () => undefined,
   async show(alert) {
     const shown = new Notification(alert.title, {
-      body: alert.body,
-      tag: alert.id,
+      body: `${alert.shopName}\n${alert.body}`,
+      tag: `${alert.shopId} ${alert.id}`,
     });
     showing.add(shown);
     shown.onclose = (): void => void showing.delete(shown);

@@ -1,12 +1,6 @@
 import type {ReactElement} from 'react';
 import {Linking, Platform} from 'react-native';
-import {
-  Notice,
-  RowGroup,
-  SectionHeading,
-  SwitchRow,
-  Text,
-} from '../../../components';
+import {Notice, RowGroup, SectionHeading, SwitchRow} from '../../../components';
 import {call, useShop} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 import {usePushPermission} from '../usePushPermission';
@@ -77,10 +71,6 @@ export function AlertSettings(): ReactElement {
           action={{label: 'Retry', onPress: action.retry}}
         />
       ) : null}
-      <Text variant="label" tone="muted">
-        While the app is closed, alerts wait until you open it, unless whoever
-        runs your server has set up push delivery.
-      </Text>
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
 import {signOut, useOptionalShop, useRead, useSession} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
+import {AlertChannels} from '../components/AlertChannels';
 import {AlertSettings} from '../components/AlertSettings';
 
 export function SettingsScreen(): ReactElement {
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
             />
           </RowGroup>
           <AlertSettings />
+          <AlertChannels />
         </>
       )}
       <SectionHeading title="Account" />
