@@ -11,7 +11,6 @@ import {
   tokensSchema,
 } from '../records/accounts';
 import {done, instant, pageOf, pageQuery, uuid} from '../records/fields';
-import {alertRoutes} from './alerts';
 import {defineRoutes, SHOP} from './define';
 
 const refreshBody = z.object({refreshToken: secretToken});
@@ -146,5 +145,4 @@ export const accountRoutes = defineRoutes({
     topics: ['keys'],
     response: serviceKeySchema,
   },
-  ...alertRoutes,
 });
