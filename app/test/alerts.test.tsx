@@ -18,8 +18,10 @@ import {setConnected} from './support/standIns/network';
 
 const phone = phoneForTests();
 
-const press = async name =>
-  void fireEvent.press(await screen.findByRole('button', {name}));
+async function press(name) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => void fireEvent.press(button));
+}
 const now = () => toIso(phone.server().clock.now());
 
 async function openAndListen(shop) {
@@ -101,9 +103,9 @@ test('alerts that come together or soon after stay on screen together, and open 
   const shop = await withTeam(await phone.server().addShop());
   await openAndListen(shop);
   await shop.rate(shop.mia, [2, 1, 3], now());
-  await screen.findByText(/^3 low ratings\s1-star.*\s2-star.*\s3-star/);
+  await screen.findByText(/^3 low ratings\s• 1-star.*\s• 2-star.*\s• 3-star/);
   await shop.rate(shop.theo, [3], now());
-  await screen.findByText(/^4 low ratings\s1-star/);
+  await screen.findByText(/^4 low ratings\s• 1-star/);
   await press('Open');
   await screen.findByText('4 unread');
 });

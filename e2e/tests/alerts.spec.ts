@@ -76,6 +76,7 @@ withMail('e-mail has a switch of its own', async ({page, open, owner}) => {
   await open();
   await button(page, 'Settings').click();
   await expect(text(page, `go to ${owner.email}`)).toBeVisible();
+  await button(page, 'Change password').scrollIntoViewIfNeeded();
   await checkScreen(page, 'alert-channels');
   await toggle(page, 'Alerts by e-mail').click();
   await expect(toggle(page, 'Alerts by e-mail')).not.toBeChecked();

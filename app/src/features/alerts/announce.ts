@@ -12,9 +12,8 @@ function messageFor(alerts: readonly Alert[], shopId: string): string {
   // A rating's title begins with its stars, so the worst come first.
   const titles = alerts.map(titleOf).sort();
   const more = titles.length > MOST_LINES ? ', and more' : '';
-  return (
-    [describeAlerts(alerts), ...titles.slice(0, MOST_LINES)].join('\n') + more
-  );
+  const lines = [describeAlerts(alerts), ...titles.slice(0, MOST_LINES)];
+  return lines.join('\n• ') + more;
 }
 
 /**

@@ -62,7 +62,7 @@ export function AlertsScreen(): ReactElement {
         unread &&
         until && (
           <>
-            <Row spread>
+            <Row spread wrap>
               <Text bold>{unread} unread</Text>
               <Button
                 variant="plain"
