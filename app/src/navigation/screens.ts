@@ -1,3 +1,4 @@
+import {alertsScreens} from '../features/alerts/screens';
 import {authScreens} from '../features/auth/screens';
 import {countsScreens} from '../features/counts/screens';
 import {dashboardScreens} from '../features/dashboard/screens';
@@ -14,6 +15,7 @@ import {teamScreens} from '../features/team/screens';
 import type {ScreenList} from '../utils/navigation';
 
 export const screens: ScreenList = {
+  ...alertsScreens,
   ...authScreens,
   ...countsScreens,
   ...dashboardScreens,

@@ -109,7 +109,7 @@ export async function alertIfLow(
     id: `low:${id}:${localDate(now, shop.timeZone)}`,
     kind: 'low_stock',
     title: `${name} is low`,
-    body: `${show(balance)} left at ${shop.name}; the minimum is ${show(minLevel)}.`,
+    body: `${show(balance)} left; the minimum is ${show(minLevel)}.`,
     refId: id,
     at: add.toSorted(inLedgerOrder).at(-1)?.at,
   });
