@@ -5,7 +5,6 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {FormSheet, PickerField, TextField} from '../../../components';
 import {call, newId, useAll} from '../../../store';
-import {toast} from '../../../utils/toast';
 import {useField} from '../../../utils/useField';
 
 const NEW = 'new';
@@ -38,7 +37,6 @@ export function MatchBarista({
     const matchedId = staffId === NEW ? addedId : staffId;
     await call('matchFeedId', {kind: 'staff', sentId, matchedId});
     onClose();
-    toast('Matched. Their figures now include this work.');
   });
   return (
     <FormSheet

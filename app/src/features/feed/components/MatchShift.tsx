@@ -5,7 +5,6 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {FormSheet, PickerField, useFormat} from '../../../components';
 import {call, useRead} from '../../../store';
-import {toast} from '../../../utils/toast';
 import {useField} from '../../../utils/useField';
 
 const schema = z.object({matchedId: field.anyId});
@@ -36,7 +35,6 @@ export function MatchShift({
   const submit = handleSubmit(async ({matchedId}) => {
     await call('matchFeedId', {kind: 'shifts', sentId, matchedId});
     onClose();
-    toast('Matched. The orders now count in that shift.');
   });
   return (
     <FormSheet
