@@ -1,4 +1,4 @@
-import {button, checkScreen, dialog, expect, figure} from '../support';
+import {button, checkScreen, dialog, expect, pick} from '../support';
 import {radio, tab, test, text, textbox, toggle} from '../support';
 import {goOffline} from '../support/offline';
 
@@ -52,7 +52,7 @@ test('an option is added and sold out offline, and reaches the service', async (
     'Oat drink',
   ]);
   await radio(page, 'Oat drink').click();
-  await expect(figure(page, 'Each one costs you: €0.14–€0.21')).toBeVisible();
+  await expect(text(page, 'Each portion: costs €0.14–€0.21')).toBeVisible();
   await ticked(page, /^Iced/).click();
   await expect(text(page, /changes no ingredient of Iced/)).toBeVisible();
   await checkScreen(page, 'option');
@@ -89,7 +89,7 @@ test('a mistyped recipe is mended for past sales, on saving or later', async ({
   await open('Menu');
   await button(page, /^Latte/).click();
   await quantity.fill('220');
-  await button(page, 'Save').click();
+  await button(page, 'Save').dblclick({delay: 60});
   await button(question, 'Close').click();
   await expect(quantity).toHaveValue('220');
   await checkScreen(page, 'product-recipe');
@@ -156,4 +156,54 @@ test('a copy keeps its recipes and options, and its sizes can follow its price',
   expect((await shop.call('listOptions')).items).toMatchObject([
     {productIds: [latte.id, mocha.id]},
   ]);
+});
+
+test('warnings lead to matching a size and to a first recipe, and a match can be changed', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const {milk, latte, balance} = await stockUp(shop);
+  const tea = await shop.addProduct({name: 'Tea'});
+  const lastWeek = new Date(Date.now() - 7 * 86_400_000).toISOString();
+  await shop.sell(tea, 1, {placedAt: lastWeek});
+  await shop.sell(latte, 1, {
+    lines: [
+      {productId: latte.id, name: 'Latte', size: 'L', qty: 1, price: 350},
+    ],
+  });
+  await open('Menu');
+  await button(page, 'Settings').click();
+  await button(page, /Pre-order service/).click();
+  await button(page, /has no size “L”/).click();
+  await button(page, 'Match the size').click();
+  await pick(page, 'It means', 'Regular');
+  await checkScreen(page, 'match');
+  await button(page, 'Match and redo sales').click();
+  await button(page, /^Matched names/).click();
+  await checkScreen(page, 'matches');
+  await button(page, /^“L” for Latte/).click();
+  await pick(page, 'It means', 'Large');
+  await button(page, 'Match and redo sales').click();
+  await expect(text(page, 'Matched, and 1 sale redone')).toBeVisible();
+  expect(await balance(milk)).toBe(29_700);
+
+  await button(page, 'Back').click();
+  await button(page, /Tea has no recipe/).click();
+  await button(page, 'Add the recipe').click();
+  await button(page, 'Add ingredient').click();
+  await radio(page, 'Whole milk').click();
+  await textbox(page, 'Whole milk').fill('30');
+  await button(page, 'Save').click();
+  await expect(text(page, /redoes what 1 sale took/)).toBeVisible();
+  // The reply is lost.
+  await page.route(
+    new RegExp(`products/${tea.id}\\??$`),
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
+  await button(page, 'Save and redo sales').click();
+  await expect(button(page, /^Matched names/)).toBeVisible();
+  await expect(button(page, /has no (size|recipe)/)).toHaveCount(0);
+  expect(await balance(milk)).toBe(29_670);
 });

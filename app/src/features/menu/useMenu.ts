@@ -4,6 +4,7 @@ import type {
   Product,
   StockItem,
 } from '@coffee/domain';
+import {useState} from 'react';
 import type {Loadable} from '../../components';
 import {useAll, type Marked} from '../../store';
 
@@ -22,10 +23,12 @@ export function useMenu(): Loadable<Menu> {
   const items = useAll('listStockItems');
   const needed = [categories, products, items];
   const reads = [...needed, options];
+  // Options that could not be loaded do not keep the owner from the rest, also while they are tried again.
+  const [triedOptions, setTriedOptions] = useState(false);
+  if (!triedOptions && !options.isPending) setTriedOptions(true);
   return {
-    // Options that could not be loaded do not keep the owner from the rest.
     data:
-      categories.data && products.data && items.data && !options.isPending
+      categories.data && products.data && items.data && triedOptions
         ? {
             categories: categories.data,
             products: products.data,

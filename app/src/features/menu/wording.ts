@@ -1,4 +1,4 @@
-import {optionCost} from '@coffee/domain';
+import {itemsUsedBy, optionCost} from '@coffee/domain';
 import type {MenuOption, Usage} from '@coffee/domain';
 import type {Format} from '../../components';
 import {confirm} from '../../utils/dialog';
@@ -12,20 +12,25 @@ export function moneyRange(amounts: readonly number[], format: Format): string {
     .join(least < 0 ? ' to ' : '–');
 }
 
-/** What an option adds to the cost of a portion, or saves, at today's average costs. */
-export function optionCostWords(
+/** What an option adds to the cost of a portion at today's average costs: "costs €0.14–€0.21". */
+export function optionCostText(
   option: Usage & Pick<MenuOption, 'productIds'>,
-  {products, items}: Pick<Menu, 'products' | 'items'>,
+  {products, items}: Menu,
   format: Format,
-): {verb: 'costs' | 'saves'; amount: string} {
+): string {
+  const ids = itemsUsedBy(option);
+  if (ids.length === 0) return 'no ingredients';
+  const used = items.filter(item => ids.includes(item.id) && !item.archived);
+  const uncosted = used.find(item => item.avgCost === 0);
+  if (uncosted) return `no cost yet for ${uncosted.name}`;
   const {least, most} = optionCost(
     option,
     products.filter(({id}) => option.productIds.includes(id)),
-    id => items.find(item => item.id === id && !item.archived)?.avgCost ?? 0,
+    id => used.find(item => item.id === id)?.avgCost ?? 0,
   );
   return least < 0 && most <= 0
-    ? {verb: 'saves', amount: moneyRange([least, most].map(Math.abs), format)}
-    : {verb: 'costs', amount: moneyRange([least, most], format)};
+    ? `saves ${moneyRange([least, most].map(Math.abs), format)}`
+    : `costs ${moneyRange([least, most], format)}`;
 }
 
 export const confirmDelete = (name: string): Promise<boolean> =>

@@ -61,11 +61,11 @@ function Substitute({
 const CHANGES = [
   {label: 'Replace', icon: 'swap-horiz'},
   {label: 'Add', icon: 'add'},
-  {label: 'Leave out', icon: 'remove'},
+  {label: 'Remove', icon: 'remove'},
 ] as const;
 type Change = (typeof CHANGES)[number]['label'];
 
-/** What an option replaces, leaves out and adds. */
+/** What an option replaces, removes and adds. */
 export function ChangesField({
   control,
   items,

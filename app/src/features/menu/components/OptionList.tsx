@@ -14,7 +14,7 @@ import {inform} from '../../../utils/dialog';
 import {messageOf} from '../../../utils/errors';
 import {useAppNavigation} from '../../../utils/navigation';
 import type {Menu} from '../useMenu';
-import {optionCostWords} from '../wording';
+import {optionCostText} from '../wording';
 
 function OptionRow({
   option,
@@ -27,14 +27,13 @@ function OptionRow({
   const format = useFormat();
   const save = useSave();
   const {id, name, price, productIds, available} = option;
-  const cost = optionCostWords(option, menu, format);
   return (
     <ListRow
       title={name}
       titleTone={available ? 'text' : 'muted'}
       subtitle={[
         price > 0 ? format.signedMoney(price) : 'Free',
-        `${cost.verb} ${cost.amount}`,
+        optionCostText(option, menu, format),
       ].join(' · ')}
       trailing={
         <Switch
