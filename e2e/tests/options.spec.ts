@@ -1,4 +1,4 @@
-import {button, checkScreen, dialog, expect, pick} from '../support';
+import {button, checkScreen, dialog, expect, figure, pick} from '../support';
 import {radio, tab, test, text, textbox, toggle} from '../support';
 import {goOffline} from '../support/offline';
 
@@ -27,7 +27,7 @@ async function stockUp(shop, latteMilk = 200) {
   return {milk, oat, latte, balance};
 }
 
-test('an option is added and sold out offline, and reaches the service', async ({
+test('an option is added and sold out offline, then edited on two devices', async ({
   page,
   context,
   shop,
@@ -52,7 +52,7 @@ test('an option is added and sold out offline, and reaches the service', async (
     'Oat drink',
   ]);
   await radio(page, 'Oat drink').click();
-  await expect(text(page, 'Each portion: costs €0.14–€0.21')).toBeVisible();
+  await expect(text(page, 'Costs €0.14–€0.21')).toBeVisible();
   await ticked(page, /^Iced/).click();
   await expect(text(page, /changes no ingredient of Iced/)).toBeVisible();
   await checkScreen(page, 'option');
@@ -60,7 +60,7 @@ test('an option is added and sold out offline, and reaches the service', async (
   await button(page, 'Save').click();
   await toggle(page, 'Oat milk available').click();
   await expect(
-    button(page, /^Oat milk.*\+€0\.50 · costs €0\.14–€0\.21.*Sold out/),
+    button(page, /^Oat milk.*\+€0\.50 · Costs €0\.14–€0\.21.*Sold out/),
   ).toBeVisible();
   await checkScreen(page, 'options');
 
@@ -72,6 +72,20 @@ test('an option is added and sold out offline, and reaches the service', async (
     .toMatchObject([
       {group: 'Milk', price: 50, available: false, productIds: [latte.id]},
     ]);
+
+  await button(page, /^Oat milk/).click();
+  await textbox(page, 'Extra price').fill('0.60');
+  const [oat] = (await shop.call('listOptions')).items;
+  await shop.call('updateOption', {
+    params: oat,
+    body: {version: oat.version, price: 40, available: true},
+  });
+  await button(page, 'Save').click();
+  await expect(figure(page, /^Extra price differs/)).toBeVisible();
+  await button(page, 'Keep mine').click();
+  await expect
+    .poll(() => shop.call('getOption', {params: oat}))
+    .toMatchObject({price: 60, available: true});
 });
 
 test('a mistyped recipe is mended for past sales, on saving or later', async ({

@@ -12,25 +12,25 @@ export function moneyRange(amounts: readonly number[], format: Format): string {
     .join(least < 0 ? ' to ' : '–');
 }
 
-/** What an option adds to the cost of a portion at today's average costs: "costs €0.14–€0.21". */
+/** What an option adds to the cost of a portion at today's average costs: "Costs €0.14–€0.21". */
 export function optionCostText(
   option: Usage & Pick<MenuOption, 'productIds'>,
   {products, items}: Menu,
   format: Format,
 ): string {
   const ids = itemsUsedBy(option);
-  if (ids.length === 0) return 'no ingredients';
+  if (ids.length === 0) return 'No ingredients';
   const used = items.filter(item => ids.includes(item.id) && !item.archived);
   const uncosted = used.find(item => item.avgCost === 0);
-  if (uncosted) return `no cost yet for ${uncosted.name}`;
+  if (uncosted) return `No cost yet for ${uncosted.name}`;
   const {least, most} = optionCost(
     option,
     products.filter(({id}) => option.productIds.includes(id)),
     id => used.find(item => item.id === id)?.avgCost ?? 0,
   );
   return least < 0 && most <= 0
-    ? `saves ${moneyRange([least, most].map(Math.abs), format)}`
-    : `costs ${moneyRange([least, most], format)}`;
+    ? `Saves ${moneyRange([least, most].map(Math.abs), format)}`
+    : `Costs ${moneyRange([least, most], format)}`;
 }
 
 export const confirmDelete = (name: string): Promise<boolean> =>

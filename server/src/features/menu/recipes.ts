@@ -4,12 +4,14 @@ import {
   localDate,
   MATCH_DAYS,
   renamedSizes,
+  ROUTES,
   withEdit,
 } from '@coffee/domain';
 import type {MenuEdit, MenuOption, Product} from '@coffee/domain';
 import {changeHistory, planRedo} from '../../books/recipes/redo';
 import type {HistoryChange} from '../../books/recipes/redo';
 import {invalid} from '../../errors';
+import {checkEdit} from '../../scope/named';
 import type {ShopScope, WriteScope} from '../../scope/shop';
 
 /** A product or an option, before and after a save. */
@@ -62,6 +64,8 @@ export async function previewRedo<T extends Product | MenuOption>(
   before: T,
   {applyFrom, ...fields}: Partial<NoInfer<T>> & {applyFrom: string},
 ): Promise<{saleCount: number}> {
+  const {edit} = 'add' in before ? ROUTES.updateOption : ROUTES.updateProduct;
+  await checkEdit(scope, edit, fields);
   const saved = {before, after: {...before, ...fields}, applyFrom};
   const {sales} = await planRedo(scope, changeOf(scope, saved, Infinity));
   return {saleCount: sales.length};

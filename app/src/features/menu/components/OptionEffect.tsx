@@ -34,7 +34,7 @@ export function OptionEffect({control, menu}: Props): ReactElement | null {
     .map(({name}) => name);
   return (
     <>
-      <Text bold>Each portion: {optionCostText(option, menu, format)}</Text>
+      <Text bold>{optionCostText(option, menu, format)}</Text>
       {unchanged.length > 0 && (
         <Text variant="caption" tone="warning">
           It changes no ingredient of {nameList(unchanged, MOST_NAMED)}.
