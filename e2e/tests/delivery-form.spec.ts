@@ -128,7 +128,7 @@ test('a half-typed form survives a reload, and is gone once saved', async ({
   expect(await deliveriesOf(shop)).toMatchObject([{total: 1428}]);
 });
 
-test('a save whose answer never came is not offered again after a reload', async ({
+test('a save whose answer never came cannot be discarded, and is not offered again after a reload', async ({
   page,
   shop,
   open,
@@ -138,12 +138,16 @@ test('a save whose answer never came is not offered again after a reload', async
   await register(page);
   await textbox(page, 'Supplier').fill('Dairy');
   await addLine(page, 'Milk', '1', '1.50');
+  await button(page, 'Back').click();
+  await register(page);
+  await expect(button(page, 'Start again')).toBeVisible();
   await page.route(/deliveries\??$/, async route => {
     if (route.request().method() !== 'POST') return route.continue();
     await route.fetch();
   });
   await button(page, 'Save').click();
   await expect.poll(() => deliveriesOf(shop)).toHaveLength(1);
+  await expect(button(page, 'Start again')).toBeHidden();
   await page.reload();
   await page.unrouteAll({behavior: 'ignoreErrors'});
   await tab(page, 'Stock').click();

@@ -62,7 +62,7 @@ test('litres are offered, and a far-off price is asked about, on an edit too', a
   await pickUnit(page, 'Milk', 'ml');
   await button(page, 'Save').click();
   const question = dialog(page, 'Is this price right?');
-  await expect(question).toContainText(/€3,500.00 \/ L.*average.*€3.50 \/ L/);
+  await expect(question).toContainText(/€3,500.00 \/ L.*average.*€3.50 \/ L/s);
   await checkScreen(page, 'delivery-price-question');
   await button(question, 'Let me check').click();
   await pickUnit(page, 'Milk', 'L');
@@ -77,7 +77,7 @@ test('litres are offered, and a far-off price is asked about, on an edit too', a
   await button(page, 'Edit').click();
   await textbox(page, 'Line total of Milk').fill('720');
   await button(page, 'Save').click();
-  await expect(question).toContainText(/€360.00 \/ L.*Last time.*€3.50 \/ L/);
+  await expect(question).toContainText(/€360.00 \/ L.*Last time.*€3.50 \/ L/s);
   await button(question, 'Yes, save').click();
   await expect.poll(() => shop.item(milk)).toMatchObject({value: 77_600});
 });

@@ -3,11 +3,11 @@ import type {InventorySession, StockItem} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, Platform, type ViewStyle} from 'react-native';
 import {
+  ActionError,
   Button,
   EmptyState,
   FilterChip,
   LoadState,
-  Notice,
   Page,
   PageFrame,
   Row,
@@ -117,13 +117,7 @@ function Counting({
       }
       footer={
         <>
-          {action.error ? (
-            <Notice
-              tone="negative"
-              message={action.error}
-              action={{label: 'Retry', onPress: action.retry}}
-            />
-          ) : null}
+          <ActionError action={action} />
           <CountFooter {...{items, lines, sheet}}>
             <Button label="Finish" busy={action.busy} onPress={askToFinish} />
           </CountFooter>

@@ -1,7 +1,14 @@
 import type {Delivery, StockItem} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Notice, Row, Text, useFormat} from '../../../components';
+import {
+  ActionError,
+  Button,
+  Notice,
+  Row,
+  Text,
+  useFormat,
+} from '../../../components';
 import {useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
@@ -73,13 +80,7 @@ export function DeliveryActions({
           onPress={() => action.run(remove)}
         />
       </Row>
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
       {editable ? (
         <Text variant="caption" tone="muted" align="center">
           Can be changed until {format.dayTime(delivery.editableUntil)}

@@ -27,8 +27,8 @@ interface Props {
   editing?: {opened: Delivery; current: Delivery};
   dirty: boolean;
   notice?: ReactNode;
-  onSending?: () => Promise<void>;
-  onSaved?: () => Promise<void>;
+  /** Lets a draft follow what becomes of the save. */
+  aroundSave?: <T>(send: () => Promise<T>) => Promise<T>;
 }
 
 export function DeliveryEditor({
@@ -38,8 +38,7 @@ export function DeliveryEditor({
   editing,
   dirty,
   notice,
-  onSending,
-  onSaved,
+  aroundSave = send => send(),
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -69,11 +68,11 @@ export function DeliveryEditor({
     const {id, ...fields} = read.input;
     // The default time is left to the outbox, so that a retry is the same request.
     if (!received.isDefault) fields.receivedAt = toIso(received.at);
-    await onSending?.();
-    const {reply} = editing
-      ? await save('updateDelivery', fields, editing.opened)
-      : await save('createDelivery', {id, ...fields});
-    await onSaved?.();
+    const {reply} = await aroundSave(async () =>
+      editing
+        ? save('updateDelivery', fields, editing.opened)
+        : save('createDelivery', {id, ...fields}),
+    );
     navigation.goBack();
     announce(
       'Delivery saved',

@@ -8,6 +8,7 @@ import {
   Spinner,
 } from '../../../components';
 import {useDraft, useRead} from '../../../store';
+import {isOnItsWay} from '../../../utils/errors';
 import {
   isBlank,
   newValues,
@@ -40,6 +41,8 @@ function DraftedForm({
   );
   const [values, setValues] = useState(initial);
   const [keepFailed, setKeepFailed] = useState(false);
+  // Starting again would not stop such a delivery, and typing it anew would book it twice.
+  const [onItsWay, setOnItsWay] = useState(false);
   const sent = useRef(initial.sent);
 
   useEffect(() => {
@@ -53,9 +56,16 @@ function DraftedForm({
     );
   }, [values, initial, keepDraft, clearDraft]);
 
-  function markSent(): Promise<void> {
+  async function aroundSave<T>(send: () => Promise<T>): Promise<T> {
     sent.current = true;
-    return keepDraft({...values, sent: true});
+    await keepDraft({...values, sent: true});
+    setOnItsWay(true);
+    const saved = await send().catch(error => {
+      setOnItsWay(onItsWay || isOnItsWay(error));
+      throw error;
+    });
+    await clearDraft();
+    return saved;
   }
 
   async function startAgain(): Promise<void> {
@@ -69,10 +79,10 @@ function DraftedForm({
       onChange={changes => setValues(old => ({...old, ...changes}))}
       known={known}
       dirty={keepFailed}
-      onSending={markSent}
-      onSaved={clearDraft}
+      aroundSave={aroundSave}
       notice={
-        values.id === draft?.id && (
+        values.id === draft?.id &&
+        !onItsWay && (
           <Notice
             message="This is your unfinished delivery."
             action={{label: 'Start again', onPress: startAgain}}

@@ -75,7 +75,7 @@ export function WasteSheet({item, onUndo, onClose}: Props): ReactElement {
 
   async function close(): Promise<void> {
     const dirty = quantity.dirty || note !== '';
-    if (!action.busy && (!dirty || (await confirmDiscard()))) onClose();
+    if (!action.busy && (!dirty || (await confirmDiscard(action)))) onClose();
   }
 
   function hint(): string {
