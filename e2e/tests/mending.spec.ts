@@ -149,10 +149,11 @@ test('a double tap on Mark reviewed reviews one rating', async ({
   await open();
   await button(page, /^Negative feedback/).click();
   await button(page, /Awful/).first().click();
+  // Offline, the next rating is there before the second tap.
+  await goOffline(page);
   await doubleTap(page, button(page, 'Mark reviewed'));
   await button(page, 'Mark reviewed').click({trial: true});
-  const {items} = await shop.call('listFeedback', {query: {reviewed: true}});
-  expect(items).toHaveLength(1);
+  await expect(text(page, '1 edit waiting')).toBeVisible();
 });
 
 test('shop details changed on two devices show both, and a new currency keeps face values', async ({
