@@ -61,14 +61,10 @@ function WithShop({children}: Props): ReactElement {
     ({id}) => id === chosen || (shops.length === 1 && id !== inMaking),
   );
   const shopId = shop?.id;
-  const shopIds = shops?.map(({id}) => id).join() ?? '';
   const bare = useMemo(() => shop && {shop, items: () => NO_ITEMS}, [shop]);
 
   useEffect(watchNetwork, []);
-  useEffect(
-    () => (shopId ? followShop(shopId, shopIds.split(',')) : undefined),
-    [shopId, shopIds],
-  );
+  useEffect(() => (shopId ? followShop(shopId) : undefined), [shopId]);
 
   return (
     <ShopContext value={shop}>

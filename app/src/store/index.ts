@@ -10,7 +10,7 @@ export {useOwnersVersion, useWaitingEdits} from './outbox';
 export {addPhoto, usePhotoSource} from './photos';
 export {useAll, useOpened, usePaged, useRead} from './reads';
 export type {Loaded, Marked, Paged} from './reads';
-export {forgetOwner, setServerUrl, signIn, signOut} from './session';
+export {deleteAccount, setServerUrl, signIn, signOut} from './session';
 export {useOnline, useSession} from './session';
 export {selectShop, useOptionalShop, useShop, useShopInMaking} from './shop';
 export type {CurrentShop} from './shop';
