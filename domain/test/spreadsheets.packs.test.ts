@@ -54,6 +54,7 @@ describe('a list that says what its numbers count is read', () => {
     Produto;Embalagem;Estoque;Custo | Copos;caixa com 50 unidades;8 caixas;4,50 por caixa | 400 pcs 36.00
     Omschrijving;Stuks per doos;Aantal dozen;Prijs per doos | Bekers;50;8;4,50 | 400 pcs 36.00
     Nazwa towaru;J.m.;Ilość;Cena zakupu | Kawa;worek 1 kg;4;28,00 | 4000 g 112.00
+    Nazwa;Opakowanie;Stan;Cena za kg | Herbata;pudełko 500 g;2 pudełka;80 | 1000 g 80.00
   `),
   )('%s / %s', (headings, row, stock) => {
     const preview = read([headings, row]);

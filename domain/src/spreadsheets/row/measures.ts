@@ -120,9 +120,10 @@ function checkCaseSize({name, qty}: Measure, row: RowContext): void {
   const {fields, layout} = row;
   const field = packField(row);
   const heading = layout.headingSizes[field]?.container;
-  const isNamed = [textOf(fields[field]).replace(/\W/g, ' '), heading].some(
-    text => holdsOf(text) === 'many',
-  );
+  const isNamed = [
+    textOf(fields[field]).replace(/[\d()/.,:=-]/g, ' '),
+    heading,
+  ].some(text => holdsOf(text) === 'many');
   const isCount =
     isNumeric(fields[field]) &&
     !WORDS.size.test(layout.keys[layout.columns[field] - 1] ?? '');
