@@ -1,5 +1,6 @@
-import {REASONS} from '@coffee/domain';
+import {REASONS, searchWords} from '@coffee/domain';
 import type {Reason} from '@coffee/domain';
+import type {FeedbackRow, Tables} from './tables';
 
 /** Reasons are stored as one number, with a bit for each. Any other text counts for nothing. */
 export const encodeReasons = (reasons: readonly string[]): number =>
@@ -16,3 +17,14 @@ export const encodeProducts = (ids: Iterable<string>): string =>
 
 export const decodeProducts = (text: string): string[] =>
   (text.match(/\S+/g) ?? []).map(decodeURIComponent);
+
+export function wordRowsOf(row: FeedbackRow): Tables['feedbackWords'][] {
+  const {shop, day, createdAt, id} = row;
+  return searchWords(row.comment, row.note, row.firstName).map(word => ({
+    shop,
+    word,
+    day,
+    createdAt,
+    id,
+  }));
+}

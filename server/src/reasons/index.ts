@@ -1,27 +1,26 @@
 import {REASONS} from '@coffee/domain';
 import type {Reason} from '@coffee/domain';
-import {manner} from './cues/manner';
-import {packaging} from './cues/packaging';
-import {taste} from './cues/taste';
-import {temperature} from './cues/temperature';
-import {value} from './cues/value';
-import {wait} from './cues/wait';
-import {gotSomethingElse, wrongOrder} from './cues/wrongOrder';
+import {CUES} from './cues';
+import {gotSomethingElse} from './cues/wrongOrder';
 import {isEnglish} from './language';
 import {withoutNames} from './names';
 import {isBesideThePoint, isDenied, isWishedFor} from './negation';
 import type {Cues} from './phrases';
 import {wordsOf} from './words';
 
-const CUES: Record<Reason, Cues> = {
-  wait,
-  temperature,
-  taste,
-  wrong_order: wrongOrder,
-  manner,
-  value,
-  packaging,
-};
+/** Only so much of a comment is read, which bounds the time that one takes. */
+const MOST_WORDS = 150;
+
+/** Settles a tie. */
+const SUREST_HINTS: Reason[] = [
+  'value',
+  'wait',
+  'temperature',
+  'packaging',
+  'manner',
+  'wrong_order',
+  'taste',
+];
 
 function complains(whole: string, cues: Cues): boolean {
   const text = whole.replace(cues.harmless, ',');
@@ -39,17 +38,18 @@ function complains(whole: string, cues: Cues): boolean {
 function countHints(whole: string, {harmless, faults, hints}: Cues): number {
   return whole
     .replace(harmless, ',')
-    .split(/(?<= )(?:[.,]|but|though)(?= )/)
+    .split(
+      /(?<= )(?:[.,]|but|though|although|when|until|except|shame|pity|apart|just)(?= )/,
+    )
     .filter(clause => !isBesideThePoint(clause) && clause.search(faults) < 0)
     .flatMap(clause => clause.match(hints) ?? []).length;
 }
 
 /** The customer was unhappy, so what they speak of most, other than to praise it, is likely why. */
 function mostHintedAt(text: string): Reason[] {
-  const counts = REASONS.map(reason => countHints(text, CUES[reason]));
-  const most = Math.max(1, ...counts);
-  const leading = REASONS.filter((_, i) => counts[i] === most);
-  return leading.length <= 2 ? leading : [];
+  const counts = SUREST_HINTS.map(reason => countHints(text, CUES[reason]));
+  const leader = SUREST_HINTS[counts.indexOf(Math.max(1, ...counts))];
+  return leader ? [leader] : [];
 }
 
 /**
@@ -60,7 +60,10 @@ export function suggestReasons(
   comment: string,
   names: readonly string[] = [],
 ): Reason[] {
-  const text = withoutNames(` . ${wordsOf(comment).join(' ')} . `, names);
+  const text = withoutNames(
+    ` . ${wordsOf(comment).slice(0, MOST_WORDS).join(' ')} . `,
+    names,
+  );
   if (!isEnglish(text.trim().split(' '))) return [];
   const plain = REASONS.filter(
     reason =>

@@ -1,4 +1,4 @@
-import {KEY_WORDS} from './words';
+import {CUES} from './cues';
 
 const setOf = (text: string): Set<string> => new Set(text.trim().split(/\s+/));
 
@@ -10,16 +10,18 @@ const ENGLISH = setOf(`
   got get gave took made asked ordered came said went left like please thanks today time ready
   now here where who which more most some any or if by can will our his him its need needs
   because before while every nothing back down left make bit little far keep new half enough
-  drink milk cup good great nice everywhere dry size iced
+  coffee cold wait slow rude wrong price drink milk cup good great nice everywhere dry size iced
 `);
 
-/** English words that some other language also uses often. */
-const SHARED = setOf(`
-  a i is was so no in on me an am as to for he we do be us all bad hot late long small
-  few many money clock minutes service barista latte cappuccino espresso americano mocha matcha
-  flatwhite chai cortado macchiato croissant muffin bitter warm sour bland terrible horrible
-  attitude arrogant portion queue temperature gross incorrect different
-`);
+/** Every word of the phrases. Other languages share some, such as "bitter" and "service". */
+const FAMILIAR = new Set(
+  Object.values(CUES).flatMap(
+    cues =>
+      Object.values(cues)
+        .join()
+        .match(/[a-z]+/g) ?? [],
+  ),
+);
 
 /** Frequent words of other languages that are written in Latin letters, without their accents. */
 const FOREIGN = setOf(`
@@ -42,12 +44,10 @@ export function isEnglish(all: readonly string[]): boolean {
   const words = all.filter(word => word !== '.' && word !== ',');
   const count = (test: (word: string) => boolean): number =>
     words.filter(test).length;
-  const english = count(
-    word =>
-      ENGLISH.has(word) || (KEY_WORDS.includes(word) && !SHARED.has(word)),
-  );
+  const hasEnglish = words.some(word => ENGLISH.has(word));
+  const familiar = count(word => ENGLISH.has(word) || FAMILIAR.has(word));
   const foreign = count(word => FOREIGN.has(word) || /[^a-z\d]/.test(word));
-  if (foreign > 0) return english > foreign;
-  const familiar = english + count(word => SHARED.has(word));
-  return english > 0 || words.length <= 4 || familiar * 4 >= words.length;
+  return foreign > 0
+    ? hasEnglish && familiar > 2 * foreign
+    : hasEnglish || familiar * 2 >= words.length;
 }

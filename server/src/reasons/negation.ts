@@ -10,11 +10,12 @@ const EMPHASIS = phrases`
   never ~ (so|such|this|that|more) [a|an] cue
   (could|can) not [have] (be|been) [any] more cue
   not (only|just) ~ cue
+  (no need|no reason|no excuse|should not( have)?|not (need|expect)) (to|for|be) ~ cue(?<!no need to cue)
 `;
 
 const WISH = phrases`
   (could|should|needs? to|ought to|try|try to|learn to|please|hurt to|nothing to|kill (you|them|her|him|the staff) to) [at least] [have] [be|been|being] [a] [bit|little|lot] [more] cue
-  (wish|if only|hoped|hoping|would like|would have liked|would prefer|would be nice if|could do with|could use|needs?|needed) (\w+ ){0,5}cue
+  (wish|if only|expected|expecting|supposed to|meant to|hoped|hoping|would like|would have liked|would prefer|would be nice if|could do with|could use|needs?|needed) (\w+ ){0,5}cue
   used to (be|taste) [so|much] cue
 `;
 

@@ -13,7 +13,7 @@ const CLASSES: Record<string, string> = {
     'drinks?|cuppa|coffees?|lattes?|cappuccinos?|capp?|espressos?|americanos?|mochas?|macchiato|cortado|flatwhite|piccolo|ristretto|filter|drip|brew|pour over|teas?|chai|matcha|cocoa|frappe|frappuccino|smoothie|juice|shake|lemonade|beverage|item\\d+',
   FOOD: 'food|croissants?|muffins?|cookies?|brownies?|\\w*cakes?|pastry|pastries|sandwich|sandwiches|toasties?|toast|panini|bagels?|scones?|buns?|rolls?|wraps?|bread|loaf|donuts?|doughnuts?|danish|biscuits?|flapjack|waffles?|soup|quiche|porridge|pie|tart|salad',
   EXTRA:
-    'oat|oatmilk|soy|soya|almond|coconut|dairy|cows?|milk|skim|skimmed|skinny|whole|full fat|decaf|caffeine|caffeinated|syrup|vanilla|caramel|hazelnut|sugars?|sweetener|honey|shots?|cream|whip|whipped|cinnamon|marshmallows|sprinkles|toppings?|drizzle|butter|jam|cheese|ham|bacon|sauce|nuts|ice|foam|lemon',
+    'oat|oatmilk|soy|soya|almond|coconut|dairy|cows?|milk|skim|skimmed|skinny|whole milk|full fat|decaf|caffeine|caffeinated|syrup|vanilla|caramel|hazelnut|sugars?|sweetener|honey|shots?|cream|whip|whipped|cinnamon|marshmallows|sprinkles|toppings?|drizzle|butter|jam|cheese|ham|bacon|sauce|nuts|ice|foam|lemon',
   SIZE: 'small|medium|large|regular|single|double|triple|grande|venti|tall',
   HOLDER:
     'lids?|cups?|bags?|box|boxes|straws?|sleeves?|trays?|carriers?|holders?|containers?|packaging|wrappers?|wrapping|cartons?|seal|seam',
@@ -23,7 +23,7 @@ const CLASSES: Record<string, string> = {
     'money|(many|few) (dollars?|bucks|quid|pounds?|euros?)|(a|an) (tenner|fiver|dollar|pound|euro|quid)',
   TIME: 'many (plus |more |whole |extra |full )?minutes|(an|half|few|many) hours?|ages|an age|forever|eternity',
   ASKED:
-    'asked|asking|ask|ordered|order|ordering|preordered|requested|requesting|wanted|selected|chose|specified|ticked|paid for|paid extra for|paying for|charged (extra )?for|said|says|told|supposed to be|meant to be|should have been',
+    'asked|asking|ask|ordered|order|ordering|preordered|requested|requesting|wanted|selected|chose|specified|ticked|wrote|paid for|paid extra for|paying for|charged (extra )?for|said|says|told|supposed to be|meant to be|should have been',
   GOT: 'got|get|getting|received|given|gave|giving|handed|served|sent|came with|came|arrived|ended up with|left with|walked (out|away) with|came away with|picked up|brought|used|made|put|added',
   NICE: 'friendly|polite|nice|kind|helpful|pleasant|welcoming|courteous|attentive|professional|apologetic|respectful|patient|cheerful|interested|warm|civil|approachable|accommodating',
 };
@@ -34,9 +34,10 @@ function expand(phrase: string): string {
   return phrase
     .replaceAll('~~ ', '(?:\\S+ ){0,9}?')
     .replaceAll('~ ', GAP)
-    .replaceAll('VERY* ', '(?:VERY ){0,3}')
+    .replaceAll('VERY* ', '(?:VERY ){0,4}')
     .replace(/\b[A-Z]{2,}\b/g, name => `(?:${CLASSES[name]})`)
-    .replace(/\[([^\]]+)\] /g, '(?:(?:$1) )?');
+    .replace(/\[([^\]]+)\] /g, '(?:(?:$1) )?')
+    .replace(/\((?!\?)/g, '(?:');
 }
 
 /** Finds any of the phrases, one to a line, as whole words in a text that has a space at each end. */

@@ -1,35 +1,32 @@
-import {searchWords} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
+import {wordRowsOf} from '../../db/ratingColumns';
 import type {FeedbackRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
+import type {Change} from './runningTotals';
 
-const wordsOf = (row: FeedbackRow | undefined): Set<string> =>
-  new Set(row && searchWords(row.comment, row.note, row.firstName));
+const INDEXED = ['comment', 'note', 'firstName', 'createdAt'] as const;
 
 /** Keeps the words that ratings are found by in step with their texts. A removed one has no `row`. */
 export async function indexWords(
-  {db, shop}: ShopScope,
-  changes: readonly {row?: FeedbackRow; before?: FeedbackRow}[],
+  {db}: ShopScope,
+  changes: readonly Partial<Change<FeedbackRow>>[],
 ): Promise<void> {
-  const added = [];
-  for (const {row, before} of changes) {
-    const [has, had] = [wordsOf(row), wordsOf(before)];
-    const stays = (word: string): boolean =>
-      has.has(word) && had.has(word) && row?.day === before?.day;
-    const lost = [...had].filter(word => !stays(word));
-    if (before && lost.length > 0) {
-      await db
-        .deleteFrom('feedbackWords')
-        .where('shop', '=', shop.key)
-        .where('word', 'in', lost)
-        .where('day', '=', before.day)
-        .where('id', '=', before.id)
-        .execute();
-    }
-    for (const word of has) {
-      if (row && !stays(word))
-        added.push({shop: shop.key, word, day: row.day, id: row.id});
-    }
+  const changed = changes.filter(({row, before}) =>
+    INDEXED.some(column => row?.[column] !== before?.[column]),
+  );
+  for (const before of changed.flatMap(change => change.before ?? [])) {
+    const {shop, day, createdAt, id} = before;
+    const words = wordRowsOf(before).map(({word}) => word);
+    if (words.length === 0) continue;
+    await db
+      .deleteFrom('feedbackWords')
+      .where('word', 'in', words)
+      .where(eb => eb.and({shop, day, createdAt, id}))
+      .execute();
   }
-  await insertRows(db, 'feedbackWords', added);
+  await insertRows(
+    db,
+    'feedbackWords',
+    changed.flatMap(({row}) => (row ? wordRowsOf(row) : [])),
+  );
 }

@@ -59,7 +59,13 @@ export interface FeedbackTotalRow extends Record<
 export interface FeedbackTables {
   feedbackTotals: FeedbackTotalRow;
   /** The words that a rating is found by. */
-  feedbackWords: {shop: number; word: string; day: string; id: string};
+  feedbackWords: {
+    shop: number;
+    word: string;
+    day: string;
+    createdAt: number;
+    id: string;
+  };
   reviews: {shop: number; id: string; count: number};
   /** All that is kept of a withdrawn rating, so that a late message cannot bring it back. */
   withdrawnRatings: {shop: number; id: string; origins: string};

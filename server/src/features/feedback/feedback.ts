@@ -60,15 +60,19 @@ export async function listFeedback(
   scope: ShopScope,
   query: FeedbackQuery,
 ): Promise<Page<Feedback>> {
-  const rows = scope.db
+  // The index has these columns, so a search sorts its matches without reading them.
+  const keys = scope.db
     .selectFrom('feedback')
-    .selectAll()
+    .select(['day', 'createdAt', 'id'])
     .where(matching(scope, query));
-  const page = await pageRows(rows, query, {
+  const page = await pageRows(keys, query, {
     by: {day: 'text', createdAt: 'int', id: 'text'},
     direction: 'desc',
   });
-  return {...page, items: await toFeedback(scope, page.items)};
+  const ids = page.items.map(({id}) => id);
+  const stored = await findRows(scope, 'feedback', ids);
+  const rows = ids.flatMap(id => stored.get(id) ?? []);
+  return {...page, items: await toFeedback(scope, rows)};
 }
 
 async function storedFeedback(

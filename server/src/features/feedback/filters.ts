@@ -16,18 +16,12 @@ function hasWords(
   {shop}: ShopScope,
   {search, from, to}: FeedbackQuery,
 ): Expression<SqlBool> {
-  const words = searchWords(search).map(start =>
-    eb(
-      'id',
-      'in',
-      eb
-        .selectFrom('feedbackWords as words')
-        .select('words.id')
-        .where('words.shop', '=', shop.key)
-        .where('word', '>=', start)
-        .where('word', '<', start + LAST_CHARACTER)
-        .where(within('words.day', {from, to})),
-    ),
+  const words = searchWords(search).map(
+    start => sql<SqlBool>`(day, "createdAt", id) in (
+      select day, "createdAt", id from "feedbackWords"
+      where shop = ${shop.key} and word >= ${start} and word < ${start + LAST_CHARACTER}
+        and ${within('day', {from, to})}
+    )`,
   );
   return words.length > 0 ? eb.and(words) : eb.lit(false);
 }

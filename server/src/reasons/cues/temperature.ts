@@ -7,11 +7,12 @@ export const temperature: Cues = {
     in the [freezing] cold|(have|had|caught) a cold (,|\.|and|so)
     (shop|cafe|place|room|store|seating|weather|aircon|air con|terrace|i|we|atmosphere|vibe|decor|music|that|which) BE VERY* [freezing] (cold|freezing|chilly|hot|boiling|warm|cool)
     (staff|baristas?|servers?|cashier|service|he|she|guy|girl|lady|woman|man|manner|attitude|greeting|welcome|tone) [at the \w+|on the \w+] BE [not] VERY* [\w+ and] (cold|cool|frosty|icy|warm|chilly)
-    (cold|cool|icy|warm|chilly) (staff|baristas?|service|welcome|greeting|smile|stare|look|attitude|manner|shoulder|reception|tone|place|spot|vibe|atmosphere|decor|music|and (friendly|welcoming|unfriendly|rude|distant|dismissive))
+    (cold|colder|cool|icy|warm|chilly) (staff|baristas?|service|welcome|greeting|smile|stare|look|attitude|manner|shoulder|reception|tone|place|spot|vibe|atmosphere|decor|music|and (friendly|welcoming|unfriendly|rude|distant|dismissive))
     not cool|hot mess|(nice|nicely|lovely|perfectly|refreshingly|properly|good) [and] (cold|cool|chilled|warm)
     (iced \w+|frappe|smoothie|juice|lemonade|shake) BE [nice and|ice|icy] (cold|cool|chilled)
     (ASKED) [for] [a|an|it|the] (hot|cold|iced) ~~ GOT [me] [a|an|it|the] (hot|cold|iced)
     cold (drinks|options|menu)|(not|instead of) [a] hot (few|version)
+    warmer (welcomes?|greetings?|smiles?|service|reception)|(hot|warm) water
   `,
   certain: phrases`
     not ~ (hot|warm|cold|cool|chilled|heated) enough
@@ -35,6 +36,6 @@ export const temperature: Cues = {
     hot|warm|heated|warmed|piping|steaming|(right|good|drinkable|proper) (temp|temperature)
   `,
   hints: phrases`
-    temperature|temp|heat|heating|degrees|(?<!^ )hot(?! (water|milk))|warm(?! (water|milk))|melt|melting|tongue|microwave|(sitting|sat|been) (out|on the counter)
+    temperature|temp|heat|heating|degrees|(?<!^ )hot(?! (water|milk))|warm(?! (water|milk))|melt|melted|melting|steam|steaming|sun|fire|blow on|blowing|thermometer|ice cubes?|tongue|microwave|(sitting|sat|been) (out|on the counter)
   `,
 };

@@ -8,6 +8,9 @@ export const value: Cues = {
     worth (the|a) (wait|trip|walk|queue|hassle|detour|visit|try|drive)|money back
     (shop|cafe|place|room|space|tables?|seating|text|font|lid|area|store) BE VERY* (small|tiny|half empty)|(small|tiny) (shop|cafe|place|room|space|tables?|bit|thing|issue|wait|queue|hole|crack|leak|complaint)
     (leaked|spilled|spilt|leaking) ~~ half (empty|full|gone)|steep (stairs|steps|hill)|(to|not|it) steep|in charge|charge my (phone|laptop)|oh dear|cost me (my|many minutes|half)
+    (TIME|wait|waited|queue) (\w+ ){0,5}not [even] worth it
+    (box|bag|straw|sleeve|tray|carrier|holder) BE VERY* (small|tiny)
+    worth (queuing|queueing|waiting)
   `,
   certain: phrases`
     PRICE for
@@ -16,6 +19,7 @@ export const value: Cues = {
     (not|never) ~ (get|got) (much|a lot|enough) for|for what (you|i|we) (get|got|pay|paid)|for what it is|not (\w+ ){0,2}(justify|justified|afford)
     (cup|it|DRINK) BE not [even] (full|filled)|(same|half the|twice the|double the|full) price
     should not (cost|charge|be charged|have to pay)
+    not (\w+ ){0,6}moneys worth
   `,
   faults: phrases`
     expensive|overpriced|pricey|pricy|pricier|costly|steep|(too|so|bit|very|quite) dear|extortionate|extortion|exorbitant|unaffordable|greedy|gouging|stingy|skimpy|measly|meagre|meager
@@ -28,6 +32,9 @@ export const value: Cues = {
     half (empty|full|filled|a cup|ice|foam)|(thirds|quarters) full|under ?filled|(mostly|all|nothing but|mainly) ice|more ice than|too much ice
     mortgage|remortgage|(a|bank) loan|kidney|my (wallet|bank (account|balance)|purse)|break(s|ing)? the bank|eye ?watering|eye watering|sticker shock|made of (gold|money)|gold plated|liquid gold|through the (nose|roof)|cash grab|money grab\w*|nickel and dim\w+|fleeced|fleecing|robbed|mugged|swindle|cheated|priced out
     (gone|finished|over|done) in [about|like] (few|a few|many) (sips|gulps|bites|mouthfuls)|(barely|hardly|no) (bigger|larger)|same size as|used to (be|cost) PRICE|PRICE now|now PRICE|put (the|your|their) prices|(sample|kids?|childs?|doll|dolls|shot glass) sized?
+    top dollar|too rich for|(pay|paying|paid) a premium|could (buy|have bought|get|have had|have got) (\w+ ){1,7}for (that|the same|less|this|the price|half)|(pretty|small) (penny|fortune)|(hefty|steep|big) (price|bill)|price tag|for less (money|elsewhere|next door|down the)
+    (third|quarter|inch) (empty|short|missing|from the top)|(when|used to) (\w+ ){1,2}(affordable|cheap|reasonable)
+    adds? up
   `,
   virtues: phrases`
     worth|(good |great |much )?value|cheap|affordable|(fair|reasonable) prices?|moneys worth

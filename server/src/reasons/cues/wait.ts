@@ -15,8 +15,8 @@ export const wait: Cues = {
     (in|within|under|less than|only|only took|only waited|took only|waited only) [about|like] (many|few) minutes
     (took|waited|wait of|wait was) [only|just|about|like] [a] few [of] minutes|few minutes wait
     (cold|warm|lukewarm|melted|soggy|mush|apart|dissolved|collapsed|leaking|disintegrated) (after|within|in) ~ TIME
-    (DRINK|FOOD|it|order|been|left) ~ (sat|sitting|stood|standing|waiting|out|left) (\w+ ){0,4}?TIME
-    (ready and|DRINK was|DRINK been|DRINK had been|it was|it had been|order was) [already] waiting
+    (DRINK|FOOD|it|order|been|left) ~ (sat|sitting|stood|standing|waiting|out|left|stewing|steeping|brewing) (?!in prepar|as )(\w+ ){0,4}?TIME
+    (ready and|DRINK was|DRINK been|DRINK had been|it was|it had been|order was) [already|sat|sitting] [there] waiting|waiting for me
     (drove|walked|travelled|traveled|coming here|been here|had|tasted|worst \w+) [for|in] TIME|(in|lasted|ago) ages|for a long time customer|long time (customer|regular|fan)
     (steeped|brewed|steamed|roasted|toasted|cooked|baked|sitting|sitting out|sat out|left out|left in|on the counter) [there] [for] VERY* long
     (drink|sip|touch|hold) [it] for [a good|about|like] TIME|(wait|waited|took|takes) (\w+ ){0,6}(to cool|cooled|before i could (drink|sip))
@@ -24,9 +24,10 @@ export const wait: Cues = {
     (first|second|third|last|next|this|every|each|many|few) times?
     (?<!NOT )(ready|made|done) (VERY* early|in few minutes)|TIME (drive|walk|commute|journey|ride|away)
     TIME (ago|early|earlier|before i|in advance|ahead)|wait (\w+ ){0,3}to (drink|sip)|long (walk|drive|way|day)
+    by the time|this time|at (a|the same) time|all the time|time to (find|try|switch|change|go)
   `,
   certain: phrases`
-    not (\w+ ){0,2}(ready|started)|(nobody|nothing) ~ (ready|started)
+    not (\w+ ){0,2}(ready|started|begun)|(nobody|nothing) ~ (ready|started|prepared)
     not (done|made|finished|prepared|there) (yet|when|until|till|by|at the|on time|in time)
     (only|just) [then] (started|began|start|made it|made mine) (\w+ ){0,4}(when|after|once)
     (point|use|purpose|why|why bother) (\w+ ){0,3}(preorder\w*|order\w* (ahead|in advance|online|early)|(pickup|pick up|collection) (time|slot))
@@ -37,6 +38,8 @@ export const wait: Cues = {
     (said|says|told me|marked|showed|shows|notified) (\w+ ){0,5}ready ~~ (was not|is not|had not|were not|still (making|being))
     (said|says|promised|quoted|told) (\w+ ){0,3}(clock|(few|many) minutes) ~~ (clock|many)
     still (was|had|is|were) not [been] (made|done|finished)
+    (preparing|in progress|pending|processing) for TIME
+    not (hang|wait|stay) (\w+ ){0,2}longer
   `,
   faults: phrases`
     wait|waits|waited|waiting|queue|queues|queued|queuing|queueing
@@ -52,11 +55,13 @@ export const wait: Cues = {
     paint dry|grass grow|(grown|grow|growing|picking|roasting|harvesting|harvest) the beans|milk(ing|ed)? the cow|grew a beard|(i|we) aged|lifetime|century|decade|twiddling|ice age|eons?|molasses|tortoise|turtle
     running VERY* behind|way behind|only just (starting|started|being made)|still (making|being made)|in the time it (took|takes)|a [good|fair|long] while (for|to|before)|(order|ticket) (\w+ ){0,2}(lost|buried)
     could have (walked|driven|flown|made|brewed|read|gone) (\w+ ){0,6}(and back|faster|quicker|in (the|that|less) time|a (book|novel))|(sweet|own good) time|no (rush|hurry) (at all|whatsoever)|took [a good] few hours
+    (forgot|forgotten|forget) about (me|us)|(had|enough) time to|(made|make|brewed|brew) (\w+ ){0,4}(quicker|faster)|(quicker|faster) to
+    (when|once) it (finally|eventually)|break was (over|gone)|(leave|left|walked out) without (it|my|mine|getting)|any longer
   `,
   virtues: phrases`
     quick|quickly|fast|quickest|fastest|speedy|prompt|promptly|on time|punctual|efficient|urgency|hurry
   `,
   hints: phrases`
-    ready|time|times|timing|clock|minutes|took|speed|pace|slot|schedule|scheduled|eta|promised|estimate|estimated|walk ins?|walkins?|started (on|it|my|making)|finally|eventually|rush|hurry|line|stood|standing|long|sooner|quicker|faster|all (day|morning)|keep up|swamped|overwhelmed
+    ready|time|times|timing|clock|minutes|took|speed|pace|slot|schedule|scheduled|eta|promised|estimate|estimated|walk ins?|walkins?|started (on|it|my|making)|finally|eventually|rush|hurry|line|stood|standing|long|sooner|quicker|faster|all (day|morning)|keep up|swamped|overwhelmed|prepared|preparing|prepare|ahead|in advance|preorder\w*|express|came last|served last|first come|turnaround|few (barista|person|member)|grab and go|quick stop|in and out|impatient|patience|watch|watching|watched
   `,
 };

@@ -13,6 +13,7 @@ export const wrongOrder: Cues = {
     (points|stamps?|receipt|loyalty \w+) [BE] missing|forgot (how to|to smile|their manners|her manners|his manners)
     (temperature|temp|texture|flavour|taste|price|time|foam|ratio) BE [all] VERY* wrong|wrong (stars?|rating|button)|by mistake|mistake (to|coming)
     if i [had] wanted (\w+ ){1,9}ASKED|missing (its|that|the usual|any) \w+
+    (forgot|forget|forgotten) (about me|about us|i|we|that|it ,|it \.)|(i|we) (was|were) wrong|forget it
   `,
   certain: phrases`
     not (even |at all |quite |exactly )?(what|the \w+( that)?|as|how|the way) [i|we|was] [had] ASKED
@@ -20,7 +21,7 @@ export const wrongOrder: Cues = {
     not (my|our) (order|DRINK|FOOD)|not mine|(someone|somebody) elses?(?= (order|DRINK|FOOD|name|cup|bag))|(someone|somebody) elses|(another|other|different) (customers|persons) (order|DRINK)
     (gave|given|handed|went) ~ to (someone|somebody|another|the wrong)
     (never|not) [even] (got|get|receive|received|given|give me|include|add|added|put) [in] [my|the|our|a|any] [extra|second|other] (DRINK|FOOD|EXTRA|order|item)(?! (until|till|for))
-    (FOOD|EXTRA|item|second \w+) (never (came|arrived|showed|turned up|made it)|BE not (there|included|added|in the (bag|box|order))|BE nowhere)
+    (FOOD|EXTRA|item|second \w+) [i paid for|i ordered|we ordered|i added] (never (came|arrived|showed|turned up|made it)|BE not (there|included|added|in the (bag|box|order))|BE nowhere)
     ASKED (\w+ ){0,4}(no|without|unsweetened|sugar free|dairy free|plain|black) ~~ (anyway|still|regardless|GOT|had|has|full of|loaded|covered|there was|there is|there it was|sweetened)
     ASKED [for] (\w+ ){0,4}(EXTRA|FOOD) ~~ (none|there was not any|not get (it|any|few)|never got it|came without|not in there|not there)
     (no|without|without the|without my) [extra] (EXTRA|FOOD) ~~ (ASKED|paid)(?! (it|that|to|sorry))|no (FOOD) in
@@ -33,6 +34,8 @@ export const wrongOrder: Cues = {
     ASKED [for] [a|an] (decaf|oat|soy|almond|iced|vegan) (\S+ ){0,12}(was|is) not (\.|,)
     (came|arrived|made|served) (with|without) (\w+ ){0,2}EXTRA ~~ (i|we) [had] ASKED|(should have been|supposed to be|meant to be) [a|an] (SIZE|EXTRA|DRINK|iced)
     (no|zero|without) (caramel|vanilla|hazelnut|syrup|marshmallows|cream|cheese|ham|butter|jam) (in|on|with) (my|the|it)|(meat|ham|bacon|chicken|egg|cheese|dairy|nuts|sugar) (in|on) (my|the) (veggie|vegetarian|vegan|\w+ free|unsweetened)
+    my (DRINK|FOOD) (turned out to be|was actually|was in fact|came as|became) (a|an)|no (EXTRA|FOOD) (\S+ ){0,12}paid for
+    no (sign|trace) of (the|my|any) (FOOD|EXTRA)|(pity|shame|except|too bad|problem is|only) [,] (i|we) [had] (ordered|asked for|wanted) (a|an)
   `,
   faults: phrases`
     wrong|wrongly|incorrect|incorrectly|mistake|mistakes|mislabell?ed|swapped|substituted|switched my|instead|rather than (DRINK|EXTRA|SIZE)
@@ -48,7 +51,7 @@ export const wrongOrder: Cues = {
     (right|correct) (order|DRINK|FOOD|milk|size|syrup|item)|correct
   `,
   hints: phrases`
-    (ordered|paid for) (few|many)(?! minutes)|asked for|requested|specified|specifically|selected|instructions?|notes?|label|sticker|oat|soy|soya|almond|dairy|cows|decaf|lactose|allergy|allergic|(put|added) EXTRA|swap|substitute|substitution|mystery|whose|instead|read the|(handed|given|gave) [me] (a|an) (\w+ )?(DRINK|FOOD)
+    (id|i had|but i|when i|though i) ordered|(ordered|paid for) (few|many)(?! minutes)|asked for|requested|specified|specifically|selected|instructions?|notes?|label|sticker|oat|soy|soya|almond|dairy|cows|decaf|lactose|allergy|allergic|(put|added) EXTRA|swap|substitute|substitution|mystery|whose|instead|note said|special request|customi[sz]\w+|accuracy|accurate|mixed|confused|not mine|the opposite|(DRINK|FOOD|EXTRA) is not (a |an )?(DRINK|FOOD|EXTRA)|(gave|handed|got|given) (\w+ ){0,3}\w+s (DRINK|order)|(handed|given|gave) [me] (a|an) (\w+ )?(DRINK|FOOD)
   `,
 };
 
@@ -56,11 +59,11 @@ const REQUEST = phrases`
   ASKED (?<wanted>(\w+ ){1,7}?)((,|\.|and|but|yet|only|they|i|he|she|we|was|were|it|this|what|somehow|still|then|you) )*(GOT|it (was|is|had|has)|this is|turned out|clearly|definitely|cup says) (?<came>(\w+ ){0,5}\w+)
 `;
 const RECEIPT = phrases`
-  GOT (?<came>(\w+ ){1,6}?)((,|\.|but|when|though|i|we|had) )+ASKED (?<wanted>(\w+ ){0,5}\w+)
+  (GOT|had) (?<came>(\w+ ){1,6}?)((,|\.|but|when|though|i|id|we|had) )+ASKED (?<wanted>(\w+ ){0,5}\w+)
 `;
 const KINDS = [
   phrases`DRINK|FOOD`,
-  phrases`EXTRA|regular|normal|black|plain`,
+  phrases`EXTRA|whole|regular|normal|black|plain`,
   phrases`SIZE|few|many`,
   phrases`iced|hot`,
 ];

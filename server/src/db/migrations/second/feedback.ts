@@ -1,10 +1,11 @@
-import {isWeekend, minuteOf, searchWords} from '@coffee/domain';
+import {isWeekend, minuteOf} from '@coffee/domain';
 import {withReasons} from '../../../reasons/stored';
 import {insertRows} from '../../bulk';
 import {bit} from '../../database';
 import type {Db} from '../../database';
 import {countRating, FEEDBACK_TOTALS, STAR_COLUMNS} from '../../feedbackTotals';
 import {pageRows} from '../../paging';
+import {wordRowsOf} from '../../ratingColumns';
 import type {FeedbackRow, FeedbackTotalRow} from '../../tables';
 import {addColumns, createIndexes, createTables} from '../table';
 import type {Migration, TableSpec} from '../table';
@@ -25,8 +26,14 @@ const TABLES: Record<string, TableSpec> = {
     clustered: true,
   },
   feedbackWords: {
-    columns: {shop: 'shop', word: 'text', day: 'text', id: 'text'},
-    key: ['shop', 'word', 'day', 'id'],
+    columns: {
+      shop: 'shop',
+      word: 'text',
+      day: 'text',
+      createdAt: 'int',
+      id: 'text',
+    },
+    key: ['shop', 'word', 'day', 'createdAt', 'id'],
     clustered: true,
   },
   reviews: {
@@ -71,18 +78,7 @@ async function fillIn(
     key: ['shop', 'id'],
     set: ['minute', 'weekend', 'reasons'],
   });
-  await insertRows(
-    db,
-    'feedbackWords',
-    rows.flatMap(({id, day, comment, note, firstName}) =>
-      searchWords(comment, note, firstName).map(word => ({
-        shop,
-        word,
-        day,
-        id,
-      })),
-    ),
-  );
+  await insertRows(db, 'feedbackWords', rows.flatMap(wordRowsOf));
   const totals = new Map<string, FeedbackTotalRow>();
   for (const row of rows) countRating(totals, row, 1);
   await insertRows(db, 'feedbackTotals', [...totals.values()], FEEDBACK_TOTALS);
