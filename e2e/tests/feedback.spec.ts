@@ -154,6 +154,24 @@ test('a backlog is searched, sorted into reasons and reviewed many at once', asy
   await back(page);
   await team.send('feedback', {...cold, withdrawn: true, revision: 2});
   await expect(text(page, 'The customer withdrew this rating.')).toBeVisible();
+
+  await team.send(
+    'feedback',
+    rating('b', 2, at('09:00', '2026-07-12'), {
+      comment: 'Slow, and a rude barista',
+    }),
+    rating('c', 2, at('09:00', '2026-07-01'), {comment: 'Slow'}),
+  );
+  await back(page);
+  await button(page, 'Close search').click();
+  await back(page);
+  await tab(page, 'Staff').click();
+  await pick(page, 'Period', 'Last 7 days');
+  await button(page, 'No reason given: 204, was 0').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'reasons');
+  await button(page, 'Wait: 1, was 1').click();
+  await expect(button(page, 'Period: Last 7 days')).toBeVisible();
+  await expect(cards(page)).toHaveCount(1);
 });
 
 test('an alert opens its feedback', async ({page, open, shop}) => {

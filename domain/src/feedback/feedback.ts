@@ -37,3 +37,11 @@ export function filedUnder({
   if (!isNegative(rating)) return [];
   return reasons.length > 0 ? reasons : ['none'];
 }
+
+type Said = Pick<Feedback, 'rating' | 'comment'>;
+
+/** Whether a corrected rating holds a complaint that the owner has not read. */
+export const hasNewComplaint = (before: Partial<Said>, now: Said): boolean =>
+  isNegative(now.rating) &&
+  (now.rating < (before.rating ?? 0) ||
+    (now.comment !== null && now.comment !== before.comment));

@@ -24,6 +24,19 @@ test("the owner's reasons stand before the service's, and those before a suggest
   expect(await reasons()).toEqual(['suggested', 'temperature']);
   await shop.send('feedback', {...sent, reasons: ['value', 'taste']});
   expect(await reasons()).toEqual(['service', 'taste', 'value']);
+  expect(
+    (await shop.offer('feedback', {...sent, reasons: ['wait']})).rejected,
+  ).toMatchObject([
+    {code: 'read_only', message: expect.stringContaining('another reasons')},
+  ]);
+  expect(
+    String(
+      await shop.call('exportCsv', {
+        params: {name: 'feedback'},
+        query: {from: DATE, to: shop.today()},
+      }),
+    ),
+  ).toMatch(/Reasons,Reasons from\s.*"taste, value",service/s);
   await patch({reasons: []});
   await shop.send('orders', order('a', NOON));
   await shop.send('feedback', {...sent, reasons: ['wait'], revision: 2});

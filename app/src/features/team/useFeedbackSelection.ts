@@ -52,7 +52,8 @@ export function useFeedbackSelection(
 
   async function markReviewed(): Promise<void> {
     const seen: Seen = {feedback, unloaded, filter};
-    const withSeen = {...input, seen};
+    const arrivedBy = Math.max(0, ...open.map(item => item.arrival));
+    const withSeen = {arrivedBy, ...input, seen};
     const {id, reply} = await save('createReview', withSeen);
     const review = {id, shopId: '', version: 1, count, ...reply, seen};
     setChosen(undefined);

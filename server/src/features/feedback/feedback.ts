@@ -8,7 +8,7 @@ import {decodeReasons, encodeReasons} from '../../db/ratingColumns';
 import type {FeedbackRow} from '../../db/tables';
 import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
-import type {ShopScope, WriteScope} from '../../scope/shop';
+import type {ShopScope} from '../../scope/shop';
 import {allStaff} from '../staff/staff';
 import {matching} from './filters';
 import {readRatingAlerts} from './lowRatings';
@@ -94,7 +94,7 @@ export async function getFeedback(
 }
 
 export async function updateFeedback(
-  scope: WriteScope,
+  scope: ShopScope,
   id: string,
   {version, reviewed, note, reasons}: BodyOf<'updateFeedback'>,
 ): Promise<Feedback> {

@@ -1,5 +1,6 @@
 import {
   firstNameOf,
+  hasNewComplaint,
   HIGHEST_NEGATIVE,
   isNegative,
   localDate,
@@ -42,18 +43,42 @@ const blankRating = (shop: ShopRow, input: FeedbackInput): RatingState => ({
   withdrawn: false,
 });
 
-/** Undefined for a field that the message leaves out, and null for one that it sends empty. */
-function fieldsOf(input: FeedbackInput): Partial<RatingState> {
-  const {orderId, rating, comment, customerFirstName: name, reasons} = input;
+/** What a message changes. A field that it leaves out is undefined, and one that it sends empty is null. */
+function changesBy(
+  input: FeedbackInput,
+  known: KnownRating | undefined,
+  reading: Reading,
+): Partial<RatingState> | null {
+  const {orderId, rating, comment, customerFirstName: name, staffId} = input;
+  // Fields go by the service's names here, since a rejection quotes them.
+  const told = revise(
+    known && {
+      ...known,
+      customerFirstName: known.firstName,
+      reasons: known.sentReasons,
+    },
+    {
+      revision: input.revision,
+      times: ['createdAt'],
+      fields: {
+        orderId,
+        rating,
+        staffId,
+        comment: comment === '' ? null : comment,
+        customerFirstName: name === undefined ? name : firstNameOf(name),
+        createdAt: Date.parse(input.createdAt),
+        reasons: input.reasons && (encodeReasons(input.reasons) || null),
+        withdrawn: input.withdrawn ?? undefined,
+      },
+    },
+    reading,
+  );
+  if (!told) return null;
+  const {customerFirstName: firstName, reasons: sentReasons, ...changes} = told;
   return {
-    orderId,
-    rating,
-    comment: comment === '' ? null : comment,
-    firstName: name === undefined ? name : firstNameOf(name),
-    staffId: input.staffId,
-    createdAt: Date.parse(input.createdAt),
-    sentReasons: reasons && (encodeReasons(reasons) || null),
-    withdrawn: input.withdrawn ?? undefined,
+    ...changes,
+    ...(firstName !== undefined && {firstName}),
+    ...(sentReasons !== undefined && {sentReasons}),
   };
 }
 
@@ -77,12 +102,6 @@ function warnOfReasons(
   }
 }
 
-/** Whether a correction holds a complaint that the owner has not read. */
-const needsReview = (known: KnownRating, next: RatingState): boolean =>
-  isNegative(next.rating) &&
-  (next.rating < (known.rating ?? 0) ||
-    (next.comment !== null && next.comment !== known.comment));
-
 /** The rating after a message, or null where that is stale or a repeat. */
 export function applyMessage(
   shop: ShopRow,
@@ -91,11 +110,7 @@ export function applyMessage(
   reading: Reading,
 ): RatingState | null {
   const revision = input.revision ?? 1;
-  const changes = revise(
-    known,
-    {revision, fields: fieldsOf(input), times: ['createdAt']},
-    reading,
-  );
+  const changes = changesBy(input, known, reading);
   warnOfReasons(input, reading);
   if (!changes) return null;
   const next = {...blankRating(shop, input), ...known, ...changes};
@@ -109,7 +124,7 @@ export function applyMessage(
   }
   if (next.createdAt !== known?.createdAt)
     next.day = localDate(next.createdAt, shop.timeZone);
-  if (known && revision > 1 && needsReview(known, next)) {
+  if (known && revision > 1 && hasNewComplaint(known, next)) {
     next.reviewed = 0;
     next.reviewId = null;
   }

@@ -7,7 +7,7 @@ import {COUNTED_BY} from '../../db/feedbackTotals';
 import type {Tables} from '../../db/tables';
 import {checkVersion, found} from '../../errors';
 import {deleteRow, findCreated, findRow} from '../../scope/records';
-import type {ShopScope, WriteScope} from '../../scope/shop';
+import type {ShopScope} from '../../scope/shop';
 import {matching} from './filters';
 import {readRatingAlerts} from './lowRatings';
 
@@ -23,7 +23,7 @@ const toReview = (
 
 /** Marks ratings as reviewed by a review, or for null as new again. Gives how many. */
 async function mark(
-  scope: WriteScope,
+  scope: ShopScope,
   reviewId: string | null,
   which: ExpressionOrFactory<Tables, 'feedback', SqlBool>,
 ): Promise<number> {
@@ -49,7 +49,7 @@ async function mark(
 }
 
 export async function createReview(
-  scope: WriteScope,
+  scope: ShopScope,
   {id, feedbackIds, filter, exceptIds, arrivedBy}: ReviewInput,
 ): Promise<Review> {
   const made = await findCreated(scope, 'reviews', id);
@@ -71,7 +71,7 @@ export async function createReview(
 
 /** Makes new again what a review marked, except what the owner has marked alone since. */
 export async function deleteReview(
-  scope: WriteScope,
+  scope: ShopScope,
   id: string,
   version: number,
 ): Promise<Review> {

@@ -8,7 +8,8 @@ export const feedbackWordings: Wordings = {
     action: 'Review feedback',
     subject: ({rating, createdAt}, {time}) =>
       `${rating}-star rating, ${time(createdAt)}`,
-    facts: ({reviewed, reasons, note}) => [
+    facts: ({rating, comment, reviewed, reasons, note}) => [
+      {label: 'Customer', text: `${plural(rating, 'star')}. ${comment ?? ''}`},
       {label: 'Reviewed', text: yesOrNo(reviewed)},
       {label: 'Reasons', text: reasonsText(reasons) || NONE},
       {label: 'Note', text: note || NONE},

@@ -9,7 +9,7 @@ import {PeriodMenu} from './PeriodMenu';
 import {STARS} from './Stars';
 
 export type Filters = NonNullable<StackRoutes['FeedbackList']> &
-  Pick<FeedbackQuery, 'rating' | 'reason' | 'search'>;
+  Pick<FeedbackQuery, 'rating' | 'search'>;
 
 export const queryOf = ({
   period,

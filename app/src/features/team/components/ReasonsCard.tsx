@@ -11,7 +11,6 @@ import {useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {ALL_REASONS, REASON_LABELS} from '../wording/reasons';
-import type {Filters} from './FeedbackFilters';
 import {periodName} from './PeriodMenu';
 
 interface Props {
@@ -35,8 +34,6 @@ export function ReasonsCard({
   }).data;
   if (!report || report.negativeCount + report.before.negativeCount === 0)
     return null;
-  const open = (filters: Filters): void =>
-    navigation.push('FeedbackList', filters);
   const {reasons, before} = report;
   const compares = before.ratingCount > 0;
   const given = ALL_REASONS.filter(
@@ -65,7 +62,8 @@ export function ReasonsCard({
                 ? `, was ${format.number(before.reasons[reason])}`
                 : ''),
             tone: reason === 'none' ? 'muted' : 'accent',
-            onPress: () => open({period, staffId, drink, reason}),
+            onPress: () =>
+              navigation.push('FeedbackList', {period, staffId, drink, reason}),
           }))}
         />
         <Text variant="caption" tone="muted">

@@ -1,5 +1,6 @@
 import {
   filedUnder,
+  hasNewComplaint,
   matchesFeedback,
   matchesStars,
   ratingsOf,
@@ -140,11 +141,16 @@ const reviewing: Area = {
   },
   rules: {
     updateFeedback: {
-      // Only two different notes, or two choices of reasons, leave the owner something to choose.
-      mergesWith: ({args, record}, {note, reasons, reasonsFrom}) =>
-        isUndisputed(args.note, record.note, note) &&
-        (reasonsFrom !== 'owner' ||
-          isUndisputed(args.reasons, record.reasons, reasons)),
+      // The owner chooses only between two notes or two choices of reasons, or where the customer has said more.
+      mergesWith: ({args, record}, current) =>
+        isUndisputed(args.note, record.note, current.note) &&
+        (current.reasonsFrom !== 'owner' ||
+          isUndisputed(args.reasons, record.reasons, current.reasons)) &&
+        !(
+          args.reviewed &&
+          !current.reviewed &&
+          hasNewComplaint(record, current)
+        ),
     },
     createReview: {
       prepare(edit) {
