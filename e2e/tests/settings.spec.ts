@@ -113,7 +113,9 @@ async function expectDeleted(page, server, {email, password}) {
   await expect(textbox(page, 'E-mail')).toBeVisible();
   await expect(text(page, 'Your account is deleted')).toBeVisible();
   await expect(text(page, 'Your sign-in has ended')).toHaveCount(0);
-  expect(await page.evaluate(() => localStorage.getItem('tokens'))).toBeNull();
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('tokens')))
+    .toBeNull();
   expect(
     (await server.attempt('login', {body: {email, password}})).status,
   ).toBe(401);

@@ -1,8 +1,13 @@
 import {describeAlerts, MINUTE} from '@coffee/domain';
 import {CompiledQuery} from 'kysely';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
+import {initialFormat} from '../src/db/migrations/initial';
+import {upgradeAccounts} from '../src/db/migrations/second/accounts';
+import {openPostgres} from '../src/db/postgres';
+import {openSqlite} from '../src/db/sqlite';
 import {countUnread, listInbox, readUntil} from '../src/features/alerts/inbox';
 import {startMailer} from '../src/features/alerts/mailer';
+import {storageForTest} from './ops/processes';
 import {NOON, serveForTests} from './serve';
 import {onPostgres} from './storage';
 import {rating, withTeam} from './teamShop';
@@ -63,6 +68,28 @@ test('a summary counts as the ratings that it stands for', async () => {
   await cafe.rate(cafe.mia, [1, 2, 3], NOON);
   expect(await inbox()).toHaveLength(4);
   expect(describeAlerts(await inbox())).toBe('15 low ratings');
+});
+
+test('the upgrade gives earlier alerts their owner and their count', async () => {
+  const {DATABASE_URL} = await storageForTest();
+  const {db, engine, close} = onPostgres
+    ? openPostgres(DATABASE_URL)
+    : openSqlite(':memory:');
+  onTestFinished(close);
+  await initialFormat(db, engine);
+  for (const rows of [
+    `owners values ('o', 'o@example.com', 'o', '', 0)`,
+    `shops values (1, 's', 'o', 'Café', '', 'EUR', 'UTC', 1, 1, 0, 1, 1)`,
+    `alerts values
+      (1, 'low_rating:a', 1, 'low_rating', '1-star rating', '', 'a', 0, 0, 0),
+      (1, 'many_ratings:7', 2, 'low_rating', '12 low ratings', '', null, 0, 0, 0),
+      (1, 'old_ratings:2026-07-15', 3, 'low_rating', 'Older low ratings have arrived', '', null, 0, 0, 0)`,
+  ]) {
+    await db.executeQuery(CompiledQuery.raw(`insert into ${rows}`));
+  }
+  await upgradeAccounts(db, engine);
+  const {items} = await listInbox(db, 'o', {});
+  expect(items.map(alert => alert.count)).toEqual([0, 12, 1]);
 });
 
 test.skipIf(onPostgres)(

@@ -8,7 +8,7 @@ import type {Settings} from '../settings';
 import {fileDamage} from '../verify';
 
 /** More writes than a shop makes in a backup's lifetime. */
-const REVISION_LEAP = 1_000_000;
+const TICK_LEAP = 1_000_000;
 
 function requireSqlite({DATABASE_URL}: Settings, tool: string): void {
   if (DATABASE_URL)
@@ -75,7 +75,7 @@ async function prepareCopy(draft: string): Promise<void> {
     // Phones remember the last change and alert that they saw, so numbering must not go back.
     await copy.db
       .updateTable('shops')
-      .set(eb => ({revision: eb('revision', '+', REVISION_LEAP)}))
+      .set(eb => ({revision: eb('revision', '+', TICK_LEAP)}))
       .execute();
   } finally {
     await copy.close();

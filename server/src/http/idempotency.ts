@@ -20,10 +20,10 @@ interface Attempt {
 export async function once<T>(
   db: Db,
   {services, ownerId, shopId, serviceKeyId, request, reply}: Attempt,
-  revision: number | null,
+  tick: number | null,
   work: () => Promise<T>,
 ): Promise<T> {
-  if (revision !== null) reply.header(HEADERS.revision, revision);
+  if (tick !== null) reply.header(HEADERS.revision, tick);
   const given = request.headers[HEADERS.idempotencyKey];
   if (typeof given !== 'string' || given === '') return work();
   if (given.length > LONGEST_KEY) {
@@ -58,7 +58,7 @@ export async function once<T>(
       ownerId,
       key,
       fingerprint,
-      revision,
+      revision: tick,
       createdAt: services.clock(),
       body,
     })

@@ -49,7 +49,7 @@ export async function changeShop<T>(
   work: (scope: WriteScope) => Promise<T>,
 ): Promise<T> {
   const raised: Alert[] = [];
-  const {result, revision} = await database.write(async db => {
+  const {result, tick} = await database.write(async db => {
     const row = await db
       .updateTable('shops')
       .set(eb => ({revision: eb('revision', '+', 1)}))
@@ -60,11 +60,11 @@ export async function changeShop<T>(
     const shop = found(row, 'shop');
     let seq = shop.revision * SEQS_PER_WRITE;
     const scope = {db, shop, now: clock(), nextSeq: () => seq++, raised};
-    return {result: await work(scope), revision: shop.revision};
+    return {result: await work(scope), tick: shop.revision};
   });
   events.emit('changed', {
     shopId,
-    revision,
+    revision: tick,
     topics: raised.length > 0 ? [...topics, 'alerts'] : topics,
   });
   for (const alert of raised) events.emit('alert', ownerId, alert);

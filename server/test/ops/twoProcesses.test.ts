@@ -5,6 +5,7 @@ import {describe, expect, onTestFinished, test} from 'vitest';
 import {send} from '../harness';
 import {onPostgres, queryPostgres} from '../storage';
 import {jpegForm} from './fullShop';
+import {startMailServer} from './mailServer';
 import {
   listen,
   PATIENTLY,
@@ -123,5 +124,30 @@ describe.runIf(onPostgres)('two processes on PostgreSQL', () => {
     await socket.emitWithAck('join', shop.id);
     await shop.addItem();
     await expect.poll(() => socket.heard.changed.length, PATIENTLY).toBe(1);
+  });
+
+  test('mail a burst of alerts once', async () => {
+    const smtp = await startMailServer();
+    onTestFinished(smtp.stop);
+    const {env, first, second, shop} = await startTwo({SMTP_URL: smtp.url});
+    const feedback = ['a', 'b'].map(id => ({
+      id,
+      orderId: id,
+      rating: 1,
+      createdAt: shop.createdAt,
+    }));
+    await shop.call('sendFeedback', {body: {feedback}});
+    const both = act => Promise.all([first, second].map(act));
+    await both(server => server.process.stop());
+    // Ages the burst, so that both find it due as they start.
+    await queryPostgres(
+      'update alerts set "createdAt" = "createdAt" - 60000',
+      env.DATABASE_URL,
+    );
+    await both(server => server.start());
+    const subjects = () => smtp.mailFor(shop.owner.email).map(m => m.subject);
+    await expect.poll(subjects, PATIENTLY).not.toEqual([]);
+    await both(server => server.process.stop());
+    expect(subjects()).toEqual(['2 low ratings at Test Shop']);
   });
 });

@@ -89,7 +89,7 @@ export interface ShopTable {
   feedbackAlerts: number;
   createdAt: number;
   version: number;
-  /** Rises with every write to anything in the shop. */
+  /** The shop's tick, which rises with every write to anything in the shop. */
   revision: number;
 }
 

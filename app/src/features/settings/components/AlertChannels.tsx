@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
-import {ListRow, LoadState, Notice, RowGroup} from '../../../components';
+import {ListRow, LoadState, RowGroup} from '../../../components';
 import {SectionHeading, SwitchRow} from '../../../components';
+import {ActionError} from '../../../components/common/ActionError';
 import {call, useRead} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 
@@ -48,13 +49,7 @@ export function AlertChannels(): ReactElement {
           </RowGroup>
         )}
       </LoadState>
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Linking, Platform} from 'react-native';
 import {Notice, RowGroup, SectionHeading, SwitchRow} from '../../../components';
+import {ActionError} from '../../../components/common/ActionError';
 import {call, useShop} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 import {usePushPermission} from '../usePushPermission';
@@ -38,7 +39,7 @@ export function AlertSettings(): ReactElement {
       {permission === 'denied' && (
         <Notice
           tone="warning"
-          message={`Notifications are blocked. To get alerts, allow them in ${inBrowser ? 'your browser’s settings for this site' : 'your phone’s settings'}.`}
+          message={`Notifications are blocked, so look for alerts behind the bell. To change these switches, allow notifications in ${inBrowser ? 'your browser’s settings for this site' : 'your phone’s settings'}.`}
           action={
             inBrowser
               ? undefined
@@ -64,13 +65,7 @@ export function AlertSettings(): ReactElement {
           />
         ))}
       </RowGroup>
-      {action.error ? (
-        <Notice
-          tone="negative"
-          message={action.error}
-          action={{label: 'Retry', onPress: action.retry}}
-        />
-      ) : null}
+      <ActionError action={action} />
     </>
   );
 }
