@@ -73,7 +73,7 @@ test('a summary counts as the ratings that it stands for', async () => {
 test('the upgrade gives earlier alerts their owner and their count', async () => {
   const {DATABASE_URL} = await storageForTest();
   const {db, engine, close} = onPostgres
-    ? openPostgres(DATABASE_URL)
+    ? await openPostgres(DATABASE_URL)
     : openSqlite(':memory:');
   onTestFinished(close);
   await initialFormat(db, engine);

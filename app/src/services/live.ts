@@ -8,10 +8,7 @@ import {queryClient, refreshTopics} from './queries';
 const ignore = (): undefined => undefined;
 
 /** Follows one shop's changes, and the alerts of all the owner's shops. Gives a function that stops it. */
-export function followShop(
-  shopId: string,
-  _shopIds?: readonly string[],
-): () => void {
+export function followShop(shopId: string): () => void {
   const {connection, session, state} = engine;
   const socket: Socket<ServerEvents, ClientEvents> = io(
     state.getState().serverUrl,

@@ -71,9 +71,6 @@ export const setServerUrl = (url: string): Promise<void> =>
 /** Takes the answer of `login` or `verifyMagicLink`. */
 export const signIn = (tokens: Tokens): Promise<void> => engine.signIn(tokens);
 
-/** Signs out and wipes the owner's data from this device, without a question. */
-export const forgetOwner = (): Promise<void> => engine.signOut();
-
 /** A draft made of entries, as a count is, marks each one that the outbox has taken as `sent`. */
 const holdsInput = (draft: unknown): boolean =>
   Object.values<{sent?: boolean} | null>({...(draft as object)}).some(
@@ -89,7 +86,7 @@ function onlyHere({outbox, drafts}: Workspace): string[] {
   return [...(edits > 0 ? [plural(edits, 'edit')] : []), ...new Set(forms)];
 }
 
-/** Like `forgetOwner`, but asks first where edits or drafts would be lost. */
+/** Signs out and wipes the owner's data from this device. It asks first where edits or drafts would be lost. */
 export async function signOut(): Promise<void> {
   const lost = onlyHere(currentWorkspace());
   const agreed =
@@ -102,7 +99,7 @@ export async function signOut(): Promise<void> {
       cancelLabel: 'Stay signed in',
       destructive: true,
     }));
-  if (agreed) await forgetOwner();
+  if (agreed) await engine.signOut();
 }
 
 /** Deletes the account on the server, and then its data on this device. */

@@ -57,7 +57,7 @@ export async function startWebhook(
   services: Services,
   warn: Warn,
 ): Promise<Courier | null> {
-  const {settings, clock, events} = services;
+  const {settings, clock} = services;
   const {db} = services.database;
   if (!settings.PUSH_WEBHOOK_URL) return null;
   const url = new URL(settings.PUSH_WEBHOOK_URL);

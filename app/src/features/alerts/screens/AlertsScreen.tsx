@@ -1,6 +1,6 @@
 import type {Alert} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Button, ListPage, ListRow, Notice, Row} from '../../../components';
+import {ActionError, Button, ListPage, ListRow, Row} from '../../../components';
 import {Text, useFormat} from '../../../components';
 import {call, usePaged} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
@@ -71,9 +71,7 @@ export function AlertsScreen(): ReactElement {
                 onPress={() => action.run(() => call('markInboxRead', {until}))}
               />
             </Row>
-            {action.error ? (
-              <Notice tone="negative" message={action.error} />
-            ) : null}
+            <ActionError action={action} />
           </>
         )
       }

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
-import {ListRow, LoadState, RowGroup} from '../../../components';
+import {ActionError, ListRow, LoadState, RowGroup} from '../../../components';
 import {SectionHeading, SwitchRow} from '../../../components';
-import {ActionError} from '../../../components/common/ActionError';
 import {call, useRead} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {Linking, Platform} from 'react-native';
-import {Notice, RowGroup, SectionHeading, SwitchRow} from '../../../components';
-import {ActionError} from '../../../components/common/ActionError';
+import {
+  ActionError,
+  Notice,
+  RowGroup,
+  SectionHeading,
+  SwitchRow,
+} from '../../../components';
 import {call, useShop} from '../../../store';
 import {useAction} from '../../../utils/useAction';
 import {usePushPermission} from '../usePushPermission';

@@ -8,8 +8,7 @@ import {
   RowGroup,
   TextField,
 } from '../../../components';
-import {useAll, useOptionalShop, useRead} from '../../../store';
-import {deleteAccount} from '../../../store/session';
+import {deleteAccount, useAll, useOptionalShop, useRead} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {plural} from '../../../utils/plural';
 
