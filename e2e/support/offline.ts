@@ -8,9 +8,11 @@ export async function goOffline(page: Page) {
   await page.waitForFunction(
     () =>
       navigator.serviceWorker.controller &&
-      performance
-        .getEntriesByType('resource')
-        .some(({name}) => name.includes('/transactions?type=expense')),
+      ['/transactions?type=expense', '/reports/baristas'].every(part =>
+        performance
+          .getEntriesByType('resource')
+          .some(({name}) => name.includes(part)),
+      ),
   );
   await page.context().setOffline(true);
   await expect(text(page, OFFLINE)).toBeVisible({timeout: 30_000});
