@@ -34,3 +34,9 @@ export async function openDelivery(page: Page, supplier: string) {
     .first()
     .click();
 }
+
+/** Waits until the draft is on the disk, which is when the page stops objecting to a reload. */
+export const draftKept = (page: Page) =>
+  page.waitForFunction(() =>
+    dispatchEvent(new Event('beforeunload', {cancelable: true})),
+  );

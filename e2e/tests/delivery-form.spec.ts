@@ -1,7 +1,7 @@
 import {button, checkScreen, dialog, expect, figure} from '../support';
 import {radio, tab, test, text, textbox} from '../support';
 import {addLine, CASE, deliveriesOf} from '../support/deliveries';
-import {expensesOf, register} from '../support/deliveries';
+import {draftKept, expensesOf, register} from '../support/deliveries';
 
 test.use({serverOptions: {now: '2026-07-13T10:00:00Z'}});
 
@@ -114,6 +114,7 @@ test('a half-typed form survives a reload, and is gone once saved', async ({
   await button(page, 'Save').click();
   await expect(text(page, 'Milk: Enter the price or the total')).toBeVisible();
 
+  await draftKept(page);
   await page.reload();
   await tab(page, 'Stock').click();
   await register(page);

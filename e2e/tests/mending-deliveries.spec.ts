@@ -2,7 +2,12 @@ import {DAY, HOUR} from '@coffee/domain';
 import {button, checkScreen, dialog, expect} from '../support';
 import {radio, tab, test, text, textbox} from '../support';
 import {addLine, CASE, deliveriesOf, expensesOf} from '../support/deliveries';
-import {openDelivery, pickUnit, register} from '../support/deliveries';
+import {
+  draftKept,
+  openDelivery,
+  pickUnit,
+  register,
+} from '../support/deliveries';
 import {back, row, stockMilk} from '../support/stock';
 
 test.use({serverOptions: {now: '2026-07-12T10:00:00Z'}});
@@ -124,6 +129,7 @@ test('a draft from the 12th is saved on the 14th, then moved across the count of
   await register(page);
   await textbox(page, 'Supplier').fill('Hill Farm');
   await addLine(page, 'Milk', '12 L', '14.40');
+  await draftKept(page);
   await back(page);
   server.clock.advance(DAY);
   await shop.count([{itemId: milk.id, counted: 10_000}]);

@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import {useDraft, useRead} from '../../../store';
 import {isOnItsWay} from '../../../utils/errors';
+import {useHoldScreen} from '../../../utils/useHoldScreen';
 import {
   isBlank,
   newValues,
@@ -40,10 +41,12 @@ function DraftedForm({
     draft ? resumedValues(draft, known) : newValues(order, known),
   );
   const [values, setValues] = useState(initial);
+  const [kept, setKept] = useState(initial);
   const [keepFailed, setKeepFailed] = useState(false);
   // Starting again would not stop such a delivery, and typing it anew would book it twice.
   const [onItsWay, setOnItsWay] = useState(false);
   const sent = useRef(initial.sent);
+  useHoldScreen({busy: false, dirty: kept !== values});
 
   useEffect(() => {
     if (values === initial) return;
@@ -51,7 +54,10 @@ function DraftedForm({
       ? clearDraft()
       : keepDraft({...values, sent: sent.current})
     ).then(
-      () => setKeepFailed(false),
+      () => {
+        setKept(values);
+        setKeepFailed(false);
+      },
       () => setKeepFailed(true),
     );
   }, [values, initial, keepDraft, clearDraft]);
