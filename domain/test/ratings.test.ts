@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {firstNameOf, HOUR, quotablePraise, workOf} from '../src';
 import {contentsOf, repack, unpack, Verdicts} from '../src/team/model';
-import {studentT} from '../src/team/model/fit';
+import {studentT} from '../src/team/model/certainty';
 
 const GOOD = [0, 1, 2, 12, 25];
 const POOR = [8, 12, 12, 5, 3];

@@ -4,6 +4,7 @@ import type {PackedMonth, Rated} from '@coffee/domain/model';
 import {insertRows} from './bulk';
 import type {Db} from './database';
 import {within} from './expressions';
+import {decodeProducts} from './ratingColumns';
 import type {FeedbackRow} from './tables';
 
 export const ratedOf = (row: FeedbackRow): Rated => ({
@@ -12,7 +13,7 @@ export const ratedOf = (row: FeedbackRow): Rated => ({
   weekend: row.weekend === 1,
   stars: row.rating,
   staffId: row.servedBy,
-  productIds: (row.products.match(/\S+/g) ?? []).map(decodeURIComponent),
+  productIds: decodeProducts(row.products),
 });
 
 export const storeMonth = (

@@ -30,7 +30,7 @@ interface Props {
 const TONES: Tone[] = ['accent', 'positive', 'warning', 'negative', 'muted'];
 
 const MARKS = {
-  strokeOpacity: 0,
+  strokeWidth: 0,
   dot: {shape: 'diamond', radius: 8, fill: 'series'},
 } as const;
 

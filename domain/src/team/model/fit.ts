@@ -27,19 +27,10 @@ export interface Gap {
 
 /** Lets terms overlap entirely, as "every rating" and the hours of the day do. */
 const RIDGE = 1e-6;
-/** No ratings from 1 to 5 vary by more. */
-const MOST_VARIANCE = 4;
 
 /** An eighth of the evidence that a plain comparison would have, from 3 up to 20 ratings' worth. */
 const evidenceNeeded = (plain: number): number =>
   Math.max(3, Math.min(20, plain / 8));
-
-/** Student's t for a normal quantile, by the Cornish–Fisher expansion. */
-export const studentT = (z: number, freedom: number): number =>
-  z +
-  (z ** 3 + z) / (4 * freedom) +
-  (5 * z ** 5 + 16 * z ** 3 + 3 * z) / (96 * freedom ** 2) +
-  (3 * z ** 7 + 19 * z ** 5 + 17 * z ** 3 - 15 * z) / (384 * freedom ** 3);
 
 /** A symmetric matrix, from the values on and below its diagonal. */
 function matrixOf(
@@ -93,8 +84,9 @@ interface Step {
  */
 export class Fit {
   private readonly places: Map<Term, number>;
-  private readonly size: number;
-  private readonly freedom: number;
+  /** How many ratings there are, and how many more than terms fitted. */
+  readonly size: number;
+  readonly freedom: number;
 
   private constructor(
     private readonly design: Design,
@@ -193,30 +185,17 @@ export class Fit {
     };
   }
 
-  /**
-   * Whether a gap reaches a normal quantile, both by the scatter of all ratings and by that of
-   * the ratings it rests on. The first alone takes a few one-stars for proof, and the second a run of fives.
-   */
-  isSure(terms: readonly Term[], z: number): boolean {
-    const {stars, evidence, t} = this.gapOf(terms);
-    if (Math.abs(t) < studentT(z, this.freedom)) return false;
-    const reaches = (variance: number, freedom: number): boolean =>
-      Math.abs(stars) >= studentT(z, freedom) * Math.sqrt(variance);
-    if (reaches(MOST_VARIANCE / evidence, evidence)) return true;
-
+  /** Shows each rating's weight in a gap, and by how many stars the fit and the gap together miss it. */
+  eachWeight(
+    terms: readonly Term[],
+    visit: (weight: number, miss: number, day: number) => void,
+  ): void {
+    const {stars} = this.gapOf(terms);
     const weightOf = this.residuals(terms);
-    const errorOf = this.residuals([STARS]);
-    let [scatter, fourths] = [0, 0];
+    const missOf = this.residuals([STARS]);
     this.design.sample.each(rating => {
       const weight = weightOf(rating);
-      const error = errorOf(rating) - stars * weight;
-      const square = weight * weight;
-      scatter += square * error * error;
-      fourths += square * square;
+      visit(weight, missOf(rating) - stars * weight, rating.day);
     });
-    return reaches(
-      (scatter / evidence ** 2) * (this.size / this.freedom),
-      Math.min(this.freedom, Math.max(1, evidence ** 2 / fourths - 1)),
-    );
   }
 }

@@ -1,4 +1,5 @@
-import {NO_TIME} from './sample';
+import {dayPartAt} from '../ratings';
+import {hourOf, NO_TIME, WEEKEND} from './sample';
 import type {Sample} from './sample';
 
 /** A stretch of a weekday or of a weekend day, in a rating's `time`, up to but not including `to`. */
@@ -7,6 +8,8 @@ export interface Slot {
   to: number;
 }
 
+/** An hour with fewer ratings is joined to the next, within its part of the day. */
+const FEWEST_IN_AN_HOUR = 8;
 /** The likelihood ratio (G) that shows a handover: four ratings of one barista, then four of another. */
 const HANDOVER = 11;
 
@@ -58,14 +61,24 @@ export function slotsOf(sample: Sample): Slot[] {
       everyone[time] = (everyone[time] ?? 0) + sum;
     }
   }
+  const countIn = ({from, to}: Slot): number =>
+    (everyone[to] ?? 0) - (everyone[from] ?? 0);
+  const partOf = ({from}: Slot): string =>
+    `${from < WEEKEND} ${dayPartAt(hourOf(from))}`;
+  const hours: Slot[] = [];
+  for (let from = 0; from < NO_TIME; from += 60) {
+    const hour = {from, to: from + 60};
+    if (countIn(hour) === 0) continue;
+    const last = hours.at(-1);
+    const isThin = last && countIn(last) < FEWEST_IN_AN_HOUR;
+    if (isThin && partOf(last) === partOf(hour)) last.to = hour.to;
+    else hours.push(hour);
+  }
   function split({from, to}: Slot): Slot[] {
-    if (everyone[from] === everyone[to]) return [];
     const cut = handoverIn({from, to}, everyone, baristas);
     return cut === undefined
       ? [{from, to}]
       : [...split({from, to: cut}), ...split({from: cut, to})];
   }
-  return Array.from({length: NO_TIME / 60}, (_, hour) =>
-    split({from: 60 * hour, to: 60 * (hour + 1)}),
-  ).flat();
+  return hours.flatMap(split);
 }

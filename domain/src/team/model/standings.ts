@@ -1,5 +1,5 @@
-import {probit} from 'simple-statistics';
 import type {Standing} from '../../records/ratings';
+import {isSure} from './certainty';
 import type {Fit, Term} from './fit';
 
 /** What one kind of mark must pass. */
@@ -34,7 +34,7 @@ export function standingIn(
   const {stars, separable} = fit.gapOf(terms);
   if (!separable) return 'unclear';
   if (Math.abs(stars) < bar.stars) return 'level';
-  if (!fit.isSure(terms, probit(1 - bar.chance))) return 'level';
+  if (!isSure(fit, terms, bar.chance)) return 'level';
   return stars > 0 ? 'above' : 'below';
 }
 
@@ -62,37 +62,39 @@ export function rank<Key>(
 ): Map<Key, Ranked> {
   const ranked = new Map<Key, Ranked>();
   const open = new Map(things);
-  let fit = start;
 
-  function judge(terms: readonly Term[]): Standing {
-    const standing = standingIn(fit, terms, bar);
-    if (!isMark(standing)) return standing;
-    const companions = [...open.values()].filter(
-      other => other !== terms && fit.correlation(terms, other) > COMPANIONS,
-    );
-    const standsAlone =
-      companions.length === 0 ||
-      standingIn(fit.given(companions.flat()), terms, bar) === standing;
-    return standsAlone ? standing : 'unclear';
+  function judge(fit: Fit, key: Key, terms: readonly Term[]): Standing {
+    let standing = standingIn(fit, terms, bar);
+    const companions = isMark(standing)
+      ? [...things.values()].filter(
+          other =>
+            other !== terms && fit.correlation(terms, other) > COMPANIONS,
+        )
+      : [];
+    const apart = companions.length > 0 && fit.given(companions.flat());
+    if (apart && standingIn(apart, terms, bar) !== standing)
+      standing = 'unclear';
+    const {stars, separable} = fit.gapOf(terms);
+    ranked.set(key, {standing, gap: separable ? stars : null});
+    return standing;
   }
 
-  while (open.size > 0) {
+  for (let fit = start, last = start; ;) {
     const round = [...open].flatMap(([key, terms]) => {
       const {stars, separable} = fit.gapOf(terms);
-      if (separable) return {key, terms, gap: stars, standing: judge(terms)};
-      // One whose only match has been marked keeps its standing against that match.
-      if (!ranked.has(key)) ranked.set(key, {standing: 'unclear', gap: null});
+      if (separable) return {key, terms, gap: stars};
+      // One whose only match has just been marked is judged against that match.
+      judge(last, key, terms);
+      open.delete(key);
       return [];
     });
-    for (const {key, standing, gap} of round) ranked.set(key, {standing, gap});
     round.sort((a, b) => a.gap - b.gap);
     const typical = round[round.length >> 1]?.gap ?? 0;
-    const [furthest] = round
-      .filter(({standing}) => isMark(standing))
-      .sort((a, b) => Math.abs(b.gap - typical) - Math.abs(a.gap - typical));
-    if (!furthest) break;
+    const furthest = round
+      .sort((a, b) => Math.abs(b.gap - typical) - Math.abs(a.gap - typical))
+      .find(({key, terms}) => isMark(judge(fit, key, terms)));
+    if (!furthest) return ranked;
     open.delete(furthest.key);
-    fit = fit.given(furthest.terms);
+    [fit, last] = [fit.given(furthest.terms), fit];
   }
-  return ranked;
 }

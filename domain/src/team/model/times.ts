@@ -37,7 +37,10 @@ export function rankDayParts(fit: Fit, terms: Terms): Map<DayPart, Ranked> {
 
 /** The runs of hours that are rated low whoever works and whatever is ordered, the surest first. */
 export function hardTimes(fit: Fit, terms: Terms, sample: Sample): HardTime[] {
-  const hours = [...new Set(terms.slots.map(slot => hourOf(slot.from)))];
+  const ends = terms.slots.map(({from, to}) => [from, to - 1] as const);
+  const hours = [...new Set(ends.flat().map(hourOf))];
+  const cutsASlot = (stretch: Stretch): boolean =>
+    ends.some(([a, b]) => holds(stretch, a) !== holds(stretch, b));
   const runs = hours.flatMap(fromHour =>
     hours.flatMap(last =>
       last < fromHour ? [] : {fromHour, toHour: last + 1},
@@ -52,7 +55,9 @@ export function hardTimes(fit: Fit, terms: Terms, sample: Sample): HardTime[] {
         return {stretch, some: termsWhen(terms, time => holds(stretch, time))};
       }),
     )
-    .filter(({some}) => canCompare(fit, terms, some));
+    .filter(
+      ({stretch, some}) => canCompare(fit, terms, some) && !cutsASlot(stretch),
+    );
   const bar = sharedBy(open.length, BARS.time);
 
   const found: HardTime[] = [];

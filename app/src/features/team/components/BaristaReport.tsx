@@ -111,10 +111,10 @@ export function BaristaReport(props: Props): ReactElement {
           />
         )}
       </SpreadCard>
-      <ReasonsCard period={period} staffId={staffId} />
       <SectionHeading title="Weekly trend" />
       <TrendCard barista={barista} />
       <Coaching staffId={staffId} />
+      <ReasonsCard period={period} staffId={staffId} />
       <Praise staffId={staffId} period={period} />
       <PeriodHeading title="On shift" period={period} />
       <FigureGrid>

@@ -7,7 +7,8 @@ import {
   standingStatuses,
   TIME_STANDINGS,
 } from '../wording/findings';
-import {hardTimeComparison, hardTimeName} from '../wording/worthALook';
+import {oneDecimal} from '../wording/scores';
+import {hardTimeName} from '../wording/worthALook';
 import {PeriodHeading} from './PeriodHeading';
 import {ScoreRow} from './ScoreRow';
 
@@ -65,7 +66,7 @@ export function ShopTimes({
               <ScoreRow
                 key={hardTimeName(time)}
                 title={hardTimeName(time)}
-                subtitle={`${hardTimeComparison(time)} Another pair of hands may help.`}
+                subtitle={`The same baristas and drinks get ${oneDecimal(time.expected)} at other times. Another pair of hands may help.`}
                 score={time}
                 statuses={TIME_STANDINGS.below}
               />

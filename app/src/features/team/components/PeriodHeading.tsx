@@ -1,6 +1,6 @@
 import type {Period} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Row, SectionHeading, Text, useFormat} from '../../../components';
 import {periodName} from './PeriodMenu';
 
@@ -15,7 +15,9 @@ export function PeriodHeading({
   const format = useFormat();
   return (
     <Row spread wrap style={styles.row}>
-      <SectionHeading title={title} />
+      <View style={styles.title}>
+        <SectionHeading title={title} />
+      </View>
       <Text variant="label" tone="muted">
         {periodName(period, format)}
       </Text>
@@ -23,4 +25,7 @@ export function PeriodHeading({
   );
 }
 
-const styles = StyleSheet.create({row: {alignItems: 'baseline', rowGap: 0}});
+const styles = StyleSheet.create({
+  row: {alignItems: 'baseline', rowGap: 0},
+  title: {flexShrink: 1},
+});

@@ -27,7 +27,9 @@ export function Praise({
 }): ReactElement | null {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const praise = usePraise(staffId, period).data ?? [];
+  const praise = (usePraise(staffId, period).data ?? []).filter(
+    ({comment}, i, all) => all.findIndex(one => one.comment === comment) === i,
+  );
   if (praise.length === 0) return null;
   return (
     <>

@@ -66,7 +66,7 @@ export function TiedRatings({
   if (value.length + offered.length === 0) return null;
   return (
     <Column gap="sm">
-      <Text variant="label" tone="muted">
+      <Text variant="label" bold>
         Ratings that it is about
       </Text>
       {value.length > 0 && (

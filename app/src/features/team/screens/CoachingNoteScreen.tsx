@@ -84,7 +84,7 @@ function NoteForm({
       />
       <DateField label="Date" {...useField(control, 'date')} />
       <Column gap="xs">
-        <Text variant="label" tone="muted">
+        <Text variant="label" bold>
           Reason, if any
         </Text>
         <FilterChips

@@ -14,9 +14,6 @@ export function hardTimeName({days, fromHour, toHour}: HardTime): string {
   return days === 'all' ? hours : `${DAYS[days]} ${hours}`;
 }
 
-export const hardTimeComparison = ({expected}: HardTime): string =>
-  `The same baristas and drinks get ${oneDecimal(expected)} at other times.`;
-
 interface Wording {
   icon: IconName;
   iconTone: Tone;
@@ -31,7 +28,7 @@ export function wordFinding(finding: Finding, format: Format): Wording {
       icon: 'schedule',
       iconTone: 'warning',
       title: `${hardTimeName(time)} ${time.days === 'all' ? 'is' : 'are'} rated low`,
-      subtitle: `${scoreText(time)}. ${hardTimeComparison(time)}`,
+      subtitle: `${scoreText(time)}, where other times get ${oneDecimal(time.expected)}.`,
     };
   }
   if (finding.kind === 'drink') {
