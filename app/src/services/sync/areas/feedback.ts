@@ -44,21 +44,24 @@ function changesOf(
     ];
   }
   if (!isReview(edit)) return [];
-  const {id} = edit.args;
+  const reviewId = edit.args.id;
+  const marked = (item: Feedback): Feedback => ({
+    ...item,
+    reviewed: true,
+    reviewId,
+  });
   const to = (item: Feedback): Feedback => {
     if (edit.route === 'createReview')
-      return reviewMarks(edit.args, item)
-        ? {...item, reviewed: true, reviewId: id}
-        : item;
-    return item.reviewId === id
+      return reviewMarks(edit.args, item) ? marked(item) : item;
+    return item.reviewId === reviewId
       ? {...item, reviewed: false, reviewId: null}
       : item;
   };
-  const touched = [
-    ...seenBy(edit).feedback,
+  const {feedback} = seenBy(edit);
+  return [
+    ...(edit.route === 'createReview' ? feedback : feedback.map(marked)),
     ...held.filter(item => to(item) !== item),
-  ];
-  return touched.map(seen => ({id: seen.id, seen, to}));
+  ].map(seen => ({id: seen.id, seen, to}));
 }
 
 /** How many more or fewer ratings of 1 to 5 stars a query finds after an edit. */
