@@ -2,7 +2,7 @@ import {phrases} from './phrases';
 
 /** A negation reaches a word across these, as in "did not have to wait" and "not bitter or burnt". */
 const DENIAL = phrases`
-  NOT ((VERY|BE|a|an|the|any|at|all|that|even|ever|have|had|has|to|of|it|me|us|my|i|they|in|as|one|few|single|drop|big|long|real|more|need|needed|keep|kept|made|make|left|get|got|go|feel|find|found|think|say|call|taste|tasted|tasting|mind|served|being|least|remotely|near|problems?|issues?|complaints?|complain|complaining|fault|with|about|\w+ or) ){0,6}cue
+  NOT ((VERY|BE|a|an|the|any|at|all|that|even|ever|have|had|has|to|of|it|me|us|my|i|they|in|as|one|few|single|drop|big|long|real|more|need|needed|keep|kept|made|make|left|get|got|go|feel|find|found|think|say|call|what|you|youd|id|would|taste|tasted|tasting|mind|served|being|least|remotely|near|problems?|issues?|complaints?|complain|complaining|fault|with|about|\w+ or) ){0,6}cue
 `;
 
 /** "Never been so cold" and "could not be slower" deny nothing. */

@@ -23,7 +23,7 @@ const CLASSES: Record<string, string> = {
     'money|(many|few) (dollars?|bucks|quid|pounds?|euros?)|(a|an) (tenner|fiver|dollar|pound|euro|quid)',
   TIME: 'many (plus |more |whole |extra |full )?minutes|(an|half|few|many) hours?|ages|an age|forever|eternity',
   ASKED:
-    'asked|asking|ask|ordered|order|ordering|preordered|requested|requesting|wanted|selected|chose|specified|ticked|wrote|paid for|paid extra for|paying for|charged (extra )?for|said|says|told|supposed to be|meant to be|should have been',
+    'asked|asking|ask|ordered|order|ordering|preordered|requested|requesting|wanted|selected|chose|specified|ticked|clicked|tapped|picked|wrote|paid for|paid extra for|paying for|charged (extra )?for|said|says|told|supposed to be|meant to be|should have been',
   GOT: 'got|get|getting|received|given|gave|giving|handed|served|sent|came with|came|arrived|ended up with|left with|walked (out|away) with|came away with|picked up|brought|used|made|put|added',
   NICE: 'friendly|polite|nice|kind|helpful|pleasant|welcoming|courteous|attentive|professional|apologetic|respectful|patient|cheerful|interested|warm|civil|approachable|accommodating',
 };

@@ -14,7 +14,7 @@ export const manner: Cues = {
     STAFF (\w+ ){0,5}(not|never|less than|far from) VERY* [that|the|at all|the most] (NICE|friendliest|nicest|happy)
     (staff|baristas?|cashier|service) BE not VERY* (good|great|the best)
     (not|nobody) [seem|seemed|seems] [to] [even|really|have] (care|cared|cares|give a \w+|listen|listened)|not be (bothered|arsed)
-    (smile|hello|thank you|apology|manners|courtesy|greeting) (\w+ ){0,3}(would|costs?|goes|go a long|is free|are free)
+    (smile|hello|thank you|apology|manners|courtesy|greeting) (\w+ ){0,3}(would|should|costs?|goes|go a long|is free|are free)
     (felt|feel|feeling) VERY* (unwelcome|stupid|rushed|judged|invisible|unwanted|dismissed|small|like (a|an|i was) [a|an] (nuisance|burden|idiot|inconvenience|bother\w*|criminal|problem|annoying|interrupting|in the way))
     (like|as if|as though) (i|we) (was|were|am) ~ (nuisance|burden|idiot|inconvenience|inconveniencing|bother\w*|stupid|invisible|annoying|interrupting|child|dirt|lying)|(like|as if|as though) it was my fault|doing (me|us) a favou?r
     could not [have] (be|been) [any] (ruder|less \w+)
@@ -43,6 +43,6 @@ export const manner: Cues = {
     (?<!(eco|environmentally|dog|kid|child|budget|wallet|user|vegan|laptop|family) )friendly|polite|helpful|welcoming|welcome|courteous|professional|apologetic|smile|smiling|friendliness
   `,
   hints: phrases`
-    staff|baristas?|servers?|cashier|employees?|manager|guy|girl|lady|woman|man|lad|bloke|person (at|on|behind|serving|who)|whoever|interaction|welcomes|greetings|kindness|warmth|friendliness|(he|she) (?!was out)\w+|customer (service|care)|hospitality|manners|tone|mood|spoke|spoken|treated|treat (customers|people)|greeting|greeted|behaviou?r|personality|charm|courtesy|respect|politeness
+    staff|baristas?|servers?|cashier|employees?|manager|guy|girl|lady|woman|man|lad|bloke|person (at|on|behind|serving|who)|whoever|interaction|a (bother|nuisance|burden)|an inconvenience|smile|welcomes|greetings|kindness|warmth|friendliness|(he|she) (?!was out)\w+|customer (service|care)|hospitality|manners|tone|mood|spoke|spoken|treated|treat (customers|people)|greeting|greeted|behaviou?r|personality|charm|courtesy|respect|politeness
   `,
 };

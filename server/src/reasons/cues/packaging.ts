@@ -32,6 +32,6 @@ export const packaging: Cues = {
     sealed|recyclable|compostable|(eco|environmentally) friendly|(well|properly) (packed|packaged|wrapped)|wrapped
   `,
   hints: phrases`
-    lids?|cups(?! of)|(paper|plastic|takeaway|new) cup|bags?|box|straws?|sleeves?|trays?|carriers?|holders?|containers?|wrappers?|napkins?|plastic|packed (it|in|with the)|packing|wrapped|carry|carrying|rim|seam|recycle|recycling|landfill|sticky|stain|stains|dry clean\w*
+    lids?|cups(?! of)|cup BE|crumple\w*|(paper|plastic|takeaway|new) cup|bags?|box|straws?|sleeves?|trays?|carriers?|holders?|containers?|wrappers?|napkins?|plastic|packed (it|in|with the)|packing|wrapped|carry|carrying|rim|seam|recycle|recycling|landfill|sticky|stain|stains|dry clean\w*
   `,
 };

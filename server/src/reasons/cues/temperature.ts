@@ -33,9 +33,9 @@ export const temperature: Cues = {
     (DRINK|it) [had|was] VERY* melted|fridge|arctic|baltic|magma|furnace|overheated|underheated|unheated|coolest
   `,
   virtues: phrases`
-    hot|warm|heated|warmed|piping|steaming|(right|good|drinkable|proper) (temp|temperature)
+    (?<!too )hot|warm|heated|warmed|piping|steaming|(right|good|drinkable|proper) (temp|temperature)
   `,
   hints: phrases`
-    temperature|temp|heat|heating|degrees|(?<!^ )hot(?! (water|milk))|warm(?! (water|milk))|melt|melted|melting|steam|steaming|sun|fire|blow on|blowing|thermometer|ice cubes?|tongue|microwave|(sitting|sat|been) (out|on the counter)
+    temperature|temp|heat|heating|degrees|(?<!(^|BE|and|still|piping|too) )hot(?! milk)|hot enough to|warm(?! milk)|melt|melted|melting|steam|steaming|sun|fire|blow on|blowing|thermometer|ice cubes?|tongue|microwave|(sitting|sat|been) (out|on the counter)
   `,
 };

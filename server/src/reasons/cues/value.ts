@@ -16,7 +16,7 @@ export const value: Cues = {
     PRICE for
     (for|at) (that|this|these|those|the|such) [kind of] (price|prices|money)|(for|at) PRICE ~~ (expect|expected|should|want)
     (money|dollars|bucks|quid|pounds|euros?) (\w+ ){0,4}(is|seems|feels) VERY* (much|a lot|a joke|ridiculous|crazy|insane|outrageous|absurd|mad|criminal|cheeky|excessive)
-    (not|never) ~ (get|got) (much|a lot|enough) for|for what (you|i|we) (get|got|pay|paid)|for what it is|not (\w+ ){0,2}(justify|justified|afford)
+    (not|never) ~ (get|got) (much|a lot|enough) for|for what (you|i|we) (get|got|pay|paid|charge)|for what (it is|they charge)|not (\w+ ){0,2}(justify|justified|afford)
     (cup|it|DRINK) BE not [even] (full|filled)|(same|half the|twice the|double the|full) price
     should not (cost|charge|be charged|have to pay)
     not (\w+ ){0,6}moneys worth
@@ -35,6 +35,7 @@ export const value: Cues = {
     top dollar|too rich for|(pay|paying|paid) a premium|could (buy|have bought|get|have had|have got) (\w+ ){1,7}for (that|the same|less|this|the price|half)|(pretty|small) (penny|fortune)|(hefty|steep|big) (price|bill)|price tag|for less (money|elsewhere|next door|down the)
     (third|quarter|inch) (empty|short|missing|from the top)|(when|used to) (\w+ ){1,2}(affordable|cheap|reasonable)
     adds? up
+    (nearly|almost|over|a whopping) PRICE
   `,
   virtues: phrases`
     worth|(good |great |much )?value|cheap|affordable|(fair|reasonable) prices?|moneys worth

@@ -28,7 +28,7 @@ export const wrongOrder: Cues = {
     (ASKED|order was) [for] (\w+ ){1,3}[,] not [a|an] (DRINK|FOOD|EXTRA|SIZE|iced)
     (was|were) [clearly|definitely] not (decaf|oat|soy|almond|vegan|dairy free|gluten free|sugar free)
     (not|never|nobody) (read|reads|follow|followed|check|checked) (the|my) (order|notes?|instructions?|ticket|requests?)
-    (not|never) (\w+ ){0,2}(get|gets|got) (\w+ ){1,3}right|where (is|was|are) (my|the) (FOOD|EXTRA)
+    (not|never) (\w+ ){0,2}(get|gets|got) (\w+ ){1,3}right|where (is|was|are) (my|the) [extra] (FOOD|EXTRA)
     (this|that|it) (is|was) not [a|an] (DRINK|EXTRA|SIZE) [,|\.] (it|this|that) (is|was) [a|an] (DRINK|EXTRA|SIZE)|(EXTRA|SIZE) means [no] (EXTRA|SIZE)
     (did not|never) (order|ordered|ask for|asked for|want) (this|that|it|any|EXTRA)|(EXTRA|DRINK|FOOD|something) [that] i (did not|never) (order|ordered|ask|asked|want)|without (telling|asking|checking)
     ASKED [for] [a|an] (decaf|oat|soy|almond|iced|vegan) (\S+ ){0,12}(was|is) not (\.|,)
@@ -59,7 +59,7 @@ const REQUEST = phrases`
   ASKED (?<wanted>(\w+ ){1,7}?)((,|\.|and|but|yet|only|they|i|he|she|we|was|were|it|this|what|somehow|still|then|you) )*(GOT|it (was|is|had|has)|this is|turned out|clearly|definitely|cup says) (?<came>(\w+ ){0,5}\w+)
 `;
 const RECEIPT = phrases`
-  (GOT|had) (?<came>(\w+ ){1,6}?)((,|\.|but|when|though|i|id|we|had) )+ASKED (?<wanted>(\w+ ){0,5}\w+)
+  (GOT|had|did) (?<came>(\w+ ){1,6}?)((,|\.|but|when|though|i|id|we|had) )+ASKED (?<wanted>(\w+ ){0,5}\w+)
 `;
 const KINDS = [
   phrases`DRINK|FOOD`,

@@ -1,16 +1,18 @@
-import type {Period} from '@coffee/domain';
+import {REASONS, type Period, type ReasonOrNone} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
+  Button,
   Card,
   HorizontalBars,
   SectionHeading,
   Text,
   useFormat,
+  type Bar,
 } from '../../../components';
 import {useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
-import {ALL_REASONS, REASON_LABELS} from '../wording/reasons';
+import {REASON_LABELS} from '../wording/reasons';
 import {periodName} from './PeriodMenu';
 
 interface Props {
@@ -36,12 +38,22 @@ export function ReasonsCard({
     return null;
   const {reasons, before} = report;
   const compares = before.ratingCount > 0;
-  const given = ALL_REASONS.filter(
-    reason => reasons[reason] + before.reasons[reason] > 0,
-  ).sort(
-    (a, b) =>
-      Number(a === 'none') - Number(b === 'none') || reasons[b] - reasons[a],
-  );
+  const isGiven = (reason: ReasonOrNone): boolean =>
+    reasons[reason] + before.reasons[reason] > 0;
+  const barOf = (reason: ReasonOrNone): Omit<Required<Bar>, 'tone'> => ({
+    label: REASON_LABELS[reason],
+    value: reasons[reason],
+    text:
+      format.number(reasons[reason]) +
+      (compares ? `, was ${format.number(before.reasons[reason])}` : ''),
+    onPress: () =>
+      navigation.push('FeedbackList', {period, staffId, drink, reason}),
+  });
+  const bars = REASONS.filter(isGiven)
+    .map(barOf)
+    .sort((a, b) => b.value - a.value);
+  // Many ratings have no comment, so this bar would dwarf the rest.
+  const none = barOf('none');
   return (
     <>
       <SectionHeading title="What customers complain of" />
@@ -52,20 +64,14 @@ export function ReasonsCard({
             ? `Before that (${format.period(before)}): ${format.number(before.negativeCount)} of ${format.number(before.ratingCount)}.`
             : 'The period before has no ratings.'}
         </Text>
-        <HorizontalBars
-          bars={given.map(reason => ({
-            label: REASON_LABELS[reason],
-            value: reasons[reason],
-            text:
-              format.number(reasons[reason]) +
-              (compares
-                ? `, was ${format.number(before.reasons[reason])}`
-                : ''),
-            tone: reason === 'none' ? 'muted' : 'accent',
-            onPress: () =>
-              navigation.push('FeedbackList', {period, staffId, drink, reason}),
-          }))}
-        />
+        {bars.length > 0 && <HorizontalBars bars={bars} />}
+        {none.value > 0 && (
+          <Button
+            variant="plain"
+            label={`${none.label}: ${none.text}`}
+            onPress={none.onPress}
+          />
+        )}
         <Text variant="caption" tone="muted">
           Includes reasons suggested from comments in English. A rating can have
           several.
