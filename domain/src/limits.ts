@@ -19,7 +19,8 @@ export const LIMITS = {
   recipeLines: 50,
   sizes: 12,
   packs: 12,
-  batch: 500,
+  /** In one request from the service, and in one look-up by id. */
+  recordsAtOnce: 500,
   page: 500,
   periodDays: 3660,
   photoBytes: 5 * 1024 * 1024,

@@ -1,6 +1,6 @@
 import {sumBy, toMilli} from '../numbers/fixed';
 import {localDate, toIso} from '../periods';
-import type {CountLine, InventorySession} from '../records/counts';
+import type {CountLine, Count} from '../records/counts';
 import type {StockItem} from '../records/stock';
 import {holdingOf, moveStock} from '../stock/costing';
 import type {Holding} from '../stock/costing';
@@ -124,7 +124,7 @@ export function project(
 /** What the projected ledger held when a line of a count was counted, if the changes bear on that. */
 export function heldAtCount(
   {knownUntil, past, late, recent}: Projection,
-  {id, status}: Pick<InventorySession, 'id' | 'status'>,
+  {id, status}: Pick<Count, 'id' | 'status'>,
   line: CountLine,
 ): Holding | undefined {
   const at = timeOf(line.countedAt);

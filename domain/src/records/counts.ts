@@ -69,7 +69,7 @@ export const countSchema = shopRecord.extend({
   /** Whether something entered after the finish changed the variance. */
   corrected: z.boolean(),
 });
-export type InventorySession = z.infer<typeof countSchema>;
+export type Count = z.infer<typeof countSchema>;
 
 /** An item's count, for asking whether a late delivery was already on the shelf. */
 export const recentCountSchema = z.object({

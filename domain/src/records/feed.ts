@@ -10,7 +10,10 @@ export const messagesOf = (record: z.ZodType): z.ZodArray<z.ZodUnknown> => {
   const {$schema: _, ...described} = z.toJSONSchema(record, {io: 'input'});
   return z
     .array(z.unknown().meta(described))
-    .max(LIMITS.batch, `Send at most ${LIMITS.batch} at a time`);
+    .max(
+      LIMITS.recordsAtOnce,
+      `Send at most ${LIMITS.recordsAtOnce} at a time`,
+    );
 };
 
 const remark = z.object({

@@ -133,7 +133,7 @@ export type ReasonCounts = z.infer<typeof reasonCounts>;
 export const reasonsReportSchema = reasonCounts.extend({before: reasonCounts});
 export type ReasonsReport = z.infer<typeof reasonsReportSchema>;
 
-const feedbackIds = z.array(anyId).max(LIMITS.batch);
+const feedbackIds = z.array(anyId).max(LIMITS.recordsAtOnce);
 
 /** Marks the ratings that a filter finds. */
 export const reviewInput = z.object({

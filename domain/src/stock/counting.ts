@@ -1,7 +1,7 @@
 import {fromMilli, roundNano, sumBy, toMilli, valueAt} from '../numbers/fixed';
 import type {Milli} from '../numbers/fixed';
 import {toIso} from '../periods';
-import type {CountLine, InventorySession} from '../records/counts';
+import type {CountLine, Count} from '../records/counts';
 import {holdingOf} from './costing';
 import type {Holding} from './costing';
 
@@ -52,7 +52,7 @@ export const recountLine = (
 
 /** A finished count's lines with some mended. Each keeps its time; one that was not counted takes the finish. */
 export function mendedLines(
-  {lines, finishedAt}: Pick<InventorySession, 'lines' | 'finishedAt'>,
+  {lines, finishedAt}: Pick<Count, 'lines' | 'finishedAt'>,
   typed: readonly Pick<CountLine, 'itemId' | 'counted'>[],
   avgCostOf: (itemId: string) => number = () => 0,
 ): CountLine[] {
@@ -77,7 +77,7 @@ export function mendedLines(
 
 export const summarizeCount = (
   lines: readonly CountLine[],
-): Pick<InventorySession, 'itemCount' | 'countedCount' | 'variance'> => ({
+): Pick<Count, 'itemCount' | 'countedCount' | 'variance'> => ({
   itemCount: lines.length,
   countedCount: lines.filter(line => line.counted !== null).length,
   variance: sumBy(lines, line => line.value ?? 0),

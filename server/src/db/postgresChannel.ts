@@ -47,15 +47,15 @@ export async function postgresChannel(
   /** What piles up during one round trip goes together in the next. After a failure, it waits. */
   async function flush(): Promise<void> {
     do {
-      const batch = unsent;
+      const sending = unsent;
       unsent = [];
       try {
         await client.query('select pg_notify($1, unnest($2::text[]))', [
           CHANNEL,
-          batch,
+          sending,
         ]);
       } catch {
-        unsent = [...batch, ...unsent].slice(-10_000);
+        unsent = [...sending, ...unsent].slice(-10_000);
         break;
       }
     } while (unsent.length > 0);

@@ -13,7 +13,7 @@ const LONGEST_TURN = 10;
 
 /**
  * The log's length in pages at which a commit empties it. Short writes sync fastest on a short
- * log, which they overwrite; at that length, every batch of orders would be written twice.
+ * log, which they overwrite; at that length, every long list of orders would be written twice.
  */
 const LOG_PAGES = {short: 1000, long: 8000};
 

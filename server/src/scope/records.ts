@@ -25,12 +25,12 @@ export async function findRows<T extends RecordTable>(
 ): Promise<Map<string, RowOf<T>>> {
   const wanted = [...new Set(ids)];
   const rows = new Map<string, RowOf<T>>();
-  for (let i = 0; i < wanted.length; i += LIMITS.batch) {
+  for (let i = 0; i < wanted.length; i += LIMITS.recordsAtOnce) {
     const chunk = await keyed(scope)
       .selectFrom(table as string)
       .selectAll()
       .where('shop', '=', scope.shop.key)
-      .where('id', 'in', wanted.slice(i, i + LIMITS.batch))
+      .where('id', 'in', wanted.slice(i, i + LIMITS.recordsAtOnce))
       .execute();
     for (const row of chunk) rows.set(row.id, row as RowOf<T>);
   }

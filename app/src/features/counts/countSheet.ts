@@ -1,10 +1,5 @@
 import {needsAsking, summarizeCount, toIso} from '@coffee/domain';
-import type {
-  CountLine,
-  CountLineInput,
-  InventorySession,
-  StockItem,
-} from '@coffee/domain';
+import type {CountLine, CountLineInput, Count, StockItem} from '@coffee/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {newId, type Save} from '../../store';
 import {carriesOn, entryFor, tallyOf, unsentLines} from './entries';
@@ -19,7 +14,7 @@ const AFTER_FRAME = 40;
 export interface CountSheet {
   entries: StoreApi<Entries>;
   /** Tells the sheet of the shop's draft count, as last read, and of the network. */
-  follow: (draft: InventorySession | undefined, online: boolean) => void;
+  follow: (draft: Count | undefined, online: boolean) => void;
   type: (item: StockItem, texts: Tally['texts']) => void;
   /** Takes the owner's answer on what a changed figure means. */
   settle: (item: StockItem, meaning: Meaning) => void;
@@ -48,7 +43,7 @@ export function createCountSheet(parts: Parts): CountSheet {
       AFTER_FRAME,
     ),
   );
-  let draft: InventorySession | undefined;
+  let draft: Count | undefined;
   let online = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** The item whose figure is being typed, until the next pause. */
@@ -97,10 +92,10 @@ export function createCountSheet(parts: Parts): CountSheet {
     return unsentLines(entries.getState());
   }
 
-  async function start(lines: CountLineInput[]): Promise<InventorySession> {
+  async function start(lines: CountLineInput[]): Promise<Count> {
     const id = newId();
     // Later saves name this draft, until a read brings the real one.
-    const started: InventorySession = {
+    const started: Count = {
       id,
       shopId,
       version: 1,

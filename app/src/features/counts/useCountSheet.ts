@@ -1,4 +1,4 @@
-import type {InventorySession} from '@coffee/domain';
+import type {Count} from '@coffee/domain';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useDraft, useOnline, useSave, useShop} from '../../store';
@@ -7,7 +7,7 @@ import {createCountSheet, type CountSheet} from './countSheet';
 import type {Entries} from './entries';
 
 /** What is typed into the shop's one draft count. It is sent in each pause, and on leaving the screen or the app. */
-export function useCountSheet(draft: InventorySession | undefined): CountSheet {
+export function useCountSheet(draft: Count | undefined): CountSheet {
   const {shop, now} = useShop();
   const save = useSave();
   const online = useOnline();

@@ -36,7 +36,7 @@ export function useFeedbackSelection(
   const [chosen, setChosen] = useState<Chosen>();
   const filter = {...query, reviewed: false};
   const open = (list.data ?? []).filter(item => !item.reviewed);
-  const isLong = list.hasNextPage || open.length > LIMITS.batch;
+  const isLong = list.hasNextPage || open.length > LIMITS.recordsAtOnce;
   const all = useRead('getRatingsReport', isLong ? filter : null).data;
   const most = all?.ratingCount ?? open.length;
 

@@ -1,4 +1,4 @@
-import type {InventorySession} from '@coffee/domain';
+import type {Count} from '@coffee/domain';
 import {specOf, type Args} from '../api/routes';
 import {fieldsIn} from '../api/schemas';
 import {disputedItems, isCountEdit, mergedLines} from './areas/counts';
@@ -65,7 +65,7 @@ export function createResolutions(
       const givenUp = laterPatchesOf(edit, followers);
       return followers.filter(one => !givenUp.includes(one));
     }
-    const current = edit.problem?.current as InventorySession;
+    const current = edit.problem?.current as Count;
     const disputed = disputedItems(edit, current);
     const lines = edit.args.lines?.filter(l => !disputed.includes(l.itemId));
     return [rebased(withArgs(edit, {lines}), current), ...followers];
@@ -95,7 +95,7 @@ export function createResolutions(
       const args = {id: newId(), startedAt, lines};
       return [{...moved, route: 'startCount', args, record: undefined}];
     }
-    const current = edit.problem.current as InventorySession;
+    const current = edit.problem.current as Count;
     const joined: Edit<'updateCount'> = {
       ...moved,
       route: 'updateCount',

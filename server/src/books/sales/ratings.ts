@@ -95,12 +95,12 @@ export async function followOrders(
 ): Promise<void> {
   const orders = new Map(rows.map(row => [row.id, row]));
   const ids = [...orders.keys()];
-  for (let i = 0; i < ids.length; i += LIMITS.batch) {
+  for (let i = 0; i < ids.length; i += LIMITS.recordsAtOnce) {
     const feedback = await scope.db
       .selectFrom('feedback')
       .selectAll()
       .where('shop', '=', scope.shop.key)
-      .where('orderId', 'in', ids.slice(i, i + LIMITS.batch))
+      .where('orderId', 'in', ids.slice(i, i + LIMITS.recordsAtOnce))
       .execute();
     await storeFeedback(
       scope,

@@ -1,4 +1,4 @@
-import type {InventorySession, LedgerEntry, Unit} from '@coffee/domain';
+import type {Count, LedgerEntry, Unit} from '@coffee/domain';
 
 export interface StockItemRow {
   shop: number;
@@ -102,7 +102,7 @@ export interface PurchaseRow {
 export interface CountRow {
   shop: number;
   id: string;
-  status: InventorySession['status'];
+  status: Count['status'];
   startedAt: number;
   finishedAt: number | null;
   seq: number;

@@ -5,7 +5,7 @@ import {
   summarizeCount,
   toIso,
 } from '@coffee/domain';
-import type {BodyOf, CountLine, InventorySession} from '@coffee/domain';
+import type {BodyOf, CountLine, Count} from '@coffee/domain';
 import {postDocument} from '../../books/documents';
 import {linesInLedger} from '../../books/ledger/counts';
 import {heldIn} from '../../books/ledger/rows';
@@ -20,7 +20,7 @@ const storeFinished = async (
   scope: WriteScope,
   count: CountRow,
   lines: CountLine[],
-): Promise<InventorySession> =>
+): Promise<Count> =>
   toCount(
     scope,
     await updateRow(scope, 'counts', count.id, {
@@ -36,7 +36,7 @@ export async function finishCount(
   scope: WriteScope,
   id: string,
   {version, lines: last = []}: BodyOf<'finishCount'>,
-): Promise<InventorySession> {
+): Promise<Count> {
   const draft = await editableDraft(scope, id, version);
   const typed = mergeLines(scope, draftLinesOf(draft), last);
   const sheet = await countSheet(scope, typed);
@@ -68,7 +68,7 @@ export async function correctCount(
   scope: WriteScope,
   id: string,
   {version, lines: typed}: BodyOf<'correctCount'>,
-): Promise<InventorySession> {
+): Promise<Count> {
   const row = found(await findRow(scope, 'counts', id), 'count');
   if (row.status === 'draft') {
     throw new Refusal(

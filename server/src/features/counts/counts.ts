@@ -1,5 +1,5 @@
 import {summarizeCount, toIso, toIsoOrNull} from '@coffee/domain';
-import type {BodyOf, CountLine, InventorySession} from '@coffee/domain';
+import type {BodyOf, CountLine, Count} from '@coffee/domain';
 import {sql} from 'kysely';
 import type {CountRow} from '../../db/tables';
 import {checkVersion, found, Refusal} from '../../errors';
@@ -13,10 +13,7 @@ import {
 import type {ShopScope, WriteScope} from '../../scope/shop';
 import {draftLinesOf, mergeLines, previewLines} from './draft';
 
-export async function toCount(
-  scope: ShopScope,
-  row: CountRow,
-): Promise<InventorySession> {
+export async function toCount(scope: ShopScope, row: CountRow): Promise<Count> {
   const isDraft = row.status === 'draft';
   const lines = isDraft
     ? await previewLines(scope, draftLinesOf(row))
@@ -72,7 +69,7 @@ export async function editableDraft(
 export async function startCount(
   scope: WriteScope,
   input: BodyOf<'startCount'>,
-): Promise<InventorySession> {
+): Promise<Count> {
   const existing = await findCreated(scope, 'counts', input.id);
   if (existing) return toCount(scope, existing);
   const draft = await findDraft(scope);
@@ -105,7 +102,7 @@ export async function updateCount(
   scope: WriteScope,
   id: string,
   {version, lines}: BodyOf<'updateCount'>,
-): Promise<InventorySession> {
+): Promise<Count> {
   const draft = await editableDraft(scope, id, version);
   const merged = mergeLines(scope, draftLinesOf(draft), lines);
   return toCount(
@@ -121,7 +118,7 @@ export async function discardCount(
   scope: WriteScope,
   id: string,
   version: number,
-): Promise<InventorySession> {
+): Promise<Count> {
   const count = await toCount(scope, await editableDraft(scope, id, version));
   await deleteRow(scope, 'counts', id);
   return count;

@@ -1,10 +1,5 @@
 import {DAY, instantsOf} from '@coffee/domain';
-import type {
-  InventorySession,
-  Page,
-  QueryOf,
-  RecentCount,
-} from '@coffee/domain';
+import type {Count, Page, QueryOf, RecentCount} from '@coffee/domain';
 import {sql} from 'kysely';
 import {pageRows} from '../../db/paging';
 import type {ShopScope} from '../../scope/shop';
@@ -13,7 +8,7 @@ import {toCount} from './counts';
 export async function listCounts(
   scope: ShopScope,
   {status, lines = true, ...paging}: QueryOf<'listCounts'>,
-): Promise<Page<InventorySession>> {
+): Promise<Page<Count>> {
   let query = scope.db
     .selectFrom('counts')
     .select([
@@ -41,7 +36,7 @@ export async function listCounts(
     direction: 'desc',
     defaultLimit: lines ? 10 : 100,
   });
-  const counts: InventorySession[] = [];
+  const counts: Count[] = [];
   for (const row of items) {
     const count = await toCount(scope, row);
     counts.push(lines ? count : {...count, lines: []});

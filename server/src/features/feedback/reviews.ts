@@ -43,8 +43,8 @@ async function mark(
   const read = reviewed
     ? rows.filter(row => isNegative(row.rating)).map(row => row.id)
     : [];
-  for (let i = 0; i < read.length; i += LIMITS.batch)
-    await readRatingAlerts(scope, read.slice(i, i + LIMITS.batch));
+  for (let i = 0; i < read.length; i += LIMITS.recordsAtOnce)
+    await readRatingAlerts(scope, read.slice(i, i + LIMITS.recordsAtOnce));
   return rows.length;
 }
 

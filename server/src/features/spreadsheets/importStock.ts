@@ -82,8 +82,8 @@ export async function importStock(
   if (fresh.length === 0) return counts;
 
   const importId = randomUUID();
-  for (let i = 0; i < fresh.length; i += LIMITS.batch)
-    await addItems(scope, importId, fresh.slice(i, i + LIMITS.batch));
+  for (let i = 0; i < fresh.length; i += LIMITS.recordsAtOnce)
+    await addItems(scope, importId, fresh.slice(i, i + LIMITS.recordsAtOnce));
   await insertRows(scope.db, 'stockImports', [
     {
       shop: scope.shop.key,

@@ -2,7 +2,7 @@ import {
   addQuantities,
   settledBy,
   type CountLine,
-  type InventorySession,
+  type Count,
   type StockItem,
 } from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
@@ -26,7 +26,7 @@ import {Outcome} from './Outcome';
 
 /** A line of a finished count, as it was when the owner chose to correct it. */
 export interface Correction {
-  count: InventorySession;
+  count: Count;
   line: CountLine;
   item: StockItem;
   moment: Moment;

@@ -5,12 +5,7 @@ import {
   sumBy,
   toIso,
 } from '@coffee/domain';
-import type {
-  CountLine,
-  CountOutcome,
-  InventorySession,
-  StockItem,
-} from '@coffee/domain';
+import type {CountLine, CountOutcome, Count, StockItem} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
   FigureCard,
@@ -37,7 +32,7 @@ const HEADINGS: Record<CountOutcome, string> = {
   uncounted: 'Not counted',
 };
 
-function Totals({count}: {count: Marked<InventorySession>}): ReactElement {
+function Totals({count}: {count: Marked<Count>}): ReactElement {
   const format = useFormat();
   const {variance, countedCount, itemCount, finishedAt, startedAt} = count;
   function side(label: string, outcome: CountOutcome): ReactElement {

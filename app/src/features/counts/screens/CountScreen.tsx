@@ -1,5 +1,5 @@
 import {matchesSearch} from '@coffee/domain';
-import type {InventorySession, StockItem} from '@coffee/domain';
+import type {Count, StockItem} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, Platform, type ViewStyle} from 'react-native';
 import {
@@ -34,7 +34,7 @@ function Counting({
   draft,
 }: {
   stock: readonly StockItem[];
-  draft: InventorySession | undefined;
+  draft: Count | undefined;
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();

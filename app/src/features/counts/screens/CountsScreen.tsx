@@ -1,4 +1,4 @@
-import type {InventorySession} from '@coffee/domain';
+import type {Count} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   Button,
@@ -19,7 +19,7 @@ const ORDERS = [
   {value: true, label: 'Biggest loss'},
 ];
 
-function SessionRow({count}: {count: Marked<InventorySession>}): ReactElement {
+function SessionRow({count}: {count: Marked<Count>}): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const {id, countedCount, itemCount, variance, corrected, waiting} = count;

@@ -1,4 +1,4 @@
-import type {InventorySession} from '@coffee/domain';
+import type {Count} from '@coffee/domain';
 import type {EditRoute} from '../../../services/api/routes';
 import {specOf} from '../../../services/api/routes';
 import {disputedItems} from '../../../services/sync/areas/counts';
@@ -64,7 +64,7 @@ export function compare(edit: Edit, words: Words): Comparison[] {
     wordingOf(edit).facts?.(record as never, words) ?? [];
   const disputed =
     setsCounts(edit) &&
-    disputedItems(edit, current as InventorySession).map(words.itemName);
+    disputedItems(edit, current as Count).map(words.itemName);
   const mine = facts(isDelete(edit) ? edit.record : withEdit(current, edit));
   const theirs = facts(current);
   const labels = disputed || [...mine, ...theirs].map(fact => fact.label);

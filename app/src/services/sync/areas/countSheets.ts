@@ -6,7 +6,7 @@ import {
   summarizeCount,
   toIso,
 } from '@coffee/domain';
-import type {CountLine, InventorySession} from '@coffee/domain';
+import type {CountLine, Count} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
 import type {Edit} from '../edit';
 import {
@@ -26,10 +26,10 @@ const isCounted = (line: CountLine): boolean => line.counted !== null;
 
 /** Moves the totals by what changed, since a listed count may come without its lines. */
 function withLines(
-  count: InventorySession,
+  count: Count,
   before: readonly CountLine[],
   lines: CountLine[],
-): InventorySession {
+): Count {
   const [old, next] = [summarizeCount(before), summarizeCount(lines)];
   const listedBare = count.lines.length === 0 && count.itemCount > 0;
   return {
@@ -42,10 +42,7 @@ function withLines(
 }
 
 /** A draft lists every active item, and expects its present balance until it is counted. */
-function withActiveItems(
-  draft: InventorySession,
-  {items}: Surroundings,
-): InventorySession {
+function withActiveItems(draft: Count, {items}: Surroundings): Count {
   if (items().size === 0 || draft.lines.length < draft.itemCount) return draft;
   const counted = new Map(
     draft.lines.filter(isCounted).map(line => [line.itemId, line]),
@@ -60,10 +57,10 @@ function withActiveItems(
 
 /** A move from before a line was counted changes what that line expected. */
 function withMoves(
-  count: InventorySession,
+  count: Count,
   edits: readonly Edit[],
   around: Surroundings,
-): InventorySession {
+): Count {
   const isDraft = count.status === 'draft';
   if (!edits.some(touchesStock) || (!isDraft && count.lines.length === 0))
     return count;
@@ -84,10 +81,7 @@ function withMoves(
   return isDraft ? withActiveItems(next, around) : next;
 }
 
-function edited(
-  count: InventorySession,
-  edit: CountEdit | Edit<'correctCount'>,
-): InventorySession {
+function edited(count: Count, edit: CountEdit | Edit<'correctCount'>): Count {
   const before = count.lines.length ? count.lines : (edit.record?.lines ?? []);
   const next = versioned(
     withLines(count, before, linesAfter(before, edit)),
@@ -98,10 +92,10 @@ function edited(
     : next;
 }
 
-function changes(edit: Edit, around: Surroundings): Change<InventorySession>[] {
+function changes(edit: Edit, around: Surroundings): Change<Count>[] {
   if (edit.route === 'discardCount') return [removed(edit.args.id)];
   if (edit.route === 'startCount') {
-    const empty: InventorySession = {
+    const empty: Count = {
       ...newRecord(edit),
       status: 'draft',
       startedAt: toIso(edit.at),

@@ -1,4 +1,4 @@
-import {toIso, type CountLine, type InventorySession} from '@coffee/domain';
+import {toIso, type CountLine, type Count} from '@coffee/domain';
 import type {Area, EditRules} from '../area';
 import {withArgs, type Edit} from '../edit';
 import type {CountEdit} from './documents';
@@ -29,7 +29,7 @@ export const mergedLines = <T extends {itemId: string}>(
 /** The items that another device has counted differently since the owner last saw the count. */
 export function disputedItems(
   edit: CountEdit | Edit<'correctCount'>,
-  current: InventorySession,
+  current: Count,
 ): string[] {
   const countsIn = (lines: CountLine[] = []): Map<string, number | null> =>
     new Map(lines.map(line => [line.itemId, line.counted]));
@@ -44,7 +44,7 @@ export function disputedItems(
 }
 
 const holdsCounts = (edit: CountEdit): boolean => !!edit.args.lines?.length;
-const mergesWith = (edit: CountEdit, current: InventorySession): boolean =>
+const mergesWith = (edit: CountEdit, current: Count): boolean =>
   current.status === 'completed' || disputedItems(edit, current).length === 0;
 
 const updateCount: EditRules<'updateCount'> = {
