@@ -107,6 +107,18 @@ test('the report follows a late order, a revised rating and a withdrawn one', as
   expect(await problems(shop)).toEqual([expect.stringContaining('2026-06-01')]);
 });
 
+test('ratings under an unknown barista’s id are not among the others’', async () => {
+  const shop = await open();
+  await shop.rate(shop.mia, times(20, 2, 3), at('09:00'));
+  await shop.rate('a stranger', times(20, 5), at('09:00'));
+  const {team, baristas} = await shop.report();
+  expect(team.ratingCount).toBe(40);
+  expect(baristas[0]).toMatchObject({
+    others: {ratingCount: 0},
+    standing: 'too_few',
+  });
+});
+
 test('a till often short and a shift often left open are worth a look', async () => {
   const shop = await open();
   const dates = [3, 2, 1, 0].map(days => addDays(DATE, -days));

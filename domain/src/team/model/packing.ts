@@ -55,14 +55,21 @@ interface Basket {
   larger?: Basket[];
 }
 
-export function unpack(months: readonly PackedMonth[]): Sample {
+/** Ratings under an id that is no barista's count as nobody's. */
+export function unpack(
+  months: readonly PackedMonth[],
+  isBarista: (id: string) => boolean = () => true,
+): Sample {
   const lists = months.map(({ids}) => JSON.parse(ids) as [string[], string[]]);
-  const staff = merged([...lists.map(([ids]) => ids), ['']]);
+  const staff = merged([
+    ...lists.map(([ids]) => ids.map(id => (isBarista(id) ? id : ''))),
+    [''],
+  ]);
   const menu = merged(lists.map(([, ids]) => ids));
   const empty: Basket = {place: 0, products: [], larger: []};
   const baskets = [empty.products];
   function enlarge(basket: Basket, product: number): Basket {
-    const products = [...basket.products, product];
+    const products = basket.products.concat(product);
     return {place: baskets.push(products) - 1, products, larger: undefined};
   }
   const unpacked = months.map(({month, bytes}, index): Month => {

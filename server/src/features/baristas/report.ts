@@ -30,6 +30,7 @@ import {salesByBarista, shiftsByBarista} from './work';
 async function sampleOf(
   {db, shop}: ShopScope,
   {from, to}: Period,
+  staff: ReadonlyMap<string, unknown>,
 ): Promise<Sample> {
   return unpack(
     await db
@@ -38,6 +39,7 @@ async function sampleOf(
       .where('shop', '=', shop.key)
       .where(within('month', {from: monthOf(from), to}))
       .execute(),
+    id => staff.has(id),
   );
 }
 
@@ -70,7 +72,7 @@ export async function baristasReport(
   const staff = await allStaff(scope);
   const sales = await salesByBarista(scope, period);
   const shifts = await shiftsByBarista(scope, period);
-  const sample = await sampleOf(scope, {from, to: period.to});
+  const sample = await sampleOf(scope, {from, to: period.to}, staff);
   const verdicts = new Verdicts(sample, period);
   const trendOf = trendsOf(sample, trendEnd);
 
@@ -105,5 +107,6 @@ export async function coachingReport(
 ): Promise<RatingChange> {
   const sides = noteSides(date);
   const period = {from: sides.earlier.from, to: sides.recent.to};
-  return changeAround(await sampleOf(scope, period), staffId, sides);
+  const sample = await sampleOf(scope, period, await allStaff(scope));
+  return changeAround(sample, staffId, sides);
 }
