@@ -58,6 +58,11 @@ export function applyMove(held: Holding, move: Motion): Outcome {
   switch (move.type) {
     case 'receipt':
       return moved(held, move.qty, move.unitCost, move.value);
+    case 'return':
+    case 'batch': {
+      const {qty, value} = move;
+      return {qty, value, ...moveStock(held, qty, {value})};
+    }
     case 'opening':
     case 'addition':
       return moved(held, move.qty, move.unitCost);
@@ -71,6 +76,7 @@ export function applyMove(held: Holding, move: Motion): Outcome {
     case 'count':
       return moved(held, move.qty ?? move.counted - held.balance, null);
     case 'sale':
+    case 'ingredient':
     case 'waste':
     case 'correction':
     case 'clearing':

@@ -9,11 +9,11 @@ import type {Move} from './moves';
 export const reasonOf = (move: Move): string | null =>
   MOVES[move.type].reason ?? ('reason' in move ? move.reason : null);
 
-/** An entry as the API shows it. A manual one has the id it was given; any other is named by its place. */
+/** An entry as the API shows it. One that stands alone has the id it was given; any other is named by its place. */
 export function toMovement(shopId: string, entry: LedgerEntry): Movement {
   const {type, state, refId} = entry;
-  const {kind} = MOVES[type];
-  const isOwn = kind === 'manual' && !isDerived(entry);
+  const {kind, standsAlone} = MOVES[type];
+  const isOwn = standsAlone && !isDerived(entry);
   return {
     id: isOwn ? refId : `${entry.at}-${entry.seq}-${entry.part}`,
     shopId,

@@ -18,6 +18,9 @@ export const isBefore = (a: Position, b: Position): boolean =>
 /** What happens to an item. Quantities are signed: what leaves is negative. */
 export type Motion =
   | {type: 'receipt'; qty: Milli; unitCost: Nano; value: Nano}
+  /** Goods that go back at what they are credited with, and what a batch makes at what went into it. */
+  | {type: 'return' | 'batch'; qty: Milli; value: Nano}
+  | {type: 'ingredient'; qty: Milli}
   /** The ledger keeps a run of sales as one entry, which reaches to `last`. */
   | {type: 'sale'; qty: Milli; last?: Position}
   | {type: 'waste'; qty: Milli; reason: string}
@@ -73,18 +76,44 @@ interface MoveTraits {
   reason?: string;
   /** What the owner reads. */
   title: string;
+  /** Set where the move is a whole document, with an id of its own. */
+  standsAlone?: true;
 }
 
 export const MOVES: Readonly<Record<MoveType, MoveTraits>> = {
   receipt: {column: 'received', kind: 'delivery', title: 'Delivery'},
+  return: {
+    column: 'received',
+    kind: 'delivery',
+    reason: 'return',
+    title: 'Return',
+  },
+  batch: {
+    column: 'other',
+    kind: 'manual',
+    reason: 'batch',
+    title: 'Batch made',
+  },
+  ingredient: {
+    column: 'other',
+    kind: 'manual',
+    reason: 'batch',
+    title: 'Used in a batch',
+  },
   sale: {column: 'used', kind: 'sale_writeoff', title: 'Sale'},
-  waste: {column: 'wasted', kind: 'manual', title: 'Waste'},
-  addition: {column: 'other', kind: 'manual', title: 'Added'},
+  waste: {column: 'wasted', kind: 'manual', title: 'Waste', standsAlone: true},
+  addition: {
+    column: 'other',
+    kind: 'manual',
+    title: 'Added',
+    standsAlone: true,
+  },
   cost: {
     column: 'other',
     kind: 'manual',
     reason: COST_CORRECTION,
     title: 'Cost correction',
+    standsAlone: true,
   },
   count: {
     column: 'variance',
@@ -102,6 +131,7 @@ export const MOVES: Readonly<Record<MoveType, MoveTraits>> = {
     kind: 'manual',
     reason: OPENING,
     title: 'Opening stock',
+    standsAlone: true,
   },
   clearing: {
     column: 'other',
@@ -134,6 +164,9 @@ function typedFigures(move: Motion): unknown[] {
   switch (move.type) {
     case 'receipt':
       return [move.qty, move.unitCost, move.value];
+    case 'return':
+    case 'batch':
+      return [move.qty, move.value];
     case 'waste':
       return [move.qty, move.reason];
     case 'addition':
@@ -145,6 +178,7 @@ function typedFigures(move: Motion): unknown[] {
     case 'opening':
       return [move.qty, move.unitCost, move.counted];
     case 'sale':
+    case 'ingredient':
     case 'correction':
     case 'clearing':
       return [move.qty];

@@ -131,7 +131,7 @@ export async function undoMovement(
   id: string,
 ): Promise<Movement> {
   const entry = found(await findEntry(scope, id), 'movement');
-  if (MOVES[entry.type].kind !== 'manual' || isDerived(entry)) {
+  if (!MOVES[entry.type].standsAlone || isDerived(entry)) {
     throw new Refusal(
       'read_only',
       'Only opening stock, waste and cost corrections can be undone.',

@@ -26,6 +26,9 @@ const LOOKS: Record<
   {icon: IconName; remark?: string; undoable?: true}
 > = {
   receipt: {icon: 'local-shipping'},
+  return: {icon: 'assignment-return'},
+  batch: {icon: 'blender'},
+  ingredient: {icon: 'blender'},
   sale: {icon: 'local-cafe'},
   waste: {icon: 'delete-outline', undoable: true},
   addition: {icon: 'swap-vert', undoable: true},

@@ -6,6 +6,14 @@ import {upgradeLedger} from './ledger';
 import {upgradeMenu} from './menu';
 import {upgradeSales} from './sales';
 import {upgradeTeam} from './team';
+import {upgradeMeasures} from './measures';
+import {upgradeAreas} from './areas';
+import {upgradeItems} from './items';
+import {upgradeSuppliers} from './suppliers';
+import {upgradeReceiving} from './receiving';
+import {upgradeExpenses} from './expenses';
+import {upgradeTax} from './tax';
+import {upgradeMix} from './mix';
 
 const STEPS = [
   upgradeAccounts,
@@ -15,6 +23,14 @@ const STEPS = [
   upgradeFeedback,
   upgradeTeam,
   upgradeImports,
+  upgradeMeasures,
+  upgradeAreas,
+  upgradeItems,
+  upgradeSuppliers,
+  upgradeReceiving,
+  upgradeExpenses,
+  upgradeTax,
+  upgradeMix,
 ];
 
 export const secondFormat: Migration = async (db, engine) => {

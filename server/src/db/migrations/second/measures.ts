@@ -1,0 +1,3 @@
+import type {Migration} from '../table';
+
+export const upgradeMeasures: Migration = async () => {};

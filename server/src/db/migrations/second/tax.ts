@@ -1,0 +1,3 @@
+import type {Migration} from '../table';
+
+export const upgradeTax: Migration = async () => {};
