@@ -77,7 +77,9 @@ test('litres are offered, and a far-off price is asked about, on an edit too', a
   await register(page);
   await radio(page, 'Dairy').click();
   await addLine(page, 'Milk', '2', '7.20');
+  server.clock.advance(1000);
   await button(page, 'Save').click();
+  await expect(row(page, 'Milk')).toContainText('18');
   await openDelivery(page, 'Dairy');
   await button(page, 'Edit').click();
   await textbox(page, 'Line total of Milk').fill('720');

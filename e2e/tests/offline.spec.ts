@@ -107,6 +107,8 @@ test('Wi-Fi that reaches no server is offline, also with an expired token', asyn
 }) => {
   await open('Finance');
   await expect(figure(page, 'Net: €0.00')).toBeVisible();
+  // A route that is set while the service worker takes over the page can be passed by.
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.route(/\/(health|shops|auth)/, route => route.abort());
   await addExpense(page, '5', 'Ice');
   await expect(text(page, OFFLINE)).toBeVisible();

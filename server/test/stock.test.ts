@@ -215,7 +215,8 @@ describe('items and manual movements', () => {
 
   test('the unit is fixed by a movement, which leaves the version alone', async () => {
     const s = await stockedShop(server);
-    const params = {id: s.itemId};
+    const {id} = await s.addItem({name: 'Sugar'});
+    const params = {id};
     await s.call('updateStockItem', {params, body: {version: 1, unit: 'g'}});
     await s.use(1);
     expect(

@@ -26,10 +26,13 @@ function changes(edit: Edit): Change<Transaction>[] {
   const booked = after.map((next): Change<Transaction> => {
     const old = before.find(({id}) => id === next.id);
     const fresh = {
+      tax: null,
       ...(old ?? next),
       shopId: edit.shopId,
       version: 1,
       orderId: null,
+      paymentMethod: null,
+      tip: null,
       deliveryTotal: null,
       createdAt: toIso(edit.at),
     };
