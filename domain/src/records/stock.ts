@@ -29,6 +29,21 @@ import {
 
 export const packSchema = z.object({name, qty: quantity});
 
+/** What goes into a batch. */
+export const ingredients = z
+  .array(z.object({itemId: anyId, qty: quantity, unit: typedUnit}))
+  .min(1, 'Add an ingredient')
+  .max(LIMITS.recipeLines)
+  .superRefine(
+    distinct(line => line.itemId, 'itemId', 'This item is listed twice'),
+  );
+
+const batchRecipe = z.object({
+  qty: quantity.meta({description: 'The usual yield of one batch'}),
+  lines: ingredients,
+});
+export type BatchRecipe = z.infer<typeof batchRecipe>;
+
 const itemFields = z.object({
   name,
   unit,
@@ -39,6 +54,13 @@ const itemFields = z.object({
     .superRefine(
       distinct(pack => nameKey(pack.name), 'name', 'This pack is listed twice'),
     ),
+  shelfLifeDays: z
+    .int('Enter a whole number of days')
+    .min(1, 'Enter 1 or more')
+    .max(LIMITS.periodDays, `Enter at most ${LIMITS.periodDays}`)
+    .nullish(),
+  /** Set on an item that the shop makes itself. */
+  batchRecipe: batchRecipe.nullish(),
 });
 export const stockItemInput = itemFields
   .partial({minLevel: true, packs: true})

@@ -21,6 +21,7 @@ import {MOVEMENT_KINDS} from '../books/moves';
 import {defineRoutes, SHOP} from './define';
 
 const names = {item: ['itemId']};
+const inRecipe = {item: ['batchRecipe.lines.*.itemId']};
 
 export const stockRoutes = defineRoutes({
   listStockItems: {
@@ -43,7 +44,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/stock-items`,
     summary: 'Add a stock item',
     topics: ['stock'],
-    edit: {does: 'create', record: 'item'},
+    edit: {does: 'create', record: 'item', names: inRecipe},
     body: stockItemInput,
     status: 201,
     response: stockItemSchema,
@@ -53,7 +54,7 @@ export const stockRoutes = defineRoutes({
     path: `${SHOP}/stock-items/:id`,
     summary: 'Edit, archive or restore a stock item',
     topics: ['stock'],
-    edit: {does: 'patch', record: 'item'},
+    edit: {does: 'patch', record: 'item', names: inRecipe},
     body: stockItemPatch,
     response: stockItemSchema,
   },

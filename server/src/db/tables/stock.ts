@@ -8,6 +8,9 @@ export interface StockItemRow {
   unit: Unit;
   minLevel: number;
   packs: string;
+  shelfLifeDays: number | null;
+  /** A `BatchRecipe`. */
+  batchRecipe: string | null;
   archived: number;
   version: number;
   /** This column and those after it belong to the ledger. */

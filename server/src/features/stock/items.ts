@@ -7,6 +7,7 @@ import {
   toMilli,
 } from '@coffee/domain';
 import type {
+  BatchRecipe,
   BodyOf,
   Measure,
   Page,
@@ -38,6 +39,8 @@ export function toStockItem({shop}: ShopScope, row: StockItemRow): StockItem {
     unit: row.unit,
     minLevel: fromMilli(row.minLevel),
     packs: JSON.parse(row.packs) as Measure[],
+    shelfLifeDays: row.shelfLifeDays,
+    batchRecipe: JSON.parse(row.batchRecipe ?? 'null') as BatchRecipe | null,
     balance,
     avgCost,
     value,
@@ -97,6 +100,13 @@ export const newItemRow = (
   unit: input.unit,
   minLevel: toMilli(input.minLevel ?? 0),
   packs: JSON.stringify(input.packs ?? []),
+  shelfLifeDays: input.shelfLifeDays ?? null,
+  batchRecipe: input.batchRecipe
+    ? JSON.stringify({
+        qty: input.batchRecipe.qty,
+        lines: input.batchRecipe.lines.map(({itemId, qty}) => ({itemId, qty})),
+      })
+    : null,
   archived: 0,
   version: 1,
   balance: 0,
@@ -136,13 +146,16 @@ export async function updateStockItem(
         'The unit is fixed while a recipe or option uses the item',
       );
   }
-  const {name, sortKey, unit, minLevel, packs} = newItemRow(scope, next);
+  const {name, sortKey, unit, minLevel, packs, shelfLifeDays, batchRecipe} =
+    newItemRow(scope, next);
   const row = await updateRow(scope, 'stockItems', id, {
     name,
     sortKey,
     unit,
     minLevel,
     packs,
+    shelfLifeDays,
+    batchRecipe,
     archived: bit(next.archived),
     version: current.version + 1,
   });
