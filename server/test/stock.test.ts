@@ -218,7 +218,7 @@ describe('items and manual movements', () => {
     const {id} = await s.addItem({name: 'Sugar'});
     const params = {id};
     await s.call('updateStockItem', {params, body: {version: 1, unit: 'g'}});
-    await s.use(1);
+    await s.create('createMovement', {itemId: id, qty: -1, reason: 'spilled'});
     expect(
       (
         await s.attempt('updateStockItem', {

@@ -124,4 +124,5 @@ export const HELD_OUT = [
   ['Hard to find the entrance with the roadworks'],
   ['Visited with my mother on her birthday'],
   ['Toilet was out of order'],
+  ['Dregs and grounds floating in my cortado', 'taste'],
 ];
