@@ -46,8 +46,17 @@ export const deliveriesReportSchema = z.object({
   count: figure,
   /** The part of `total` that belongs to no item. */
   otherCharges: figure,
+  /** The tax within `total`. */
+  tax: figure.optional(),
+  /** Returns and credit notes, which every total here is net of. */
+  credited: figure.optional(),
   suppliers: z.array(
-    z.object({supplier: z.string(), total: figure, count: figure}),
+    z.object({
+      supplier: z.string(),
+      total: figure,
+      count: figure,
+      credited: figure.optional(),
+    }),
   ),
   items: z.array(
     z.object({

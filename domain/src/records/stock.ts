@@ -62,10 +62,15 @@ const itemFields = z.object({
   /** Set on an item that the shop makes itself. */
   batchRecipe: batchRecipe.nullish(),
 });
-export const stockItemInput = itemFields
+export const newStockItem = itemFields
   .partial({minLevel: true, packs: true})
   .extend({id: uuid});
-export type StockItemInput = z.infer<typeof stockItemInput>;
+export type StockItemInput = z.infer<typeof newStockItem>;
+/** What a spreadsheet can say of a new item. */
+export const stockItemInput = newStockItem.omit({
+  shelfLifeDays: true,
+  batchRecipe: true,
+});
 export const stockItemPatch = itemFields
   .extend({archived: z.boolean()})
   .partial()

@@ -12,8 +12,8 @@ import {
   balanceHistory,
   manualMovementInput,
   movementSchema,
+  newStockItem,
   openingCorrection,
-  stockItemInput,
   stockItemPatch,
   stockItemSchema,
 } from '../records/stock';
@@ -45,7 +45,7 @@ export const stockRoutes = defineRoutes({
     summary: 'Add a stock item',
     topics: ['stock'],
     edit: {does: 'create', record: 'item', names: inRecipe},
-    body: stockItemInput,
+    body: newStockItem,
     status: 201,
     response: stockItemSchema,
   },
