@@ -1,6 +1,13 @@
 import {LIMITS} from '@coffee/domain';
-import type {Booked, OrderLine, Recipes} from '@coffee/domain';
+import type {
+  Booked,
+  OrderLine,
+  Period,
+  Recipes,
+  StockReport,
+} from '@coffee/domain';
 import {insertRows} from '../../db/bulk';
+import {total, within} from '../../db/expressions';
 import type {UnrecipedDayRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 
@@ -65,3 +72,23 @@ export class UnrecipedTotals {
       .execute();
   }
 }
+
+/** What a period sold without a recipe, the largest sales first. */
+export const soldWithoutRecipe = (
+  {db, shop}: ShopScope,
+  period: Period,
+): Promise<StockReport['productsWithoutRecipe']> =>
+  db
+    .selectFrom('unrecipedDays')
+    .select(eb => [
+      'productId',
+      eb.fn.max('name').as('name'),
+      total('qty').as('qty'),
+      total('sales').as('sales'),
+    ])
+    .where('shop', '=', shop.key)
+    .where(within('day', period))
+    .groupBy('productId')
+    .orderBy('sales', 'desc')
+    .orderBy('productId')
+    .execute();
