@@ -5,14 +5,41 @@ import {
   distinct,
   instant,
   level,
+  name,
   shopRecord,
   typedUnit,
   uuid,
   version,
 } from './fields';
 
+const areaFields = z.object({
+  name,
+  /** Whether what is sold is taken from here, as from the bar's fridge but not from a storeroom. */
+  serving: z.boolean('Choose one'),
+  /** In shelf order. */
+  itemIds: z
+    .array(anyId)
+    .max(LIMITS.countLines)
+    .refine(ids => new Set(ids).size === ids.length, 'An item is listed twice'),
+});
+export const storageAreaInput = areaFields.extend({id: uuid});
+export const storageAreaPatch = areaFields.partial().extend({version});
+export const storageAreaSchema = shopRecord.extend(areaFields.shape);
+export type StorageArea = z.infer<typeof storageAreaSchema>;
+
+/** What one figure of a count is about: an item in one storage area, or without an area all of it. */
+export interface Spot {
+  itemId: string;
+  areaId?: string;
+}
+
+export const spotKey = ({itemId, areaId}: Spot): string =>
+  areaId ? `${itemId} ${areaId}` : itemId;
+
 const countedLine = z.object({
   itemId: anyId,
+  /** The storage area that this figure is for. Left out, the figure is all that the shop has of the item. */
+  areaId: anyId.optional(),
   /** Null takes the count back. */
   counted: level.nullable(),
   unit: typedUnit,
@@ -21,14 +48,12 @@ const countedLine = z.object({
 });
 export type CountLineInput = z.infer<typeof countedLine>;
 
-const linesOf = <Line extends z.ZodType<{itemId: string}>>(
-  line: Line,
-): z.ZodArray<Line> =>
+const linesOf = <Line extends z.ZodType<Spot>>(line: Line): z.ZodArray<Line> =>
   z
     .array(line)
     .max(LIMITS.countLines)
     .superRefine(
-      distinct(l => l.itemId, 'itemId', 'This item is listed twice'),
+      distinct<Spot>(spotKey, 'itemId', 'This item is listed twice'),
     );
 const lines = linesOf(countedLine);
 
@@ -44,6 +69,21 @@ export const countCorrection = z.object({
   lines: linesOf(countedLine.omit({countedAt: true})),
 });
 
+const countPartSchema = z.object({
+  areaId: anyId,
+  serving: z.boolean(),
+  /** Null until the item is counted in this area. */
+  found: z
+    .object({
+      counted: z.number(),
+      countedAt: instant,
+      /** The item's book balance then, over all areas. */
+      expected: z.number(),
+    })
+    .nullable(),
+});
+export type CountPart = z.infer<typeof countPartSchema>;
+
 export const countLineSchema = z.object({
   itemId: anyId,
   /** The book balance when it was counted; for an uncounted item, now or at the finish. */
@@ -54,6 +94,8 @@ export const countLineSchema = z.object({
   difference: z.number().nullable(),
   /** The difference as an amount. */
   value: z.number().nullable(),
+  /** Where it is counted by storage area. `counted` is their sum, once it can be trusted. */
+  parts: z.array(countPartSchema).optional(),
 });
 export type CountLine = z.infer<typeof countLineSchema>;
 
