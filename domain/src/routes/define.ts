@@ -14,6 +14,7 @@ export type Topic =
   | 'shifts'
   | 'feedback'
   | 'feed'
+  | 'areas'
   | 'keys'
   | 'alerts';
 

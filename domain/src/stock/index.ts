@@ -1,6 +1,7 @@
 export * from './arrival';
 export * from './costing';
 export * from './counting';
+export * from './countParts';
 export * from './deliveries';
 export * from './quotes';
 export * from './receiving';

@@ -1,5 +1,6 @@
 import type {Selectable} from 'kysely';
 import type {AccountTables, ShopTable} from './accounts';
+import type {AreaTables} from './areas';
 import type {FeedbackTables} from './feedback';
 import type {ImportTables} from './imports';
 import type {MenuTables} from './menu';
@@ -8,6 +9,7 @@ import type {StockTables} from './stock';
 import type {TeamTables} from './team';
 
 export type * from './accounts';
+export type * from './areas';
 export type * from './feedback';
 export type * from './imports';
 export type * from './menu';
@@ -28,6 +30,7 @@ export interface Tables
     MenuTables,
     SalesTables,
     StockTables,
+    AreaTables,
     TeamTables {
   meta: {name: string; value: string};
 }
