@@ -2,8 +2,9 @@ import * as domain from '@coffee/domain';
 import {useMemo} from 'react';
 import {useShop} from '../../store';
 import {locale, separator} from '../../utils/locale';
+import {quantityFormat, type QuantityFormat} from './quantityFormat';
 
-export interface Format {
+export interface Format extends QuantityFormat {
   currency: string;
   timeZone: string;
   /** The date on the shop's clock. */
@@ -16,10 +17,6 @@ export interface Format {
   shortMoney: (minor: number) => string;
   /** "€1.19 / L". */
   unitCost: (cost: number, measure: domain.Unit | domain.Measure) => string;
-  /** "9,500 ml". */
-  quantity: (qty: number, unit: domain.Unit) => string;
-  /** "+500 ml", "−500 ml". */
-  signedQuantity: (qty: number, unit: domain.Unit) => string;
   number: (value: number, options?: Intl.NumberFormatOptions) => string;
   /** "Today", "Yesterday", "Mon 4 Jan", with the year when it is another. */
   day: (date: string) => string;
@@ -37,14 +34,18 @@ export interface Format {
   parseMoney: (text: string) => domain.Parsed<number>;
   /** A price that may be finer than the currency's digits. */
   parsePrice: (text: string) => ReturnType<typeof domain.parsePrice>;
-  /** Reads a number of measures, each of `size`, into g, ml or pcs. */
-  parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
 }
 
-function formatFor(currency: string, timeZone: string, today: string): Format {
+function formatFor(
+  currency: string,
+  timeZone: string,
+  today: string,
+  system: domain.MeasureSystem = 'metric',
+): Format {
   const {formatDate} = domain;
   const plus = (value: number): string => (value > 0 ? '+' : '');
   const format: Format = {
+    ...quantityFormat(system),
     currency,
     timeZone,
     today,
@@ -63,9 +64,7 @@ function formatFor(currency: string, timeZone: string, today: string): Format {
       });
     },
     unitCost: (cost, measure) =>
-      domain.formatUnitCost(cost, measure, currency, locale),
-    quantity: (qty, unit) => domain.formatQuantity(qty, unit, locale),
-    signedQuantity: (qty, unit) => plus(qty) + format.quantity(qty, unit),
+      domain.formatUnitCost(cost, measure, currency, locale, system),
     number: (value, options) => domain.formatNumber(value, options, locale),
     day: date => {
       if (date === today) return 'Today';
@@ -96,7 +95,6 @@ function formatFor(currency: string, timeZone: string, today: string): Format {
     numberText: value => domain.toInputText(value, separator),
     parseMoney: text => domain.parseMoney(text, currency, separator),
     parsePrice: text => domain.parsePrice(text, currency, separator),
-    parseQuantity: (text, size) => domain.parseQuantity(text, separator, size),
   };
   return format;
 }

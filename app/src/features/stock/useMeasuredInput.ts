@@ -1,11 +1,8 @@
 import {
   bulkMeasure,
-  Exact,
   field,
   measuresOf,
-  measureToEnter,
   quoteText,
-  toInputText,
   unitCostOfQuote,
   type Measure,
   type Parsed,
@@ -71,29 +68,27 @@ export function useQuantityInput(
     initial,
   }: {rule?: typeof field.level; initial?: number} = {},
 ): MeasuredInput {
-  const {parseQuantity} = useFormat();
+  const format = useFormat();
   const usual = initial
-    ? measureToEnter(item, null, initial)
-    : {name: item.unit, qty: 1};
+    ? format.measureFor(initial, item)
+    : format.usualMeasure(item.unit);
   return useMeasuredInput(
-    measuresOf(item),
+    format.measures(item),
     usual,
-    size => typed(text => parseQuantity(text, size), rule, 'Enter a quantity'),
+    size =>
+      typed(text => format.parseQuantity(text, size), rule, 'Enter a quantity'),
     // The number stays when the measure changes: 10 kg may be a slip for 10 g.
-    () =>
-      initial === undefined
-        ? ''
-        : toInputText(new Exact(initial).div(usual.qty), separator),
+    () => (initial === undefined ? '' : format.quantityText(initial, usual)),
   );
 }
 
-/** A cost per kg, litre or piece, or per the pack that it `follows`. The `initial` cost stands until another is typed. */
+/** A cost per bulk measure, or per the pack or measure that it `follows`. The `initial` cost stands until another is typed. */
 export function useCostInput(
   {unit, packs}: Measured,
   {follows, initial}: {follows?: Measure; initial?: number} = {},
 ): MeasuredInput {
-  const {parsePrice, currency} = useFormat();
-  const bulk = bulkMeasure(unit);
+  const {parsePrice, currency, system} = useFormat();
+  const bulk = bulkMeasure(unit, system);
   const presetFor = (size: number): string =>
     initial === undefined ? '' : quoteText(initial, size, currency, separator);
   function read(text: string, size: number): Parsed<number> {
@@ -101,9 +96,12 @@ export function useCostInput(
     const price = parsePrice(text);
     return price.ok ? unitCostOfQuote(price.value, size, currency) : price;
   }
+  // A gram or a millilitre is too small to put a price on.
+  const larger = measuresOf(unit, system).filter(({qty}) => qty > 1);
+  const measures = [...packs, ...(larger.length > 0 ? larger : [bulk])];
   return useMeasuredInput(
-    [...packs, bulk],
-    packs.find(({name}) => name === follows?.name) ?? bulk,
+    measures,
+    measures.find(({name}) => name === follows?.name) ?? bulk,
     size => typed(text => read(text, size), field.unitCost, 'Enter a cost'),
     presetFor,
   );

@@ -66,6 +66,7 @@ export function Ingredient<Values extends FieldValues, Output>({
   return (
     <RemovableLine item={item} onRemove={onRemove}>
       <QuantityField
+        portion
         label={label}
         hint={item?.archived ? ARCHIVED_HINT : undefined}
         unit={item?.unit ?? 'pcs'}

@@ -1,0 +1,65 @@
+import * as domain from '@coffee/domain';
+import type {Measure, Measured, MeasureSystem, Unit} from '@coffee/domain';
+import {locale, separator} from '../../utils/locale';
+
+/** Given an item in place of its unit, each of these uses the item's packs. */
+export interface QuantityFormat {
+  system: MeasureSystem;
+  /** "89.6 L", "5 cases + 4 L". Never rounded to 0, nor to `apartFrom`. */
+  quantity: (qty: number, of: Unit | Measured, apartFrom?: number) => string;
+  /** "+500 ml", "−1.2 L". */
+  signedQuantity: (qty: number, unit: Unit) => string;
+  /** "12.25 kg", "8 fl oz": not rounded, for a figure that somebody typed. */
+  exactQuantity: (qty: number, of: Unit | Measured) => string;
+  /** "89,550 ml", as the books keep it. */
+  storedQuantity: (qty: number, unit: Unit) => string;
+  /** "2 blocks", "1.5 lb": a quantity in the given pack or measure. */
+  quantityIn: (qty: number, measure: Measure) => string;
+  /** The same as text for a field: "2", "1.5". */
+  quantityText: (qty: number, measure: Measure) => string;
+  /** What the shop can type a quantity in, from large to small. */
+  measures: (of: Unit | Measured) => Measure[];
+  /** kg or lb, L or gal, or a piece. */
+  bulk: (unit: Unit) => Measure;
+  /** What an empty field for stock is in: g or ml, and in a US shop lb or gal. */
+  usualMeasure: (unit: Unit) => Measure;
+  /** The measure to reopen a stored quantity in. It holds the quantity exactly. */
+  measureFor: (
+    qty: number,
+    of: Unit | Measured,
+    preferred?: Measure | null,
+  ) => Measure;
+  /** Reads a number of measures, each of `size`, or else what a `QuantityField` holds, into g, ml or pcs. */
+  parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
+}
+
+export function quantityFormat(system: MeasureSystem): QuantityFormat {
+  return {
+    system,
+    quantity: (qty, of, apartFrom) =>
+      domain.formatQuantity(qty, of, locale, system, apartFrom),
+    signedQuantity: (qty, unit) =>
+      (qty > 0 ? '+' : '') + domain.formatQuantity(qty, unit, locale, system),
+    exactQuantity: (qty, of) =>
+      domain.formatExactQuantity(qty, of, locale, system),
+    storedQuantity: (qty, unit) =>
+      domain.formatStoredQuantity(qty, unit, locale, system),
+    quantityIn: (qty, measure) =>
+      domain.formatPacks(domain.amountIn(qty, measure), measure.name, locale),
+    quantityText: (qty, measure) =>
+      domain.toInputText(domain.amountIn(qty, measure), separator),
+    measures: of => domain.measuresOf(of, system),
+    bulk: unit => domain.bulkMeasure(unit, system),
+    usualMeasure: unit =>
+      system === 'us' && unit !== 'pcs'
+        ? domain.bulkMeasure(unit, system)
+        : domain.smallMeasure(unit),
+    measureFor: (qty, of, preferred) =>
+      domain.measureFor(qty, of, system, preferred),
+    parseQuantity(text, size) {
+      if (size) return domain.parseQuantity(text, separator, size);
+      const {amount, measure} = domain.splitMeasure(text);
+      return domain.parseQuantity(amount, separator, measure?.qty);
+    },
+  };
+}
