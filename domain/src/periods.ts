@@ -26,20 +26,30 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
-/** Every zone's midnight falls on a quarter hour, so one look-up serves the quarter. */
+/** Every zone's hours begin on a quarter hour, so one look-up serves the quarter. */
 const QUARTER = 15 * MINUTE;
-const knownDates = new Map<string, string>();
+const knownHours = new Map<string, string[]>();
 
-export function localDate(at: number, zone: string): string {
+function dateAndHour(at: number, zone: string): string[] {
   const key = zone + Math.floor(at / QUARTER);
-  let date = knownDates.get(key);
-  if (!date) {
-    if (knownDates.size > 5000) knownDates.clear();
-    date = formatInTimeZone(at, zone, 'yyyy-MM-dd');
-    knownDates.set(key, date);
+  let parts = knownHours.get(key);
+  if (!parts) {
+    if (knownHours.size > 5000) knownHours.clear();
+    parts = formatInTimeZone(at, zone, 'yyyy-MM-dd H').split(' ');
+    knownHours.set(key, parts);
   }
-  return date;
+  return parts;
 }
+
+export const localDate = (at: number, zone: string): string =>
+  dateAndHour(at, zone)[0] as string;
+
+export const localHour = (at: number, zone: string): number =>
+  Number(dateAndHour(at, zone)[1]);
+
+/** 0 for a Monday, and 6 for a Sunday. */
+export const daysSinceMonday = (date: string): number =>
+  (new Date(date).getUTCDay() + 6) % 7;
 
 /** Formats an instant on the shop's clock with a date-fns pattern. */
 export const formatLocal = (
@@ -81,11 +91,11 @@ export const instantsOf = (
 /** The day, Monday-to-Sunday week or month that holds a date. */
 export function periodAround(kind: PeriodKind, date: string): Period {
   if (kind === 'day') return {from: date, to: date};
-  const day = new Date(date);
   if (kind === 'week') {
-    const from = addDays(date, -((day.getUTCDay() + 6) % 7));
+    const from = addDays(date, -daysSinceMonday(date));
     return {from, to: addDays(from, 6)};
   }
+  const day = new Date(date);
   const last = Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 1, 0);
   return {from: `${date.slice(0, 8)}01`, to: dateOfUtc(last)};
 }
