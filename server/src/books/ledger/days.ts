@@ -19,6 +19,8 @@ export const toTotals = (row: StockDayRow): StockTotals => ({
   wasted: BigInt(row.wasted),
   varianceQty: row.varianceQty,
   variance: BigInt(row.variance),
+  restated: BigInt(row.restated),
+  uncostedQty: row.uncostedQty,
 });
 
 const toRow = (
@@ -40,6 +42,8 @@ const toRow = (
   wasted: totals.wasted.toString(),
   varianceQty: totals.varianceQty,
   variance: totals.variance.toString(),
+  restated: totals.restated.toString(),
+  uncostedQty: totals.uncostedQty,
 });
 
 const lastDayUpTo = (day: string): RawBuilder<string> =>

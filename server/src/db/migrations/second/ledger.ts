@@ -1,4 +1,13 @@
-import {fromMilli, fromNano, toIso, valueAt} from '@coffee/domain';
+import {
+  addTotals,
+  EMPTY_HOLDING,
+  fromMilli,
+  fromNano,
+  NO_TOTALS,
+  toIso,
+  totalsByDate,
+  valueAt,
+} from '@coffee/domain';
 import {sql} from 'kysely';
 import {insertRows} from '../../bulk';
 import type {Db} from '../../database';
@@ -135,7 +144,7 @@ async function foldedLedger(db: Db, item: Item): Promise<MoveRow[]> {
   return rows;
 }
 
-/** A folded entry is valued once, not part by part. The daily totals follow, by billionths of a minor unit. */
+/** A folded entry is valued once, not part by part. The daily totals follow, by billionths of a minor unit, and gain their new columns. */
 async function revalue(db: Db, item: Item, rows: MoveRow[]): Promise<void> {
   const gaps = new Map<string, bigint>();
   for (const row of rows) {
@@ -151,8 +160,19 @@ async function revalue(db: Db, item: Item, rows: MoveRow[]): Promise<void> {
     .where(eb => eb.and(item))
     .orderBy('day')
     .execute();
-  let [used, variance] = [0n, 0n];
+  const changes = totalsByDate(
+    EMPTY_HOLDING,
+    rows.map(row => ({
+      ...row,
+      value: BigInt(row.value),
+      avgCost: BigInt(row.avgCost),
+    })),
+  );
+  let [used, variance, totals] = [0n, 0n, NO_TOTALS];
   for (const day of days) {
+    totals = addTotals(totals, changes.get(day.day) ?? NO_TOTALS);
+    day.restated = String(totals.restated);
+    day.uncostedQty = totals.uncostedQty;
     used += gaps.get(`sale${day.day}`) ?? 0n;
     variance += gaps.get(`correction${day.day}`) ?? 0n;
     day.used = String(BigInt(day.used) + used);
@@ -160,7 +180,7 @@ async function revalue(db: Db, item: Item, rows: MoveRow[]): Promise<void> {
   }
   await insertRows(db, 'stockDays', days, {
     key: ['shop', 'itemId', 'day'],
-    set: ['used', 'variance'],
+    set: ['used', 'variance', 'restated', 'uncostedQty'],
   });
 }
 
@@ -183,6 +203,10 @@ function openingIn(rows: MoveRow[]): string | null {
 export const upgradeLedger: Migration = async (db, engine) => {
   await createTables(db, engine, TABLES);
   await addColumns(db, engine, 'stockItems', {opening: 'text?'});
+  await addColumns(db, engine, 'stockDays', {
+    restated: 'text',
+    uncostedQty: 'int',
+  });
   await sql`insert into "writeOffs" (shop, at, seq, "itemId", date, "refId", qty)
     select shop, at, seq, "itemId", day, "refId", qty from movements
     where kind = 'sale_writeoff' and state = 'live'`.execute(db);
