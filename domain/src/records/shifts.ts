@@ -18,6 +18,9 @@ export const shiftInput = z.object({
   cashOpen: amount,
   closedAt: instant.nullish(),
   cashClose: amount.nullish(),
+  cashDropped: amount
+    .nullish()
+    .describe('All the cash moved from the till to the safe so far'),
 });
 export type ShiftInput = z.infer<typeof shiftInput>;
 
@@ -37,6 +40,10 @@ export const shiftSchema = shopRecord.extend({
   /** Its cash orders, before `cashRefunds`. */
   cashTaken: z.number(),
   cashRefunds: z.number(),
+  /** The expenses and deliveries paid from its till. */
+  cashPaidOut: z.number(),
+  /** Moved from its till to the safe. */
+  cashDropped: z.number(),
   ordersServed: z.number(),
   revenue: z.number(),
   /** Those given during it, by any payment method. */

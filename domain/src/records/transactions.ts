@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {LIMITS} from '../limits';
 import {
+  amount,
   anyId,
   date,
   instant,
@@ -14,7 +15,12 @@ import {
   version,
 } from './fields';
 
-export const transactionType = z.enum(['sale', 'refund', 'expense']);
+export const transactionType = z.enum([
+  'sale',
+  'refund',
+  'expense',
+  'supplier_credit',
+]);
 export type TransactionType = z.infer<typeof transactionType>;
 
 const expenseFields = z.object({
@@ -22,6 +28,8 @@ const expenseFields = z.object({
     .literal('expense', 'Only expenses can be entered; sales come from orders')
     .optional(),
   amount: positiveAmount,
+  tax: amount.nullish().describe('Within the amount'),
+  shiftId: anyId.nullish().describe('The shift from whose till it was paid'),
   category: text(LIMITS.nameLength).nullish(),
   date,
   note: note.nullish(),
@@ -47,6 +55,10 @@ export const transactionSchema = shopRecord.extend({
   photoUrl: z.string().nullable(),
   orderId: anyId.nullable(),
   deliveryId: anyId.nullable(),
+  /** The shift from whose till an expense was paid. */
+  shiftId: anyId.nullish(),
+  /** The repeating expense that booked it, which may have been stopped since. */
+  seriesId: anyId.nullish(),
   /** The delivery's own total, which an edited expense may differ from. */
   deliveryTotal: z.number().nullable(),
   /** For a sale or refund, when it happened. */

@@ -1,6 +1,14 @@
 import {z} from 'zod';
+import {LIMITS} from '../limits';
 import {feedResult, messagesOf} from '../records/feed';
-import {anyId, datedPageQuery, pageOf, versionQuery} from '../records/fields';
+import {
+  anyId,
+  datedPageQuery,
+  flag,
+  pageOf,
+  text,
+  versionQuery,
+} from '../records/fields';
 import {orderInput, orderSchema} from '../records/orders';
 import {
   expenseInput,
@@ -14,9 +22,17 @@ export const moneyRoutes = defineRoutes({
   listTransactions: {
     method: 'GET',
     path: `${SHOP}/transactions`,
-    summary: 'Sales, refunds and expenses, newest first',
+    summary: 'Sales, refunds, expenses and supplier credits, newest first',
     topics: ['money'],
-    query: datedPageQuery.safeExtend({type: transactionType.optional()}),
+    query: datedPageQuery.safeExtend({
+      type: transactionType.optional(),
+      sales: flag.optional().describe('False leaves the sales out'),
+      refunds: flag.optional().describe('False leaves the refunds out'),
+      category: text(LIMITS.nameLength)
+        .optional()
+        .describe('Expenses and credits of one category, or of none if empty'),
+      shiftId: anyId.optional().describe('Expenses paid from its till'),
+    }),
     response: pageOf(transactionSchema),
   },
   getTransaction: {
@@ -30,7 +46,7 @@ export const moneyRoutes = defineRoutes({
     method: 'POST',
     path: `${SHOP}/transactions`,
     summary: 'Add an expense',
-    topics: ['money'],
+    topics: ['money', 'shifts'],
     edit: {does: 'create', record: 'expense'},
     body: expenseInput,
     status: 201,
@@ -40,7 +56,7 @@ export const moneyRoutes = defineRoutes({
     method: 'PATCH',
     path: `${SHOP}/transactions/:id`,
     summary: 'Edit an expense',
-    topics: ['money', 'deliveries'],
+    topics: ['money', 'deliveries', 'shifts'],
     edit: {does: 'patch', record: 'expense'},
     body: expensePatch,
     response: transactionSchema,
@@ -49,7 +65,7 @@ export const moneyRoutes = defineRoutes({
     method: 'DELETE',
     path: `${SHOP}/transactions/:id`,
     summary: 'Delete an expense',
-    topics: ['money', 'deliveries'],
+    topics: ['money', 'deliveries', 'shifts'],
     edit: {does: 'delete', record: 'expense'},
     query: versionQuery,
     response: transactionSchema,

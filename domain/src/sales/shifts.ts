@@ -19,10 +19,16 @@ export const isNotClosed = (
   status === 'open' &&
   ranTooLong({openedAt: Date.parse(openedAt), endedAt: null}, now);
 
-type Till = Pick<Shift, 'cashOpen' | 'cashClose' | 'cashTaken' | 'cashRefunds'>;
+type TillTotals = Pick<Shift, 'cashTaken' | 'cashRefunds' | 'cashPaidOut'>;
+type Till = TillTotals &
+  Pick<ShiftState, 'cashOpen' | 'cashClose' | 'cashDropped'>;
+
+/** What orders, refunds and expenses have added to a till. */
+export const cashFlow = (till: TillTotals): number =>
+  till.cashTaken - till.cashRefunds - till.cashPaidOut;
 
 export const expectedCash = (till: Till): number =>
-  till.cashOpen + till.cashTaken - till.cashRefunds;
+  till.cashOpen + cashFlow(till) - (till.cashDropped ?? 0);
 
 /** Negative where the till is short; null where it was not counted. */
 export const cashDifference = (till: Till): number | null =>
@@ -68,6 +74,7 @@ export interface ShiftState extends Omit<ShiftSpan, 'endedAt'>, Revisable {
   staffId: string;
   cashOpen: number;
   cashClose: number | null;
+  cashDropped: number | null;
 }
 
 const badClose = (message: string): Rejection =>
@@ -76,7 +83,15 @@ const badClose = (message: string): Rejection =>
 /** Folds one message into what is known. It returns `known` itself where the message adds nothing. */
 export function mergeShift(
   known: ShiftState | undefined,
-  {id, revision, staffId, cashOpen, cashClose, ...input}: ShiftInput,
+  {
+    id,
+    revision,
+    staffId,
+    cashOpen,
+    cashClose,
+    cashDropped,
+    ...input
+  }: ShiftInput,
   reading: Reading,
 ): ShiftState {
   const opening = {
@@ -87,9 +102,24 @@ export function mergeShift(
   const fields = {...opening, closedAt: sentTime(input.closedAt), cashClose};
   const times = ['openedAt', 'closedAt'] as const;
   const changes = revise(known, {revision, fields, times}, reading);
-  if (known && !changes) return known;
-  const blank = {id, ...opening, closedAt: null, cashClose: null, origins: ''};
-  const shift = {...(known ?? blank), ...changes};
+  const blank = {
+    id,
+    ...opening,
+    closedAt: null,
+    cashClose: null,
+    cashDropped: null,
+    origins: '',
+  };
+  const revised = {...(known ?? blank), ...changes};
+  // Drops add up while a shift is open, so there the larger sum is the later word. The close outranks them.
+  const step = input.closedAt ? undefined : (cashDropped ?? 0);
+  const drop = revise(
+    revised,
+    {revision, step, fields: {cashDropped}},
+    reading,
+  );
+  if (known && !changes && !drop) return known;
+  const shift = {...revised, ...drop};
   if (shift.closedAt === null) {
     if (shift.cashClose !== null)
       throw badClose('Send closedAt with cashClose');

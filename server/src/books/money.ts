@@ -4,8 +4,11 @@ import {sql} from 'kysely';
 import type {RawBuilder, SqlBool} from 'kysely';
 import {insertRows} from '../db/bulk';
 import type {TransactionRow} from '../db/tables';
-import {deleteRow} from '../scope/records';
+import {invalid} from '../errors';
+import {deleteRow, findRow} from '../scope/records';
 import type {WriteScope} from '../scope/shop';
+import {SalesTotals} from './sales/salesTotals';
+import {uncheckShifts} from './sales/shifts';
 
 export type NewTransaction = Pick<
   TransactionRow,
@@ -19,32 +22,50 @@ export const BOOKING_ORDER = {
   seq: 'int',
 } as const;
 
-/** All but sales are also asked for in the partial index's own words, so that SQLite uses it. */
+/** In the partial indexes' own words, so that SQLite uses them. */
+export const isNoSale = sql<SqlBool>`type <> 'sale'`;
+
 export const isOfType = (type: TransactionType): RawBuilder<SqlBool> =>
   type === 'sale'
     ? sql`type = 'sale'`
-    : sql`type = ${sql.lit(type)} and type <> 'sale'`;
+    : sql`type = ${sql.lit(type)} and ${isNoSale}`;
 
-async function addToDays(
-  {db, shop}: WriteScope,
-  rows: readonly TransactionRow[],
-  sign: 1 | -1,
+/** Brings the totals of days and tills into line with the transactions that went and came. */
+async function keepTotals(
+  scope: WriteScope,
+  gone: readonly TransactionRow[],
+  booked: readonly TransactionRow[],
 ): Promise<void> {
+  const {db, shop} = scope;
   const days: MoneyDays = new Map();
-  for (const row of rows) countBooking(days, row, sign);
+  const tills = new SalesTotals(scope);
+  for (const [sign, rows] of [
+    [-1, gone],
+    [1, booked],
+  ] as const) {
+    for (const row of rows) {
+      countBooking(days, row, sign);
+      tills.countPaidOut(row, sign);
+    }
+  }
   await insertRows(
     db,
     'moneyDays',
     [...days].map(([day, totals]) => ({shop: shop.key, day, ...totals})),
     {key: ['shop', 'day'], add: MONEY_FIGURES},
   );
+  await tills.save();
+  await uncheckShifts(scope, tills.changedTills());
 }
 
-/** The one way in which money is booked: the transactions and their days' totals together. */
-export async function bookTransactions(
+async function insertTransactions(
   scope: WriteScope,
   transactions: readonly NewTransaction[],
-): Promise<void> {
+): Promise<TransactionRow[]> {
+  for (const {shiftId} of transactions) {
+    if (shiftId && !(await findRow(scope, 'shifts', shiftId)))
+      throw invalid('shiftId', 'This shift does not exist');
+  }
   const rows = transactions.map((given): TransactionRow => ({
     shop: scope.shop.key,
     id: given.id,
@@ -58,12 +79,22 @@ export async function bookTransactions(
     photoUrl: given.photoUrl ?? null,
     orderId: given.orderId ?? null,
     deliveryId: given.deliveryId ?? null,
+    shiftId: given.shiftId ?? null,
+    seriesId: given.seriesId ?? null,
     createdAt: given.createdAt ?? scope.now,
     seq: given.seq ?? scope.nextSeq(),
     version: given.version ?? 1,
   }));
   await insertRows(scope.db, 'transactions', rows);
-  await addToDays(scope, rows, 1);
+  return rows;
+}
+
+/** The one way in which money is booked: the transactions and their totals together. */
+export async function bookTransactions(
+  scope: WriteScope,
+  transactions: readonly NewTransaction[],
+): Promise<void> {
+  await keepTotals(scope, [], await insertTransactions(scope, transactions));
 }
 
 /** Takes an expense out of the books, and books its changed form if there is one. */
@@ -73,11 +104,8 @@ export async function rebookExpense(
   changes: Partial<NewTransaction> | null,
 ): Promise<void> {
   await deleteRow(scope, 'transactions', old.id);
-  await addToDays(scope, [old], -1);
-  if (changes)
-    await bookTransactions(scope, [
-      {...old, ...changes, version: old.version + 1},
-    ]);
+  const next = changes ? [{...old, ...changes, version: old.version + 1}] : [];
+  await keepTotals(scope, [old], await insertTransactions(scope, next));
 }
 
 /** Takes sales or refunds out of the books, for their corrected forms to be booked. */
@@ -92,6 +120,6 @@ export async function unbookPayments(
     .where('id', 'in', ids)
     .returningAll()
     .execute();
-  await addToDays(scope, rows, -1);
+  await keepTotals(scope, rows, []);
   return rows;
 }

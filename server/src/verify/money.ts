@@ -20,7 +20,7 @@ export async function verifyMoney(
     .execute();
   const transactions = db
     .selectFrom('transactions')
-    .select(['type', 'amount', 'tip', 'date', 'createdAt', 'seq'])
+    .select(['type', 'amount', 'tax', 'tip', 'date', 'createdAt', 'seq'])
     .where('shop', '=', shop.key);
   const days: MoneyDays = new Map();
   for await (const page of inPages(transactions, BOOKING_ORDER)) {

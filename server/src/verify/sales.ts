@@ -1,9 +1,10 @@
 import {inPages} from '../db/paging';
 import type {ShopScope} from '../scope/shop';
+import {BOOKING_ORDER} from '../books/money';
 import {FeedbackTotals} from '../books/sales/feedbackTotals';
 import {SalesTotals} from '../books/sales/salesTotals';
 
-/** Counts every order and rating again, and names the stored totals that differ. */
+/** Counts every order, payment from a till and rating again, and names the stored totals that differ. */
 export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   const {db, shop} = scope;
   const sales = new SalesTotals(scope);
@@ -14,6 +15,17 @@ export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
     .where('shop', '=', shop.key);
   for await (const rows of inPages(orders, {id: 'text'})) {
     for (const row of rows) sales.countOrder(row, 1);
+  }
+  const paidOut = db
+    .selectFrom('transactions')
+    .selectAll()
+    .where('shop', '=', shop.key)
+    .where('shiftId', 'is not', null);
+  for await (const rows of inPages(paidOut, {
+    shiftId: 'text',
+    ...BOOKING_ORDER,
+  })) {
+    for (const row of rows) sales.countPaidOut(row, 1);
   }
   const feedback = db
     .selectFrom('feedback')
@@ -50,7 +62,7 @@ export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
     }
     for (const [name, gap] of gaps) {
       if (gap.some(Boolean))
-        problems.push(`${table} of ${name} differ from the orders and ratings`);
+        problems.push(`${table} of ${name} differ from the records`);
     }
   }
   return problems;

@@ -1,2 +1,3 @@
 export {OrderLines} from './components/OrderLines';
-export {describeLine, statusOf} from './wording';
+export {TillField, TillPayments, TillRow} from './components/Till';
+export {describeLine, paymentText, statusOf} from './wording';

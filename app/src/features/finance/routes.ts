@@ -1,4 +1,4 @@
-export {};
+import type {TransactionType} from '@coffee/domain';
 
 declare global {
   interface TabRoutes {
@@ -9,6 +9,12 @@ declare global {
     ShiftOrders: {shiftId: string};
     OrderDetail: {id: string};
     TransactionDetail: {id: string};
-    ExpenseForm: {id?: string} | undefined;
+    Transactions: {
+      from: string;
+      to?: string;
+      type?: TransactionType;
+      category?: string;
+    };
+    ExpenseForm: {id?: string; shiftId?: string; date?: string} | undefined;
   }
 }

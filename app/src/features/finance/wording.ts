@@ -1,4 +1,4 @@
-import {amountOf} from '@coffee/domain';
+import {amountOf, formatDate} from '@coffee/domain';
 import type {
   Order,
   OrderLine,
@@ -6,12 +6,17 @@ import type {
   Transaction,
   TransactionType,
 } from '@coffee/domain';
-import type {Status} from '../../components';
+import type {Format, Status} from '../../components';
 
 export const transactionTypes: Record<TransactionType, Status> = {
   sale: {label: 'Sale', icon: 'local-cafe', tone: 'positive'},
   refund: {label: 'Refund', icon: 'undo', tone: 'warning'},
   expense: {label: 'Expense', icon: 'receipt-long', tone: 'negative'},
+  supplier_credit: {
+    label: 'Supplier credit',
+    icon: 'assignment-return',
+    tone: 'positive',
+  },
 };
 
 export const orderStatuses: Record<OrderStatus, Status> = {
@@ -56,6 +61,10 @@ export const optionTexts = ({options}: OrderLine): string[] =>
 /** "2 × Latte (Large) + Oat milk". */
 export const describeLine = (line: OrderLine): string =>
   [portionsText(line), ...optionTexts(line)].join(' + ');
+
+/** A date ahead always has its year, since a wrong year is how most come about. */
+export const dateText = (date: string, format: Format): string =>
+  date > format.today ? formatDate(date, 'EEE d MMM yyyy') : format.day(date);
 
 export const titleOf = ({type, category}: Transaction): string =>
   (type === 'expense' && category) || transactionTypes[type].label;

@@ -1,8 +1,10 @@
+import {cashFlow} from '@coffee/domain';
 import type {
   FeedbackRow,
   OrderRow,
   ShiftTotalRow,
   StaffDayRow,
+  TransactionRow,
 } from '../../db/tables';
 import {refundsIn} from './orderRows';
 import {entry, RunningTotals} from './runningTotals';
@@ -15,6 +17,7 @@ export const NO_SHIFT_TOTALS = {
   tips: 0,
   cashTaken: 0,
   cashRefunds: 0,
+  cashPaidOut: 0,
   ratingCount: 0,
   ratingSum: 0,
 };
@@ -65,6 +68,10 @@ export class SalesTotals extends RunningTotals {
     }
   }
 
+  countPaidOut({shiftId, amount}: TransactionRow, sign: Sign): void {
+    if (shiftId) this.shift(shiftId).cashPaidOut += sign * amount;
+  }
+
   countFeedback(feedback: FeedbackRow | undefined, sign: Sign): void {
     if (!feedback) return;
     const {rating, servedIn} = feedback;
@@ -78,7 +85,7 @@ export class SalesTotals extends RunningTotals {
   /** The shifts whose till should now hold another amount. */
   changedTills(): string[] {
     return [...this.shifts.values()]
-      .filter(shift => shift.cashTaken !== shift.cashRefunds)
+      .filter(shift => cashFlow(shift) !== 0)
       .map(shift => shift.id);
   }
 

@@ -94,6 +94,7 @@ export async function storeShifts(
         'endedAt',
         'cashOpen',
         'cashClose',
+        'cashDropped',
         'checked',
         'origins',
         'version',

@@ -1,4 +1,5 @@
 import type {
+  DayMoney,
   FeedMatch,
   FeedName,
   OrderStatus,
@@ -50,20 +51,34 @@ export interface TransactionRow {
   photoUrl: string | null;
   orderId: string | null;
   deliveryId: string | null;
+  /** The shift from whose till it was paid. */
+  shiftId: string | null;
+  seriesId: string | null;
   createdAt: number;
   seq: number;
   version: number;
 }
 
 /** The sums of one day's transactions. */
-export interface MoneyDayRow {
+export interface MoneyDayRow extends DayMoney {
   shop: number;
   day: string;
-  sales: number;
-  refunds: number;
-  expenses: number;
-  tips: number;
-  orderCount: number;
+}
+
+/** A repeating expense. */
+export interface SeriesRow {
+  shop: number;
+  id: string;
+  amount: number;
+  tax: number | null;
+  category: string | null;
+  note: string | null;
+  every: 'week' | 'month';
+  startDate: string;
+  /** The date of the last expense that it booked. */
+  lastDate: string | null;
+  nextDate: string;
+  version: number;
 }
 
 export interface ShiftRow {
@@ -80,6 +95,7 @@ export interface ShiftRow {
   endedAt: number | null;
   cashOpen: number;
   cashClose: number | null;
+  cashDropped: number | null;
   checked: number;
   origins: string;
   version: number;
@@ -94,6 +110,7 @@ export interface ShiftTotalRow {
   tips: number;
   cashTaken: number;
   cashRefunds: number;
+  cashPaidOut: number;
   ratingCount: number;
   ratingSum: number;
 }
@@ -145,6 +162,7 @@ export interface SalesTables {
   orders: OrderRow;
   transactions: TransactionRow;
   moneyDays: MoneyDayRow;
+  expenseSeries: SeriesRow;
   shifts: ShiftRow;
   shiftTotals: ShiftTotalRow;
   staffDays: StaffDayRow;

@@ -22,7 +22,13 @@ export async function salesByBarista(
   return new Map(rows.map(({staffId, ...sales}) => [staffId, sales]));
 }
 
-const TOTALS = ['orderCount', 'revenue', 'cashTaken', 'cashRefunds'] as const;
+const TOTALS = [
+  'orderCount',
+  'revenue',
+  'cashTaken',
+  'cashRefunds',
+  'cashPaidOut',
+] as const;
 
 /** The shifts that opened in a period. */
 export async function shiftsByBarista(
@@ -37,7 +43,7 @@ export async function shiftsByBarista(
         .onRef('shiftTotals.id', '=', 'shifts.id'),
     )
     .select(['staffId', 'openedAt', 'closedAt', 'endedAt'])
-    .select(['cashOpen', 'cashClose'])
+    .select(['cashOpen', 'cashClose', 'cashDropped'])
     .select(
       TOTALS.map(name => sql<number>`coalesce(${sql.ref(name)}, 0)`.as(name)),
     )

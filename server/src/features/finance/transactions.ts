@@ -1,4 +1,4 @@
-import {toIso} from '@coffee/domain';
+import {holdsItsTax, isPayment, TAX_TOO_LARGE, toIso} from '@coffee/domain';
 import type {
   BodyOf,
   ExpenseInput,
@@ -9,12 +9,12 @@ import type {
 import {within} from '../../db/expressions';
 import {pageRows} from '../../db/paging';
 import type {TransactionRow} from '../../db/tables';
-import {checkVersion, found, Refusal} from '../../errors';
+import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {findCreated, findRow, findRows} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
 import {postDocument} from '../../books/documents';
 import {checkPhoto} from '../photos/photos';
-import {BOOKING_ORDER, isOfType} from '../../books/money';
+import {BOOKING_ORDER, isNoSale, isOfType} from '../../books/money';
 import {paymentMethodsOf} from '../../books/sales/payments';
 
 async function toTransactions(
@@ -42,6 +42,8 @@ async function toTransactions(
     photoUrl: row.photoUrl,
     orderId: row.orderId,
     deliveryId: row.deliveryId,
+    shiftId: row.shiftId,
+    seriesId: row.seriesId,
     deliveryTotal: deliveries.get(row.deliveryId ?? '')?.total ?? null,
     createdAt: toIso(row.createdAt),
   }));
@@ -62,13 +64,29 @@ export const getTransaction = async (
 
 export async function listTransactions(
   scope: ShopScope,
-  {type, ...paging}: QueryOf<'listTransactions'>,
+  {
+    type,
+    sales,
+    refunds,
+    category,
+    shiftId,
+    ...paging
+  }: QueryOf<'listTransactions'>,
 ): Promise<Page<Transaction>> {
   let query = scope.db
     .selectFrom('transactions')
     .selectAll()
     .where('shop', '=', scope.shop.key);
   if (type) query = query.where(isOfType(type));
+  if (sales === false) query = query.where(isNoSale);
+  if (refunds === false) query = query.where('type', '<>', 'refund');
+  if (shiftId) query = query.where('shiftId', '=', shiftId);
+  if (category !== undefined) {
+    query = query
+      .where(isNoSale)
+      .where('orderId', 'is', null)
+      .where('category', category ? '=' : 'is', category || null);
+  }
   const {items, nextCursor} = await pageRows(
     query.where(within('date', paging)),
     paging,
@@ -77,11 +95,16 @@ export async function listTransactions(
   return {items: await toTransactions(scope, items), nextCursor};
 }
 
+export function checkTax(expense: Parameters<typeof holdsItsTax>[0]): void {
+  if (!holdsItsTax(expense)) throw invalid('tax', TAX_TOO_LARGE);
+}
+
 export async function createExpense(
   scope: WriteScope,
   input: ExpenseInput,
 ): Promise<Transaction> {
   if (!(await findCreated(scope, 'transactions', input.id))) {
+    checkTax(input);
     await checkPhoto(scope, input.photoUrl);
     await postDocument(scope, {after: {expense: input}});
   }
@@ -97,7 +120,9 @@ async function loadExpense(
   if (row.type !== 'expense') {
     throw new Refusal(
       'read_only',
-      'Sales and refunds come from orders and cannot be changed.',
+      isPayment(row)
+        ? 'Sales and refunds come from orders and cannot be changed.'
+        : 'A supplier credit comes from a return. Open its delivery to change it.',
     );
   }
   checkVersion(record, version);
@@ -110,11 +135,10 @@ export async function updateExpense(
   patch: BodyOf<'updateExpense'>,
 ): Promise<Transaction> {
   const [row] = await loadExpense(scope, id, patch.version);
+  const expense = {...row, ...patch};
+  checkTax(expense);
   await checkPhoto(scope, patch.photoUrl);
-  await postDocument(scope, {
-    before: {expense: row},
-    after: {expense: {...row, ...patch}},
-  });
+  await postDocument(scope, {before: {expense: row}, after: {expense}});
   return getTransaction(scope, id);
 }
 

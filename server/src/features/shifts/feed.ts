@@ -13,6 +13,7 @@ const FACTS = [
   'closedAt',
   'cashOpen',
   'cashClose',
+  'cashDropped',
 ] as const;
 
 const toShiftState = (row?: ShiftRow): ShiftState | undefined =>

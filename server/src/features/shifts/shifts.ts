@@ -50,10 +50,18 @@ async function toShifts(
       tips,
       cashTaken,
       cashRefunds,
+      cashPaidOut,
       ratingCount,
       ratingSum,
     } = totals.get(id) ?? NO_SHIFT_TOTALS;
-    const till = {cashOpen, cashClose, cashTaken, cashRefunds};
+    const till = {
+      cashOpen,
+      cashClose,
+      cashTaken,
+      cashRefunds,
+      cashPaidOut,
+      cashDropped: row.cashDropped ?? 0,
+    };
     const status = row.endedAt === null ? 'open' : 'closed';
     const outline = outlineOf(row);
     return {

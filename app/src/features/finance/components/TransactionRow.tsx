@@ -1,4 +1,4 @@
-import {flowOf, type Transaction} from '@coffee/domain';
+import {flowOf, isPayment, type Transaction} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, useFormat, WaitingChip} from '../../../components';
 import type {Marked} from '../../../store';
@@ -16,17 +16,18 @@ export function TransactionRow({
   const {id, type, note, createdAt, deliveryId, paymentMethod, tip, waiting} =
     transaction;
   const {icon, tone} = transactionTypes[type];
+  const details = isPayment(transaction)
+    ? [format.time(createdAt), paymentMethod && paymentText(paymentMethod)]
+    : [note, transaction.shiftId && 'From the till'];
   const flow = flowOf(transaction);
   return (
     <ListRow
-      icon={deliveryId ? 'local-shipping' : icon}
+      icon={
+        deliveryId ? 'local-shipping' : transaction.seriesId ? 'repeat' : icon
+      }
       iconTone={tone}
       title={titleOf(transaction)}
-      subtitle={
-        type === 'expense'
-          ? (note ?? undefined)
-          : `${format.time(createdAt)}${paymentMethod ? ` · ${paymentText(paymentMethod)}` : ''}`
-      }
+      subtitle={details.filter(Boolean).join(' · ')}
       value={format.signedMoney(flow)}
       valueNote={tip ? `Tip ${format.money(tip)}` : undefined}
       valueTone={toneOfSign(flow)}

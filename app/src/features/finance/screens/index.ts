@@ -5,6 +5,7 @@ import {OrderDetailScreen} from './OrderDetailScreen';
 import {OrdersScreen} from './OrdersScreen';
 import {ShiftOrdersScreen} from './ShiftOrdersScreen';
 import {TransactionDetailScreen} from './TransactionDetailScreen';
+import {TransactionsScreen} from './TransactionsScreen';
 
 export const financeScreens: ScreenList = {
   ExpenseForm: () => ExpenseFormScreen,
@@ -13,4 +14,5 @@ export const financeScreens: ScreenList = {
   Orders: () => OrdersScreen,
   ShiftOrders: () => ShiftOrdersScreen,
   TransactionDetail: () => TransactionDetailScreen,
+  Transactions: () => TransactionsScreen,
 };

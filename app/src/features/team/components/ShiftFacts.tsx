@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import {useAll, useShop} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {TillPayments} from '../../finance';
 import {Chips} from './Chips';
 import {ShiftCheck} from './ShiftCheck';
 import {durationText, scoreText} from '../wording/scores';
@@ -102,6 +103,18 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
           label="Cash refunds"
           value={format.money(0 - shift.cashRefunds)}
         />
+        {shift.cashPaidOut > 0 && (
+          <KeyValue
+            label="Paid from the till"
+            value={format.money(-shift.cashPaidOut)}
+          />
+        )}
+        {shift.cashDropped > 0 && (
+          <KeyValue
+            label="Dropped to the safe"
+            value={format.money(-shift.cashDropped)}
+          />
+        )}
         <Divider width={1} />
         <KeyValue
           label="Expected in the till"
@@ -127,6 +140,7 @@ export function ShiftFacts({shift}: {shift: Shift}): ReactElement {
           message="The difference appears once the barista tool sends the closing count."
         />
       )}
+      <TillPayments shift={shift} />
       {closedAt && <ShiftCheck shift={shift} />}
       <SectionHeading title="Feedback" />
     </>

@@ -2,6 +2,7 @@ import {
   countBooking,
   financeReportOf,
   inPeriod,
+  isPayment,
   moneyDaysOf,
   rebooked,
   toIso,
@@ -80,8 +81,14 @@ export const moneyAreas: Area[] = [
     list: 'listTransactions',
     get: 'getTransaction',
     changes,
-    matches: ({type, date}, args) =>
-      type === (args.type ?? type) && inRange(date, args),
+    matches: ({type, date, category, shiftId}, args) =>
+      type === (args.type ?? type) &&
+      !(type === 'sale' && args.sales === false) &&
+      !(type === 'refund' && args.refunds === false) &&
+      shiftId === (args.shiftId ?? shiftId) &&
+      (args.category === undefined ||
+        (!isPayment({type}) && args.category === (category ?? ''))) &&
+      inRange(date, args),
     order: (a, b) =>
       ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt),
   }),

@@ -1,3 +1,44 @@
+import {addColumns, createIndexes, createTables} from '../table';
 import type {Migration} from '../table';
 
-export const upgradeExpenses: Migration = async () => {};
+export const upgradeExpenses: Migration = async (db, engine) => {
+  await addColumns(db, engine, 'transactions', {
+    shiftId: 'text?',
+    seriesId: 'text?',
+  });
+  await createIndexes(db, 'transactions', {
+    till: {
+      on: ['shop', 'shiftId', 'date', 'createdAt', 'seq'],
+      where: '"shiftId" is not null',
+    },
+    unsoldByDate: {
+      on: ['shop', 'date', 'createdAt', 'seq'],
+      where: "type <> 'sale'",
+    },
+  });
+  await addColumns(db, engine, 'moneyDays', {
+    supplierCredits: 'int',
+    purchaseTax: 'int',
+  });
+  await addColumns(db, engine, 'shifts', {cashDropped: 'int?'});
+  await addColumns(db, engine, 'shiftTotals', {cashPaidOut: 'int'});
+  await createTables(db, engine, {
+    expenseSeries: {
+      columns: {
+        shop: 'shop',
+        id: 'text',
+        amount: 'int',
+        tax: 'int?',
+        category: 'text?',
+        note: 'text?',
+        every: 'text',
+        startDate: 'text',
+        lastDate: 'text?',
+        nextDate: 'text',
+        version: 'int',
+      },
+      key: ['shop', 'id'],
+      indexes: {due: {on: ['nextDate']}},
+    },
+  });
+};
