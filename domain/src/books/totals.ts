@@ -9,7 +9,7 @@ import {
 import type {Milli, Nano} from '../numbers/fixed';
 import type {StockReport, StockValues} from '../records/reports';
 import type {Holding} from '../stock/costing';
-import type {LedgerEntry} from './ledger';
+import type {LedgerEntry, Outcome} from './ledger';
 import {MOVES} from './moves';
 import type {ReportColumn} from './moves';
 
@@ -17,11 +17,15 @@ import type {ReportColumn} from './moves';
 type StockFlow = Exclude<ReportColumn, 'other'>;
 
 /** Sums over some of an item's movements, signed as the movements are. */
-export type StockTotals = {balance: Milli; value: Nano} & Record<
-  StockFlow,
-  Nano
-> &
-  Record<`${StockFlow}Qty`, Milli>;
+export interface StockTotals
+  extends Record<StockFlow, Nano>, Record<`${StockFlow}Qty`, Milli> {
+  balance: Milli;
+  value: Nano;
+  /** The change in the rounded value that opening stock and cost corrections made. It is no cost of goods. */
+  restated: Nano;
+  /** What was used or wasted at no cost, less what a later delivery put a price on. */
+  uncostedQty: Milli;
+}
 
 export const NO_TOTALS: Readonly<StockTotals> = {
   balance: 0,
@@ -34,6 +38,8 @@ export const NO_TOTALS: Readonly<StockTotals> = {
   wasted: 0n,
   varianceQty: 0,
   variance: 0n,
+  restated: 0n,
+  uncostedQty: 0,
 };
 
 export function addTotals(
@@ -53,15 +59,29 @@ export function addTotals(
     wasted: a.wasted + big * b.wasted,
     varianceQty: a.varianceQty + sign * b.varianceQty,
     variance: a.variance + big * b.variance,
+    restated: a.restated + big * b.restated,
+    uncostedQty: a.uncostedQty + sign * b.uncostedQty,
   };
+}
+
+type Valued = Outcome & Pick<LedgerEntry, 'type' | 'date' | 'state'>;
+
+const restates = ({type}: Valued): boolean =>
+  type === 'opening' || type === 'clearing' || type === 'cost';
+
+function uncostedIn(entry: Valued, held: Holding): Milli {
+  if (held.avgCost > 0n || restates(entry)) return 0;
+  if (entry.avgCost > 0n) return Math.min(held.balance, 0);
+  return entry.type === 'sale' || entry.type === 'waste' ? -entry.qty : 0;
 }
 
 /** What a run of valued entries, which follows `start`, did on each day. */
 export function totalsByDate(
   start: Holding,
-  entries: readonly LedgerEntry[],
+  entries: readonly Valued[],
 ): Map<string, StockTotals> {
   const days = new Map<string, StockTotals>();
+  let held = start;
   let worth = valueAt(start.balance, start.avgCost);
   for (const entry of entries) {
     if (entry.state !== 'live') continue;
@@ -70,6 +90,10 @@ export function totalsByDate(
     const after = valueAt(entry.balance, entry.avgCost);
     totals.balance += entry.qty;
     totals.value += after - worth;
+    if (restates(entry))
+      totals.restated += toNano(roundNano(after)) - toNano(roundNano(worth));
+    totals.uncostedQty += uncostedIn(entry, held);
+    held = entry;
     worth = after;
     const flow = MOVES[entry.type].column;
     if (flow !== 'other') {
@@ -106,6 +130,8 @@ export function reportLine(
     other:
       closingValue - (openingValue + received - used - wasted + countVariance),
     closingValue,
+    costOfGoods:
+      openingValue + roundNano(moved.restated) + received - closingValue,
     openingQty: fromMilli(opening.balance),
     receivedQty: fromMilli(moved.receivedQty),
     usedQty: fromMilli(0 - moved.usedQty),
@@ -144,6 +170,11 @@ export function totalsBehind(
       wasted: -toNano(line.wasted),
       varianceQty: toMilli(line.countVarianceQty),
       variance: toNano(line.countVariance),
+      restated: toNano(
+        line.costOfGoods -
+          (line.openingValue + line.received - line.closingValue),
+      ),
+      uncostedQty: 0,
     },
   ];
 }
@@ -162,6 +193,7 @@ export function sumStockReport(
     countVariance: sum('countVariance'),
     other: sum('other'),
     closingValue: sum('closingValue'),
+    costOfGoods: sum('costOfGoods'),
     sales,
     costShare: sales > 0 ? sum('used') / sales : null,
     items,

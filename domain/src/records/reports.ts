@@ -13,6 +13,8 @@ const stockValues = z.object({
   /** Opening stock, cost corrections, revaluing a negative balance, and rounding. */
   other: figure,
   closingValue: figure,
+  /** All the value that left stock. Opening stock and cost corrections do not change it. */
+  costOfGoods: figure,
 });
 export type StockValues = z.infer<typeof stockValues>;
 

@@ -69,6 +69,8 @@ export interface StockDayRow {
   wasted: string;
   varianceQty: number;
   variance: string;
+  restated: string;
+  uncostedQty: number;
 }
 
 export interface DeliveryRow {
