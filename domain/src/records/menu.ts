@@ -16,6 +16,7 @@ import {
   uuid,
   version,
 } from './fields';
+import {taxPercent} from './tax';
 
 const position = z.int().min(0).max(1_000_000);
 export const categoryInput = z.object({
@@ -52,7 +53,7 @@ const size = z.object({label: name, price: amount, recipe: recipe.nullish()});
 
 const applyFrom = date.meta({
   description:
-    'Redoes the write-offs of sales from this date on, by the recipes that this edit changes. An edit that changes nothing redoes them by the present recipes.',
+    'Redoes the write-offs of sales from this date on, by the recipes that this edit changes. An edit that changes nothing redoes them by the present recipes. A changed taxRate applies from this date too, or else from today.',
 });
 const patchFields = {
   version,
@@ -74,6 +75,12 @@ const productFields = z.object({
   photoUrl: photoUrl.nullable(),
   available: z.boolean(),
   recipe,
+  taxRate: taxPercent
+    .nullable()
+    .meta({
+      description:
+        "The percentage of tax that its prices include, or null for the shop's.",
+    }),
 });
 export const productInput = productFields
   .partial()
@@ -141,7 +148,7 @@ export const serviceMenuSchema = z.object({
     categorySchema.pick({id: true, name: true, position: true}),
   ),
   products: z.array(
-    productFields.omit({recipe: true}).extend({
+    productFields.omit({recipe: true, taxRate: true}).extend({
       id: anyId,
       photoUrl: z.string().nullable(),
       sizes: z.array(size.omit({recipe: true})),

@@ -31,6 +31,9 @@ const optionNames = {
 /** A write that can redo past sales' write-offs. */
 const REDOES = ['menu', 'stock', 'counts', 'feed'] as const;
 
+/** A write that can change a product's tax rate. */
+const RETAXES = ['shop', 'money'] as const;
+
 export const menuRoutes = defineRoutes({
   listCategories: {
     method: 'GET',
@@ -104,7 +107,7 @@ export const menuRoutes = defineRoutes({
     method: 'POST',
     path: `${SHOP}/products`,
     summary: 'Add a product',
-    topics: ['menu'],
+    topics: ['menu', ...RETAXES],
     edit: {does: 'create', record: 'product', names},
     body: productInput,
     status: 201,
@@ -114,7 +117,7 @@ export const menuRoutes = defineRoutes({
     method: 'PATCH',
     path: `${SHOP}/products/:id`,
     summary: 'Edit a product',
-    topics: REDOES,
+    topics: [...REDOES, ...RETAXES],
     edit: {does: 'patch', record: 'product', names},
     body: productPatch,
     response: productSchema,
@@ -123,7 +126,7 @@ export const menuRoutes = defineRoutes({
     method: 'DELETE',
     path: `${SHOP}/products/:id`,
     summary: 'Delete a product',
-    topics: ['menu'],
+    topics: ['menu', ...RETAXES],
     edit: {does: 'delete', record: 'product', names},
     query: versionQuery,
     response: productSchema,
@@ -197,7 +200,7 @@ export const menuRoutes = defineRoutes({
     method: 'POST',
     path: `${SHOP}/matches`,
     summary: "Say what one of the service's names means, and redo its sales",
-    topics: REDOES,
+    topics: [...REDOES, ...RETAXES],
     body: matchSchema,
     response: matchSchema.extend(redoSchema.shape),
   },

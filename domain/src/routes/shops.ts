@@ -31,8 +31,8 @@ export const shopRoutes = defineRoutes({
   updateShop: {
     method: 'PATCH',
     path: SHOP,
-    summary: 'Change the details or alert toggles of a shop',
-    topics: ['shop', 'menu'],
+    summary: 'Change the details, tax rate or alert toggles of a shop',
+    topics: ['shop', 'menu', 'money'],
     edit: {does: 'patch', record: 'shop'},
     body: shopPatch,
     response: shopSchema,

@@ -12,7 +12,10 @@ import type {
   OrderLine,
   OrderState,
   Refund,
+  Split,
 } from '@coffee/domain';
+import {sql} from 'kysely';
+import type {RawBuilder, SqlBool} from 'kysely';
 import type {OrderRow} from '../../db/tables';
 import type {ShopScope, WriteScope} from '../../scope/shop';
 
@@ -49,6 +52,35 @@ export const toOrderState = (row: OrderRow): OrderState => ({
   refunds: listIn<ListedRefund>(row.refunds),
   origins: row.origins,
 });
+
+/** An order with the date and the place among the shop's writes that its sale has. */
+export interface DatedOrder {
+  order: OrderState;
+  date: string;
+  bookedSeq: number;
+}
+
+/** A booked order, as the totals of what was sold count it. */
+export interface SoldOrder extends DatedOrder {
+  split: Split;
+  refundDates: string[];
+}
+
+export const toDatedOrder = (
+  row: OrderRow,
+  order = toOrderState(row),
+): DatedOrder => ({
+  order,
+  date: row.day,
+  bookedSeq: row.bookedSeq,
+});
+
+/** Whether an order's lines name any of some ids. The engines differ in LIKE, and share no other search for text. */
+export const namesAny = (ids: readonly string[]): RawBuilder<SqlBool> =>
+  sql`(${sql.join(
+    ids.map(id => sql`replace(lines, ${JSON.stringify(id)}, '') <> lines`),
+    sql` or `,
+  )})`;
 
 export function toOrderRow(
   {shop, nextSeq}: WriteScope,

@@ -1,4 +1,9 @@
-import {DEFAULT_PAYMENT_METHOD, localDate, refundsOf} from '@coffee/domain';
+import {
+  DEFAULT_PAYMENT_METHOD,
+  groupBy,
+  localDate,
+  refundsOf,
+} from '@coffee/domain';
 import type {OrderState} from '@coffee/domain';
 import type {TransactionRow} from '../../db/tables';
 import {findRows} from '../../scope/records';
@@ -52,6 +57,26 @@ export async function bookPayments(
     return now ? {...row, tax: now.tax, tip: now.tip, version} : [];
   });
   await bookTransactions(scope, [...rebooked, ...due.values()]);
+}
+
+/** The dates of some orders' refunds, by the order's id. One that is booked keeps its date in a new time zone. */
+export async function refundDatesOf(
+  scope: ShopScope,
+  orders: readonly OrderState[],
+): Promise<(orderId: string) => string[]> {
+  const refunds = orders
+    .filter(order => order.refundedAt !== null || order.refunds.length > 0)
+    .flatMap(order => paymentsOf(order, scope.shop.timeZone).slice(1));
+  const booked = await findRows(
+    scope,
+    'transactions',
+    refunds.map(({id}) => id),
+  );
+  const byOrder = groupBy(refunds, refund => refund.orderId);
+  return orderId =>
+    (byOrder.get(orderId) ?? []).map(
+      ({id, date}) => booked.get(id)?.date ?? date,
+    );
 }
 
 /** How the orders behind some transactions were paid, by the order's id. */

@@ -1,4 +1,4 @@
-import type {Alert} from '@coffee/domain';
+import type {Alert, MeasureSystem} from '@coffee/domain';
 import type {Generated} from 'kysely';
 
 export interface OwnerRow {
@@ -85,6 +85,7 @@ export interface ShopTable {
   address: string;
   currency: string;
   timeZone: string;
+  measures: MeasureSystem;
   lowStockAlerts: number;
   feedbackAlerts: number;
   createdAt: number;

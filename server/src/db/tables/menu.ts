@@ -20,6 +20,8 @@ export interface ProductRow {
   recipe: string;
   photoUrl: string | null;
   available: number;
+  /** The latest of its rows in `taxRates`. */
+  taxRate: number | null;
   version: number;
 }
 
@@ -69,7 +71,33 @@ export interface UnrecipedDayRow {
   sales: number;
 }
 
+/** A `RateChange`, with its rate in millionths. It outlives its product. */
+export interface TaxRateRow {
+  shop: number;
+  productId: string;
+  date: string;
+  rate: number | null;
+}
+
+/** What was sold and refunded on a date, by one payment method at one rate. */
+export interface TaxDayRow {
+  shop: number;
+  date: string;
+  paymentMethod: string;
+  /** In millionths, or −1 where only the service knows it. */
+  rate: number;
+  sales: number;
+  salesTax: number;
+  refunds: number;
+  refundTax: number;
+  /** An order and its tip count under its highest rate. */
+  orderCount: number;
+  tips: number;
+}
+
 export interface MenuTables {
+  taxRates: TaxRateRow;
+  taxDays: TaxDayRow;
   categories: CategoryRow;
   products: ProductRow;
   options: OptionRow;

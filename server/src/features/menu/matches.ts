@@ -3,6 +3,7 @@ import type {Match, Page, ReplyOf} from '@coffee/domain';
 import {toMatch} from '../../books/recipes/history';
 import {toRecipes} from '../../books/recipes/itemsUsed';
 import {changeHistory} from '../../books/recipes/redo';
+import {retaxing} from '../../books/sales/taxRates';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
 import {invalid} from '../../errors';
@@ -51,11 +52,13 @@ export async function setMatch(
     throw invalid('sent', `This ${kind} is on the menu, so it needs no match`);
   if (match.to !== null && !onMenu.has(match.to))
     throw invalid('to', `This ${kind} is not on the menu`);
-  const saleCount = await changeHistory(scope, {
-    id: match.productId ?? sent,
-    means: kind === 'size' ? null : to,
-    from: matchedFrom(scope),
-    apply: history => withMatch(history, match),
-  });
+  const saleCount = await retaxing(scope, sent, () =>
+    changeHistory(scope, {
+      id: match.productId ?? sent,
+      means: kind === 'size' ? null : to,
+      from: matchedFrom(scope),
+      apply: history => withMatch(history, match),
+    }),
+  );
   return {...match, saleCount};
 }

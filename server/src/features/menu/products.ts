@@ -1,6 +1,14 @@
-import {bareRecipe, LIMITS, searchKey} from '@coffee/domain';
+import {
+  bareRecipe,
+  changesUsage,
+  FIRST_DATE,
+  LIMITS,
+  localDate,
+  searchKey,
+} from '@coffee/domain';
 import type {BodyOf, Page, Product, ProductInput} from '@coffee/domain';
 import {toRecipes} from '../../books/recipes/itemsUsed';
+import {rateIn, setTaxRate, storedRate} from '../../books/sales/taxRates';
 import {bit} from '../../db/database';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
@@ -27,6 +35,7 @@ export const toProduct = ({shop}: ShopScope, row: ProductRow): Product => ({
   price: row.price,
   photoUrl: row.photoUrl,
   available: row.available === 1,
+  taxRate: rateIn(row.taxRate),
   ...toRecipes(row),
 });
 
@@ -84,6 +93,7 @@ async function checkedRow(
     recipe: JSON.stringify(bareRecipe(recipe)),
     photoUrl: input.photoUrl ?? null,
     available: bit(input.available ?? true),
+    taxRate: storedRate(input.taxRate ?? null),
     version,
   };
 }
@@ -96,7 +106,11 @@ export async function createProduct(
   if (created) return toProduct(scope, created);
   const row = await checkedRow(scope, input, 1);
   await scope.db.insertInto('products').values(row).execute();
-  return putInForce(scope, {after: toProduct(scope, row)});
+  const after = toProduct(scope, row);
+  const {id: productId, taxRate: rate} = after;
+  if (rate !== null)
+    await setTaxRate(scope, {productId, date: FIRST_DATE, rate});
+  return putInForce(scope, {after});
 }
 
 export async function updateProduct(
@@ -112,6 +126,12 @@ export async function updateProduct(
     before.version + 1,
   );
   const after = toProduct(scope, await updateRow(scope, 'products', id, row));
+  if (after.taxRate !== before.taxRate) {
+    const date = applyFrom ?? localDate(scope.now, scope.shop.timeZone);
+    await setTaxRate(scope, {productId: id, date, rate: after.taxRate});
+    // A rate may start on any date, which a recipe may not.
+    if (!changesUsage(before, after)) return putInForce(scope, {before, after});
+  }
   return putInForce(scope, {before, after, applyFrom});
 }
 

@@ -5,9 +5,16 @@ import {findNamed, unknownShift, unknownStaff} from '../../books/feed/matches';
 import {loadRecipes} from '../../books/recipes/history';
 import {checkUse, writeOff} from '../../books/recipes/writeOffs';
 import type {Sale} from '../../books/recipes/writeOffs';
-import {toOrderRow, toOrderState} from '../../books/sales/orderRows';
+import {
+  toDatedOrder,
+  toOrderRow,
+  toOrderState,
+} from '../../books/sales/orderRows';
+import type {DatedOrder} from '../../books/sales/orderRows';
 import {storeOrders} from '../../books/sales/orders';
 import {bookPayments} from '../../books/sales/payments';
+import {SoldTotals} from '../../books/sales/sold';
+import {loadTaxRates} from '../../books/sales/taxRates';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 
@@ -62,9 +69,13 @@ export async function takeOrders(
   });
 
   const sales: Sale[] = [];
+  const [was, now]: [DatedOrder[], DatedOrder[]] = [[], []];
   const rows = [...changed].map(([orderId, order]) => {
-    const row = toOrderRow(scope, order, stored.get(orderId));
+    const old = stored.get(orderId);
+    const row = toOrderRow(scope, order, old);
     const before = known.get(orderId);
+    if (old) was.push(toDatedOrder(old, before));
+    now.push(toDatedOrder(row, order));
     if (needsWriteOff(order, before)) {
       sales.push({
         orderId,
@@ -75,9 +86,14 @@ export async function takeOrders(
         before: isBooked(before) ? before?.lines : undefined,
       });
     }
-    return {row, before: stored.get(orderId)};
+    return {row, before: old};
   });
   await storeOrders(scope, rows);
+  // Before the payments, which hold the dates of the refunds that are taken out.
+  const [sold, rates] = [new SoldTotals(scope), await loadTaxRates(scope)];
+  await sold.count(was, rates, -1);
+  await sold.count(now, rates, 1);
+  await sold.save();
   await bookPayments(
     scope,
     [...known.values()].filter(({id}) => changed.has(id)),

@@ -1,5 +1,12 @@
-import {atFaceValue, toIso} from '@coffee/domain';
+import {
+  atFaceValue,
+  FIRST_DATE,
+  localDate,
+  toIso,
+  WHOLE_SHOP,
+} from '@coffee/domain';
 import type {BodyOf, Shop} from '@coffee/domain';
+import {rateIn, setTaxRate} from '../../books/sales/taxRates';
 import {bit} from '../../db/database';
 import type {Db} from '../../db/database';
 import type {ShopRow} from '../../db/tables';
@@ -30,6 +37,30 @@ async function holdsMoney(db: Db, shop: number): Promise<boolean> {
   return row !== undefined;
 }
 
+async function taxOf(
+  db: Db,
+  shop: number,
+): Promise<Pick<Shop, 'taxRate' | 'taxFrom' | 'hasTax'>> {
+  const latest = await db
+    .selectFrom('taxRates')
+    .select(['date', 'rate'])
+    .where(eb => eb.and({shop, productId: WHOLE_SHOP}))
+    .orderBy('date', 'desc')
+    .executeTakeFirst();
+  const taxed = await db
+    .selectFrom('products')
+    .select('id')
+    .where('shop', '=', shop)
+    .where('taxRate', '>', 0)
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    taxRate: rateIn(latest?.rate ?? null),
+    taxFrom: latest?.date ?? null,
+    hasTax: !!latest?.rate || !!taxed,
+  };
+}
+
 export const toShop = async (db: Db, row: ShopRow): Promise<Shop> => ({
   id: row.id,
   ownerId: row.ownerId,
@@ -37,6 +68,8 @@ export const toShop = async (db: Db, row: ShopRow): Promise<Shop> => ({
   address: row.address,
   currency: row.currency,
   timeZone: row.timeZone,
+  measures: row.measures,
+  ...(await taxOf(db, row.key)),
   lowStockAlerts: row.lowStockAlerts === 1,
   feedbackAlerts: row.feedbackAlerts === 1,
   currencyLocked: await holdsMoney(db, row.key),
@@ -48,14 +81,15 @@ export async function createShop(
   db: Db,
   ownerId: string,
   now: number,
-  input: BodyOf<'createShop'>,
+  {taxRate: rate = null, ...input}: BodyOf<'createShop'>,
 ): Promise<Shop> {
-  await db
+  const made = await db
     .insertInto('shops')
     .values({
       ...input,
       ownerId,
       address: input.address ?? '',
+      measures: input.measures ?? 'metric',
       lowStockAlerts: bit(input.lowStockAlerts ?? true),
       feedbackAlerts: bit(input.feedbackAlerts ?? true),
       createdAt: now,
@@ -63,7 +97,14 @@ export async function createShop(
       revision: 0,
     })
     .onConflict(conflict => conflict.column('id').doNothing())
-    .execute();
+    .returningAll()
+    .executeTakeFirst();
+  if (made && rate !== null) {
+    await setTaxRate(
+      {db, shop: made, now},
+      {productId: WHOLE_SHOP, date: FIRST_DATE, rate},
+    );
+  }
   const row = await db
     .selectFrom('shops')
     .selectAll()
@@ -76,7 +117,7 @@ export async function createShop(
 
 export async function updateShop(
   scope: WriteScope,
-  patch: BodyOf<'updateShop'>,
+  {taxRate, applyFrom, ...patch}: BodyOf<'updateShop'>,
 ): Promise<Shop> {
   const {db, shop} = scope;
   const current = await toShop(db, shop);
@@ -92,6 +133,12 @@ export async function updateShop(
     await repriceMenu(scope, price =>
       atFaceValue(price, current.currency, next.currency),
     );
+  }
+  const rate = taxRate === undefined ? current.taxRate : taxRate;
+  if (applyFrom || rate !== current.taxRate) {
+    const date = applyFrom ?? localDate(scope.now, shop.timeZone);
+    const moved = taxRate === undefined ? current.taxFrom : null;
+    await setTaxRate(scope, {productId: WHOLE_SHOP, date, rate}, moved ?? date);
   }
   const row = await db
     .updateTable('shops')

@@ -25,7 +25,7 @@ export interface ProductValues {
 
 const optionIds = z.array(z.string());
 const productFields = productInput
-  .omit({id: true, currency: true})
+  .omit({id: true, currency: true, taxRate: true})
   .required()
   .extend({optionIds});
 export type ProductFields = z.infer<typeof productFields>;

@@ -53,6 +53,7 @@ function productChanges(edit: Edit): Change<Product>[] {
           photoUrl: null,
           available: true,
           recipe: [],
+          taxRate: null,
           ...fieldsOf(edit),
         }),
       ];

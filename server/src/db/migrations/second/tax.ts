@@ -1,3 +1,42 @@
-import type {Migration} from '../table';
+import {sql} from 'kysely';
+import {addColumns, createTables} from '../table';
+import type {Migration, TableSpec} from '../table';
 
-export const upgradeTax: Migration = async () => {};
+const TABLES: Record<string, TableSpec> = {
+  taxRates: {
+    columns: {shop: 'shop', productId: 'text', date: 'text', rate: 'int?'},
+    key: ['shop', 'productId', 'date'],
+    clustered: true,
+  },
+  taxDays: {
+    columns: {
+      shop: 'shop',
+      date: 'text',
+      paymentMethod: 'text',
+      rate: 'int',
+      sales: 'int',
+      salesTax: 'int',
+      refunds: 'int',
+      refundTax: 'int',
+      orderCount: 'int',
+      tips: 'int',
+    },
+    key: ['shop', 'date', 'paymentMethod', 'rate'],
+    clustered: true,
+  },
+};
+
+export const upgradeTax: Migration = async (db, engine) => {
+  await createTables(db, engine, TABLES);
+  await addColumns(db, engine, 'products', {taxRate: 'int?'});
+  // Format 1 knew neither tax nor tips.
+  await sql`insert into "taxDays"
+      (shop, date, "paymentMethod", rate, "salesTax", "refundTax", tips, sales, refunds, "orderCount")
+    select t.shop, t.date, coalesce(nullif(o."paymentMethod", ''), 'online'), 0, 0, 0, 0,
+      sum(case t.type when 'sale' then t.amount else 0 end),
+      sum(case t.type when 'refund' then t.amount else 0 end),
+      sum(case t.type when 'sale' then 1 else 0 end)
+    from transactions t cross join orders o
+    where o.shop = t.shop and o.id = t."orderId"
+    group by 1, 2, 3`.execute(db);
+};

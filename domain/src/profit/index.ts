@@ -1,0 +1,3 @@
+export * from '../records/tax';
+export * from './rates';
+export * from './split';
