@@ -23,3 +23,9 @@ export const balanceOf = (shop, item) => async () =>
 /** Waits until the app would start again without a network. */
 export const offlineReady = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+/** Opens what the Stock tab keeps under More: Deliveries, Low stock, Counts, Report and the rest. */
+export async function fromStock(page: Page, title: string) {
+  await button(page, 'More').click();
+  await row(page.getByRole('dialog'), title).click();
+}
