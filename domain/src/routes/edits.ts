@@ -9,6 +9,7 @@ export type RecordKind =
   | 'delivery'
   | 'return'
   | 'batch'
+  | 'waste'
   | 'supplier'
   | 'purchaseOrder'
   | 'area'

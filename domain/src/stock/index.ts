@@ -1,4 +1,5 @@
 export * from './arrival';
+export * from './batches';
 export * from './costing';
 export * from './counting';
 export * from './countParts';
@@ -7,3 +8,4 @@ export * from './quotes';
 export * from './receiving';
 export * from './reorder';
 export * from './tally';
+export * from './waste';
