@@ -2,77 +2,112 @@ import {groupBy} from '../lists';
 import {fromMilli, sumBy, toMilli} from '../numbers/fixed';
 import type {Delivery} from '../records/deliveries';
 import type {DeliveriesReport} from '../records/reports';
+import type {Return} from '../records/returns';
 import {nameKey} from '../text';
 
 export const NO_DELIVERIES: DeliveriesReport = {
   total: 0,
   count: 0,
   otherCharges: 0,
+  tax: 0,
+  credited: 0,
   suppliers: [],
   items: [],
   days: [],
 };
 
-type Spent = {total: number; count: number};
+/** What a delivery or a return adds to the report's figures. */
+export type Spending = Pick<Delivery, 'supplier' | 'date'> &
+  Record<'total' | 'count' | 'otherCharges' | 'tax' | 'credited', number>;
+
+export const spentOnDelivery = (
+  delivery: Omit<Spending, 'count' | 'credited'>,
+): Spending => ({...delivery, count: 1, credited: 0});
+
+export const spentOnReturn = ({
+  supplier,
+  date,
+  total,
+  tax,
+}: Pick<Return, 'supplier' | 'date' | 'total' | 'tax'>): Spending => ({
+  supplier,
+  date,
+  total: -total,
+  tax: -tax,
+  credited: total,
+  count: 0,
+  otherCharges: 0,
+});
 
 const biggestFirst = (a: {total: number}, b: {total: number}): number =>
   b.total - a.total;
 
-/** Sums the rows that share a key, under the first one's name, and drops those that come to nothing. */
-const summed = <Row extends Spent>(
-  rows: Row[],
-  keyOf: (row: Row) => string,
-): Row[] =>
-  [...groupBy(rows, keyOf).values()]
-    .map(group => ({
-      ...(group[0] as Row),
-      total: sumBy(group, row => row.total),
-      count: sumBy(group, row => row.count),
-    }))
-    .filter(row => row.count > 0);
-
-/** A report with some deliveries, and what they brought of each item, added or taken out. */
-export function withDeliveries(
+/** A report with some spending, and what it brought of each item, added or taken out. */
+export function withSpending(
   report: DeliveriesReport,
-  deliveries: readonly Pick<
-    Delivery,
-    'supplier' | 'date' | 'total' | 'otherCharges'
-  >[],
+  spending: readonly Spending[],
   brought: DeliveriesReport['items'],
   sign: 1 | -1 = 1,
 ): DeliveriesReport {
-  const spent = ({total}: {total: number}): Spent => ({
-    total: sign * total,
-    count: sign,
-  });
-  const items = [
-    ...report.items.map(row => ({...row, count: toMilli(row.qty)})),
-    ...brought.map(row => ({
-      ...row,
-      ...spent(row),
-      count: sign * toMilli(row.qty),
-    })),
-  ];
+  /** Adds rows to those with the same key, under the first one's name, and drops those that come to nothing. */
+  function summed<
+    Figure extends string,
+    Row extends Partial<Record<Figure, number>>,
+  >(
+    rows: Row[],
+    more: Row[],
+    figures: Figure[],
+    keyOf: (row: Row) => string,
+  ): Row[] {
+    const signed = [
+      ...rows.map(row => ({row, by: 1})),
+      ...more.map(row => ({row, by: sign})),
+    ];
+    return [...groupBy(signed, ({row}) => keyOf(row)).values()]
+      .map(group => ({
+        ...(group[0]?.row as Row),
+        ...Object.fromEntries(
+          figures.map(name => [
+            name,
+            sumBy(group, ({row, by}) => by * (row[name] ?? 0)),
+          ]),
+        ),
+      }))
+      .filter(row => figures.some(name => row[name] !== 0));
+  }
+  const sum = (name: Exclude<keyof Spending, 'supplier' | 'date'>): number =>
+    (report[name] ?? 0) + sign * sumBy(spending, one => one[name]);
+  const inMilli = (items: typeof brought): typeof brought =>
+    items.map(row => ({...row, qty: toMilli(row.qty)}));
   return {
-    total: report.total + sign * sumBy(deliveries, one => one.total),
-    count: report.count + sign * deliveries.length,
-    otherCharges:
-      report.otherCharges + sign * sumBy(deliveries, one => one.otherCharges),
+    total: sum('total'),
+    count: sum('count'),
+    otherCharges: sum('otherCharges'),
+    tax: sum('tax'),
+    credited: sum('credited'),
     suppliers: summed(
-      [
-        ...report.suppliers,
-        ...deliveries.map(one => ({supplier: one.supplier, ...spent(one)})),
-      ],
+      report.suppliers,
+      spending.map(({supplier, total, count, credited}) => ({
+        supplier,
+        total,
+        count,
+        credited,
+      })),
+      ['total', 'count', 'credited'],
       row => nameKey(row.supplier),
     ).sort(biggestFirst),
-    items: summed(items, row => row.itemId)
-      .map(({count, ...row}) => ({...row, qty: fromMilli(count)}))
+    items: summed(
+      inMilli(report.items),
+      inMilli(brought),
+      ['qty', 'total'],
+      row => row.itemId,
+    )
+      .map(row => ({...row, qty: fromMilli(row.qty)}))
       .sort(biggestFirst),
     days: summed(
-      [
-        ...report.days,
-        ...deliveries.map(one => ({date: one.date, ...spent(one)})),
-      ],
+      report.days,
+      spending.map(({date, total, count}) => ({date, total, count})),
+      ['total', 'count'],
       row => row.date,
     ).sort((a, b) => (a.date < b.date ? -1 : 1)),
   };

@@ -1,6 +1,7 @@
 import {toMilli, toNano} from '../numbers/fixed';
 import type {CountLine} from '../records/counts';
 import type {Delivery} from '../records/deliveries';
+import type {Return} from '../records/returns';
 import type {Transaction} from '../records/transactions';
 import {DELIVERY_EXPENSE_CATEGORY} from '../stock/deliveries';
 import {COST_CORRECTION, OPENING} from './moves';
@@ -12,6 +13,8 @@ export type MoneyEffect = Pick<
   | 'id'
   | 'type'
   | 'amount'
+  | 'tax'
+  | 'shiftId'
   | 'date'
   | 'category'
   | 'note'
@@ -31,7 +34,14 @@ export interface ManualMovement {
 
 type DeliveryDocument = Pick<
   Delivery,
-  'id' | 'supplier' | 'receivedAt' | 'lines' | 'photoUrl' | 'expense'
+  | 'id'
+  | 'supplier'
+  | 'receivedAt'
+  | 'lines'
+  | 'photoUrl'
+  | 'expense'
+  | 'tax'
+  | 'shiftId'
 >;
 type ExpenseDocument = Pick<MoneyEffect, 'id' | 'amount' | 'date'> &
   Partial<MoneyEffect>;
@@ -46,6 +56,7 @@ interface CountDocument {
 /** Something that the owner enters, and that moves stock or money. */
 export type Document =
   | {delivery: DeliveryDocument}
+  | {return: Return}
   | {movement: ManualMovement}
   | {count: CountDocument}
   | {expense: ExpenseDocument};
@@ -107,6 +118,8 @@ const expenseEffect = (expense: ExpenseDocument): MoneyEffect => ({
   id: expense.id,
   type: 'expense',
   amount: expense.amount,
+  tax: expense.tax || null,
+  shiftId: expense.shiftId ?? null,
   date: expense.date,
   category: expense.category || null,
   note: expense.note || null,
@@ -115,7 +128,7 @@ const expenseEffect = (expense: ExpenseDocument): MoneyEffect => ({
 });
 
 function deliveryEffects(delivery: DeliveryDocument): Effects {
-  const {id, expense, supplier, photoUrl} = delivery;
+  const {id, expense, supplier, photoUrl, tax, shiftId} = delivery;
   const at = Date.parse(delivery.receivedAt);
   return {
     moves: delivery.lines.map(line => ({
@@ -131,6 +144,8 @@ function deliveryEffects(delivery: DeliveryDocument): Effects {
       ? [
           expenseEffect({
             ...expense,
+            tax,
+            shiftId,
             category: DELIVERY_EXPENSE_CATEGORY,
             note: supplier,
             photoUrl,
@@ -141,10 +156,36 @@ function deliveryEffects(delivery: DeliveryDocument): Effects {
   };
 }
 
+function returnEffects(credit: Return): Effects {
+  const {id, deliveryId, date, tax, total: amount, supplier: note} = credit;
+  const category = DELIVERY_EXPENSE_CATEGORY;
+  const money = expenseEffect({
+    id,
+    amount,
+    tax,
+    date,
+    category,
+    note,
+    deliveryId,
+  });
+  return {
+    moves: credit.lines.map(line => ({
+      type: 'return',
+      itemId: line.itemId,
+      refId: id,
+      at: Date.parse(credit.at),
+      qty: toMilli(-line.qty),
+      value: -toNano(line.total),
+    })),
+    money: amount > 0 ? [{...money, type: 'supplier_credit'}] : [],
+  };
+}
+
 /** What a document does to stock and money. The server posts this, and the app lays it over its cache. */
 export function effectsOf(document: Document | undefined): Effects {
   if (!document) return {moves: [], money: []};
   if ('delivery' in document) return deliveryEffects(document.delivery);
+  if ('return' in document) return returnEffects(document.return);
   if ('count' in document)
     return {moves: countMoves(document.count), money: []};
   if ('movement' in document)

@@ -10,13 +10,17 @@ import {
   quantity,
   shopRecord,
   signedAmount,
+  text,
   typedCurrency,
   typedUnit,
   unitCost,
   uuid,
   version,
 } from './fields';
+import {returnSchema} from './returns';
 import {correctedCount, packSchema} from './stock';
+
+export * from './returns';
 
 /** The figure that was typed, which the app keeps when the quantity is corrected. */
 const pricedBy = z.enum(['unitCost', 'total']).optional();
@@ -39,7 +43,16 @@ export const deliveryLineInput = z
   });
 export type DeliveryLineInput = z.infer<typeof deliveryLineInput>;
 
-const deliveryFields = z.object({
+/** What can be changed at any age, since it moves neither stock nor money. */
+const invoiceFields = z.object({
+  invoiceNumber: text(LIMITS.nameLength).nullish(),
+  /** A delivery without one was paid as it came. */
+  dueDate: date.nullish(),
+  paidDate: date.nullish(),
+});
+export const invoicePatch = invoiceFields.extend({version});
+
+const deliveryFields = invoiceFields.extend({
   supplier: name,
   date,
   lines: z
@@ -47,11 +60,19 @@ const deliveryFields = z.object({
     .min(1, 'Add at least one item')
     .max(LIMITS.deliveryLines),
   otherCharges: signedAmount.optional(),
+  /** Added to the total. It is no part of the stock's cost. */
+  tax: amount.optional(),
+  /** The shift whose till paid for it. */
+  shiftId: anyId.nullish(),
   receivedAt: instant.optional(),
   photoUrl: photoUrl.nullish(),
   currency: typedCurrency,
 });
-export const deliveryInput = deliveryFields.extend({id: uuid});
+export const deliveryInput = deliveryFields.extend({
+  id: uuid,
+  /** The order that it fulfils. */
+  purchaseOrderId: uuid.nullish(),
+});
 export type DeliveryInput = z.infer<typeof deliveryInput>;
 export const deliveryPatch = deliveryFields.partial().extend({version});
 
@@ -71,7 +92,15 @@ export const deliverySchema = shopRecord.extend({
   receivedAt: instant,
   lines: z.array(deliveryLine),
   otherCharges: z.number(),
+  tax: z.number(),
   total: z.number(),
+  invoiceNumber: z.string().nullable(),
+  dueDate: date.nullable(),
+  paidDate: date.nullable(),
+  shiftId: anyId.nullable(),
+  purchaseOrderId: anyId.nullable(),
+  /** Its returns and credit notes, in the order entered. `total` is before them. */
+  returns: z.array(returnSchema),
   photoUrl: z.string().nullable(),
   createdAt: instant,
   editableUntil: instant,

@@ -1,6 +1,7 @@
 import {
   amountAt,
   costPerUnit,
+  divideRounded,
   fromNano,
   sumBy,
   toMilli,
@@ -36,10 +37,45 @@ export function priceLine(line: DeliveryLineInput): DeliveryLine {
   };
 }
 
+/** What a delivery has where its request says nothing. */
+export const DELIVERY_DEFAULTS = {
+  otherCharges: 0,
+  tax: 0,
+  photoUrl: null,
+  invoiceNumber: null,
+  dueDate: null,
+  paidDate: null,
+  shiftId: null,
+  purchaseOrderId: null,
+  returns: [],
+} satisfies Partial<Delivery>;
+
+export interface Charged {
+  lines: readonly {total: number}[];
+  otherCharges?: number;
+  tax?: number;
+}
+
+/** What a delivery or a return comes to. */
+export const invoiceTotal = ({
+  lines,
+  otherCharges = 0,
+  tax = 0,
+}: Charged): number => sumBy(lines, line => line.total) + otherCharges + tax;
+
 export const deliveryTotal = (
   lines: readonly {total: number}[],
   otherCharges: number,
-): number => sumBy(lines, line => line.total) + otherCharges;
+): number => invoiceTotal({lines, otherCharges});
+
+/** The tax on an amount, at the rate that a delivery was taxed at overall. */
+export const taxLike = (
+  {tax, total}: Pick<Delivery, 'tax' | 'total'>,
+  amount: number,
+): number =>
+  total > tax && amount > 0
+    ? Number(divideRounded(BigInt(amount) * BigInt(tax), BigInt(total - tax)))
+    : 0;
 
 /** A delivery dated today is received now; one dated earlier, as that day starts. */
 export const defaultReceivedAt = (

@@ -4,8 +4,12 @@ import {measuresOf} from '../numbers/quantity';
 import type {Measure, Unit} from '../numbers/quantity';
 import type {Delivery, Purchase, Purchasing} from '../records/deliveries';
 import {nameKey} from '../text';
-import {deliveryTotal} from './deliveries';
+import {invoiceTotal} from './deliveries';
+import type {Charged} from './deliveries';
 import {isPaid} from './quotes';
+
+export * from './invoices';
+export * from './returns';
 
 const firstFrom = (
   deliveries: readonly Delivery[],
@@ -92,16 +96,16 @@ export const dateProblem = (date: string, today: string): string | null =>
   date > today ? 'A delivery cannot be dated in the future' : null;
 
 /** Why a delivery's total cannot be booked, and the field at fault. */
-export function totalProblem(
-  lines: readonly {total: number}[],
-  otherCharges: number,
-): {field: 'otherCharges' | 'lines'; message: string} | null {
-  const total = deliveryTotal(lines, otherCharges);
-  if (total < 0) {
+export function totalProblem({
+  lines,
+  otherCharges = 0,
+  tax,
+}: Charged): {field: 'otherCharges' | 'lines'; message: string} | null {
+  if (invoiceTotal({lines, otherCharges}) < 0) {
     const message = 'The discount is more than the goods cost';
     return {field: 'otherCharges', message};
   }
-  return Math.max(total, total - otherCharges) > LIMITS.amount
+  return invoiceTotal({lines, tax}) + Math.max(otherCharges, 0) > LIMITS.amount
     ? {field: 'lines', message: 'The total is too large'}
     : null;
 }

@@ -7,9 +7,13 @@ declare global {
           id?: string;
           supplier?: string;
           lines?: {itemId: string; qty: number}[];
+          /** The order being received. Each of its lines then needs a tick. */
+          purchaseOrderId?: string;
         }
       | undefined;
-    Deliveries: undefined;
+    Deliveries: {view?: 'owed'; supplier?: string} | undefined;
     DeliveryDetail: {id: string};
+    ReturnForm: {deliveryId: string};
+    ReturnDetail: {id: string};
   }
 }

@@ -1,8 +1,11 @@
 import {
+  blockedByReturns,
   dateProblem,
   defaultReceivedAt,
-  deliveryTotal,
+  dueDateProblem,
   expenseFor,
+  invoiceKey,
+  invoiceTotal,
   localDate,
   nameKey,
   priceLine,
@@ -30,6 +33,21 @@ type Contents = Omit<
   'shop' | 'id' | 'createdAt' | 'seq' | 'version'
 >;
 
+type Invoice = 'invoiceNumber' | 'dueDate' | 'paidDate';
+
+function checkInvoice(
+  input: Pick<DeliveryInput, Invoice | 'date'>,
+): Pick<DeliveryRow, Invoice | 'invoiceKey'> {
+  const problem = dueDateProblem(input);
+  if (problem) throw invalid('dueDate', problem);
+  return {
+    invoiceNumber: input.invoiceNumber || null,
+    invoiceKey: invoiceKey(input.invoiceNumber),
+    dueDate: input.dueDate ?? null,
+    paidDate: input.paidDate ?? null,
+  };
+}
+
 async function checkContents(
   scope: WriteScope,
   input: DeliveryInput,
@@ -43,12 +61,12 @@ async function checkContents(
   lines.forEach((line, i) =>
     checkPrice(scope, `lines.${i}.unitCost`, line.unitCost),
   );
-  const otherCharges = input.otherCharges ?? 0;
-  const total = deliveryTotal(lines, otherCharges);
-  const problem = totalProblem(lines, otherCharges);
+  const {otherCharges = 0, tax = 0} = input;
+  const problem = totalProblem({lines, otherCharges, tax});
   if (problem) throw invalid(problem.field, problem.message);
   const savedBefore = input.date > localDate(savedAt, shop.timeZone);
   return {
+    ...checkInvoice(input),
     supplier: input.supplier,
     supplierKey: nameKey(input.supplier),
     date: input.date,
@@ -60,7 +78,9 @@ async function checkContents(
           shop.timeZone,
         ),
     otherCharges,
-    total,
+    tax,
+    total: invoiceTotal({lines, otherCharges, tax}),
+    purchaseOrderId: input.purchaseOrderId ?? null,
     photoUrl: input.photoUrl ?? null,
     lines: JSON.stringify(lines),
   };
@@ -73,8 +93,19 @@ async function repost(
   scope: WriteScope,
   old: Stored | null,
   row: DeliveryRow | null,
+  shiftId = old?.[1].shiftId ?? null,
 ): Promise<Delivery> {
-  const delivery = row && deliveryWith(scope, row, expenseFor(row));
+  const expense = row && expenseFor(row);
+  const delivery =
+    row &&
+    deliveryWith(
+      scope,
+      row,
+      expense && {...expense, tax: row.tax, shiftId},
+      old?.[1].returns ?? [],
+    );
+  const blocked = old && blockedByReturns(old[1], delivery ?? undefined);
+  if (blocked) throw new Refusal('has_history', blocked);
   await recordPurchases(scope, old?.[0] ?? null, row);
   const {correctedCounts} = await postDocument(scope, {
     before: old ? {delivery: old[1]} : undefined,
@@ -101,7 +132,7 @@ export async function createDelivery(
     version: 1,
   };
   await scope.db.insertInto('deliveries').values(row).execute();
-  return repost(scope, null, row);
+  return repost(scope, null, row, input.shiftId);
 }
 
 async function loadEditable(
@@ -114,7 +145,7 @@ async function loadEditable(
   if (!current.editable) {
     throw new Refusal(
       'edit_window_closed',
-      'A delivery can be changed only for 24 hours after it was registered. Count the item or edit the expense instead.',
+      'A delivery can be changed only for 24 hours after it was registered. Record a return or credit note against it instead.',
     );
   }
   checkVersion(current, version);
@@ -138,7 +169,21 @@ export async function updateDelivery(
     )),
     version: old.version + 1,
   });
-  return repost(scope, [old, current], row);
+  return repost(scope, [old, current], row, patch.shiftId);
+}
+
+export async function updateInvoice(
+  scope: WriteScope,
+  id: string,
+  patch: BodyOf<'updateInvoice'>,
+): Promise<Delivery> {
+  const old = await deliveryRow(scope, id);
+  checkVersion(await toDelivery(scope, old), patch.version);
+  const row = await updateRow(scope, 'deliveries', id, {
+    ...checkInvoice({...old, ...patch}),
+    version: old.version + 1,
+  });
+  return toDelivery(scope, row);
 }
 
 export async function deleteDelivery(

@@ -3,6 +3,8 @@ import {
   DELIVERY_EDIT_WINDOW,
   fromMilli,
   fromNano,
+  groupBy,
+  invoiceKey,
   nameKey,
   toIso,
 } from '@coffee/domain';
@@ -14,13 +16,16 @@ import type {
   Purchase,
   Purchasing,
   QueryOf,
+  Return,
+  ReturnLine,
 } from '@coffee/domain';
 import {sql} from 'kysely';
 import type {SqlBool} from 'kysely';
 import {within} from '../../db/expressions';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
-import type {DeliveryRow, PurchaseRow} from '../../db/tables';
+import type {DeliveryRow, PurchaseRow, TransactionRow} from '../../db/tables';
+import type {ReturnRow} from '../../db/tables/returns';
 import {found} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
@@ -29,10 +34,37 @@ import {getStockItem} from '../stock/items';
 export const linesOf = (row: DeliveryRow): DeliveryLine[] =>
   JSON.parse(row.lines) as DeliveryLine[];
 
+export const toReturn = (
+  scope: ShopScope,
+  row: ReturnRow,
+  supplier: string,
+): Return => ({
+  id: row.id,
+  shopId: scope.shop.id,
+  // A return is never edited, only undone.
+  version: 1,
+  deliveryId: row.deliveryId,
+  supplier,
+  date: row.date,
+  at: toIso(row.at),
+  reason: row.reason,
+  lines: JSON.parse(row.lines) as ReturnLine[],
+  tax: row.tax,
+  total: row.total,
+  note: row.note,
+  createdAt: toIso(row.createdAt),
+});
+
+type Expense = Pick<
+  TransactionRow,
+  'id' | 'amount' | 'date' | 'tax' | 'shiftId'
+>;
+
 export const deliveryWith = (
   scope: ShopScope,
   row: DeliveryRow,
-  expense: Delivery['expense'],
+  expense: Expense | null,
+  returns: Return[],
 ): Delivery => ({
   id: row.id,
   shopId: scope.shop.id,
@@ -42,7 +74,14 @@ export const deliveryWith = (
   receivedAt: toIso(row.receivedAt),
   lines: linesOf(row),
   otherCharges: row.otherCharges,
+  tax: row.tax,
   total: row.total,
+  invoiceNumber: row.invoiceNumber,
+  dueDate: row.dueDate,
+  paidDate: row.paidDate,
+  shiftId: expense?.shiftId ?? null,
+  purchaseOrderId: row.purchaseOrderId,
+  returns: returns.map(one => ({...one, supplier: row.supplier})),
   photoUrl: row.photoUrl,
   createdAt: toIso(row.createdAt),
   editableUntil: toIso(row.createdAt + DELIVERY_EDIT_WINDOW),
@@ -51,7 +90,9 @@ export const deliveryWith = (
     ? {id: expense.id, amount: expense.amount, date: expense.date}
     : null,
   expenseChanged: expense
-    ? expense.amount !== row.total || expense.date !== row.date
+    ? expense.amount !== row.total ||
+      expense.date !== row.date ||
+      (expense.tax ?? 0) !== row.tax
     : row.total > 0,
 });
 
@@ -59,13 +100,28 @@ async function toDeliveries(
   scope: ShopScope,
   rows: DeliveryRow[],
 ): Promise<Delivery[]> {
-  const expenses = await findRows(
-    scope,
-    'transactions',
-    rows.map(row => row.id),
+  if (rows.length === 0) return [];
+  const ids = rows.map(row => row.id);
+  const expenses = await findRows(scope, 'transactions', ids);
+  const returns = groupBy(
+    await scope.db
+      .selectFrom('returns')
+      .selectAll()
+      .where('shop', '=', scope.shop.key)
+      .where('deliveryId', 'in', ids)
+      .orderBy('seq')
+      .execute(),
+    one => one.deliveryId,
   );
   return rows.map(row =>
-    deliveryWith(scope, row, expenses.get(row.id) ?? null),
+    deliveryWith(
+      scope,
+      row,
+      expenses.get(row.id) ?? null,
+      (returns.get(row.id) ?? []).map(one =>
+        toReturn(scope, one, row.supplier),
+      ),
+    ),
   );
 }
 
@@ -81,9 +137,16 @@ export const deliveryRow = async (
 ): Promise<DeliveryRow> =>
   found(await findRow(scope, 'deliveries', id), 'delivery');
 
+/** `owedOn(delivery) > 0`, in words that the index of unpaid deliveries serves. */
+const IS_OWED = sql<SqlBool>`"dueDate" is not null and "paidDate" is null
+  and total > (select coalesce(sum(r.total), 0) from returns r
+    where r.shop = deliveries.shop and r."deliveryId" = deliveries.id)
+  and not exists (select 1 from transactions t
+    where t.shop = deliveries.shop and t.id = deliveries.id and t."shiftId" is not null)`;
+
 export async function listDeliveries(
   scope: ShopScope,
-  {supplier, ...paging}: QueryOf<'listDeliveries'>,
+  {supplier, invoiceNumber, owed, ...paging}: QueryOf<'listDeliveries'>,
 ): Promise<Page<Delivery>> {
   let query = scope.db
     .selectFrom('deliveries')
@@ -91,6 +154,9 @@ export async function listDeliveries(
     .where('shop', '=', scope.shop.key)
     .where(within('date', paging));
   if (supplier) query = query.where('supplierKey', '=', nameKey(supplier));
+  if (invoiceNumber)
+    query = query.where('invoiceKey', '=', invoiceKey(invoiceNumber));
+  if (owed) query = query.where(IS_OWED);
   const {items, nextCursor} = await pageRows(query, paging, {
     by: {date: 'text', seq: 'int'},
     direction: 'desc',

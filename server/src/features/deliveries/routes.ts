@@ -1,6 +1,11 @@
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
-import {createDelivery, deleteDelivery, updateDelivery} from './deliveries';
+import {
+  createDelivery,
+  deleteDelivery,
+  updateDelivery,
+  updateInvoice,
+} from './deliveries';
 import {
   deliveryRow,
   listDeliveries,
@@ -8,6 +13,7 @@ import {
   purchasing,
   toDelivery,
 } from './queries';
+import {createReturn, getReturn, listReturns, undoReturn} from './returns';
 
 export const deliveryHandlers = {
   listDeliveries: call =>
@@ -23,6 +29,16 @@ export const deliveryHandlers = {
   deleteDelivery: call =>
     writeShop(call, scope =>
       deleteDelivery(scope, call.params.id, call.query.version),
+    ),
+  updateInvoice: call =>
+    writeShop(call, scope => updateInvoice(scope, call.params.id, call.body)),
+  listReturns: call => readShop(call, scope => listReturns(scope, call.query)),
+  getReturn: call => readShop(call, scope => getReturn(scope, call.params.id)),
+  createReturn: call =>
+    writeShop(call, scope => createReturn(scope, call.body)),
+  undoReturn: call =>
+    writeShop(call, scope =>
+      undoReturn(scope, call.params.id, call.query.version),
     ),
   listPurchases: call =>
     readShop(call, scope => listPurchases(scope, call.params.id, call.query)),

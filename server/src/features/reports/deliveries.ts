@@ -1,15 +1,27 @@
-import {fromMilli, NO_DELIVERIES, withDeliveries} from '@coffee/domain';
+import {
+  fromMilli,
+  NO_DELIVERIES,
+  spentOnDelivery,
+  spentOnReturn,
+  takenBy,
+  withSpending,
+} from '@coffee/domain';
 import type {DeliveriesReport, Period} from '@coffee/domain';
 import {total, within} from '../../db/expressions';
+import {found} from '../../errors';
+import {findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
+import {toReturn} from '../deliveries/queries';
+import {returnRows} from '../deliveries/returns';
 
 export async function deliveriesReport(
-  {db, shop}: ShopScope,
+  scope: ShopScope,
   period: Period,
 ): Promise<DeliveriesReport> {
+  const {db, shop} = scope;
   const deliveries = await db
     .selectFrom('deliveries')
-    .select(['supplier', 'date', 'total', 'otherCharges'])
+    .select(['supplier', 'date', 'total', 'otherCharges', 'tax'])
     .where('shop', '=', shop.key)
     .where(within('date', period))
     .orderBy('date')
@@ -34,9 +46,24 @@ export async function deliveriesReport(
     .orderBy('total', 'desc')
     .orderBy('sortKey')
     .execute();
-  return withDeliveries(
+  const returns = (
+    await returnRows(scope).where(within('date', period)).execute()
+  ).map(row => toReturn(scope, row, row.supplier));
+  const taken = returns.flatMap(takenBy);
+  const named = await findRows(
+    scope,
+    'stockItems',
+    taken.map(line => line.itemId),
+  );
+  return withSpending(
     NO_DELIVERIES,
-    deliveries,
-    items.map(item => ({...item, qty: fromMilli(item.qty)})),
+    [...deliveries.map(spentOnDelivery), ...returns.map(spentOnReturn)],
+    [
+      ...items.map(item => ({...item, qty: fromMilli(item.qty)})),
+      ...taken.map(line => {
+        const {name, unit} = found(named.get(line.itemId), 'stock item');
+        return {...line, name, unit};
+      }),
+    ],
   );
 }

@@ -150,7 +150,7 @@ export function readDelivery(
   if (badDate) errors.date = badDate;
   if (!charges.ok) errors.otherCharges = charges.message;
   const unread = read.findIndex(({line}) => !line);
-  const tooMuch = totalProblem(lines, otherCharges);
+  const tooMuch = totalProblem({lines, otherCharges});
   if (unread >= 0) delete errors.lines;
   else if (tooMuch) errors[tooMuch.field] ??= tooMuch.message;
 

@@ -1,14 +1,20 @@
 import {
   defaultReceivedAt,
   inPeriod,
+  invoiceKey,
   isPaid,
   nameKey,
+  owedOn,
   purchasesIn,
+  spentOnDelivery,
+  spentOnReturn,
+  takenBy,
   toIso,
-  withDeliveries,
+  withSpending,
   type DeliveriesReport,
   type Delivery,
   type Purchase,
+  type Return,
   type Shop,
 } from '@coffee/domain';
 import type {Area} from '../area';
@@ -19,20 +25,49 @@ import {
   collection,
   emptyPage,
   inRange,
+  patched,
   removed,
   versioned,
   type Change,
 } from './collection';
-import {deliveriesOf} from './documents';
+import {deliveriesOf, returnsOf} from './documents';
 
 function changes(edit: Edit): Change<Delivery>[] {
   if (edit.route === 'updateExpense' || edit.route === 'deleteExpense') {
-    const {id, amount, date} = {...edit.record, ...fieldsOf(edit)};
-    const expense = edit.route === 'updateExpense' ? {id, amount, date} : null;
-    return [{id, to: one => ({...one, expense, expenseChanged: true})}];
+    const {
+      id,
+      amount,
+      date,
+      shiftId = null,
+    } = {...edit.record, ...fieldsOf(edit)};
+    const changed =
+      edit.route === 'updateExpense'
+        ? {expense: {id, amount, date}, shiftId}
+        : {expense: null, shiftId: null};
+    return [{id, to: one => ({...one, ...changed, expenseChanged: true})}];
+  }
+  if (edit.route === 'updateInvoice') return [patched(edit)];
+  const credit = returnsOf(edit);
+  const {id, deliveryId} = credit.after ?? credit.before ?? {};
+  if (deliveryId) {
+    const to = (one: Delivery): Delivery => ({
+      ...one,
+      returns: one.returns
+        .filter(old => old.id !== id)
+        .concat(credit.after ?? []),
+    });
+    return [{id: deliveryId, to}];
   }
   const {before, after} = deliveriesOf(edit);
-  if (after) return [added(versioned(after, edit))];
+  if (!after) return before ? [removed(before.id)] : [];
+  const seen = versioned(after, edit);
+  // A return leaves the version alone, so the edited record may lack one.
+  return [{id: seen.id, seen, to: ({returns}) => ({...seen, returns})}];
+}
+
+function returnChanges(edit: Edit): Change<Return>[] {
+  const {before, after} = returnsOf(edit);
+  if (after) return [added(after)];
   return before ? [removed(before.id)] : [];
 }
 
@@ -55,15 +90,19 @@ function latestOfEach<T extends {date: string}>(
 
 function counted(
   report: DeliveriesReport,
-  delivery: Delivery,
+  record: Delivery | Return,
   sign: 1 | -1,
   {items}: Edit,
 ): DeliveriesReport {
-  const brought = delivery.lines.map(({itemId, qty, total}) => {
+  const [spending, lines] =
+    'deliveryId' in record
+      ? [spentOnReturn(record), takenBy(record)]
+      : [spentOnDelivery(record), record.lines];
+  const brought = lines.map(({itemId, qty, total}) => {
     const {name = '', unit = 'pcs'} = items[itemId] ?? {};
     return {itemId, name, unit, qty, total};
   });
-  return withDeliveries(report, [delivery], brought, sign);
+  return withSpending(report, [spending], brought, sign);
 }
 
 /** The time of receipt is the device's: the server would take the time at which the edit arrives. */
@@ -81,7 +120,7 @@ function stamped<E extends Edit<'createDelivery' | 'updateDelivery'>>(
 const purchasing: Area = {
   overlays: {
     getDeliveriesReport(report, edit, {args}) {
-      const {before, after} = deliveriesOf(edit);
+      const {before, after} = {...deliveriesOf(edit), ...returnsOf(edit)};
       const less =
         before && inPeriod(before.date, args)
           ? counted(report, before, -1, edit)
@@ -122,8 +161,19 @@ const purchasing: Area = {
   rules: {
     createDelivery: {prepare: stamped},
     updateDelivery: {prepare: stamped},
+    createReturn: {
+      prepare: (edit, {timeZone}) =>
+        withArgs(edit, {
+          at:
+            edit.args.at ??
+            toIso(defaultReceivedAt(edit.args.date, edit.at, timeZone)),
+        }),
+    },
   },
 };
+
+const latestFirst = (a: Delivery | Return, b: Delivery | Return): number =>
+  ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt);
 
 export const deliveryAreas: Area[] = [
   purchasing,
@@ -131,10 +181,20 @@ export const deliveryAreas: Area[] = [
     list: 'listDeliveries',
     get: 'getDelivery',
     changes,
-    matches: ({supplier, date}, args) =>
-      nameKey(supplier) === nameKey(args.supplier ?? supplier) &&
-      inRange(date, args),
-    order: (a, b) =>
-      ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt),
+    matches: (one, {supplier, invoiceNumber, owed, ...period}) =>
+      (!supplier || nameKey(one.supplier) === nameKey(supplier)) &&
+      (!invoiceNumber ||
+        invoiceKey(one.invoiceNumber) === invoiceKey(invoiceNumber)) &&
+      (!owed || owedOn(one) > 0) &&
+      inRange(one.date, period),
+    order: latestFirst,
+  }),
+  collection({
+    list: 'listReturns',
+    get: 'getReturn',
+    changes: returnChanges,
+    matches: ({deliveryId, date}, args) =>
+      deliveryId === (args.deliveryId ?? deliveryId) && inRange(date, args),
+    order: latestFirst,
   }),
 ];

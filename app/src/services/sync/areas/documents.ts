@@ -1,14 +1,16 @@
 import {
+  DELIVERY_DEFAULTS,
   DELIVERY_EDIT_WINDOW,
-  deliveryTotal,
   differenceOf,
   effectsOf,
   expenseFor,
   holdingOf,
+  invoiceTotal,
   mendedLines,
   OPENING,
   priceLine,
   recountLine,
+  returnContents,
   toIso,
 } from '@coffee/domain';
 import type {
@@ -16,6 +18,7 @@ import type {
   Delivery,
   DocumentChange,
   MoneyEffect,
+  Return,
   Swap,
 } from '@coffee/domain';
 import {fieldsOf, type Edit} from '../edit';
@@ -31,8 +34,7 @@ export function deliveriesOf(edit: Edit): {
     return {};
   const merged = {
     ...newRecord(edit),
-    otherCharges: 0,
-    photoUrl: null,
+    ...DELIVERY_DEFAULTS,
     receivedAt: toIso(edit.at),
     createdAt: toIso(edit.at),
     editableUntil: toIso(edit.at + DELIVERY_EDIT_WINDOW),
@@ -41,11 +43,26 @@ export function deliveriesOf(edit: Edit): {
     ...fieldsOf(edit),
   } as Delivery;
   const lines = merged.lines.map(priceLine);
-  const total = deliveryTotal(lines, merged.otherCharges);
+  const total = invoiceTotal({...merged, lines});
   const expense = expenseFor({...merged, total});
   return {
     before: edit.record,
     after: {...merged, lines, total, expense, expenseChanged: false},
+  };
+}
+
+/** The return that an edit takes off the books, or the one it puts on. */
+export function returnsOf(edit: Edit): {before?: Return; after?: Return} {
+  if (edit.route === 'undoReturn') return {before: edit.record};
+  if (edit.route !== 'createReturn') return {};
+  const {at, supplier = ''} = edit.args;
+  return {
+    after: {
+      ...newRecord(edit),
+      ...returnContents(edit.args, at ? Date.parse(at) : edit.at),
+      supplier,
+      createdAt: toIso(edit.at),
+    },
   };
 }
 
@@ -110,6 +127,14 @@ function documentOf(edit: Edit): DocumentChange {
       return {
         before: edit.route === 'correctCount' ? {count} : undefined,
         after: {count: {...count, lines: linesAfter(count.lines, edit)}},
+      };
+    }
+    case 'createReturn':
+    case 'undoReturn': {
+      const {before, after} = returnsOf(edit);
+      return {
+        before: before && {return: before},
+        after: after && {return: after},
       };
     }
     default: {
