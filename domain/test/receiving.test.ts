@@ -257,7 +257,11 @@ test('a quantity is entered in the last measure that still fits it', () => {
 });
 
 test('a discount may cancel the goods but not exceed them', () => {
-  expect(totalProblem([{total: 500}], -500)).toBeNull();
-  expect(totalProblem([{total: 500}], -501).field).toBe('otherCharges');
-  expect(totalProblem([{total: 1e12}], 1).field).toBe('lines');
+  expect(totalProblem({lines: [{total: 500}], otherCharges: -500})).toBeNull();
+  expect(totalProblem({lines: [{total: 500}], otherCharges: -501}).field).toBe(
+    'otherCharges',
+  );
+  expect(totalProblem({lines: [{total: 1e12}], otherCharges: 1}).field).toBe(
+    'lines',
+  );
 });

@@ -12,6 +12,9 @@ export const expensesOf = async shop =>
 export const register = (page: Page) =>
   button(page, 'Register delivery').first().click();
 
+export const openLine = (page: Page, item: string) =>
+  button(page, new RegExp(`^${item} ·`)).click();
+
 export async function pickUnit(page: Page, item: string, unit: string) {
   await button(page, new RegExp(`^Unit of ${item}:`)).click();
   await radio(page.getByRole('dialog'), new RegExp(`^${unit}\\b`)).click();

@@ -5,6 +5,7 @@ import {addLine, CASE, deliveriesOf, expensesOf} from '../support/deliveries';
 import {
   draftKept,
   openDelivery,
+  openLine,
   pickUnit,
   register,
 } from '../support/deliveries';
@@ -43,9 +44,11 @@ test('mending a quantity keeps the figure that was typed: the price, or the tota
 
   await openDelivery(page, 'Dairy');
   await button(page, 'Edit').click();
+  await openLine(page, 'Milk');
   await textbox(page, 'Quantity of Milk').fill('2');
-  await textbox(page, 'Quantity of Beans').fill('3');
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('30.00');
+  await openLine(page, 'Beans');
+  await textbox(page, 'Quantity of Beans').fill('3');
   await expect(textbox(page, 'Line total of Beans')).toHaveValue('50.00');
   await button(page, 'Save').click();
   await expect.poll(() => expensesOf(shop)).toMatchObject([{amount: 8000}]);

@@ -17,8 +17,9 @@ import {
   uuid,
   version,
 } from './fields';
+import {measureSchema} from './measures';
 import {returnSchema} from './returns';
-import {correctedCount, packSchema} from './stock';
+import {correctedCount} from './stock';
 
 export * from './returns';
 
@@ -35,7 +36,7 @@ export const deliveryLineInput = z
     total: amount.optional(),
     pricedBy,
     /** The pack or measure that the invoice counts in. */
-    pack: packSchema.nullish(),
+    pack: measureSchema.nullish(),
   })
   .refine(line => line.unitCost !== undefined || line.total !== undefined, {
     path: ['total'],
@@ -82,7 +83,7 @@ const deliveryLine = z.object({
   unitCost: z.number(),
   total: z.number(),
   pricedBy,
-  pack: packSchema.nullable(),
+  pack: measureSchema.nullable(),
 });
 export type DeliveryLine = z.infer<typeof deliveryLine>;
 

@@ -90,6 +90,33 @@ export function doubtfulCounts(
     .sort((a, b) => b.last - a.last);
 }
 
+/** The counts that the owner has not been asked about yet. An edit may bring more or fewer of a count's items. */
+export const newlyDoubtful = (
+  counts: readonly DoubtfulCount[],
+  asked: readonly DoubtfulCount[],
+): DoubtfulCount[] =>
+  counts.filter(
+    ({first, last}) =>
+      !asked.some(old => old.first <= last && first <= old.last),
+  );
+
+/** The counts since a delivery that may have come before or after some of its goods went back. A `surplus` is then a shortage. */
+export const countsAroundReturn = (
+  sent: {date: string; lines: Lines},
+  receivedAt: number,
+  counts: readonly RecentCount[],
+  now: number,
+  zone: string,
+): DoubtfulCount[] =>
+  doubtfulCounts(
+    {...sent, lines: sent.lines.filter(line => line.qty > 0)},
+    counts
+      .filter(line => Date.parse(line.countedAt) > receivedAt)
+      .map(line => ({...line, difference: -line.difference})),
+    now,
+    zone,
+  );
+
 /**
  * Moves a time of receipt as little as it takes to agree with the owner's answers. Asking stops
  * at the first count that came before the goods. Gives null if the owner backs out.

@@ -1,7 +1,8 @@
 import {LIMITS} from '../limits';
-import {Exact, sumBy, toMilli} from '../numbers/fixed';
-import {measuresOf} from '../numbers/quantity';
-import type {Measure, Unit} from '../numbers/quantity';
+import {sumBy, toMilli} from '../numbers/fixed';
+import {bulkMeasure, measuresOf} from '../numbers/quantity';
+import type {Measure, Measured, MeasureSystem} from '../numbers/quantity';
+import {measureFor} from '../numbers/typedQuantity';
 import type {Delivery, Purchase, Purchasing} from '../records/deliveries';
 import {nameKey} from '../text';
 import {invoiceTotal} from './deliveries';
@@ -77,18 +78,17 @@ export const sameMeasure = (a: Measure, b: Measure): boolean =>
  * its first pack, else kg or litres. Given a quantity, one that holds it without a long fraction.
  */
 export function measureToEnter(
-  item: {unit: Unit; packs: readonly Measure[]},
+  item: Measured,
+  system: MeasureSystem,
   last?: Measure | null,
   qty?: number,
 ): Measure {
-  const own = {name: item.unit, qty: 1};
-  const measures = measuresOf(item);
-  const usual = measures.find(one => last && sameMeasure(one, last));
-  if (qty === undefined) return usual ?? measures[0] ?? own;
-  const decimalsIn = (measure: Measure): number =>
-    new Exact(qty).div(measure.qty).decimalPlaces();
-  if (usual && decimalsIn(usual) <= 3) return usual;
-  return measures.find(one => decimalsIn(one) === 0) ?? own;
+  const usual = measuresOf(item, system).find(
+    one => last && sameMeasure(one, last),
+  );
+  return qty === undefined
+    ? (usual ?? item.packs[0] ?? bulkMeasure(item.unit, system))
+    : measureFor(qty, item, system, usual);
 }
 
 /** Why a delivery cannot have this date. */

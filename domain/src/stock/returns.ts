@@ -6,6 +6,12 @@ import type {Return, ReturnInput, ReturnLine} from '../records/returns';
 import {defaultReceivedAt, invoiceTotal, taxLike} from './deliveries';
 import {creditedOn} from './invoices';
 
+export const RETURN_TITLES: Readonly<Record<Return['reason'], string>> = {
+  sent_back: 'Sent back',
+  never_came: 'Never came',
+  wrong_price: 'Wrong price',
+};
+
 type Credited = Pick<Delivery, 'lines' | 'tax' | 'total' | 'returns'>;
 
 const byItem = (lines: readonly ReturnLine[]): Map<string, ReturnLine> =>
@@ -40,6 +46,12 @@ export function returnable(delivery: Credited): Returnable {
     net: delivery.total - creditedOn(delivery) - tax,
   };
 }
+
+/** The items of which something can still be returned or credited. */
+export const linesLeftOf = (delivery: Credited): ReturnLine[] =>
+  [...returnable(delivery).items.values()].filter(
+    ({qty, total}) => qty > 0 || total > 0,
+  );
 
 /** The credit to expect for some of what is left of an item. All of it gives all that was paid. */
 export const creditFor = (left: ReturnLine, qty: number): number =>

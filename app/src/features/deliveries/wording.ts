@@ -12,7 +12,7 @@ import {toast} from '../../utils/toast';
 import {namesOf, whyBalanceStays} from '../stock';
 
 export const WINDOW_CLOSED =
-  'A delivery can be edited or deleted only for 24 hours after it was registered. To put a mistake right, count the item or edit the expense.';
+  'A delivery can be edited or deleted only for 24 hours after it was registered. To put it right now, record a return or credit note. Goods that were left off go on a new delivery.';
 
 /** How a delivery's expense has come to differ from it. */
 export const expenseChange = (
@@ -78,7 +78,7 @@ export function effectOfDeleting(
 
 interface Outcome {
   /** The server's answer. Offline there is none, and the counts are told from what is known here. */
-  reply: Delivery | undefined;
+  reply?: Delivery;
   items: readonly StockItem[];
   before?: Receipt;
   after?: Receipt;

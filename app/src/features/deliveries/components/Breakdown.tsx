@@ -89,8 +89,8 @@ export function Breakdown({report, period, onSupplier}: Props): ReactElement {
       {daysIn(period) > 1 && <SpendChart report={report} period={period} />}
       <Ranking
         title="By supplier"
-        bars={report.suppliers.map(({supplier, total, count}) => ({
-          label: `${supplier} (${format.number(count)})`,
+        bars={report.suppliers.map(({supplier, total, count, credited}) => ({
+          label: `${supplier} (${format.number(count)})${credited ? ` · after ${format.money(credited)} credit` : ''}`,
           value: total,
           text: format.money(total),
           onPress: () => onSupplier(supplier),
@@ -109,6 +109,17 @@ export function Breakdown({report, period, onSupplier}: Props): ReactElement {
         <Text variant="label" tone="muted">
           Other charges of {format.money(report.otherCharges)} belong to no
           item.
+        </Text>
+      )}
+      {!!report.tax && (
+        <Text variant="label" tone="muted">
+          The items’ figures leave out {format.money(report.tax)} of tax.
+        </Text>
+      )}
+      {!!report.credited && (
+        <Text variant="label" tone="muted">
+          Returns and credits of {format.money(report.credited)} have been taken
+          off.
         </Text>
       )}
     </>

@@ -1,4 +1,9 @@
-import type {Delivery, StockItem} from '@coffee/domain';
+import {
+  blockedByReturns,
+  linesLeftOf,
+  type Delivery,
+  type StockItem,
+} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -10,7 +15,7 @@ import {
   useFormat,
 } from '../../../components';
 import {useSave} from '../../../store';
-import {confirm} from '../../../utils/dialog';
+import {confirm, inform} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useAction} from '../../../utils/useAction';
 import {useEditable} from '../useEditable';
@@ -36,6 +41,8 @@ export function DeliveryActions({
   const editable = useEditable(delivery);
 
   async function remove(): Promise<void> {
+    const blocked = blockedByReturns(delivery);
+    if (blocked) return void inform('It has a return', blocked);
     const {expense, expenseChanged} = delivery;
     const sure = await confirm({
       title: 'Delete this delivery?',
@@ -87,6 +94,17 @@ export function DeliveryActions({
         </Text>
       ) : (
         <Notice tone="muted" message={WINDOW_CLOSED} />
+      )}
+      {linesLeftOf(delivery).length > 0 && (
+        <Button
+          variant="outline"
+          icon="assignment-return"
+          label="Return or credit"
+          disabled={action.busy}
+          onPress={() =>
+            navigation.navigate('ReturnForm', {deliveryId: delivery.id})
+          }
+        />
       )}
     </>
   );

@@ -11,6 +11,7 @@ import {
   Column,
   FieldFrame,
   ListRow,
+  Notice,
   PickerSheet,
   RowGroup,
   useFormat,
@@ -18,9 +19,9 @@ import {
 import {plural} from '../../../utils/plural';
 import {toast} from '../../../utils/toast';
 import {namesOf, NewItemSheet} from '../../stock';
-import {presetLine} from '../form/lines';
+import {presetLine, type LineValues} from '../form/lines';
 import {repeatedValues, type DeliveryValues, type Known} from '../form/values';
-import {LineCard} from './LineCard';
+import {DeliveryLineField} from './DeliveryLineField';
 
 interface Props {
   values: DeliveryValues;
@@ -31,7 +32,7 @@ interface Props {
 }
 
 export function LinesField({
-  values: {supplier, lines},
+  values: {supplier, lines, purchaseOrderId},
   known,
   error,
   showErrors,
@@ -44,6 +45,9 @@ export function LinesField({
   const [createdId, setCreatedId] = useState<string>();
   // Only a line that was just picked takes the keyboard.
   const [pickedId, setPickedId] = useState<string>();
+  const [openKey, setOpenKey] = useState(
+    lines.length === 1 && !purchaseOrderId ? lines[0]?.key : undefined,
+  );
   const usual = lastDeliveryFrom(purchasing, supplier);
   const usualIds = new Set(usual?.lines.map(line => line.itemId));
 
@@ -51,8 +55,12 @@ export function LinesField({
     lastPurchaseOf(purchasing, itemId, supplier);
 
   function add(item: StockItem | undefined): void {
-    if (item) onChange({lines: [...lines, presetLine(item, lastOf(item.id))]});
+    if (item)
+      onChange({lines: [...lines, presetLine(item, format, lastOf(item.id))]});
   }
+
+  const replace = (next: LineValues): void =>
+    onChange({lines: lines.map(one => (one.key === next.key ? next : one))});
 
   // A new item gets its line once it is among the known ones.
   const createdIsKnown = items.has(createdId ?? '');
@@ -84,35 +92,59 @@ export function LinesField({
             />
           </RowGroup>
         )}
-        {lines.map(line => {
-          const item = items.get(line.itemId);
-          return (
-            item && (
-              <LineCard
-                key={line.key}
-                values={line}
-                item={item}
-                last={lastOf(item.id)}
-                showErrors={showErrors}
-                autoFocus={item.id === pickedId && !line.qty}
-                onChange={next =>
-                  onChange({
-                    lines: lines.map(one => (one === line ? next : one)),
-                  })
-                }
-                onRemove={() =>
-                  onChange({lines: lines.filter(one => one !== line)})
-                }
-              />
-            )
-          );
-        })}
+        {!!purchaseOrderId && (
+          <Notice
+            message="Tick what came."
+            action={{
+              label: 'Tick all',
+              onPress: () =>
+                onChange({
+                  lines: lines.map(line => ({...line, awaited: false})),
+                }),
+            }}
+          />
+        )}
+        {lines.length > 0 && (
+          <RowGroup>
+            {lines.map(line => {
+              const item = items.get(line.itemId);
+              return (
+                item && (
+                  <DeliveryLineField
+                    key={line.key}
+                    values={line}
+                    item={item}
+                    last={lastOf(item.id)}
+                    ticks={!!purchaseOrderId}
+                    chosen={line.key === openKey}
+                    showErrors={showErrors}
+                    autoFocus={item.id === pickedId && !line.qty}
+                    onToggle={() =>
+                      setOpenKey(line.key === openKey ? undefined : line.key)
+                    }
+                    onTick={() => replace({...line, awaited: !line.awaited})}
+                    onChange={next => {
+                      setOpenKey(line.key);
+                      replace({...next, awaited: undefined});
+                    }}
+                    onRemove={() =>
+                      onChange({lines: lines.filter(one => one !== line)})
+                    }
+                  />
+                )
+              );
+            })}
+          </RowGroup>
+        )}
         <Button
           variant="outline"
           icon="add"
           label="Add item"
           disabled={lines.length >= LIMITS.deliveryLines}
-          onPress={() => setPicking(true)}
+          onPress={() => {
+            setOpenKey(undefined);
+            setPicking(true);
+          }}
         />
       </Column>
       {picking && (
@@ -126,7 +158,7 @@ export function LinesField({
               label: item.name,
               detail: lines.some(line => line.itemId === item.id)
                 ? 'Already in this delivery'
-                : `${format.quantity(item.balance, item.unit)} in stock`,
+                : `${format.quantity(item.balance, item, item.minLevel)} in stock`,
             }))}
           create={{label: 'New item', onPress: setNewName}}
           onChange={itemId => {

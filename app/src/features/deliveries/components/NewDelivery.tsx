@@ -6,6 +6,7 @@ import {
   Notice,
   Page,
   Spinner,
+  useFormat,
 } from '../../../components';
 import {useDraft, useRead} from '../../../store';
 import {isOnItsWay} from '../../../utils/errors';
@@ -36,9 +37,12 @@ function DraftedForm({
   known,
   draft,
 }: Props & {draft?: Draft}): ReactElement {
+  const format = useFormat();
   const {keepDraft, clearDraft} = useDraft<Draft>(DRAFT);
   const [initial] = useState<Draft>(() =>
-    draft ? resumedValues(draft, known) : newValues(order, known),
+    draft
+      ? resumedValues(draft, known, format)
+      : newValues(order, known, format),
   );
   const [values, setValues] = useState(initial);
   const [kept, setKept] = useState(initial);
@@ -75,7 +79,7 @@ function DraftedForm({
   }
 
   async function startAgain(): Promise<void> {
-    if (await confirmDiscard()) setValues(newValues({}, known));
+    if (await confirmDiscard()) setValues(newValues({}, known, format));
   }
 
   return (

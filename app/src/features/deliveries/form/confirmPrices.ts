@@ -26,13 +26,13 @@ export async function confirmPrices(
     const own = saved?.lines.filter(one => one.itemId === itemId) ?? [];
     if (!item || own.some(one => one.unitCost === unitCost)) return;
     const price = (cost: number): string =>
-      format.unitCost(cost, quotedMeasure(line.pack, item));
+      format.unitCost(cost, quotedMeasure(line.pack, item, format));
     const last = lastPurchaseOf(purchasing, itemId, supplier)?.unitCost ?? 0;
     // On an edit the average holds the very slip that is being mended.
     const usual = {last, average: last && own.length > 0 ? 0 : item.avgCost};
     const from = farOffFrom(unitCost, usual);
     if (!from) return;
-    return `${item.name}: ${format.quantity(qty, item.unit)} for ${format.money(total)} is ${price(unitCost)}.\n${USUAL[from]} ${price(usual[from])}.`;
+    return `${item.name}: ${format.exactQuantity(qty, item.unit)} for ${format.money(total)} is ${price(unitCost)}.\n${USUAL[from]} ${price(usual[from])}.`;
   }
 
   const doubts = lines.flatMap(line => doubtAbout(priceLine(line)) ?? []);

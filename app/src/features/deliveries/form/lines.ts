@@ -1,6 +1,4 @@
 import {
-  bulkMeasure,
-  Exact,
   field,
   LIMITS,
   maxPrice,
@@ -8,7 +6,6 @@ import {
   priceLine,
   quoteText,
   refuse,
-  toInputText,
   type DeliveryLine,
   type Measure,
   type Parsed,
@@ -30,6 +27,8 @@ export interface LineValues {
   typed?: {field: 'price' | 'total'; text: string};
   /** An earlier cost, unrounded, which stands until another figure is typed. */
   unitCost?: number;
+  /** Set on an order's line until the owner ticks it. It is no part of the delivery until then. */
+  awaited?: boolean;
 }
 
 export type LineErrors = Partial<Record<'qty' | 'price' | 'total', string>>;
@@ -51,18 +50,16 @@ const priceText = (cost: number, measure: Measure, format: Format): string =>
 /** A line with the pack and price of an earlier one. */
 export function presetLine(
   item: Pick<StockItem, 'id' | 'unit' | 'packs'>,
-  last: DeliveryLine | undefined,
+  format: Format,
+  last?: DeliveryLine,
   qty?: number,
 ): LineValues {
-  const measure = measureToEnter(item, last?.pack, qty);
+  const measure = measureToEnter(item, format.system, last?.pack, qty);
   return {
     key: newId(),
     itemId: item.id,
     measure,
-    qty:
-      qty === undefined
-        ? ''
-        : toInputText(new Exact(qty).div(measure.qty), separator),
+    qty: qty === undefined ? '' : format.quantityText(qty, measure),
     unitCost: last?.unitCost,
   };
 }
@@ -75,6 +72,7 @@ export function savedLine(
 ): LineValues {
   const values = presetLine(
     {id: line.itemId, unit, packs: line.pack ? [line.pack] : []},
+    format,
     line,
     line.qty,
   );
@@ -92,15 +90,26 @@ export function savedLine(
 export const quotedMeasure = (
   measure: Measure | null,
   {unit}: Pick<StockItem, 'unit'>,
-): Measure => (measure && measure.name !== unit ? measure : bulkMeasure(unit));
+  format: Format,
+): Measure => (measure && measure.name !== unit ? measure : format.bulk(unit));
 
-function checked(
+export function checked(
   parsed: Parsed<number>,
   rule: typeof field.quantity,
 ): Parsed<number> {
   const issue = parsed.ok && rule.safeParse(parsed.value).error?.issues[0];
   return issue ? refuse(issue.message) : parsed;
 }
+
+export type TypedQuantity = Pick<LineValues, 'qty' | 'measure'>;
+
+export const readQuantity = (
+  {qty, measure}: TypedQuantity,
+  format: Format,
+): Parsed<number> =>
+  qty.trim()
+    ? checked(format.parseQuantity(qty, measure.qty), field.quantity)
+    : refuse('Enter a quantity');
 
 function readCost(
   {typed, unitCost, measure}: LineValues,
@@ -128,9 +137,7 @@ function readCost(
 
 export function readLine(values: LineValues, format: Format): ReadLine {
   const {itemId, measure, typed} = values;
-  const qty = values.qty.trim()
-    ? checked(format.parseQuantity(values.qty, measure.qty), field.quantity)
-    : refuse('Enter a quantity');
+  const qty = readQuantity(values, format);
   const cost = readCost(values, format);
   const line =
     qty.ok && cost.ok

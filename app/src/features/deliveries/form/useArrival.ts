@@ -1,25 +1,27 @@
 import {
-  addDays,
   defaultReceivedAt,
   doubtfulCounts,
   localDate,
-  openingsAsCounts,
-  RECENT_COUNT_DAYS,
+  newlyDoubtful,
   settleReceivedAt,
   toIso,
   type Delivery,
   type DeliveryInput,
   type DoubtfulCount,
 } from '@coffee/domain';
+import {useState} from 'react';
 import {useFormat} from '../../../components';
-import {useOnline, useRead, useShop} from '../../../store';
+import {useShop} from '../../../store';
 import {choose} from '../../../utils/dialog';
 import {namesOf} from '../../stock';
+import {useCountsAround} from './useCountsAround';
 import type {Known} from './values';
 
 export interface Arrival {
   /** False until the recent counts are known. */
   ready: boolean;
+  /** What the owner said when the delivery was saved, and a way to say otherwise. */
+  answered?: {message: string; change: () => Promise<void>};
   /** When the goods came, asking where a count leaves that in doubt. Null if the owner backs out. */
   settle: (
     input: DeliveryInput,
@@ -33,10 +35,22 @@ export function useArrival(
 ): Arrival {
   const format = useFormat();
   const {now} = useShop();
-  const online = useOnline();
-  const {timeZone, today} = format;
-  const isRecent = date > addDays(today, -RECENT_COUNT_DAYS);
-  const counts = useRead('getRecentCounts', isRecent ? {} : {date});
+  const {timeZone} = format;
+  const counts = useCountsAround(date, items);
+  const [changedAt, setChangedAt] = useState<number>();
+
+  function registered(): number {
+    const createdAt = saved ? Date.parse(saved.createdAt) : now();
+    return date > localDate(createdAt, timeZone) ? now() : createdAt;
+  }
+
+  // While its date stays, a delivery keeps its time and the answers behind it.
+  const kept = saved?.date === date ? saved : undefined;
+  const keptAt = kept && (changedAt ?? Date.parse(kept.receivedAt));
+  const asked = kept
+    ? doubtfulCounts(kept, counts.lines, registered(), timeZone)
+    : [];
+  const [latest] = asked;
 
   function ask(count: DoubtfulCount): Promise<boolean | undefined> {
     const [surplus] = count.surpluses;
@@ -58,26 +72,31 @@ export function useArrival(
   }
 
   return {
-    ready: !counts.isPending,
+    ready: counts.ready,
+    answered:
+      latest && keptAt !== undefined
+        ? {
+            message: `These goods came ${keptAt > latest.last ? 'after' : 'before'} the ${latest.settler === 'count' ? 'count' : 'opening stock'} (${format.dayTime(toIso(latest.first))}).`,
+            change: async () =>
+              setChangedAt(
+                (await settleReceivedAt(keptAt, asked, ask)) ?? keptAt,
+              ),
+          }
+        : undefined,
     async settle(input) {
-      if (!counts.data && counts.error && online) {
-        await counts.refetch();
-        throw counts.error;
-      }
-      const createdAt = saved ? Date.parse(saved.createdAt) : now();
-      const registeredAt =
-        input.date > localDate(createdAt, timeZone) ? now() : createdAt;
+      await counts.check();
+      const registeredAt = registered();
       const assumed =
-        saved?.date === input.date
-          ? Date.parse(saved.receivedAt)
-          : defaultReceivedAt(input.date, registeredAt, timeZone);
-      const lines = [
-        ...(counts.data?.lines ?? []),
-        ...openingsAsCounts([...items.values()]),
-      ];
+        keptAt ?? defaultReceivedAt(input.date, registeredAt, timeZone);
+      const doubtful = doubtfulCounts(
+        input,
+        counts.lines,
+        registeredAt,
+        timeZone,
+      );
       const at = await settleReceivedAt(
         assumed,
-        doubtfulCounts(input, lines, registeredAt, timeZone),
+        newlyDoubtful(doubtful, asked),
         ask,
       );
       return at === null ? null : {at, isDefault: !saved && at === assumed};

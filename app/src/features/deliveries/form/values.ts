@@ -1,11 +1,13 @@
 import {
   dateProblem,
   deliveryInput,
-  deliveryTotal,
+  dueDateLike,
+  dueDateProblem,
   fieldErrors,
+  invoiceTotal,
   lastDeliveryFrom,
   lastPurchaseOf,
-  measuresOf,
+  taxLike,
   totalProblem,
   type Delivery,
   type DeliveryInput,
@@ -25,6 +27,13 @@ export interface DeliveryValues {
   chosenDate?: string;
   lines: LineValues[];
   otherCharges: string;
+  /** Missing until the owner types it: it follows the rate of the supplier's last delivery. */
+  tax?: string;
+  invoiceNumber?: string;
+  /** Missing until the owner chooses: it follows the terms of the supplier's last delivery. */
+  dueDate?: string | null;
+  shiftId?: string | null;
+  purchaseOrderId?: string;
   photoUrl: string | null;
 }
 
@@ -40,23 +49,29 @@ export const isBlank = (values: DeliveryValues): boolean =>
   !values.supplier.trim() &&
   values.lines.length === 0 &&
   !values.otherCharges.trim() &&
+  !values.tax?.trim() &&
+  !values.invoiceNumber?.trim() &&
   !values.photoUrl;
 
-const chargesText = ({otherCharges}: Delivery, format: Format): string =>
-  otherCharges === 0 ? '' : format.moneyText(otherCharges);
+export const amountText = (amount: number, format: Format): string =>
+  amount === 0 ? '' : format.moneyText(amount);
 
 /** A new delivery, empty or from a suggested order. */
 export function newValues(
-  {supplier = '', lines = []}: Order,
+  {supplier = '', lines = [], purchaseOrderId}: Order,
   {items, purchasing}: Known,
+  format: Format,
 ): DeliveryValues {
   return {
     id: newId(),
     supplier,
+    purchaseOrderId,
     lines: lines.flatMap(({itemId, qty}) => {
       const item = items.get(itemId);
       const last = lastPurchaseOf(purchasing, itemId, supplier);
-      return item ? presetLine(item, last, qty) : [];
+      return item
+        ? {...presetLine(item, format, last, qty), awaited: !!purchaseOrderId}
+        : [];
     }),
     otherCharges: '',
     photoUrl: null,
@@ -67,18 +82,19 @@ export function newValues(
 export const resumedValues = <Values extends DeliveryValues>(
   draft: Values,
   {items}: Known,
+  format: Format,
 ): Values => ({
   ...draft,
   lines: draft.lines.flatMap(line => {
     const item = items.get(line.itemId);
     if (!item) return [];
-    const measure = measuresOf(item).find(
-      one => one.name === line.measure.name,
-    );
+    const measure = format
+      .measures(item)
+      .find(one => one.name === line.measure.name);
     if (measure) return {...line, measure};
     // A quantity or price in a measure that is gone has to be typed again.
     const typed = line.typed?.field === 'total' ? line.typed : undefined;
-    return {...presetLine(item, undefined), typed};
+    return {...presetLine(item, format), typed, awaited: line.awaited};
   }),
 });
 
@@ -93,7 +109,11 @@ export const savedValues = (
   lines: delivery.lines.map(line =>
     savedLine(line, items.get(line.itemId)?.unit ?? 'pcs', format),
   ),
-  otherCharges: chargesText(delivery, format),
+  otherCharges: amountText(delivery.otherCharges, format),
+  tax: amountText(delivery.tax, format),
+  invoiceNumber: delivery.invoiceNumber ?? '',
+  dueDate: delivery.dueDate,
+  shiftId: delivery.shiftId,
   photoUrl: delivery.photoUrl,
 });
 
@@ -106,13 +126,18 @@ export const repeatedValues = (
   supplier: delivery.supplier,
   lines: delivery.lines.flatMap(line => {
     const item = items.get(line.itemId);
-    return item && !item.archived ? presetLine(item, line, line.qty) : [];
+    return item && !item.archived
+      ? presetLine(item, format, line, line.qty)
+      : [];
   }),
-  otherCharges: chargesText(delivery, format),
+  otherCharges: amountText(delivery.otherCharges, format),
 });
 
 export interface ReadDelivery {
   date: string;
+  dueDate: string | null;
+  /** What the tax field shows. */
+  tax: string;
   /** The running total of what can be read so far. */
   total: number;
   errors: Partial<Record<keyof DeliveryInput, string>>;
@@ -128,19 +153,31 @@ export function readDelivery(
   format: Format,
 ): ReadDelivery {
   const date = values.chosenDate ?? format.today;
-  const read = values.lines.map(line => readLine(line, format));
+  const came = values.lines.filter(line => !line.awaited);
+  const read = came.map(line => readLine(line, format));
   const lines = read.flatMap(({line}) => line ?? []);
   const charges = format.parseMoney(values.otherCharges.trim() || '0');
   const otherCharges = charges.ok ? charges.value : 0;
   const usual = lastDeliveryFrom(purchasing, values.supplier);
+  const net = invoiceTotal({lines, otherCharges});
+  const {
+    shiftId = null,
+    tax: taxText = amountText(usual ? taxLike(usual, net) : 0, format),
+    dueDate = usual && !shiftId ? dueDateLike(usual, date) : null,
+  } = values;
+  const typedTax = format.parseMoney(taxText.trim() || '0');
+  const charged = {lines, otherCharges, tax: typedTax.ok ? typedTax.value : 0};
   const parsed = deliveryInput.safeParse({
     id: values.id,
     photoUrl: values.photoUrl,
     date,
     // An earlier spelling is kept, so that one supplier reads the same everywhere.
     supplier: usual?.supplier ?? values.supplier,
-    lines,
-    otherCharges,
+    ...charged,
+    invoiceNumber: values.invoiceNumber?.trim() || null,
+    dueDate,
+    shiftId,
+    purchaseOrderId: values.purchaseOrderId,
   });
 
   const errors: ReadDelivery['errors'] = parsed.error
@@ -149,26 +186,35 @@ export function readDelivery(
   const badDate = dateProblem(date, format.today);
   if (badDate) errors.date = badDate;
   if (!charges.ok) errors.otherCharges = charges.message;
+  if (!typedTax.ok) errors.tax = typedTax.message;
+  errors.dueDate ??= dueDateProblem({date, dueDate}) ?? undefined;
+  if (came.length === 0 && values.lines.length > 0)
+    errors.lines = 'Tick what came';
   const unread = read.findIndex(({line}) => !line);
-  const tooMuch = totalProblem({lines, otherCharges});
+  const tooMuch = totalProblem(charged);
   if (unread >= 0) delete errors.lines;
   else if (tooMuch) errors[tooMuch.field] ??= tooMuch.message;
 
   const problem = [
     ['Supplier', errors.supplier],
     ['Date', errors.date],
+    ['Invoice number', errors.invoiceNumber],
     [
-      items.get(values.lines[unread]?.itemId ?? '')?.name ?? 'Item',
+      items.get(came[unread]?.itemId ?? '')?.name ?? 'Item',
       Object.values(read[unread]?.errors ?? {})[0],
     ],
     ['Items', errors.lines],
     ['Other charges', errors.otherCharges],
+    ['Tax', errors.tax],
+    ['Due date', errors.dueDate],
   ]
     .find(([, message]) => message)
     ?.join(': ');
   return {
     date,
-    total: deliveryTotal(lines, otherCharges),
+    dueDate,
+    tax: taxText,
+    total: invoiceTotal(charged),
     errors,
     problem,
     input: problem ? undefined : parsed.data,

@@ -1,4 +1,4 @@
-import type {Period} from '@coffee/domain';
+import {creditedOn, type Period} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
   ListPage,
@@ -15,23 +15,40 @@ import {
   type Empty,
 } from '../../../components';
 import {useAll, usePaged, useRead} from '../../../store';
-import {useAppNavigation} from '../../../utils/navigation';
+import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {namesOf} from '../../stock';
 import {Breakdown} from '../components/Breakdown';
+import {DueChip} from '../components/DueChip';
+import {Owed} from '../components/Owed';
 
 const VIEWS = [
   {value: 'list', label: 'List'},
   {value: 'breakdown', label: 'Breakdown'},
+  {value: 'owed', label: 'Owed'},
 ] as const;
+type View = (typeof VIEWS)[number]['value'];
 
 export function DeliveriesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const [view, setView] = useState<'list' | 'breakdown'>('list');
-  const [filter, setFilter] = useState<Period & {supplier: string}>();
+  const params = useParams<'Deliveries'>();
+  const [view, setView] = useState<View>('list');
+  const [filter, setFilter] = useState<{supplier: string; period?: Period}>();
+  // The screen may be open already when a link leads to it.
+  const [followed, setFollowed] = useState<typeof params>();
+  if (params !== followed) {
+    setFollowed(params);
+    setView(params?.view ?? 'list');
+    setFilter(params?.supplier ? {supplier: params.supplier} : undefined);
+  }
   const selector = usePeriod('month');
   const {period} = selector;
-  const deliveries = usePaged('listDeliveries', filter ?? {});
+  const deliveries = usePaged('listDeliveries', {
+    supplier: filter?.supplier,
+    ...filter?.period,
+  });
+  const owed = useAll('listDeliveries', {owed: true});
+  const buysOnCredit = view === 'owed' || !!owed.data?.length;
   const report = useRead(
     'getDeliveriesReport',
     view === 'breakdown' ? period : null,
@@ -57,27 +74,34 @@ export function DeliveriesScreen(): ReactElement {
     toolbar: (
       <UnderlinedTabs
         label="View"
-        options={VIEWS}
+        options={VIEWS.filter(({value}) => value !== 'owed' || buysOnCredit)}
         value={view}
         onChange={setView}
       />
     ),
   };
 
+  if (view === 'owed') {
+    return (
+      <Page {...page} onRefresh={owed.refetch}>
+        <LoadState query={owed}>{data => <Owed deliveries={data} />}</LoadState>
+      </Page>
+    );
+  }
   if (view === 'breakdown') {
     return (
       <Page {...page} onRefresh={report.refetch}>
         <PeriodSelector {...selector} />
         <LoadState
           query={report}
-          isEmpty={({count}) => count === 0}
+          isEmpty={({suppliers}) => suppliers.length === 0}
           empty={empty('No deliveries in this period')}>
           {data => (
             <Breakdown
               report={data}
               period={period}
               onSupplier={supplier => {
-                setFilter({...period, supplier});
+                setFilter({period, supplier});
                 setView('list');
               }}
             />
@@ -97,19 +121,29 @@ export function DeliveriesScreen(): ReactElement {
       header={
         filter && (
           <Notice
-            message={`${filter.supplier}, ${format.period(filter)}`}
+            message={
+              filter.period
+                ? `${filter.supplier}, ${format.period(filter.period)}`
+                : filter.supplier
+            }
             action={{label: 'Show all', onPress: () => setFilter(undefined)}}
           />
         )
       }
-      renderItem={({id, supplier, lines, total, waiting, expenseChanged}) => (
+      renderItem={one => (
         <ListRow
-          title={supplier}
-          subtitle={namesOf(lines.flatMap(l => items.get(l.itemId) ?? []))}
-          value={format.money(total)}
-          onPress={() => navigation.navigate('DeliveryDetail', {id})}>
-          {waiting && <WaitingChip />}
-          {expenseChanged && (
+          title={one.supplier}
+          subtitle={namesOf(one.lines.flatMap(l => items.get(l.itemId) ?? []))}
+          value={format.money(one.total)}
+          valueNote={
+            one.returns.length > 0
+              ? `${format.money(creditedOn(one))} credited`
+              : undefined
+          }
+          onPress={() => navigation.navigate('DeliveryDetail', {id: one.id})}>
+          <DueChip delivery={one} />
+          {one.waiting && <WaitingChip />}
+          {one.expenseChanged && (
             <StatusChip label="Expense differs" icon="info" tone="warning" />
           )}
         </ListRow>

@@ -1,4 +1,10 @@
-import type {Delivery, DeliveryLine, StockItem} from '@coffee/domain';
+import {
+  creditedOn,
+  sameMeasure,
+  type Delivery,
+  type DeliveryLine,
+  type StockItem,
+} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   Card,
@@ -15,8 +21,11 @@ import {
 } from '../../../components';
 import {useAll, useRead, type Marked} from '../../../store';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
+import {TillRow} from '../../finance';
 import {PhotoCard} from '../../photos';
 import {DeliveryActions} from '../components/DeliveryActions';
+import {InvoiceRow} from '../components/InvoiceRow';
+import {Returns} from '../components/Returns';
 import {quotedMeasure} from '../form/lines';
 import {expenseChange} from '../wording';
 
@@ -29,16 +38,20 @@ function LineRow({
 }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const isPack = pack && pack.qty !== 1 && !['kg', 'L'].includes(pack.name);
-  const packs = isPack
-    ? `${format.number(qty / pack.qty, {maximumFractionDigits: 3})} × ${pack.name} · `
-    : '';
+  const typed = pack && format.quantityIn(qty, pack);
+  const isPlain =
+    item &&
+    pack &&
+    format.measures(item.unit).some(one => sameMeasure(one, pack));
+  const plain = item && !isPlain && format.exactQuantity(qty, item.unit);
   return (
     <ListRow
       title={item?.name ?? 'Item'}
-      subtitle={item && packs + format.quantity(qty, item.unit)}
+      subtitle={[typed, plain].filter(Boolean).join(' · ')}
       value={format.money(total)}
-      valueNote={item && format.unitCost(unitCost, quotedMeasure(pack, item))}
+      valueNote={
+        item && format.unitCost(unitCost, quotedMeasure(pack, item, format))
+      }
       onPress={() => navigation.navigate('ItemDetail', {id: itemId})}
     />
   );
@@ -48,7 +61,8 @@ function Details({delivery}: {delivery: Marked<Delivery>}): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const items = useAll('listStockItems').data ?? [];
-  const {expense, otherCharges, photoUrl, total} = delivery;
+  const {expense, otherCharges, photoUrl, shiftId, tax, total} = delivery;
+  const credited = creditedOn(delivery);
   return (
     <>
       <Card>
@@ -57,6 +71,12 @@ function Details({delivery}: {delivery: Marked<Delivery>}): ReactElement {
         </Text>
         <Text variant="figure">{format.money(total)}</Text>
         {delivery.waiting && <WaitingChip />}
+        {credited > 0 && (
+          <KeyValue
+            label="After credits"
+            value={format.money(total - credited)}
+          />
+        )}
         <KeyValue label="Date" value={format.day(delivery.date)} />
         <KeyValue
           label="Registered"
@@ -69,7 +89,9 @@ function Details({delivery}: {delivery: Marked<Delivery>}): ReactElement {
           />
         )}
       </Card>
+      <InvoiceRow delivery={delivery} />
       <DeliveryActions delivery={delivery} items={items} />
+      <Returns returns={delivery.returns} items={items} />
       <SectionHeading title="Items" />
       <RowGroup>
         {delivery.lines.map((line, index) => (
@@ -82,6 +104,7 @@ function Details({delivery}: {delivery: Marked<Delivery>}): ReactElement {
         {otherCharges !== 0 && (
           <ListRow title="Other charges" value={format.money(otherCharges)} />
         )}
+        {tax > 0 && <ListRow title="Tax" value={format.money(tax)} />}
       </RowGroup>
       {delivery.expenseChanged && (
         <Notice
@@ -101,13 +124,13 @@ function Details({delivery}: {delivery: Marked<Delivery>}): ReactElement {
           />
         </RowGroup>
       )}
+      {shiftId ? <TillRow shiftId={shiftId} /> : null}
       {photoUrl && <PhotoCard label="Invoice photo" photoUrl={photoUrl} />}
     </>
   );
 }
 
-export function DeliveryDetailScreen(): ReactElement {
-  const {id} = useParams<'DeliveryDetail'>();
+export function DeliveryPage({id}: {id: string}): ReactElement {
   const query = useRead('getDelivery', {id});
   // A deletion hides the record at once, and its answer still has to be shown here.
   const [last, setLast] = useState(query.data);
@@ -120,4 +143,8 @@ export function DeliveryDetailScreen(): ReactElement {
       </LoadState>
     </Page>
   );
+}
+
+export function DeliveryDetailScreen(): ReactElement {
+  return <DeliveryPage id={useParams<'DeliveryDetail'>().id} />;
 }
