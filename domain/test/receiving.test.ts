@@ -246,14 +246,15 @@ test('neither a free line nor the delivery being edited is the last purchase', (
 test('a quantity is entered in the last measure that still fits it', () => {
   const pack = {name: 'case', qty: 12000};
   const name = (...args) =>
-    measureToEnter({unit: 'ml', packs: [pack]}, ...args).name;
+    measureToEnter({unit: 'ml', packs: [pack]}, 'metric', ...args).name;
   expect(name()).toBe('case');
   expect(name({name: 'L', qty: 1000})).toBe('L');
   expect(name(pack, 18000)).toBe('case');
   expect(name(pack, 10000)).toBe('L');
   expect(name({name: 'case', qty: 6000}, 6000)).toBe('L');
   expect(name(null, 250)).toBe('ml');
-  expect(measureToEnter({unit: 'g', packs: []}).name).toBe('kg');
+  expect(measureToEnter({unit: 'g', packs: []}, 'metric').name).toBe('kg');
+  expect(measureToEnter({unit: 'g', packs: []}, 'us').name).toBe('lb');
 });
 
 test('a discount may cancel the goods but not exceed them', () => {

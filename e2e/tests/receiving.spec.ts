@@ -3,6 +3,7 @@ import {button, checkScreen, dialog, expect, figure} from '../support';
 import {radio, tab, test, text, textbox} from '../support';
 import {addLine, CASE, deliveriesOf, expensesOf} from '../support/deliveries';
 import {openDelivery, openLine, register} from '../support/deliveries';
+import {goOffline} from '../support/offline';
 import {row} from '../support/stock';
 
 test.use({serverOptions: {now: '2026-07-13T10:00:00Z'}});
@@ -142,7 +143,7 @@ test('offline, a return and a payment show through a reload, and are sent once',
     {dueDate: '2026-07-27'},
   );
   await open('Stock');
-  await goOffline(page, context);
+  await goOffline(page);
   await openDelivery(page, 'Dairy');
   await button(page, 'Return or credit').click();
   await openLine(page, 'Cups');

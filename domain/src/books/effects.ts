@@ -3,7 +3,11 @@ import type {CountLine} from '../records/counts';
 import type {Delivery} from '../records/deliveries';
 import type {Return} from '../records/returns';
 import type {Transaction} from '../records/transactions';
+import {batchMoves} from '../stock/batches';
+import type {BatchDocument} from '../stock/batches';
 import {DELIVERY_EXPENSE_CATEGORY} from '../stock/deliveries';
+import {wasteMoves} from '../stock/waste';
+import type {WasteDocument} from '../stock/waste';
 import {COST_CORRECTION, OPENING} from './moves';
 import type {Motion, Move} from './moves';
 
@@ -57,6 +61,8 @@ interface CountDocument {
 export type Document =
   | {delivery: DeliveryDocument}
   | {return: Return}
+  | {batch: BatchDocument}
+  | {waste: WasteDocument}
   | {movement: ManualMovement}
   | {count: CountDocument}
   | {expense: ExpenseDocument};
@@ -186,6 +192,10 @@ export function effectsOf(document: Document | undefined): Effects {
   if (!document) return {moves: [], money: []};
   if ('delivery' in document) return deliveryEffects(document.delivery);
   if ('return' in document) return returnEffects(document.return);
+  if ('batch' in document)
+    return {moves: batchMoves(document.batch), money: []};
+  if ('waste' in document)
+    return {moves: wasteMoves(document.waste), money: []};
   if ('count' in document)
     return {moves: countMoves(document.count), money: []};
   if ('movement' in document)

@@ -1,7 +1,7 @@
 import {LIMITS} from '../limits';
 import {sumBy, toMilli} from '../numbers/fixed';
-import {bulkMeasure, measuresOf} from '../numbers/quantity';
-import type {Measure, Measured, MeasureSystem} from '../numbers/quantity';
+import {bulkMeasure, measuresOf} from '../numbers/measures';
+import type {Measure, Measured, MeasureSystem} from '../numbers/measures';
 import {measureFor} from '../numbers/typedQuantity';
 import type {Delivery, Purchase, Purchasing} from '../records/deliveries';
 import {nameKey} from '../text';

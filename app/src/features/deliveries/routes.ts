@@ -11,7 +11,9 @@ declare global {
           purchaseOrderId?: string;
         }
       | undefined;
-    Deliveries: {view?: 'owed'; supplier?: string} | undefined;
+    Deliveries:
+      | {view?: 'owed'; supplier?: string; from?: string; to?: string}
+      | undefined;
     DeliveryDetail: {id: string};
     ReturnForm: {deliveryId: string};
     ReturnDetail: {id: string};

@@ -33,13 +33,15 @@ export function DeliveriesScreen(): ReactElement {
   const format = useFormat();
   const params = useParams<'Deliveries'>();
   const [view, setView] = useState<View>('list');
-  const [filter, setFilter] = useState<{supplier: string; period?: Period}>();
+  const [filter, setFilter] = useState<{supplier?: string; period?: Period}>();
   // The screen may be open already when a link leads to it.
   const [followed, setFollowed] = useState<typeof params>();
   if (params !== followed) {
     setFollowed(params);
     setView(params?.view ?? 'list');
-    setFilter(params?.supplier ? {supplier: params.supplier} : undefined);
+    const {supplier, from, to} = params ?? {};
+    const period = from && to ? {from, to} : undefined;
+    setFilter(supplier || period ? {supplier, period} : undefined);
   }
   const selector = usePeriod('month');
   const {period} = selector;
@@ -121,11 +123,12 @@ export function DeliveriesScreen(): ReactElement {
       header={
         filter && (
           <Notice
-            message={
-              filter.period
-                ? `${filter.supplier}, ${format.period(filter.period)}`
-                : filter.supplier
-            }
+            message={[
+              filter.supplier,
+              filter.period && format.period(filter.period),
+            ]
+              .filter(Boolean)
+              .join(', ')}
             action={{label: 'Show all', onPress: () => setFilter(undefined)}}
           />
         )
