@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {DAY, debtsOf, HOUR} from '@coffee/domain';
+import {sql} from 'kysely';
 import {afterAll, beforeAll, beforeEach, describe, expect, test} from 'vitest';
+import {migrate} from '../src/db/migrate';
+import {openSqlite} from '../src/db/sqlite';
+import {IS_OWED} from '../src/features/deliveries/owed';
 import {verifyBooks} from '../src/verify';
 import {startTestServer} from './harness';
 import {stockedShop} from './stockedShop';
@@ -329,3 +333,20 @@ describe('an invoice', () => {
 test('verify agrees with all of the above', async () => {
   expect((await verifyBooks(server.services.database)).problems).toEqual([]);
 });
+
+test.each([
+  ['deliveries_unpaid', IS_OWED],
+  ['deliveries_invoice', sql`"supplierKey" = 'a' and "invoiceKey" = ${'1'}`],
+])(
+  'SQLite uses %s, and does not walk all deliveries',
+  async (index, filter) => {
+    const database = openSqlite(':memory:');
+    await migrate(database);
+    const {rows} = await sql`explain query plan select * from deliveries
+    where shop = 1 and date >= '0' and ${filter} order by date desc, seq desc limit 9`.execute(
+      database.db,
+    );
+    await database.close();
+    expect(rows[0].detail).toContain(`USING INDEX ${index} `);
+  },
+);

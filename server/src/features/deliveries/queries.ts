@@ -30,6 +30,7 @@ import {found} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 import {getStockItem} from '../stock/items';
+import {IS_OWED} from './owed';
 
 export const linesOf = (row: DeliveryRow): DeliveryLine[] =>
   JSON.parse(row.lines) as DeliveryLine[];
@@ -136,13 +137,6 @@ export const deliveryRow = async (
   id: string,
 ): Promise<DeliveryRow> =>
   found(await findRow(scope, 'deliveries', id), 'delivery');
-
-/** `owedOn(delivery) > 0`, in words that the index of unpaid deliveries serves. */
-const IS_OWED = sql<SqlBool>`"dueDate" is not null and "paidDate" is null
-  and total > (select coalesce(sum(r.total), 0) from returns r
-    where r.shop = deliveries.shop and r."deliveryId" = deliveries.id)
-  and not exists (select 1 from transactions t
-    where t.shop = deliveries.shop and t.id = deliveries.id and t."shiftId" is not null)`;
 
 export async function listDeliveries(
   scope: ShopScope,

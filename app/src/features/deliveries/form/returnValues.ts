@@ -14,11 +14,11 @@ import {
   type ReturnReason,
 } from '@coffee/domain';
 import type {Format} from '../../../components';
-import {checked, readQuantity, type Measured} from './lines';
+import {checked, readQuantity, type TypedQuantity} from './lines';
 import {amountText} from './values';
 
 /** An amount that is missing has not been typed, and follows from what was paid. */
-export type ReturnLineValues = Measured & {total?: string};
+export type ReturnLineValues = TypedQuantity & {total?: string};
 
 export interface ReturnValues {
   id: string;
