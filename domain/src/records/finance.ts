@@ -23,6 +23,10 @@ const money = z.object({
   sales: figure,
   refunds: figure,
   expenses: figure,
+  /** What suppliers gave back. `expenses` is what remains after it. */
+  supplierCredits: figure,
+  /** The tax within `expenses`. */
+  purchaseTax: figure,
   net: figure,
   orderCount: figure,
   /** No part of sales or net. */
