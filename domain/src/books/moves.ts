@@ -58,6 +58,7 @@ export const OPENING = 'opening';
 export const COST_CORRECTION = 'cost_correction';
 export const LATE_ENTRY = 'late_entry';
 export const WASTE_REASONS = [
+  'unsold',
   'spilled',
   'expired',
   'damaged',
@@ -143,9 +144,9 @@ export const MOVES: Readonly<Record<MoveType, MoveTraits>> = {
 
 export const MOVE_TYPES = Object.keys(MOVES) as MoveType[];
 
-/** Once stock has been received or counted, the app no longer offers opening stock. */
+/** Once stock has been received, made or counted, the app no longer offers opening stock. */
 export const isStocking = ({type}: Motion): boolean =>
-  type === 'receipt' || type === 'count';
+  type === 'receipt' || type === 'batch' || type === 'count';
 
 /** "Delivery", or "Waste: staff use". */
 export function describeMove({

@@ -21,7 +21,7 @@ import {toEntry, toSale} from './rows';
 import type {Sale} from './rows';
 
 /** A run holds the sales of one date, which lasts this long at most, even across a change of time zone. */
-const LONGEST_RUN = 3 * DAY;
+export const LONGEST_RUN = 3 * DAY;
 
 /** Gives sales their value and balance, from their runs. They are in ledger order, and none of a run is skipped between them. */
 async function valued(

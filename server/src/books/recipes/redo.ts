@@ -1,9 +1,8 @@
 import {MOST_REDONE, Redo} from '@coffee/domain';
 import type {MenuHistory, OrderLine} from '@coffee/domain';
-import {sql} from 'kysely';
-import type {SqlBool} from 'kysely';
 import {invalid} from '../../errors';
 import type {ShopScope, WriteScope} from '../../scope/shop';
+import {namesAny} from '../sales/orderRows';
 import {idsIn, loadHistory, storeHistory} from './history';
 import {UnrecipedTotals} from './unreciped';
 import {postUse} from './writeOffs';
@@ -35,15 +34,7 @@ async function salesNaming(
     .where('shop', '=', shop.key)
     .where('day', '>=', from)
     .where('completedAt', 'is not', null)
-    // The engines differ in LIKE, and share no other search for text.
-    .where(eb =>
-      eb.or(
-        ids.map(
-          id =>
-            sql<SqlBool>`replace(lines, ${JSON.stringify(id)}, '') <> lines`,
-        ),
-      ),
-    )
+    .where(namesAny(ids))
     .limit(MOST_REDONE + 1)
     .execute();
   if (rows.length > MOST_REDONE) {
