@@ -38,6 +38,7 @@ const importsPastAnIndex = appFeatures.map(feature => ({
 const sharedFeatures = [
   'counts',
   'deliveries',
+  'ordering',
   'feedback',
   'shifts',
   'menu',

@@ -34,6 +34,7 @@ export * from './routes/table';
 export * from './books';
 export * from './feedback';
 export * from './menu';
+export * from './ordering';
 export * from './sales';
 export * from './spreadsheets';
 export * from './stock';

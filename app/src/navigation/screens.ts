@@ -5,6 +5,7 @@ import {dashboardScreens} from '../features/dashboard/screens';
 import {deliveriesScreens} from '../features/deliveries/screens';
 import {financeScreens} from '../features/finance/screens';
 import {menuScreens} from '../features/menu/screens';
+import {orderingScreens} from '../features/ordering/screens';
 import {photosScreens} from '../features/photos/screens';
 import {settingsScreens} from '../features/settings/screens';
 import {shopsScreens} from '../features/shops/screens';
@@ -22,6 +23,7 @@ export const screens: ScreenList = {
   ...deliveriesScreens,
   ...financeScreens,
   ...menuScreens,
+  ...orderingScreens,
   ...photosScreens,
   ...settingsScreens,
   ...shopsScreens,

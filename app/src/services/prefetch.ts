@@ -27,6 +27,8 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listDeliveries', {}),
     read('listCounts', {lines: false}),
     read('getUsageReport', {}),
+    read('listSuppliers', {}, true),
+    read('listPurchaseOrders', {}, true),
     ...(['day', 'week', 'month'] as const).flatMap(kind => [
       read('getFinanceReport', periodAround(kind, today)),
       read('listTransactions', periodAround(kind, today)),

@@ -8,6 +8,7 @@ import {feedRoutes} from './feed';
 import {feedbackRoutes} from './feedback';
 import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
+import {orderingRoutes} from './ordering';
 import {reportRoutes} from './reports';
 import {shiftRoutes} from './shifts';
 import {shopRoutes} from './shops';
@@ -26,6 +27,7 @@ export const ROUTES = {
   ...menuRoutes,
   ...moneyRoutes,
   ...reportRoutes,
+  ...orderingRoutes,
   ...shiftRoutes,
   ...shopRoutes,
   ...spreadsheetRoutes,

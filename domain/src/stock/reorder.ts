@@ -1,14 +1,12 @@
 import {fromMilli, sumBy, toMilli} from '../numbers/fixed';
 import {bulkMeasure, type Measure} from '../numbers/quantity';
+import {RUNNING_OUT_DAYS} from '../ordering/cover';
 import type {Purchase, Purchasing} from '../records/deliveries';
-import type {UsageReport} from '../records/reports';
+import type {UsageReport} from '../records/ordering';
 import type {StockItem} from '../records/stock';
 import {nameKey} from '../text';
 import {worthOf} from './costing';
 import {isPaid} from './quotes';
-
-/** An item with fewer days left than this is running out, whatever its minimum. */
-export const RUNNING_OUT_DAYS = 3;
 
 /** The whole days that a balance lasts; null for an item that is not being used. */
 export const daysLeft = (balance: number, dailyUse = 0): number | null =>
@@ -16,12 +14,12 @@ export const daysLeft = (balance: number, dailyUse = 0): number | null =>
     ? Math.max(0, Math.floor(toMilli(balance) / toMilli(dailyUse)))
     : null;
 
-const dailyUseById = (usage: UsageReport): Map<string, number> =>
+const dailyUseById = (usage: Pick<UsageReport, 'items'>): Map<string, number> =>
   new Map(usage.items.map(({itemId, dailyUse}) => [itemId, dailyUse]));
 
 const SHORTAGES = ['negative', 'low', 'running_out'] as const;
 
-export interface Shortage<Item> {
+interface Shortage<Item> {
   item: Item;
   kind: (typeof SHORTAGES)[number];
   daysLeft: number | null;
@@ -30,7 +28,7 @@ export interface Shortage<Item> {
 /** The active items to act on: negative, then low, then running out, each soonest first. */
 export function shortages<Item extends StockItem>(
   items: readonly Item[],
-  usage: UsageReport,
+  usage: Pick<UsageReport, 'items'>,
 ): Shortage<Item>[] {
   const dailyUse = dailyUseById(usage);
   const urgency = (one: Shortage<Item>): number =>
@@ -91,7 +89,7 @@ function packToOrder(
  */
 export function suggestOrders(
   items: readonly StockItem[],
-  usage: UsageReport,
+  usage: Pick<UsageReport, 'items'>,
   {lastPurchases}: Pick<Purchasing, 'lastPurchases'>,
   coverDays: number,
 ): SuggestedOrder[] {

@@ -10,6 +10,7 @@ import {feedbackHandlers} from './feedback/routes';
 import {financeHandlers} from './finance/routes';
 import {keyHandlers} from './keys/routes';
 import {menuHandlers} from './menu/routes';
+import {orderingHandlers} from './ordering/routes';
 import {orderHandlers} from './orders/routes';
 import {photoHandlers} from './photos/routes';
 import {reportHandlers} from './reports/routes';
@@ -34,6 +35,7 @@ export const handlers: Handlers = {
   ...orderHandlers,
   ...photoHandlers,
   ...reportHandlers,
+  ...orderingHandlers,
   ...shiftHandlers,
   ...shopHandlers,
   ...spreadsheetHandlers,

@@ -4,6 +4,7 @@ import type {AreaTables} from './areas';
 import type {FeedbackTables} from './feedback';
 import type {ImportTables} from './imports';
 import type {MenuTables} from './menu';
+import type {OrderingTables} from './ordering';
 import type {SalesTables} from './sales';
 import type {StockTables} from './stock';
 import type {TeamTables} from './team';
@@ -13,6 +14,7 @@ export type * from './areas';
 export type * from './feedback';
 export type * from './imports';
 export type * from './menu';
+export type * from './ordering';
 export type * from './sales';
 export type * from './stock';
 export type * from './team';
@@ -28,6 +30,7 @@ export interface Tables
     FeedbackTables,
     ImportTables,
     MenuTables,
+    OrderingTables,
     SalesTables,
     StockTables,
     AreaTables,

@@ -8,6 +8,7 @@ import {sameValue} from '../../../utils/sameValue';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
+import {orderingWordings} from './ordering';
 import {shiftWordings} from './shifts';
 import {shopWordings} from './shops';
 import {stockWordings} from './stock';
@@ -24,6 +25,7 @@ const WORDINGS: Wordings = {
   ...shopWordings,
   ...moneyWordings,
   ...stockWordings,
+  ...orderingWordings,
   ...menuWordings,
   ...teamWordings,
   ...shiftWordings,

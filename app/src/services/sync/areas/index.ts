@@ -8,6 +8,7 @@ import {feedbackAreas} from './feedback';
 import {menuAreas} from './menu';
 import {moneyAreas} from './money';
 import {movementAreas} from './movements';
+import {orderingAreas} from './ordering';
 import {shiftAreas} from './shifts';
 import {stockAreas} from './stock';
 import {stockReportArea} from './stockReport';
@@ -21,6 +22,7 @@ export const AREAS: readonly Area[] = [
   ...deliveryAreas,
   ...countAreas,
   countRules,
+  ...orderingAreas,
   ...menuAreas,
   ...teamAreas,
   ...shiftAreas,

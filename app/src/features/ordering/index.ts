@@ -1,0 +1,2 @@
+export {useCover} from './useCover';
+export {weekdaysText} from './wording';

@@ -1,0 +1,3 @@
+import type {ScreenList} from '../../../utils/navigation';
+
+export const orderingScreens: ScreenList = {};
