@@ -6,6 +6,7 @@ import {startMailer} from './features/alerts/mailer';
 import {startWebhook} from './features/alerts/webhook';
 import {linksBy} from './features/auth/magicLinks';
 import {loadSecret} from './features/auth/tokens';
+import {keepBookingExpenses} from './features/finance/schedule';
 import {clearExpired} from './housekeeping';
 import {buildApp} from './http/app';
 import type {AppOptions} from './http/app';
@@ -64,8 +65,12 @@ export async function startServer(
     await startWebhook(services, warn),
     startMailer(services, warn),
   ];
+  const stopBooking = await keepBookingExpenses(services, error =>
+    app.log.error(error),
+  );
   app.addHook('preClose', async () => {
     await Promise.all(couriers.map(courier => courier?.stop()));
+    await stopBooking();
     clearInterval(timer);
     io.engine.close();
   });

@@ -17,6 +17,7 @@ import {
   transactionType,
 } from '../records/transactions';
 import {defineRoutes, SHOP} from './define';
+import {seriesRoutes} from './series';
 
 export const moneyRoutes = defineRoutes({
   listTransactions: {
@@ -30,7 +31,9 @@ export const moneyRoutes = defineRoutes({
       refunds: flag.optional().describe('False leaves the refunds out'),
       category: text(LIMITS.nameLength)
         .optional()
-        .describe('Expenses and credits of one category, or of none if empty'),
+        .describe(
+          'Expenses of one category, or of none if empty. Those of deliveries are left out',
+        ),
       shiftId: anyId.optional().describe('Expenses paid from its till'),
     }),
     response: pageOf(transactionSchema),
@@ -70,6 +73,7 @@ export const moneyRoutes = defineRoutes({
     query: versionQuery,
     response: transactionSchema,
   },
+  ...seriesRoutes,
   listOrders: {
     method: 'GET',
     path: `${SHOP}/orders`,

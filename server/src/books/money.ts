@@ -9,6 +9,7 @@ import {deleteRow, findRow} from '../scope/records';
 import type {WriteScope} from '../scope/shop';
 import {SalesTotals} from './sales/salesTotals';
 import {uncheckShifts} from './sales/shifts';
+import {SpendingTotals} from './spending';
 
 export type NewTransaction = Pick<
   TransactionRow,
@@ -30,7 +31,7 @@ export const isOfType = (type: TransactionType): RawBuilder<SqlBool> =>
     ? sql`type = 'sale'`
     : sql`type = ${sql.lit(type)} and ${isNoSale}`;
 
-/** Brings the totals of days and tills into line with the transactions that went and came. */
+/** Brings the totals of days, categories and tills into line with the transactions that went and came. */
 async function keepTotals(
   scope: WriteScope,
   gone: readonly TransactionRow[],
@@ -39,6 +40,7 @@ async function keepTotals(
   const {db, shop} = scope;
   const days: MoneyDays = new Map();
   const tills = new SalesTotals(scope);
+  const spending = new SpendingTotals(scope);
   for (const [sign, rows] of [
     [-1, gone],
     [1, booked],
@@ -46,6 +48,7 @@ async function keepTotals(
     for (const row of rows) {
       countBooking(days, row, sign);
       tills.countPaidOut(row, sign);
+      spending.count(row, sign);
     }
   }
   await insertRows(
@@ -54,6 +57,7 @@ async function keepTotals(
     [...days].map(([day, totals]) => ({shop: shop.key, day, ...totals})),
     {key: ['shop', 'day'], add: MONEY_FIGURES},
   );
+  await spending.save();
   await tills.save();
   await uncheckShifts(scope, tills.changedTills());
 }

@@ -1,13 +1,15 @@
 import {inPages} from '../db/paging';
 import type {ShopScope} from '../scope/shop';
-import {BOOKING_ORDER} from '../books/money';
+import {BOOKING_ORDER, isNoSale} from '../books/money';
 import {FeedbackTotals} from '../books/sales/feedbackTotals';
 import {SalesTotals} from '../books/sales/salesTotals';
+import {SpendingTotals} from '../books/spending';
 
-/** Counts every order, payment from a till and rating again, and names the stored totals that differ. */
+/** Counts every order, expense and rating again, and names the stored totals that differ. */
 export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   const {db, shop} = scope;
   const sales = new SalesTotals(scope);
+  const spending = new SpendingTotals(scope);
   const totals = [sales, new FeedbackTotals(scope)];
   const orders = db
     .selectFrom('orders')
@@ -16,16 +18,16 @@ export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   for await (const rows of inPages(orders, {id: 'text'})) {
     for (const row of rows) sales.countOrder(row, 1);
   }
-  const paidOut = db
+  const unsold = db
     .selectFrom('transactions')
     .selectAll()
     .where('shop', '=', shop.key)
-    .where('shiftId', 'is not', null);
-  for await (const rows of inPages(paidOut, {
-    shiftId: 'text',
-    ...BOOKING_ORDER,
-  })) {
-    for (const row of rows) sales.countPaidOut(row, 1);
+    .where(isNoSale);
+  for await (const rows of inPages(unsold, BOOKING_ORDER)) {
+    for (const row of rows) {
+      sales.countPaidOut(row, 1);
+      spending.count(row, 1);
+    }
   }
   const feedback = db
     .selectFrom('feedback')
@@ -37,7 +39,8 @@ export async function checkTeamTotals(scope: ShopScope): Promise<string[]> {
   }
 
   const problems: string[] = [];
-  for (const {table, key, add, rows} of totals.flatMap(kept => kept.tables())) {
+  const tables = [...totals, spending].flatMap(kept => kept.tables());
+  for (const {table, key, add, rows} of tables) {
     const stored = await db
       .selectFrom(table)
       .selectAll()

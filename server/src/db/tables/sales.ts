@@ -3,6 +3,7 @@ import type {
   FeedMatch,
   FeedName,
   OrderStatus,
+  SeriesState,
   TransactionType,
 } from '@coffee/domain';
 
@@ -65,19 +66,20 @@ export interface MoneyDayRow extends DayMoney {
   day: string;
 }
 
-/** A repeating expense. */
-export interface SeriesRow {
+/** One day's expenses of one category, less supplier credits. */
+export interface SpendingDayRow {
   shop: number;
-  id: string;
+  day: string;
+  fromSupplier: number;
+  /** Empty for none. */
+  category: string;
   amount: number;
-  tax: number | null;
-  category: string | null;
-  note: string | null;
-  every: 'week' | 'month';
-  startDate: string;
-  /** The date of the last expense that it booked. */
-  lastDate: string | null;
-  nextDate: string;
+  tax: number;
+}
+
+/** A repeating expense. */
+export interface SeriesRow extends SeriesState {
+  shop: number;
   version: number;
 }
 
@@ -162,6 +164,7 @@ export interface SalesTables {
   orders: OrderRow;
   transactions: TransactionRow;
   moneyDays: MoneyDayRow;
+  spendingDays: SpendingDayRow;
   expenseSeries: SeriesRow;
   shifts: ShiftRow;
   shiftTotals: ShiftTotalRow;

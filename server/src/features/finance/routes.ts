@@ -1,6 +1,13 @@
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {
+  createSeries,
+  getSeries,
+  listSeries,
+  stopSeries,
+  updateSeries,
+} from './series';
+import {
   createExpense,
   deleteExpense,
   getTransaction,
@@ -20,5 +27,15 @@ export const financeHandlers = {
   deleteExpense: call =>
     writeShop(call, scope =>
       deleteExpense(scope, call.params.id, call.query.version),
+    ),
+  listSeries: call => readShop(call, scope => listSeries(scope, call.query)),
+  getSeries: call => readShop(call, scope => getSeries(scope, call.params.id)),
+  createSeries: call =>
+    writeShop(call, scope => createSeries(scope, call.body)),
+  updateSeries: call =>
+    writeShop(call, scope => updateSeries(scope, call.params.id, call.body)),
+  stopSeries: call =>
+    writeShop(call, scope =>
+      stopSeries(scope, call.params.id, call.query.version),
     ),
 } satisfies Partial<Handlers>;

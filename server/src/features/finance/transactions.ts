@@ -44,7 +44,10 @@ async function toTransactions(
     deliveryId: row.deliveryId,
     shiftId: row.shiftId,
     seriesId: row.seriesId,
-    deliveryTotal: deliveries.get(row.deliveryId ?? '')?.total ?? null,
+    deliveryTotal:
+      row.type === 'expense'
+        ? (deliveries.get(row.deliveryId ?? '')?.total ?? null)
+        : null,
     createdAt: toIso(row.createdAt),
   }));
 }
@@ -85,6 +88,7 @@ export async function listTransactions(
     query = query
       .where(isNoSale)
       .where('orderId', 'is', null)
+      .where('deliveryId', 'is', null)
       .where('category', category ? '=' : 'is', category || null);
   }
   const {items, nextCursor} = await pageRows(

@@ -81,13 +81,15 @@ export const moneyAreas: Area[] = [
     list: 'listTransactions',
     get: 'getTransaction',
     changes,
-    matches: ({type, date, category, shiftId}, args) =>
+    matches: ({type, date, category, shiftId, deliveryId}, args) =>
       type === (args.type ?? type) &&
       !(type === 'sale' && args.sales === false) &&
       !(type === 'refund' && args.refunds === false) &&
       shiftId === (args.shiftId ?? shiftId) &&
       (args.category === undefined ||
-        (!isPayment({type}) && args.category === (category ?? ''))) &&
+        (!isPayment({type}) &&
+          !deliveryId &&
+          args.category === (category ?? ''))) &&
       inRange(date, args),
     order: (a, b) =>
       ascending(b.date, a.date) || ascending(b.createdAt, a.createdAt),
