@@ -2,6 +2,7 @@ export * from './limits';
 export * from './lists';
 export * from './periods';
 export * from './records/batches';
+export * from './records/returns';
 export * from './records/waste';
 export * from './text';
 export * from './numbers/fixed';

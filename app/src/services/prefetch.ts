@@ -25,6 +25,8 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listProducts', {}, true),
     read('listOptions', {}, true),
     read('listDeliveries', {}),
+    read('listDeliveries', {owed: true}, true),
+    read('listReturns', {}),
     read('listCounts', {lines: false}),
     read('getUsageReport', {}),
     read('listSuppliers', {}, true),

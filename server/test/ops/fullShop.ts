@@ -25,10 +25,13 @@ export async function fullShop(server, mark = 'Sample') {
     body: {token: `${mark}-device`, platform: 'ios'},
   });
   const item = await shop.addItem({name: `${mark} milk`, minLevel: 9000});
-  await shop.deliver([{itemId: item.id, qty: 12_000, total: 1428}], {
-    supplier: `${mark} dairy`,
-    photoUrl,
-  });
+  const delivery = await shop.deliver(
+    [{itemId: item.id, qty: 12_000, total: 1428}],
+    {
+      supplier: `${mark} dairy`,
+      photoUrl,
+    },
+  );
   await shop.count([{itemId: item.id, counted: 9500}]);
   const category = await shop.create('createCategory', {
     name: `${mark} drinks`,
@@ -89,6 +92,32 @@ export async function fullShop(server, mark = 'Sample') {
     category: `${mark} rent`,
     photoUrl,
   });
+  const syrup = await shop.addItem({name: `${mark} syrup`});
+  const invoice = await shop.deliver(
+    [{itemId: syrup.id, qty: 1000, total: 500}],
+    {
+      supplier: `${mark} dairy`,
+      invoiceNumber: `${mark} 1`,
+      dueDate: shop.today(),
+      tax: 100,
+    },
+  );
+  await shop.create('createReturn', {
+    deliveryId: invoice.id,
+    date: shop.today(),
+    lines: [{itemId: syrup.id, qty: 100, total: 50}],
+    tax: 10,
+    note: `${mark} sour`,
+  });
+  await shop.create('createSupplier', {
+    name: `${mark} roaster`,
+    deliveryDays: [1, 4],
+  });
+  await shop.create('createPurchaseOrder', {
+    supplier: `${mark} dairy`,
+    date: '2099-01-01',
+    lines: [{itemId: item.id, qty: 1}],
+  });
   await shop.create('startCount', {});
   const ids = {
     itemId: item.id,
@@ -96,6 +125,7 @@ export async function fullShop(server, mark = 'Sample') {
     productId: product.id,
     productIds: product.id,
     optionId: option.id,
+    deliveryId: delivery.id,
     staffId: staff.id,
     shiftId: shift.id,
     orderId: order.id,

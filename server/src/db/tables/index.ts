@@ -15,6 +15,7 @@ export type * from './feedback';
 export type * from './imports';
 export type * from './menu';
 export type * from './ordering';
+export type * from './returns';
 export type * from './sales';
 export type * from './stock';
 export type * from './team';

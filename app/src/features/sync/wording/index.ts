@@ -5,6 +5,7 @@ import {disputedItems} from '../../../services/sync/areas/counts';
 import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
 import {setsCounts} from '../../../services/sync/resolutions';
 import {sameValue} from '../../../utils/sameValue';
+import {deliveryWordings} from './deliveries';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
 import {moneyWordings} from './money';
@@ -30,6 +31,7 @@ const WORDINGS: Wordings = {
   ...teamWordings,
   ...shiftWordings,
   ...feedbackWordings,
+  ...deliveryWordings,
 };
 
 export const wordingOf = ({route}: Edit): Wording<EditRoute> =>
