@@ -49,15 +49,15 @@ export const deliveriesReportSchema = z.object({
   /** The part of `total` that belongs to no item. */
   otherCharges: figure,
   /** The tax within `total`. */
-  tax: figure.optional(),
+  tax: figure,
   /** Returns and credit notes, which every total here is net of. */
-  credited: figure.optional(),
+  credited: figure,
   suppliers: z.array(
     z.object({
       supplier: z.string(),
       total: figure,
       count: figure,
-      credited: figure.optional(),
+      credited: figure,
     }),
   ),
   items: z.array(
@@ -73,9 +73,3 @@ export const deliveriesReportSchema = z.object({
   days: z.array(z.object({date, total: figure, count: figure})),
 });
 export type DeliveriesReport = z.infer<typeof deliveriesReportSchema>;
-
-/** How much of each item sales and waste took per day, over the last four weeks. */
-export const usageReportSchema = z.object({
-  items: z.array(z.object({itemId: anyId, dailyUse: figure})),
-});
-export type UsageReport = z.infer<typeof usageReportSchema>;

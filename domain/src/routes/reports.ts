@@ -1,10 +1,6 @@
 import {periodQuery} from '../records/fields';
 import {dashboardSchema, financeReportSchema} from '../records/finance';
-import {
-  deliveriesReportSchema,
-  stockReportSchema,
-  usageReportSchema,
-} from '../records/reports';
+import {deliveriesReportSchema, stockReportSchema} from '../records/reports';
 import {defineRoutes, SHOP} from './define';
 
 export const reportRoutes = defineRoutes({
@@ -38,12 +34,5 @@ export const reportRoutes = defineRoutes({
     topics: ['deliveries'],
     query: periodQuery,
     response: deliveriesReportSchema,
-  },
-  getUsageReport: {
-    method: 'GET',
-    path: `${SHOP}/reports/usage`,
-    summary: 'The recent daily use of each item',
-    topics: ['stock'],
-    response: usageReportSchema,
   },
 });

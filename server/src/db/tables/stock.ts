@@ -1,4 +1,5 @@
 import type {Count, LedgerEntry, Unit} from '@coffee/domain';
+import type {ReturnRow} from './returns';
 
 export interface StockItemRow {
   shop: number;
@@ -81,6 +82,12 @@ export interface DeliveryRow {
   date: string;
   receivedAt: number;
   otherCharges: number;
+  tax: number;
+  invoiceNumber: string | null;
+  invoiceKey: string | null;
+  dueDate: string | null;
+  paidDate: string | null;
+  purchaseOrderId: string | null;
   total: number;
   photoUrl: string | null;
   createdAt: number;
@@ -127,5 +134,6 @@ export interface StockTables {
   stockDays: StockDayRow;
   deliveries: DeliveryRow;
   purchases: PurchaseRow;
+  returns: ReturnRow;
   counts: CountRow;
 }

@@ -3,7 +3,7 @@ import type {Handlers} from '../../http/call';
 import {dashboard} from './dashboard';
 import {deliveriesReport} from './deliveries';
 import {financeReport} from './finance';
-import {stockReport, usageReport} from './stock';
+import {stockReport} from './stock';
 
 export const reportHandlers = {
   getDashboard: call => readShop(call, dashboard),
@@ -13,5 +13,4 @@ export const reportHandlers = {
     readShop(call, scope => stockReport(scope, call.query)),
   getDeliveriesReport: call =>
     readShop(call, scope => deliveriesReport(scope, call.query)),
-  getUsageReport: call => readShop(call, usageReport),
 } satisfies Partial<Handlers>;
