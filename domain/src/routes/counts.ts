@@ -6,11 +6,15 @@ import {
   countPatch,
   countSchema,
   recentCountSchema,
+  storageAreaInput,
+  storageAreaPatch,
+  storageAreaSchema,
 } from '../records/counts';
 import {date, flag, pageOf, pageQuery, versionQuery} from '../records/fields';
 import {defineRoutes, SHOP} from './define';
 
-const names = {item: ['lines.*.itemId']};
+const names = {item: ['lines.*.itemId'], area: ['lines.*.areaId']};
+const shelved = {item: ['itemIds.*']};
 
 export const countRoutes = defineRoutes({
   listCounts: {
@@ -84,5 +88,48 @@ export const countRoutes = defineRoutes({
     topics: ['counts'],
     query: z.object({date: date.optional()}),
     response: z.object({lines: z.array(recentCountSchema)}),
+  },
+  listStorageAreas: {
+    method: 'GET',
+    path: `${SHOP}/storage-areas`,
+    summary: 'Storage areas by name, each with its items in shelf order',
+    topics: ['areas'],
+    query: pageQuery,
+    response: pageOf(storageAreaSchema),
+  },
+  getStorageArea: {
+    method: 'GET',
+    path: `${SHOP}/storage-areas/:id`,
+    summary: 'One storage area',
+    topics: ['areas'],
+    response: storageAreaSchema,
+  },
+  createStorageArea: {
+    method: 'POST',
+    path: `${SHOP}/storage-areas`,
+    summary: 'Add a storage area',
+    topics: ['areas', 'counts'],
+    edit: {does: 'create', record: 'area', names: shelved},
+    body: storageAreaInput,
+    status: 201,
+    response: storageAreaSchema,
+  },
+  updateStorageArea: {
+    method: 'PATCH',
+    path: `${SHOP}/storage-areas/:id`,
+    summary: 'Change a storage area, its items or their order',
+    topics: ['areas', 'counts'],
+    edit: {does: 'patch', record: 'area', names: shelved},
+    body: storageAreaPatch,
+    response: storageAreaSchema,
+  },
+  deleteStorageArea: {
+    method: 'DELETE',
+    path: `${SHOP}/storage-areas/:id`,
+    summary: 'Delete a storage area; its items and counts stay',
+    topics: ['areas', 'counts'],
+    edit: {does: 'delete', record: 'area'},
+    query: versionQuery,
+    response: storageAreaSchema,
   },
 });

@@ -3,12 +3,13 @@ import type {CorrectedCount, CountLine, LedgerEntry} from '@coffee/domain';
 import {findRows, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 
-/** The lines of one count as some entries of the ledger have them, by item. */
-export const linesInLedger = (
+/** A count's lines, with the figures that some entries of the ledger have for them. */
+export function asInLedger(
   countId: string,
+  lines: readonly CountLine[],
   entries: readonly LedgerEntry[],
-): Map<string, CountLine> =>
-  new Map(
+): CountLine[] {
+  const booked = new Map(
     entries.flatMap(entry =>
       entry.type === 'count' &&
       entry.state === 'live' &&
@@ -17,6 +18,8 @@ export const linesInLedger = (
         : [],
     ),
   );
+  return lines.map(line => ({...line, ...booked.get(line.itemId)}));
+}
 
 /** Brings finished counts into line with a ledger that a late entry has changed. */
 export async function restateCounts(
@@ -34,14 +37,13 @@ export async function restateCounts(
     byCount.keys(),
   )) {
     if (count.status !== 'completed') continue;
-    const restated = linesInLedger(countId, byCount.get(countId) ?? []);
+    const before = JSON.parse(count.lines) as CountLine[];
+    const lines = asInLedger(countId, before, byCount.get(countId) ?? []);
     const known = corrected.length;
-    const lines = (JSON.parse(count.lines) as CountLine[]).map(line => {
-      const next = restated.get(line.itemId) ?? line;
-      const {itemId, countedAt} = line;
-      if (countedAt && next.expected !== line.expected)
-        corrected.push({itemId, countId, countedAt});
-      return next;
+    lines.forEach(({itemId, expected}, index) => {
+      const old = before[index];
+      if (old?.countedAt && expected !== old.expected)
+        corrected.push({itemId, countId, countedAt: old.countedAt});
     });
     await updateRow(scope, 'counts', countId, {
       ...summarizeCount(lines),

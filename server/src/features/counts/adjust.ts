@@ -1,20 +1,20 @@
 import {
   countLine,
-  fromMilli,
   mendedLines,
   summarizeCount,
-  toIso,
+  sumOfParts,
 } from '@coffee/domain';
 import type {BodyOf, CountLine, Count} from '@coffee/domain';
 import {postDocument} from '../../books/documents';
-import {linesInLedger} from '../../books/ledger/counts';
+import {asInLedger} from '../../books/ledger/counts';
 import {heldIn} from '../../books/ledger/rows';
 import type {CountRow} from '../../db/tables';
-import {checkVersion, found, Refusal} from '../../errors';
+import {checkVersion, found, invalid, Refusal} from '../../errors';
 import {findRow, updateRow} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
 import {editableDraft, toCount} from './counts';
-import {countSheet, draftLinesOf, mergeLines} from './draft';
+import {countSheet, draftLinesOf, mergeLines, previewLine} from './draft';
+import type {DraftLine} from './draft';
 
 const storeFinished = async (
   scope: WriteScope,
@@ -38,29 +38,30 @@ export async function finishCount(
   {version, lines: last = []}: BodyOf<'finishCount'>,
 ): Promise<Count> {
   const draft = await editableDraft(scope, id, version);
-  const typed = mergeLines(scope, draftLinesOf(draft), last);
-  const sheet = await countSheet(scope, typed);
-  const lines = typed.map(({itemId, counted, at}) => ({
-    itemId,
-    counted: fromMilli(counted),
-    countedAt: toIso(at),
-  }));
+  const sheet = await countSheet(
+    scope,
+    await mergeLines(scope, draftLinesOf(draft), last),
+  );
+  const lines: CountLine[] = [];
+  const places = new Map<string, DraftLine>();
+  for (const row of sheet) {
+    const {item, typed} = row;
+    const whole = typed.find(one => !one.areaId);
+    // The ledger works out what a line expected, so only a sum needs that beforehand.
+    const line = whole
+      ? countLine(item.id, heldIn(item), whole)
+      : await previewLine(scope, row);
+    const dating = sumOfParts(line.parts ?? [])?.dating;
+    const place = typed.find(one => one.areaId === dating?.areaId);
+    if (place) places.set(item.id, place);
+    lines.push(line);
+  }
   const {written} = await postDocument(
     scope,
     {after: {count: {id, lines}}},
-    {
-      places: new Map(typed.map(line => [line.itemId, line])),
-      items: new Map(sheet.map(({item}) => [item.id, item])),
-    },
+    {places, items: new Map(sheet.map(({item}) => [item.id, item]))},
   );
-  const counted = linesInLedger(id, written);
-  return storeFinished(
-    scope,
-    draft,
-    sheet.map(
-      ({item}) => counted.get(item.id) ?? countLine(item.id, heldIn(item)),
-    ),
-  );
+  return storeFinished(scope, draft, asInLedger(id, lines, written));
 }
 
 /** Mends lines of a finished count, as if they had been typed right. */
@@ -78,15 +79,19 @@ export async function correctCount(
   }
   const count = await toCount(scope, row);
   checkVersion(count, version);
+  const parts = new Map(count.lines.map(line => [line.itemId, line.parts]));
+  typed.forEach(({itemId, areaId}, index) => {
+    if (!areaId || parts.get(itemId)?.some(part => part.areaId === areaId))
+      return;
+    throw invalid(
+      `lines.${index}.areaId`,
+      'The count does not have this item in that area. Give its whole quantity instead.',
+    );
+  });
   const lines = mendedLines(count, typed);
   const {written} = await postDocument(scope, {
     before: {count},
     after: {count: {id, lines}},
   });
-  const mended = linesInLedger(id, written);
-  return storeFinished(
-    scope,
-    row,
-    lines.map(line => mended.get(line.itemId) ?? line),
-  );
+  return storeFinished(scope, row, asInLedger(id, lines, written));
 }

@@ -92,7 +92,7 @@ export async function startCount(
     ...summarizeCount([]),
     corrected: 0,
     version: 1,
-    lines: JSON.stringify(mergeLines(scope, [], input.lines ?? [])),
+    lines: JSON.stringify(await mergeLines(scope, [], input.lines ?? [])),
   };
   await scope.db.insertInto('counts').values(row).execute();
   return toCount(scope, row);
@@ -104,7 +104,7 @@ export async function updateCount(
   {version, lines}: BodyOf<'updateCount'>,
 ): Promise<Count> {
   const draft = await editableDraft(scope, id, version);
-  const merged = mergeLines(scope, draftLinesOf(draft), lines);
+  const merged = await mergeLines(scope, draftLinesOf(draft), lines);
   return toCount(
     scope,
     await updateRow(scope, 'counts', id, {

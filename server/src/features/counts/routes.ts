@@ -3,6 +3,7 @@ import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
 import {findRow} from '../../scope/records';
 import {correctCount, finishCount} from './adjust';
+import {createArea, deleteArea, getArea, listAreas, updateArea} from './areas';
 import {discardCount, startCount, toCount, updateCount} from './counts';
 import {listCounts, recentCounts} from './queries';
 
@@ -30,4 +31,16 @@ export const countHandlers = {
     readShop(call, async scope => ({
       lines: await recentCounts(scope, call.query.date),
     })),
+  listStorageAreas: call =>
+    readShop(call, scope => listAreas(scope, call.query)),
+  getStorageArea: call =>
+    readShop(call, scope => getArea(scope, call.params.id)),
+  createStorageArea: call =>
+    writeShop(call, scope => createArea(scope, call.body)),
+  updateStorageArea: call =>
+    writeShop(call, scope => updateArea(scope, call.params.id, call.body)),
+  deleteStorageArea: call =>
+    writeShop(call, scope =>
+      deleteArea(scope, call.params.id, call.query.version),
+    ),
 } satisfies Partial<Handlers>;
