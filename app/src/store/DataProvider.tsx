@@ -1,3 +1,4 @@
+import {keepersByItem} from '@coffee/domain';
 import type {StockItem} from '@coffee/domain';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useLayoutEffect, useMemo} from 'react';
@@ -23,20 +24,23 @@ interface Props {
   children: ReactNode;
 }
 
-const NO_ITEMS: ReadonlyMap<string, StockItem> = new Map();
+const NOTHING = new Map<string, never>();
 
 function WithItems({children}: Props): ReactElement {
   const shop = useOptionalShop();
   const {data} = useAll('listStockItems');
+  const {data: areas} = useAll('listStorageAreas');
   const surroundings = useMemo(() => {
     let items: Map<string, StockItem> | undefined;
+    const keepers = keepersByItem(areas ?? []);
     return (
       shop && {
         shop,
+        keepers: () => keepers,
         items: () => (items ??= new Map(data?.map(item => [item.id, item]))),
       }
     );
-  }, [shop, data]);
+  }, [shop, data, areas]);
   useLayoutEffect(() => {
     setSurroundings(surroundings);
     return () => setSurroundings(undefined);
@@ -61,7 +65,10 @@ function WithShop({children}: Props): ReactElement {
     ({id}) => id === chosen || (shops.length === 1 && id !== inMaking),
   );
   const shopId = shop?.id;
-  const bare = useMemo(() => shop && {shop, items: () => NO_ITEMS}, [shop]);
+  const bare = useMemo(
+    () => shop && {shop, items: () => NOTHING, keepers: () => NOTHING},
+    [shop],
+  );
 
   useEffect(watchNetwork, []);
   useEffect(() => (shopId ? followShop(shopId) : undefined), [shopId]);

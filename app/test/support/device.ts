@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {keepersByItem} from '@coffee/domain';
 import {AxiosError} from 'axios';
 import {openSqlite} from '../../src/services/storage/sqlite';
 import {createEngine} from '../../src/services/sync/engine';
@@ -35,26 +36,27 @@ export async function startDevice(server, shop, options = {}) {
   const ITEMS = {route: 'listStockItems', args: {shopId: shop.id}, all: true};
   const readOf = (route, args) =>
     route === ITEMS.route ? ITEMS : {route, args: {...args, shopId: shop.id}};
+  const AREAS = readOf('listStorageAreas', {});
 
   async function snapshotOf(read) {
     const {reads} = device.workspace;
     return (await reads.stored(read)) ?? reads.standIn(read);
   }
-  const shown = (read, snapshot, items) =>
+  const shown = (read, snapshot, around) =>
     viewOf(
       read,
       snapshot,
       shownEdits(device.workspace.outbox.state.getState()),
-      {
-        shop,
-        items,
-      },
+      around,
     ).data;
   let itemsSnapshot;
+  let areasSnapshot;
+  const bare = {shop, items: () => new Map(), keepers: () => new Map()};
   const items = () =>
-    new Map(
-      shown(ITEMS, itemsSnapshot, () => new Map()).items.map(i => [i.id, i]),
-    );
+    new Map(shown(ITEMS, itemsSnapshot, bare).items.map(i => [i.id, i]));
+  const keepers = () =>
+    keepersByItem(areasSnapshot ? shown(AREAS, areasSnapshot, bare).items : []);
+  const around = {shop, items, keepers};
 
   const device = {
     engine: null,
@@ -79,18 +81,19 @@ export async function startDevice(server, shop, options = {}) {
       };
     },
     /** A form's `save`, which knows its own Retry. */
-    form: () => device.workspace.createSave(() => ({shop, items})),
+    form: () => device.workspace.createSave(() => around),
     save: (route, input, record?) => device.form()(route, input, record),
     /** What a screen shows, from the cache and the outbox alone. */
     async show(route, args = {}) {
       const read = readOf(route, args);
       const snapshot = await snapshotOf(read);
-      return snapshot && shown(read, snapshot, items);
+      return snapshot && shown(read, snapshot, around);
     },
     /** What a screen shows after asking the server. */
     async load(route, args = {}) {
       const snapshot = await device.workspace.reads.fetch(readOf(route, args));
       if (route === ITEMS.route) itemsSnapshot = snapshot;
+      if (route === AREAS.route) areasSnapshot = snapshot;
       return device.show(route, args);
     },
     item: ({id}) => items().get(id),
@@ -120,6 +123,7 @@ export async function startDevice(server, shop, options = {}) {
       await device.kill();
       await boot();
       itemsSnapshot = await snapshotOf(ITEMS);
+      areasSnapshot = await snapshotOf(AREAS);
     },
   };
 

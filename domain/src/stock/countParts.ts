@@ -1,7 +1,12 @@
 import {groupBy} from '../lists';
 import {sumBy, toMilli} from '../numbers/fixed';
 import type {Milli} from '../numbers/fixed';
-import type {CountLine, CountPart, StorageArea} from '../records/counts';
+import type {
+  CountLine,
+  CountLineInput,
+  CountPart,
+  StorageArea,
+} from '../records/counts';
 
 /** A storage area, as far as counting one of its items goes. */
 export type Keeper = Pick<CountPart, 'areaId' | 'serving'>;
@@ -25,6 +30,10 @@ export function keepersByItem(
   );
 }
 
+/** Whether an item has been counted anywhere. */
+export const hasFigure = ({counted, parts}: CountLine): boolean =>
+  counted !== null || parts !== undefined;
+
 /** A line's figure in an area. A line that is not split has the one figure everywhere. */
 export function foundIn(
   line: CountLine | undefined,
@@ -36,6 +45,14 @@ export function foundIn(
   const {counted, countedAt, expected} = line;
   return {counted, countedAt, expected};
 }
+
+/** A line as it would be typed: one figure for each of its areas, or one for the whole. */
+export const figuresOf = (line: CountLine): CountLineInput[] =>
+  line.parts?.map(({areaId, found}) => ({
+    itemId: line.itemId,
+    areaId,
+    counted: found?.counted ?? null,
+  })) ?? [line];
 
 /** A part for each area that keeps an item, and for any other in which it was counted. */
 export const partsOver = (

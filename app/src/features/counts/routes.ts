@@ -5,5 +5,7 @@ declare global {
     Count: {search?: string} | undefined;
     Counts: undefined;
     CountDetail: {id: string};
+    StorageAreas: undefined;
+    StorageAreaForm: {id: string} | undefined;
   }
 }

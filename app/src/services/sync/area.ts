@@ -1,4 +1,4 @@
-import type {ReplyOf, Shop, StockItem} from '@coffee/domain';
+import type {Keeper, ReplyOf, Shop, StockItem} from '@coffee/domain';
 import type {Args, ArgsOf, EditRoute, ReadRoute} from '../api/routes';
 import type {Edit} from './edit';
 
@@ -6,6 +6,8 @@ export interface Surroundings {
   shop: Shop;
   /** Every stock item, with all waiting edits laid over it. */
   items: () => ReadonlyMap<string, StockItem>;
+  /** The storage areas that keep each item, likewise. */
+  keepers: () => ReadonlyMap<string, Keeper[]>;
 }
 
 /** Lays one edit over a read that does not reflect it yet. It returns `data` itself where it changes nothing. */

@@ -34,7 +34,7 @@ function argsOf({route, input, record}: Typed): Args {
   };
 }
 
-function itemsSeen(edit: Edit, {items}: Surroundings): Edit['items'] {
+function itemsSeen(edit: Edit, {items, keepers}: Surroundings): Edit['items'] {
   const spec = editSpecOf(edit);
   const named = [
     {kind: spec.record, id: targetOf(edit).id ?? ''},
@@ -44,7 +44,7 @@ function itemsSeen(edit: Edit, {items}: Surroundings): Edit['items'] {
   return Object.fromEntries(
     named.flatMap(({kind, id}) => {
       const item = kind === 'item' && items().get(id);
-      return item ? [[id, item]] : [];
+      return item ? [[id, {...item, keepers: keepers().get(id)}]] : [];
     }),
   );
 }

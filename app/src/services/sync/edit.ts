@@ -1,5 +1,11 @@
 import {recordsNamed, ROUTES} from '@coffee/domain';
-import type {EditSpec, ErrorBody, ReplyOf, StockItem} from '@coffee/domain';
+import type {
+  EditSpec,
+  ErrorBody,
+  Keeper,
+  ReplyOf,
+  StockItem,
+} from '@coffee/domain';
 import {routeThat} from '../api/routes';
 import type {ArgsOf, EditRoute, RecordRoute} from '../api/routes';
 
@@ -8,7 +14,7 @@ export type SeenItem = Pick<
   StockItem,
   'name' | 'unit' | 'balance' | 'avgCost' | 'lastCountedAt'
 > &
-  Partial<StockItem>;
+  Partial<StockItem> & {keepers?: Keeper[]};
 
 interface Entry {
   /** The idempotency key. */

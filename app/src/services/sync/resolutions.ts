@@ -1,7 +1,7 @@
 import type {Count} from '@coffee/domain';
 import {specOf, type Args} from '../api/routes';
 import {fieldsIn} from '../api/schemas';
-import {disputedItems, isCountEdit, mergedLines} from './areas/counts';
+import {disputedLines, isCountEdit, mergedLines} from './areas/counts';
 import {fieldsOf, followersOf, isCreate, siblingOf, withArgs} from './edit';
 import type {Edit} from './edit';
 import {laterPatchesOf, latestOf, rebased, withMineOnTop} from './merging';
@@ -31,7 +31,7 @@ export const canDiscard = (edit: Edit): boolean =>
 /** Whether a conflict over this edit is settled item by item. */
 export const setsCounts = (
   edit: Edit,
-): edit is Parameters<typeof disputedItems>[0] =>
+): edit is Parameters<typeof disputedLines>[0] =>
   isCountEdit(edit) || edit.route === 'correctCount';
 
 export function createResolutions(
@@ -66,8 +66,8 @@ export function createResolutions(
       return followers.filter(one => !givenUp.includes(one));
     }
     const current = edit.problem?.current as Count;
-    const disputed = disputedItems(edit, current);
-    const lines = edit.args.lines?.filter(l => !disputed.includes(l.itemId));
+    const disputed = disputedLines(edit, current);
+    const lines = edit.args.lines?.filter(l => !disputed.includes(l));
     return [rebased(withArgs(edit, {lines}), current), ...followers];
   }
 
@@ -102,7 +102,7 @@ export function createResolutions(
       args: {id: current.id, version: current.version, lines},
       record: {...current, lines: []},
     };
-    if (disputedItems(joined, current).length === 0) return [joined];
+    if (disputedLines(joined, current).length === 0) return [joined];
     const message = 'Some of these items have been counted there too.';
     return [{...joined, problem: {code: 'version_conflict', message, current}}];
   }

@@ -1,28 +1,30 @@
 import {
-  countLine,
+  fromMilli,
   heldAtCount,
+  hasFigure,
   holdingOf,
+  lineOfParts,
   recountLine,
+  searchKey,
   summarizeCount,
   toIso,
 } from '@coffee/domain';
-import type {CountLine, Count} from '@coffee/domain';
+import type {CountLine, Count, Projection, StorageArea} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
-import type {Edit} from '../edit';
+import {editSpecOf, fieldsOf, type Edit} from '../edit';
 import {
   added,
   ascending,
   collection,
   newRecord,
+  patched,
   removed,
   versioned,
   type Change,
 } from './collection';
 import {isCountEdit} from './counts';
-import {linesAfter, type CountEdit} from './documents';
+import {linesAfter, type CountEdit} from './countLines';
 import {ledgersAfter, touchesStock} from './ledger';
-
-const isCounted = (line: CountLine): boolean => line.counted !== null;
 
 /** Moves the totals by what changed, since a listed count may come without its lines. */
 function withLines(
@@ -42,38 +44,59 @@ function withLines(
 }
 
 /** A draft lists every active item, and expects its present balance until it is counted. */
-function withActiveItems(draft: Count, {items}: Surroundings): Count {
+function withActiveItems(draft: Count, {items, keepers}: Surroundings): Count {
   if (items().size === 0 || draft.lines.length < draft.itemCount) return draft;
   const counted = new Map(
-    draft.lines.filter(isCounted).map(line => [line.itemId, line]),
+    draft.lines.filter(hasFigure).map(line => [line.itemId, line]),
   );
-  const lines = [...items().values()].flatMap(
-    item =>
-      counted.get(item.id) ??
-      (item.archived ? [] : countLine(item.id, holdingOf(item))),
-  );
+  const lines = [...items().values()].flatMap(item => {
+    const line = counted.get(item.id);
+    if (line ? !line.parts : item.archived) return line ?? [];
+    const areas = keepers().get(item.id) ?? [];
+    return lineOfParts(item.id, holdingOf(item), areas, line?.parts ?? []);
+  });
   return withLines(draft, draft.lines, lines);
 }
 
 /** A move from before a line was counted changes what that line expected. */
+function restated(
+  line: CountLine,
+  count: Count,
+  ledger: Projection,
+): CountLine {
+  if (line.parts && count.status === 'draft') {
+    const parts = line.parts.map(({found, ...part}) => {
+      const held = found && heldAtCount(ledger, count, {...line, ...found});
+      const expected = held ? {expected: fromMilli(held.balance)} : {};
+      return {...part, found: found && {...found, ...expected}};
+    });
+    return lineOfParts(line.itemId, ledger.held, parts, parts);
+  }
+  const held = line.countedAt !== null && heldAtCount(ledger, count, line);
+  const next = held ? recountLine(line, held) : line;
+  return next.expected === line.expected && next.value === line.value
+    ? line
+    : {...line, ...next};
+}
+
+const bearsOnCounts = (edit: Edit): boolean =>
+  touchesStock(edit) || editSpecOf(edit).record === 'area';
+
 function withMoves(
   count: Count,
   edits: readonly Edit[],
   around: Surroundings,
 ): Count {
   const isDraft = count.status === 'draft';
-  if (!edits.some(touchesStock) || (!isDraft && count.lines.length === 0))
+  if (!edits.some(bearsOnCounts) || (!isDraft && count.lines.length === 0))
     return count;
   const ledgers = ledgersAfter(edits, around.shop);
   let {corrected} = count;
   const lines = count.lines.map(line => {
-    const ledger = line.countedAt !== null && ledgers.get(line.itemId);
-    const held = ledger && heldAtCount(ledger, count, line);
-    const next = held ? recountLine(line, held) : line;
+    const ledger = ledgers.get(line.itemId);
+    const next = ledger ? restated(line, count, ledger) : line;
     corrected ||= !isDraft && next.expected !== line.expected;
-    return next.expected === line.expected && next.value === line.value
-      ? line
-      : next;
+    return next;
   });
   const next = lines.every((line, index) => line === count.lines[index])
     ? count
@@ -127,8 +150,13 @@ const sheets: Area = {
     getRecentCounts(recent, edit) {
       if (!isCountEdit(edit) && edit.route !== 'discardCount') return recent;
       const countId = edit.args.id;
-      const typed = isCountEdit(edit) && linesAfter([], edit);
-      const touched = typed && new Set(typed.map(line => line.itemId));
+      const touched =
+        isCountEdit(edit) && new Set(edit.args.lines?.map(line => line.itemId));
+      const typed =
+        touched &&
+        linesAfter(edit.record?.lines ?? [], edit as CountEdit).filter(line =>
+          touched.has(line.itemId),
+        );
       const kept = recent.lines.filter(
         line =>
           line.countId !== countId || (touched && !touched.has(line.itemId)),
@@ -147,8 +175,21 @@ const sheets: Area = {
   },
 };
 
+function storageChanges(edit: Edit): Change<StorageArea>[] {
+  if (edit.route === 'updateStorageArea') return [patched(edit)];
+  if (edit.route === 'deleteStorageArea') return [removed(edit.args.id)];
+  if (edit.route !== 'createStorageArea') return [];
+  return [added({...newRecord(edit), ...fieldsOf(edit)})];
+}
+
 export const countAreas: Area[] = [
   sheets,
+  collection({
+    list: 'listStorageAreas',
+    get: 'getStorageArea',
+    changes: storageChanges,
+    order: (a, b) => ascending(searchKey(a.name), searchKey(b.name)),
+  }),
   collection({
     list: 'listCounts',
     get: 'getCount',

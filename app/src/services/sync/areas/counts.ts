@@ -1,7 +1,8 @@
-import {toIso, type CountLine, type Count} from '@coffee/domain';
+import {figuresOf, foundIn, spotKey, toIso} from '@coffee/domain';
+import type {Count, CountLine, CountLineInput, Spot} from '@coffee/domain';
 import type {Area, EditRules} from '../area';
 import {withArgs, type Edit} from '../edit';
-import type {CountEdit} from './documents';
+import type {CountEdit} from './countLines';
 
 export const isCountEdit = (edit: Edit): edit is CountEdit =>
   ['startCount', 'updateCount', 'finishCount'].includes(edit.route);
@@ -17,31 +18,40 @@ function stamped<E extends CountEdit>(edit: E): E {
   });
 }
 
-/** Of two lines for one item, the later stands. */
-export const mergedLines = <T extends {itemId: string}>(
+/** Of two lines for one spot, the later stands. They stay in the order typed. */
+export function mergedLines<T extends Spot>(
   ...lists: (readonly T[] | undefined)[]
-): T[] => [
-  ...new Map(
-    lists.flatMap(list => list ?? []).map(line => [line.itemId, line]),
-  ).values(),
-];
+): T[] {
+  const merged = new Map<string, T>();
+  for (const line of lists.flatMap(list => list ?? [])) {
+    merged.delete(spotKey(line));
+    merged.set(spotKey(line), line);
+  }
+  return [...merged.values()];
+}
 
-/** The items that another device has counted differently since the owner last saw the count. */
-export function disputedItems(
+/** Looks up what a count has at a spot. */
+function countsIn(lines: CountLine[] = []): (spot: Spot) => number | null {
+  const byItem = new Map(lines.map(line => [line.itemId, line]));
+  return ({itemId, areaId}) =>
+    foundIn(byItem.get(itemId), areaId)?.counted ?? null;
+}
+
+/** The lines that another device has counted differently since the owner last saw the count. */
+export function disputedLines(
   edit: CountEdit | Edit<'correctCount'>,
   current: Count,
-): string[] {
-  const countsIn = (lines: CountLine[] = []): Map<string, number | null> =>
-    new Map(lines.map(line => [line.itemId, line.counted]));
+): CountLineInput[] {
   const seen = countsIn(edit.record?.lines);
   const theirs = countsIn(current.lines);
-  return (edit.args.lines ?? [])
-    .filter(({itemId, counted}) => {
-      const their = theirs.get(itemId) ?? null;
-      return their !== counted && their !== (seen.get(itemId) ?? null);
-    })
-    .map(line => line.itemId);
+  return (edit.args.lines ?? []).filter(
+    line => theirs(line) !== line.counted && theirs(line) !== seen(line),
+  );
 }
+
+export const disputedItems = (
+  ...conflict: Parameters<typeof disputedLines>
+): string[] => disputedLines(...conflict).map(line => line.itemId);
 
 const holdsCounts = (edit: CountEdit): boolean => !!edit.args.lines?.length;
 const mergesWith = (edit: CountEdit, current: Count): boolean =>
@@ -78,14 +88,12 @@ export const countRules: Area = {
       mergesWith: (edit, current) => disputedItems(edit, current).length === 0,
     },
     discardCount: {
-      mergesWith: (edit, current) =>
-        current.lines.every(
-          ({itemId, counted}) =>
-            counted === null ||
-            edit.record.lines.some(
-              line => line.itemId === itemId && line.counted === counted,
-            ),
-        ),
+      mergesWith(edit, current) {
+        const seen = countsIn(edit.record.lines);
+        return current.lines
+          .flatMap(figuresOf)
+          .every(one => one.counted === null || one.counted === seen(one));
+      },
     },
   },
 };
