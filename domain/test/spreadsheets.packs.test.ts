@@ -45,7 +45,7 @@ describe('a list that says what its numbers count is read', () => {
     Item,250 g bags in stock,Price per bag | Decaf,6,7.50 | 1500 g 45.00
     Item,Unit,Stock,Stock value | Milk,L,36,43.20 | 36000 ml 43.20
     Item,Unit,Pack,Stock,Cost,Total | Cups,pcs,sleeve of 50,400,4.50,36.00 | 400 pcs 36.00
-    Item,Unit,Stock,Cost | Beans,5 lb bag,2,60.00 | 4535.924 g 120.00
+    Item,Unit,Stock,Cost | Beans,5 lb bag,2,60.00 | 4535.92 g 120.00
     Artikel;Gebinde;Bestand;EK-Preis | Milch;Karton à 12 l;3 Kartons;14,40 € pro Karton | 36000 ml 43.20
     Bezeichnung;Inhalt;Flaschen;Flaschenpreis;Verkaufspreis | Sirup;0,7 l;4;8,50;12 | 2800 ml 34.00
     Désignation;Conditionnement;Nombre de cartons;Prix du carton HT | Lait;carton de 6 x 1 L;3;7,20 | 18000 ml 21.60
@@ -159,13 +159,6 @@ describe('a row that cannot be worked out is never ready', () => {
     Item,Pack,Cases | Lemons,40-50,2 | is not understood
     Item,Pack,Cases | Beans,4/5 lb,2 | is not understood
     Item,Pack,Stock | Milk,case of 12 L,3 cases (36 L) | is not a number
-    Item,Unit,Stock | Milk,1 gal jug,4 | cannot be converted
-    Item,Pack,Cases | Oat milk,12 x 32 fl oz,2 | cannot be converted
-    Item,Pack,Bags | Beans,5# bag,2 | cannot be converted
-    Item,Bag size (oz),Bags | Beans,12,6 | cannot be converted
-    Item,Stock (gallons),Cost | Milk,4,3.80 | cannot be converted
-    Item,Unit,Stock,Cost per oz | Tea,lb,2,1.10 | cannot be converted
-    Item,Stock | Milk,6 pints | cannot be converted
   `),
   )('%s / %s', (headings, row, message) => {
     expect(read([headings, row])).toMatchObject({

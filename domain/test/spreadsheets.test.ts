@@ -85,7 +85,7 @@ describe('an owner’s own sheet', () => {
       'Milk|L|1|1',
       'milk|L|2|1',
       '|kg|1|1',
-      'Syrup|oz|1|1',
+      'Syrup|tbsp|1|1',
       'Tea|kg|some|-1',
       'Jam|kg|2 L|1',
       'Oats|kg|2|5|3|50',
@@ -96,7 +96,7 @@ describe('an owner’s own sheet', () => {
     expect(messages(preview)).toEqual([
       '4 Name: row 3 has the same one',
       '5 Name: Enter a name',
-      expect.stringMatching(/^6 Unit: “oz” cannot be converted/),
+      expect.stringMatching(/^6 Unit: “tbsp” cannot be converted/),
       '7 Balance: “some” is not a number',
       '7 Cost: This cannot be negative',
       '8 Balance: this is in L, but the item is in kg',

@@ -3,7 +3,7 @@ import {formatNumber} from './format';
 import {asMeasured, bulkMeasure, MEASURES, smallMeasure} from './measures';
 import type {Measure, Measured, MeasureSystem, Unit} from './measures';
 import {formatMoney} from './money';
-import {amountIn, measureFor, sameQuantity} from './typedQuantity';
+import {amountIn, measureFor, sameQuantity, withoutDust} from './typedQuantity';
 
 const PACK_WORD =
   /^(\D*?\b(?:bag|bar|barrel|batch|block|bottle|box|brick|bucket|bunch|bundle|can|canister|carton|case|container|crate|drum|flat|jar|jug|keg|pack|package|packet|pail|pallet|pot|pouch|punnet|roll|sachet|sack|sleeve|stick|tin|tray|tub|tube))(?=$| of | \()/i;
@@ -33,7 +33,7 @@ export function formatExactQuantity(
   locale?: string,
   system?: MeasureSystem,
 ): string {
-  const size = Math.abs(qty);
+  const size = withoutDust(Math.abs(qty), asMeasured(of), system);
   const measure = measureFor(size, of, system);
   const amount = Math.sign(qty) * amountIn(size, measure);
   return formatPacks(amount, measure.name, locale);
@@ -59,7 +59,8 @@ const roundIn = (qty: number, measure: Measure, decimals: number): number =>
     )) /
   10 ** decimals;
 
-function measuresToSay(
+/** The measure that a quantity of this size is said in, and then any finer one. */
+export function measuresToSay(
   qty: number,
   unit: Unit,
   system?: MeasureSystem,

@@ -37,11 +37,30 @@ export const toStored = (amount: Decimal.Value, size: number): Decimal =>
   new Exact(amount).times(size).toDecimalPlaces(3, Exact.ROUND_DOWN);
 
 /** The number of three decimals at most that, typed in this measure, gives `qty`. */
-function typedAmount(qty: number, measure: Measure): Decimal | undefined {
+export function typedAmount(
+  qty: number,
+  measure: Measure,
+): Decimal | undefined {
   const amount = new Exact(qty)
     .div(measure.qty)
     .toDecimalPlaces(3, Exact.ROUND_UP);
   return toStored(amount, measure.qty).eq(qty) ? amount : undefined;
+}
+
+/** Four bottles of 12 fl oz are stored a hair short of 48 fl oz. This gives the round figure. */
+export function withoutDust(
+  qty: number,
+  {unit, packs}: Measured,
+  system?: MeasureSystem,
+): number {
+  const {qty: size} = smallMeasure(unit, system);
+  const round = toStored((qty / size).toFixed(2), size).toNumber();
+  const isRoundAlready =
+    toMilli(qty) % 100 === 0 ||
+    packs.some(pack => toMilli(qty) % toMilli(pack.qty) === 0);
+  return !isRoundAlready && sameQuantity(qty, round, unit, system)
+    ? round
+    : qty;
 }
 
 /** How many of a measure a quantity is, to three decimals. */

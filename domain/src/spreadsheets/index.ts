@@ -3,5 +3,5 @@ export * from './records';
 export {findTable, HEADER_SEARCH} from './sheet/header';
 export {columnName, STOCK_HEADINGS} from './sheet/layout';
 export {packsText} from './row/packs';
-export {SHEET_UNITS, unitNamed} from './words/units';
+export {unitNamed} from './words/units';
 export type {Entry as SheetEntry, Fields as SheetFields} from './sheet/entries';

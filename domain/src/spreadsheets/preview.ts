@@ -1,3 +1,4 @@
+import type {MeasureSystem} from '../numbers/measures';
 import {worthOf} from '../stock/costing';
 import {nameKey} from '../text';
 import {textOf} from './words/cells';
@@ -8,6 +9,7 @@ import {parseRow} from './row/parseRow';
 import type {ParsedRow} from './row/parseRow';
 import {itemOf} from './row/item';
 import {layoutQuestion} from './questions/layoutQuestions';
+import {measureQuestion} from './questions/measureQuestion';
 import {packsOrUnits} from './questions/packsOrUnits';
 import {layoutOf} from './sheet/layout';
 import type {Layout} from './sheet/layout';
@@ -26,6 +28,7 @@ export interface ImportTarget {
   itemNames: readonly string[];
   /** For the numbers in messages. */
   locale?: string;
+  measures?: MeasureSystem;
 }
 
 /** What the owner changed in the preview, by row number. */
@@ -137,6 +140,7 @@ export function* previewInSteps(
   const asSaved = table.rows.filter(({row}) => untouched.has(row));
   const question =
     (asSaved.length > 0 && layoutQuestion(asSaved, layout, choices)) ||
+    measureQuestion(parsed) ||
     decision.question;
   const waiting = new Set(question?.rows);
 

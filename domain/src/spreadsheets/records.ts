@@ -65,7 +65,13 @@ export type Basis = z.infer<typeof basis>;
 
 /** What the owner decides about a sheet. Whatever is left out is worked out from it. */
 const importChoices = columns
-  .extend({decimal: decimalMark, costPer: basis, countIn: basis})
+  .extend({
+    decimal: decimalMark,
+    costPer: basis,
+    countIn: basis,
+    ounces: z.enum(['weight', 'volume', 'byName']),
+    gallons: z.enum(['us', 'imperial']),
+  })
   .partial();
 export type ImportChoices = z.infer<typeof importChoices>;
 

@@ -29,6 +29,10 @@ export interface QuantityFormat {
     of: Unit | Measured,
     preferred?: Measure | null,
   ) => Measure;
+  /** What a `QuantityField` starts with, given the measure that was stored with the quantity. */
+  fieldText: (qty: number, measure?: string) => string;
+  /** The measure to store with what a `QuantityField` holds. Metric needs none to read back. */
+  typedIn: (text: string) => {measure?: string};
   /** Reads a number of measures, each of `size`, or else what a `QuantityField` holds, into g, ml or pcs. */
   parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
 }
@@ -56,6 +60,20 @@ export function quantityFormat(system: MeasureSystem): QuantityFormat {
         : domain.smallMeasure(unit),
     measureFor: (qty, of, preferred) =>
       domain.measureFor(qty, of, system, preferred),
+    fieldText(qty, name) {
+      const measure = Object.values(domain.MEASURES).find(
+        one => one.name === name,
+      );
+      const amount = measure && domain.typedAmount(qty, measure);
+      return amount
+        ? `${domain.toInputText(amount, separator)} ${name}`
+        : domain.toInputText(qty, separator);
+    },
+    typedIn(text) {
+      const {measure} = domain.splitMeasure(text);
+      const isUs = measure && !Number.isInteger(measure.qty);
+      return isUs ? {measure: measure.name} : {};
+    },
     parseQuantity(text, size) {
       if (size) return domain.parseQuantity(text, separator, size);
       const {amount, measure} = domain.splitMeasure(text);

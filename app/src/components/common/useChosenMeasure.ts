@@ -25,37 +25,35 @@ export function useChosenMeasure(
   portion?: boolean,
 ): ChosenMeasure {
   const format = useFormat();
-  const [whileEmpty, setWhileEmpty] = useState<Measure>();
+  const [chosen, setChosen] = useState<Measure>();
   const usual = portion
     ? smallMeasure(unit, format.system)
     : format.usualMeasure(unit);
 
+  const offered = format.measures(unit);
+
   function read(): {amount: string; measure?: Measure} {
     const typed = splitMeasure(value);
     const stored = format.parseQuantity(value);
-    if (typed.measure || !stored.ok) return typed;
-    const qty = stored.value;
-    const likeliest = format.measureFor(qty, unit);
-    // A drink holds 16 fl oz, not a pint.
-    const isBetween =
-      likeliest.qty > usual.qty && likeliest.qty < format.bulk(unit).qty;
-    const measure = isBetween ? format.measureFor(qty, unit, usual) : likeliest;
-    return {amount: format.quantityText(qty, measure), measure};
+    const stands =
+      typed.measure && [...offered, chosen].includes(typed.measure);
+    if (stands || !stored.ok) return typed;
+    const measure = format.measureFor(stored.value, unit);
+    return {amount: format.quantityText(stored.value, measure), measure};
   }
-  const {amount, measure: held = whileEmpty} = read();
-  const fits = !held || format.measures(unit).includes(held);
-  const measure = held && fits ? held : usual;
+  const {amount, measure: held = chosen ?? usual} = read();
+  const measure = offered.includes(held) ? held : usual;
   const textOf = (number: string, {name}: Measure): string =>
     number.trim() && `${number} ${name}`;
 
   // "5 lb" was typed, and then the item became a liquid.
-  const carriedOver = fits ? '' : textOf(amount, measure);
+  const carriedOver = measure === held ? '' : textOf(amount, measure);
   useEffect(() => {
     if (carriedOver) onChange(carriedOver);
   }, [carriedOver, onChange]);
 
   function change(number: string, next: Measure): void {
-    setWhileEmpty(next);
+    setChosen(next);
     onChange(textOf(number, next));
   }
   return {

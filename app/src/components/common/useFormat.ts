@@ -102,11 +102,11 @@ function formatFor(
 /** Shows and reads money, quantities and dates for the current shop, in the device's locale. */
 export function useFormat(): Format {
   const {
-    shop: {currency, timeZone},
+    shop: {currency, timeZone, measures},
     today,
   } = useShop();
   return useMemo(
-    () => formatFor(currency, timeZone, today),
-    [currency, timeZone, today],
+    () => formatFor(currency, timeZone, today, measures),
+    [currency, timeZone, today, measures],
   );
 }

@@ -41,16 +41,16 @@ export interface OpenImport extends SheetReading {
 
 /** Reads the cells on the device, with the server's own rules, so each change shows at once. */
 export function useImport({cells}: OpenedFile): OpenImport {
-  const {name, currency} = useShop().shop;
+  const {name, currency, measures} = useShop().shop;
   const {data: items} = useAll('listStockItems');
   const [choices, setChoices] = useState<ImportChoices>({});
   const [given, setGiven] = useState<Answer[]>([]);
   const [edits, setEdits] = useState<RowEdits>({});
   const read = useMemo(() => {
     const itemNames = items?.map(item => item.name) ?? [];
-    const shop = {name, currency, itemNames, locale};
+    const shop = {name, currency, measures, itemNames, locale};
     return previewStock(cells, shop, choices, edits);
-  }, [cells, name, currency, items, choices, edits]);
+  }, [cells, name, currency, measures, items, choices, edits]);
   const choose = (more: ImportChoices): void =>
     setChoices(all => ({...all, ...more}));
   const chosen = Object.entries(choices);

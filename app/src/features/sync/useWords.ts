@@ -1,4 +1,4 @@
-import {formatLocal, formatMoney, formatQuantity} from '@coffee/domain';
+import {formatLocal, formatMoney, formatExactQuantity} from '@coffee/domain';
 import type {Edit, SeenItem} from '../../services/sync/edit';
 import {currencyOf} from '../../services/sync/request';
 import {useAll, useShop} from '../../store';
@@ -22,7 +22,12 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
     time: at => formatLocal(at, shop.timeZone, 'd MMM, HH:mm'),
     itemName: itemId => itemOf(itemId)?.name ?? 'Unknown item',
     quantity: (qty, itemId) =>
-      formatQuantity(qty, itemOf(itemId)?.unit ?? 'pcs', locale),
+      formatExactQuantity(
+        qty,
+        itemOf(itemId)?.unit ?? 'pcs',
+        locale,
+        shop.measures,
+      ),
     categoryName: categoryId =>
       categories?.find(({id}) => id === categoryId)?.name ?? 'Deleted category',
     productName: productId =>

@@ -1,6 +1,6 @@
 import {formatNumber} from '../../numbers/format';
 import {formatMoney} from '../../numbers/money';
-import {bulkMeasure, formatUnitCost} from '../../numbers/quantity';
+import {formatExactQuantity, formatUnitCost} from '../../numbers/quantity';
 import type {Measure} from '../../numbers/quantity';
 import {quoted} from '../words/cells';
 import type {Entry} from '../sheet/entries';
@@ -9,7 +9,8 @@ import type {Reading, RowFigures} from '../row/figures';
 import type {Layout} from '../sheet/layout';
 import {isOpen} from '../row/meaning';
 import type {ImportQuestion} from '../records';
-import {PIECES, SHEET_UNITS} from '../words/units';
+import {isUnit} from '../words/customary';
+import {PIECES} from '../words/units';
 
 type Answer = ImportQuestion['answers'][number];
 
@@ -23,22 +24,16 @@ interface WaitingRow extends RowFigures {
 function answerFor(
   row: WaitingRow,
   reading: Reading,
-  {currency, locale}: Layout,
+  {currency, locale, system}: Layout,
 ): Answer {
   const {balance, minLevel, cost, open} = row;
   const {unit} = row.measures.plain;
   const number = (value: number): string =>
     formatNumber(value, {maximumFractionDigits: 3}, locale);
-  function quantity(qty: number): string {
-    const bulk = bulkMeasure(unit);
-    return bulk.qty > 1 && qty >= bulk.qty
-      ? `${number(qty / bulk.qty)} ${bulk.name}`
-      : `${number(qty)} ${unit}`;
-  }
-  const isPack = ({name, qty}: Measure): boolean =>
-    qty !== 1 && !SHEET_UNITS.some(one => one.name === name);
+  const quantity = (qty: number): string =>
+    formatExactQuantity(qty, unit, locale, system);
   const inFull = (measure: Measure): string =>
-    isPack(measure)
+    measure.qty !== 1 && !isUnit(measure)
       ? `${measure.name} of ${quantity(measure.qty)}`
       : measure.name;
 
@@ -51,7 +46,7 @@ function answerFor(
   const parts: string[] = [];
   if (count && counted) {
     const lead = balance.includes(count) ? '' : 'A minimum of ';
-    const times = SHEET_UNITS.some(one => one === counted) ? '' : ' ×';
+    const times = isUnit(counted) ? '' : ' ×';
     parts.push(
       `${lead}${number(count.value.toNumber())}${times} ${inFull(counted)}`,
     );
@@ -70,6 +65,7 @@ function answerFor(
     unit,
     currency,
     locale,
+    system,
   );
   let detail = `${quantity(total)}, worth ${worth}`;
   if (parts[0] === quantity(total)) detail = `Worth ${worth}`;

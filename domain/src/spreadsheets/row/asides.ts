@@ -5,7 +5,7 @@ import {isMeasured, readSize} from '../words/sizes';
 import type {Size} from '../words/sizes';
 import {PIECES} from '../words/units';
 
-const AMOUNT = String.raw`\d[\d.,]*(?: ?[x×] ?\d[\d.,]*)?(?: ?(?:k?g|[mc]?l|ltr?|lbs?)\b)?`;
+const AMOUNT = String.raw`\d[\d.,]*(?: ?[x×] ?\d[\d.,]*)?(?: ?(?:k?g|[mc]?l|ltr?|lbs?|(?:fl\.? ?)?oz|gal(?:lon)?s?|qt|pt)\b)?`;
 const PHRASE = new RegExp(
   String.raw`(?:[^\s\d(,]+ (?:of|à|de|da|van|mit) )?${AMOUNT}`,
   'gi',

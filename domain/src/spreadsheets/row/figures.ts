@@ -1,5 +1,7 @@
 import type Decimal from 'decimal.js';
 import {Exact} from '../../numbers/fixed';
+import {toStored} from '../../numbers/typedQuantity';
+import {isUnit} from '../words/customary';
 import type {Meaning} from './meaning';
 import type {RowMeasures} from './measures';
 import type {Basis} from '../records';
@@ -41,9 +43,14 @@ export const totalOf = (figures: Figure[], basis: Basis): Decimal =>
   Exact.sum(
     0,
     ...figures.map(({value, meaning}) => {
-      const {qty} = meaning[basis];
-      // A pound is no whole number of milligrams.
-      return value.times(qty).toDecimalPlaces(Number.isInteger(qty) ? 20 : 3);
+      const measure = meaning[basis];
+      const {qty} = measure;
+      if (Number.isInteger(qty)) return value.times(qty);
+      // Packs count at the size that is stored, so that four bottles here equal four in a count.
+      return toStored(
+        value,
+        isUnit(measure) ? qty : toStored(1, qty).toNumber(),
+      );
     }),
   );
 

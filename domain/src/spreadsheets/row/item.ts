@@ -1,7 +1,6 @@
 import {LIMITS} from '../../limits';
-import {Exact} from '../../numbers/fixed';
 import {formatMoney, maxPrice} from '../../numbers/money';
-import {formatUnitCost} from '../../numbers/quantity';
+import {formatUnitCost, toStored} from '../../numbers/quantity';
 import {isBlank, quoted, textOf} from '../words/cells';
 import {holdsOf} from '../words/containers';
 import {DEAR, missesValue, totalOf, unitCostOf} from './figures';
@@ -42,7 +41,7 @@ function addWarnings(
   reading: Reading,
   {warn, fields, layout}: RowContext,
 ): void {
-  const {columns, currency, locale, source} = layout;
+  const {columns, currency, locale, source, system} = layout;
   const {cost, value, measures, isUnitAssumed, hasUnitCell} = figures;
   if (isUnitAssumed && holdsOf(measures.pack?.name) === 'bulk')
     warn('packSize', 'it has no unit, so the item is counted in pcs');
@@ -58,7 +57,7 @@ function addWarnings(
   if (source === 'own' && isPerGram && avgCost >= DEAR)
     warn(
       'cost',
-      `this makes ${formatUnitCost(avgCost, unit, currency, locale)}`,
+      `this makes ${formatUnitCost(avgCost, unit, currency, locale, system)}`,
     );
   if (value && missesValue(figures, reading)) {
     const own = formatMoney(value.toNumber(), currency, locale);
@@ -86,7 +85,7 @@ export function itemOf(
       avgCost: unitCostOf(figures, reading).toDecimalPlaces(9).toNumber() || 0,
       packs: packs.map(({name, qty}) => ({
         name,
-        qty: new Exact(qty).toDecimalPlaces(3).toNumber(),
+        qty: toStored(1, qty).toNumber(),
       })),
       archived: entry.archived,
     };

@@ -4,7 +4,6 @@ import {otherUnit, sizeUnknown} from './measures';
 import type {RowMeasures} from './measures';
 import {qtyOf} from './packs';
 import type {Basis, ImportField} from '../records';
-import {cannotConvert} from './rowContext';
 import type {RowContext} from './rowContext';
 import type {Size} from '../words/sizes';
 import {PIECES} from '../words/units';
@@ -93,10 +92,10 @@ export function meaningOf(
 ): Meaning | undefined {
   const {row, measures, field} = place;
   const {plain, piece} = measures;
-  const size = inCell ?? row.layout.headingSizes[field];
+  const size = inCell ?? row.headingSizes[field];
   if (!size) return unsaid(measures);
   const {unit = PIECES, amount, container, unconvertible} = size;
-  if (unconvertible) return row.block(field, cannotConvert(unconvertible));
+  if (unconvertible) return row.cannotConvert(field, unconvertible);
   if (unit !== PIECES) {
     if (unit.unit !== plain.unit)
       return row.block(field, otherUnit(unit, plain));

@@ -119,7 +119,7 @@ function containerAsUnit(
 function checkCaseSize({name, qty}: Measure, row: RowContext): void {
   const {fields, layout} = row;
   const field = packField(row);
-  const heading = layout.headingSizes[field]?.container;
+  const heading = row.headingSizes[field]?.container;
   const isNamed = [
     textOf(fields[field]).replace(/[\d()/.,:=-]/g, ' '),
     heading,

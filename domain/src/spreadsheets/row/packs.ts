@@ -3,12 +3,11 @@ import type {DecimalSeparator, Parsed} from '../../numbers/parse';
 import {refuse, toInputText} from '../../numbers/parse';
 import type {Measure} from '../../numbers/quantity';
 import {quoted, textOf} from '../words/cells';
-import {holdsOf} from '../words/containers';
+import {holdsOf, isVessel} from '../words/containers';
 import type {Cell} from '../records';
 import type {RowContext} from './rowContext';
 import {isMeasured, readSize} from '../words/sizes';
 import type {Size, Wording} from '../words/sizes';
-import {wordKey} from '../words/units';
 
 const LONGEST_LIST = 1500;
 
@@ -97,10 +96,7 @@ export function joined(pack: Size, size: Size): Size[] | undefined {
 
 /** The packs in a row's Pack and Pack size cells. The first may lack a size. */
 export function writtenPacks(row: RowContext): Size[] {
-  const {
-    fields,
-    layout: {headingSizes},
-  } = row;
+  const {fields, headingSizes} = row;
   const packs = (row.read('pack', readPacks) ?? []).map(pack =>
     under(headingSizes.pack, pack),
   );
@@ -120,14 +116,11 @@ export function writtenPacks(row: RowContext): Size[] {
   return [...(together ?? []), ...packs.slice(1)];
 }
 
-const VESSEL =
-  /\b(?:cups?|lids?|gobelets?|couvercles?|vasos?|tapas?|bicchier[ei]|coperchio?|copos?|tampas?|kub(?:ek|ki))\b|becher|deckel|beker|deksel/;
-
 /** The 350 ml of a paper cup is what fits in it, and no stock. */
 export const isCapacity = (size: Size, name: string): boolean =>
   isMeasured(size) &&
-  (size.unit?.unit ?? 'ml') === 'ml' &&
-  VESSEL.test(wordKey(name));
+  ((size.unit?.unit ?? 'ml') === 'ml' || size.unit?.name === 'oz') &&
+  isVessel(name);
 
 /** For an item kept in pieces, "24 × 330 ml" is a pack of 24, and "330 ml" is no pack. */
 export function inPieces(size: Size): Size | undefined {

@@ -39,7 +39,10 @@ function perBulk(
 }
 
 function figuresOf(row: RowContext): RowFigures | undefined {
-  const {currency, headingSizes} = row.layout;
+  const {
+    headingSizes,
+    layout: {currency},
+  } = row;
   const counts = row.read('balance', readCounts) ?? [];
   const extra = row.read('extra', readCounts) ?? [];
   const minimum = row.read('minLevel', readCounts) ?? [];
@@ -106,7 +109,7 @@ function figuresOf(row: RowContext): RowFigures | undefined {
   };
 }
 
-export interface ParsedRow {
+export interface ParsedRow extends Pick<RowContext, 'waitsFor'> {
   entry: Entry;
   /** Missing where a problem blocks the row. */
   figures: RowFigures | undefined;
@@ -120,5 +123,6 @@ export function parseRow(entry: Entry, layout: Layout): ParsedRow {
     entry,
     figures: isBlocked(row) ? undefined : figures,
     problems: row.problems,
+    waitsFor: row.waitsFor,
   };
 }

@@ -1,9 +1,8 @@
 import {packInPassing, pricedInPassing} from './asides';
-import {isBlank} from '../words/cells';
+import {isBlank, textOf} from '../words/cells';
 import {containerNamed, isSameContainer} from '../words/containers';
 import {inPieces, isCapacity, joined, qtyOf, writtenPacks} from './packs';
 import type {ImportField} from '../records';
-import {cannotConvert} from './rowContext';
 import type {RowContext} from './rowContext';
 import {isMeasured, readSize} from '../words/sizes';
 import type {Size} from '../words/sizes';
@@ -103,9 +102,9 @@ export function writtenUnit(
     .filter(size => !restates(size, stated));
 
   if (stated && isUnknown(stated, packs))
-    row.block('unit', cannotConvert(row.fields.unit));
+    row.cannotConvert('unit', stated.unconvertible ?? textOf(row.fields.unit));
   for (const {unconvertible} of packs)
-    if (unconvertible) row.block(packField(row), cannotConvert(unconvertible));
+    if (unconvertible) row.cannotConvert(packField(row), unconvertible);
   const other = sizeless?.container ?? pricedInPassing(row);
   const isCostBare = !isBlank(row.fields.cost) && priced.length === 0;
   if (
@@ -126,7 +125,7 @@ export function writtenUnit(
   const plain =
     stated?.unit ??
     (hints.find(isMeasured) ?? hints.find(size => size.unit))?.unit;
-  const headings = Object.values(row.layout.headingSizes);
+  const headings = Object.values(row.headingSizes);
   if (!plain && headings.some(size => size?.isMixed))
     row.block('unit', 'the heading names several. Choose this row’s');
   return {stated, packs, plain};

@@ -3,7 +3,8 @@ import type {Content} from './contents';
 import {sizeInHeading, WORDS} from '../words/headings';
 import {IMPORT_FIELDS} from '../records';
 import type {Columns, ImportField} from '../records';
-import {isUnconvertible, unitNamed} from '../words/units';
+import {isCustomary} from '../words/customary';
+import {unitNamed} from '../words/units';
 
 interface Column {
   key: string;
@@ -66,7 +67,7 @@ export function isBalance({key, content}: Omit<Column, 'number'>): boolean {
     content === 'numbers' &&
     !word.includes(' ') &&
     (!!unitNamed(word) ||
-      isUnconvertible(word) ||
+      isCustomary(word) ||
       (!!containerNamed(word) && (word !== key || !isSingular(word))))
   );
 }

@@ -1,4 +1,5 @@
 import {formatMoney, isCurrency} from '../../numbers/money';
+import type {MeasureSystem} from '../../numbers/measures';
 import type {DecimalSeparator} from '../../numbers/parse';
 import {decimalMarkIn} from '../words/cells';
 import {guessColumns} from './columns';
@@ -32,10 +33,11 @@ export const STOCK_HEADINGS = [
 export type Source = 'loyverse' | 'square' | 'export' | 'own';
 
 /** How a sheet is to be read. Columns count from 1, and 0 is none. */
-export interface Layout {
+export interface Layout extends Pick<ImportChoices, 'ounces' | 'gallons'> {
   source: Source;
   currency: string;
   locale: string | undefined;
+  system: MeasureSystem;
   /** One for each column, and blank where it has none. */
   headings: string[];
   /** Empty for a sheet without a header. */
@@ -81,7 +83,12 @@ function foreignCurrency(
 
 export function layoutOf(
   {headings, rows}: Table,
-  shop: {name: string; currency: string; locale?: string},
+  shop: {
+    name: string;
+    currency: string;
+    locale?: string;
+    measures?: MeasureSystem;
+  },
   choices: ImportChoices,
 ): Layout {
   const {source, keys} = sourceOf(headings);
@@ -132,10 +139,14 @@ export function layoutOf(
     );
   }
 
+  const isInUs = shop.measures === 'us' || shop.currency === 'USD';
   return {
     source,
     currency: shop.currency,
     locale: shop.locale,
+    system: shop.measures ?? 'metric',
+    ounces: choices.ounces,
+    gallons: choices.gallons ?? (isInUs ? 'us' : undefined),
     headings: contents.map((_, i) => headings[i] ?? ''),
     keys,
     contents,

@@ -6,7 +6,8 @@ import {LONGEST_AMOUNT, notANumber, readNumber, textOf} from './cells';
 import type {Cell} from '../records';
 import {NUMBER, PER, readSize, TIMES} from './sizes';
 import type {Size, Wording} from './sizes';
-import {PIECES, unitNamed, wordKey} from './units';
+import {joinMeasures, unitIn} from './customary';
+import {PIECES, wordKey} from './units';
 
 /** A number, and what its cell says that it counts or is the price of. */
 export interface Amount {
@@ -26,7 +27,7 @@ function readCount(text: string, wording: Wording): Parsed<Amount> {
     return {ok: true, value: {value: read.value, of: {vague: 'loose'}}};
   const size = readSize(rest, wording);
   // "3 cases of 12 L" gives a case's size, but "3 cases (36 L)" may give the total.
-  const [before = ''] = wordKey(rest).split(/\d/);
+  const [before = ''] = wordKey(joinMeasures(rest)).split(/\d/);
   const isLinked = before.split(' ').some(word => TIMES.test(word));
   if (!size.ok || (size.value.amount && !isLinked)) return notANumber(text);
   const {amount, times, unit} = size.value;
@@ -35,7 +36,7 @@ function readCount(text: string, wording: Wording): Parsed<Amount> {
     amount &&
     !times &&
     unit &&
-    unit === unitNamed(before.split(' ')[0] ?? '') &&
+    unit === unitIn(before.split(' ')[0] ?? '', wording) &&
     unit !== PIECES;
   return {
     ok: true,
@@ -48,6 +49,7 @@ function readCount(text: string, wording: Wording): Parsed<Amount> {
 /** Reads "2,5", "2.5 kg", "4 × 250 g" or "3 cases + 4 L" into the amounts that add up to it. */
 export function readCounts(cell: Cell, wording: Wording): Parsed<Amount[]> {
   const text = textOf(cell)
+    .replace(/(lbs?\.?) (?=[\d.]+ ?oz)/i, '$1 + ')
     .replace(/^half(?: an?\b)?/i, '½ ')
     .replace(/ \((\d[^()]{0,20}) each\)$/i, ' of $1');
   const plain = readNumber(

@@ -73,3 +73,8 @@ export function isSameContainer(a: string, b: string): boolean {
 
 export const holdsOf = (name = ''): Container['holds'] | undefined =>
   containerNamed(name)?.holds;
+
+const VESSEL =
+  /\b(?:cups?|lids?|gobelets?|couvercles?|vasos?|tapas?|bicchier[ei]|coperchio?|copos?|tampas?|kub(?:ek|ki))\b|becher|deckel|beker|deksel/;
+
+export const isVessel = (name: string): boolean => VESSEL.test(wordKey(name));

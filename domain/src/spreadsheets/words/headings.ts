@@ -4,7 +4,8 @@ import {containerNamed} from './containers';
 import type {Cell} from '../records';
 import {PER, TIMES, vagueWord} from './sizes';
 import type {Size} from './sizes';
-import {isUnconvertible, PIECES, unitNamed, wordKey} from './units';
+import {isCustomary, joinMeasures} from './customary';
+import {PIECES, unitNamed, wordKey} from './units';
 
 /** German and Dutch join their words: "Kartonpreis" is "Karton Preis". */
 const JOINED =
@@ -13,8 +14,7 @@ const JOINED =
 /** A heading as separate words in lower case, without accents or punctuation. */
 export const headingKey = (heading: Cell): string =>
   wordKey(
-    textOf(heading)
-      .slice(0, 200)
+    joinMeasures(textOf(heading).slice(0, 200))
       .replace(/([a-z])([A-Z])/g, '$1 $2')
       .replace(/(\d)([a-z])/gi, '$1 $2')
       .replace(/\//g, ' per ')
@@ -103,8 +103,8 @@ export const isDutch = (keys: readonly string[]): boolean =>
 export const dutchBoxes = (text: string): string =>
   text.replace(/dozen/gi, 'doos');
 
-/** In a heading, these are no units: "Count", "Reorder pt". */
-const NO_UNIT = /^(?:count|ct|x|st|u|un|pt)$/;
+/** In a heading, these are no units: "Count", "St". */
+const NO_UNIT = /^(?:count|ct|x|st|u|un)$/;
 /** The numbers of "Stock 31/12", "Stock au 3 mars" or "Bestand 2026 (kg)" are no sizes. */
 const DATE =
   /\d+(?:(?: per | )\d+)+|\d+\.\d+\.\d+|\b\d\d\.\d\d\b|\b20[1-9]\d\b|\b(?:au|al|du|le|el|for|week|kw) \d\d?\b/g;
@@ -124,6 +124,7 @@ export function sizeInHeading(key: string): Size | undefined {
   const words = key
     .replace(DATE, '')
     .replace('case pack', 'case')
+    .replace(/(order|price) pt\b/, '$1')
     .replace('hundred', '100')
     .replace(/thousand|\b1[.,]000\b/, '1000')
     .split(' ')
@@ -134,7 +135,8 @@ export function sizeInHeading(key: string): Size | undefined {
     .reverse();
   const units = words.map(unitNamed);
   const [unit, another] = new Set(units.filter(one => one && one !== PIECES));
-  if (another)
+  const [unconvertible, third] = words.filter(isCustomary);
+  if (another || third || (unit && unconvertible))
     return {container, isMixed: true, vague: container ? undefined : 'unit'};
   const number = words.find(
     (word, i) =>
@@ -145,7 +147,6 @@ export function sizeInHeading(key: string): Size | undefined {
   );
   const parsed = parseDecimal(number ?? '');
   const amount = parsed.ok ? parsed.value : undefined;
-  const unconvertible = words.find(isUnconvertible);
   if (container || unit || amount || unconvertible)
     return {container, inner, unit, amount, unconvertible};
   const vague = WORDS.loose.test(key)

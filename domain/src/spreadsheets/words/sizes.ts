@@ -2,9 +2,11 @@ import type Decimal from 'decimal.js';
 import {refuse} from '../../numbers/parse';
 import type {DecimalSeparator, Parsed} from '../../numbers/parse';
 import {LONGEST_AMOUNT, quoted, readNumber, textOf} from './cells';
-import {containerNamed, isSingular, singular} from './containers';
+import {containerNamed, isSingular, isVessel, singular} from './containers';
 import type {Cell} from '../records';
-import {isUnconvertible, PIECES, unitNamed, wordKey} from './units';
+import {isCustomary, joinMeasures, unitIn} from './customary';
+import type {Custom} from './customary';
+import {PIECES, unitNamed, wordKey} from './units';
 import type {SheetUnit} from './units';
 
 /** What a cell or a heading says that a number counts. In full: "case of 6 × 750 ml bottles". */
@@ -23,11 +25,11 @@ export interface Size {
   vague?: 'unit' | 'each' | 'loose';
   /** A heading such as "Size (g/ml)" leaves the unit to each row. */
   isMixed?: boolean;
-  /** Its word for a measure such as oz. */
+  /** Its word for a measure of no known size, such as tbsp, or oz before the owner has said which. */
   unconvertible?: string;
 }
 
-export interface Wording {
+export interface Wording extends Custom {
   decimal: DecimalSeparator | undefined;
   /** The item's name, whose words may stand for its pieces: "tray of 30 eggs". */
   name: string;
@@ -91,8 +93,20 @@ function sizeFrom(lead: Part, parts: Part[]): Size {
   return isOne ? {container: name} : {...size, container: name};
 }
 
+const PACK_SLASH_SIZE = /^([1-4]?\d) ?\/ ?(?=[\d.]+ ?[a-z])/i;
+const FRACTION = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8)(?![\d.])/;
+
+/** US suppliers write four one-gallon jugs as "4/1 gal". A lid for "12/16 oz" fits two cups. */
+function withoutSlash(text: string, {gallons, name}: Wording): string {
+  if (gallons !== 'us' || FRACTION.test(text)) return text;
+  return /oz/i.test(text) && isVessel(name)
+    ? text
+    : text.replace(PACK_SLASH_SIZE, '$1 x ');
+}
+
 /** Reads "kg", "sleeve", "50", "1 kg bag", "50 per sleeve" or "Karton à 12 × 1 l". */
-export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
+export function readSize(cell: Cell, wording: Wording): Parsed<Size> {
+  const {decimal, name} = wording;
   const text = textOf(cell);
   const unclear = (): Parsed<never> =>
     refuse(
@@ -108,13 +122,15 @@ export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
   const lead: Part = {words: []};
   const parts: Part[] = [];
   let link: 'times' | 'per' | undefined;
-  const spaced = text.replace('(s)', '').replace(/(\d ?[kmc]?[gl])x/i, '$1 x');
+  const spaced = withoutSlash(joinMeasures(text), wording)
+    .replace('(s)', '')
+    .replace(/(\d ?(?:[kmc]?[gl]|oz|lb))x/i, '$1 x');
   const tokens = spaced.match(TOKEN) ?? [];
   if (tokens.length > MOST_TOKENS) return unclear();
   for (const token of tokens) {
     const word = wordKey(token);
     const part = parts.at(-1) ?? lead;
-    const unit = unitNamed(word);
+    const unit = unitIn(word, wording);
     if (NUMBER.test(token)) {
       const read = readNumber(token, decimal);
       if (!read.ok) return read;
@@ -123,7 +139,7 @@ export function readSize(cell: Cell, {decimal, name}: Wording): Parsed<Size> {
       link = undefined;
     } else if (TIMES.test(word)) link = 'times';
     else if (PER.test(word)) link = 'per';
-    else if (isUnconvertible(word)) part.unconvertible = token;
+    else if (!unit && isCustomary(word)) part.unconvertible = token;
     else if (unit && !part.unit) part.unit = unit;
     else if (unit === PIECES || FILLER.test(word)) continue;
     else if (unit || /\d/.test(word)) return unclear();

@@ -1,4 +1,5 @@
-import type {Unit} from '../../numbers/quantity';
+import {MEASURES} from '../../numbers/measures';
+import type {Unit} from '../../numbers/measures';
 import {searchKey} from '../../text';
 
 /** A unit that a sheet may count in, and its size in the unit that is stored. */
@@ -29,7 +30,7 @@ const SPELLINGS: [SheetUnit, string][] = [
     {name: 'kg', unit: 'g', qty: 1000},
     'kilo kilogram kilogramm kilogramme kilogramo chilo chili chilogrammi quilo quilograma kilogramy',
   ],
-  [{name: 'lb', unit: 'g', qty: 453.59237}, 'pound'],
+  [{...MEASURES.lb, unit: 'g'}, 'pound'],
   [
     {name: 'ml', unit: 'ml', qty: 1},
     'millilitre milliliter mililitro millilitri mililitr',
@@ -60,9 +61,3 @@ export function unitNamed(text: string): SheetUnit | undefined {
   const word = wordKey(text).replace(/\.$|\(s\)$/, '');
   return BY_SPELLING.get(word) ?? BY_SPELLING.get(word.replace(/s$/, ''));
 }
-
-/** A measure whose size differs between countries, or between weight and volume. */
-export const isUnconvertible = (word: string): boolean =>
-  /^(?:#|(?:fl)?oz|ounce|gal|gallon|qt|quart|pt|pint|tbsp|tsp|onza|galon|galone|libra)s?$/.test(
-    word,
-  );

@@ -2,6 +2,7 @@ import {
   crossesMinimum,
   EMPTY_HOLDING,
   endOf,
+  formatExactQuantity,
   formatQuantity,
   fromMilli,
   inLedgerOrder,
@@ -103,13 +104,20 @@ export async function alertIfLow(
     !crossesMinimum(before.balance, balance, minLevel)
   )
     return;
-  const show = (qty: number): string =>
-    formatQuantity(fromMilli(qty), unit, 'en');
+  const level = fromMilli(minLevel);
+  const left = formatQuantity(
+    fromMilli(balance),
+    unit,
+    'en',
+    shop.measures,
+    level,
+  );
+  const minimum = formatExactQuantity(level, unit, 'en', shop.measures);
   await raiseAlert(scope, {
     id: `low:${id}:${localDate(now, shop.timeZone)}`,
     kind: 'low_stock',
     title: `${name} is low`,
-    body: `${show(balance)} left; the minimum is ${show(minLevel)}.`,
+    body: `${left} left; the minimum is ${minimum}.`,
     refId: id,
     at: add.toSorted(inLedgerOrder).at(-1)?.at,
   });

@@ -22,9 +22,11 @@ export function LineRow({
   const facts = item
     ? [
         item.avgCost > 0 && format.unitCost(item.avgCost, item.unit),
-        item.minLevel > 0 && `min ${format.quantity(item.minLevel, item.unit)}`,
+        item.minLevel > 0 &&
+          `min ${format.exactQuantity(item.minLevel, item.unit)}`,
         ...item.packs.map(
-          pack => `${pack.name} of ${format.quantity(pack.qty, item.unit)}`,
+          pack =>
+            `${pack.name} of ${format.exactQuantity(pack.qty, item.unit)}`,
         ),
         item.archived && 'archived',
       ]
@@ -33,7 +35,7 @@ export function LineRow({
     <ListRow
       title={name || 'No name'}
       subtitle={[`Row ${row}`, ...facts].filter(Boolean).join(' · ')}
-      value={item && format.quantity(item.balance, item.unit)}
+      value={item && format.exactQuantity(item.balance, item.unit)}
       valueTone={item && item.balance < 0 ? 'negative' : undefined}
       valueNote={item?.value ? format.money(item.value) : undefined}
       onPress={onPress}>

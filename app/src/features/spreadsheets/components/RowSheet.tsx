@@ -26,7 +26,10 @@ interface Props extends Pick<SheetReading, 'tryRow'> {
   onClose: () => void;
 }
 
-const UNITS = ['pcs', 'g', 'kg', 'lb', 'ml', 'cl', 'L'];
+const UNITS = {
+  metric: ['pcs', 'g', 'kg', 'lb', 'ml', 'cl', 'L'],
+  us: ['pcs', 'lb', 'oz wt', 'gal', 'qt', 'pt', 'fl oz', 'g', 'kg', 'ml', 'L'],
+};
 const ALWAYS: ImportField[] = ['balance', 'minLevel', 'cost', 'packSize'];
 const IF_IN_FILE: ImportField[] = ['pack', 'extra', 'costUnit', 'value'];
 
@@ -86,7 +89,9 @@ export function RowSheet({
   const unit = bind('unit');
   const chipFor = (text: string): string =>
     unitNamed(text)?.name ?? text.trim();
-  const chips = [...new Set([chipFor(String(entry.fields.unit)), ...UNITS])];
+  const chips = [
+    ...new Set([chipFor(String(entry.fields.unit)), ...UNITS[format.system]]),
+  ];
 
   return (
     <FormSheet
@@ -102,7 +107,7 @@ export function RowSheet({
         tone={item ? 'accent' : 'warning'}
         message={
           item
-            ? `${format.quantity(item.balance, item.unit)} at ${format.unitCost(item.avgCost, item.unit)}, worth ${format.money(item.value)}`
+            ? `${format.exactQuantity(item.balance, item.unit)} at ${format.unitCost(item.avgCost, item.unit)}, worth ${format.money(item.value)}`
             : 'This row is left out until it is corrected.'
         }
       />

@@ -1,4 +1,9 @@
-import {formatDate, lastDays, type StockItem} from '@coffee/domain';
+import {
+  formatDate,
+  lastDays,
+  measuresToSay,
+  type StockItem,
+} from '@coffee/domain';
 import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -30,7 +35,10 @@ export const BalanceChart = memo(function BalanceChart({
     id,
     ...lastDays(range, format.today),
   });
-  const minimum = format.quantity(minLevel, unit);
+  const minimum = format.exactQuantity(minLevel, unit);
+  const balances = query.data?.days.map(day => day.balance) ?? [];
+  const largest = Math.max(minLevel, ...balances.map(Math.abs));
+  const [measure] = measuresToSay(largest, unit, format.system);
   // Offline, the history below already says that it has not been loaded.
   if (
     !query.data &&
@@ -42,7 +50,7 @@ export const BalanceChart = memo(function BalanceChart({
     <Card>
       <Row spread wrap gap="xs">
         <Text bold role="heading" aria-level={2}>
-          Balance by day, {unit}
+          Balance by day, {measure.name}
         </Text>
         {minLevel > 0 && (
           <Text
@@ -57,17 +65,24 @@ export const BalanceChart = memo(function BalanceChart({
             <LineChart
               height={HEIGHT}
               description={
-                `Balance over ${range} days, from ${format.quantity(days[0]?.balance ?? 0, unit)} ` +
-                `to ${format.quantity(days.at(-1)?.balance ?? 0, unit)}. Minimum ${minimum}.`
+                `Balance over ${range} days, from ${format.quantity(balances[0] ?? 0, unit)} ` +
+                `to ${format.quantity(balances.at(-1) ?? 0, unit, minLevel)}. Minimum ${minimum}.`
               }
               labels={days.map(({date}) => formatDate(date, 'd MMM'))}
               series={[
-                {label: 'Balance', values: days.map(day => day.balance)},
+                {
+                  label: 'Balance',
+                  values: balances.map(qty => qty / measure.qty),
+                },
               ]}
               formatValue={value =>
                 format.number(value, {maximumFractionDigits: 3})
               }
-              level={minLevel > 0 ? {value: minLevel, label: ''} : undefined}
+              level={
+                minLevel > 0
+                  ? {value: minLevel / measure.qty, label: ''}
+                  : undefined
+              }
             />
           )}
         </LoadState>

@@ -42,7 +42,7 @@ export function OpeningSheet({
       needsAsking({moved, since: at, now: now(), online}) &&
       choose({
         title: 'When was this on the shelf?',
-        message: `You undid opening stock of ${format.quantity(qty, unit)} (${format.dayTime(at)}). If this corrects that figure, what has been used since is taken off it.`,
+        message: `You undid opening stock of ${format.exactQuantity(qty, unit)} (${format.dayTime(at)}). If this corrects that figure, what has been used since is taken off it.`,
         choices: [
           {label: 'Correct the earlier figure', value: true},
           {label: 'It is on the shelf now', value: false},

@@ -1,5 +1,4 @@
 import {
-  bulkMeasure,
   formatDate,
   isPaid,
   nameKey,
@@ -40,7 +39,7 @@ export function SupplierPrices({
   unit: Unit;
 }): ReactElement | null {
   const format = useFormat();
-  const bulk = bulkMeasure(unit);
+  const bulk = format.bulk(unit);
   const paid = purchases.filter(isPaid);
   if (paid.length === 0) return null;
   const groups = bySupplier(paid);
@@ -100,7 +99,7 @@ export function PurchaseRow({
   return (
     <ListRow
       title={supplier}
-      subtitle={`${format.day(date)} · ${format.quantity(qty, unit)}`}
+      subtitle={`${format.day(date)} · ${format.exactQuantity(qty, unit)}`}
       value={isPaid({unitCost}) ? format.unitCost(unitCost, unit) : 'Free'}
       valueNote={`${format.money(total)} in all`}
       onPress={() => navigation.navigate('DeliveryDetail', {id: deliveryId})}>
