@@ -1,10 +1,12 @@
 import {
   DEFAULT_PAYMENT_METHOD,
   fromMillionths,
+  netSalesOf,
   splitRefunds,
   toMillionths,
 } from '@coffee/domain';
-import type {Period, RateShare} from '@coffee/domain';
+import type {Period, Profit, ProfitReport, RateShare} from '@coffee/domain';
+import {sql} from 'kysely';
 import type {SelectQueryBuilder} from 'kysely';
 import {total, within} from '../../db/expressions';
 import type {Tables, TaxDayRow} from '../../db/tables';
@@ -83,8 +85,19 @@ const rowsIn = (
     .where(within('date', period))
     .where(eb => eb.or(TAX_FIGURES.map(figure => eb(figure, '<>', 0))));
 
-const percentOf = (rate: number): number | null =>
-  rate === UNKNOWN_RATE ? null : fromMillionths(rate);
+const withPercent = <Row extends {rate: number}>({
+  rate,
+  ...row
+}: Row): Omit<Row, 'rate'> & Pick<TaxDay, 'taxRate'> => ({
+  ...row,
+  taxRate: rate === UNKNOWN_RATE ? null : fromMillionths(rate),
+});
+
+const TAXED = [
+  total('sales').as('sales'),
+  total('refunds').as('refunds'),
+  sql<number>`${total('salesTax')} - ${total('refundTax')}`.as('tax'),
+] as const;
 
 export interface TaxDay extends Figures {
   date: string;
@@ -102,31 +115,31 @@ export async function taxDaysOf(
     .orderBy('paymentMethod')
     .orderBy('rate')
     .execute();
-  return rows.map(({rate, ...row}) => ({...row, taxRate: percentOf(rate)}));
+  return rows.map(withPercent);
+}
+
+export async function salesOf(
+  scope: ShopScope,
+  period: Period,
+): Promise<Pick<Profit, 'sales' | 'salesTax' | 'netSales'>> {
+  const {
+    sales,
+    refunds,
+    tax: salesTax,
+  } = await rowsIn(scope, period).select(TAXED).executeTakeFirstOrThrow();
+  return {sales, salesTax, netSales: netSalesOf({sales, refunds, salesTax})};
 }
 
 export async function salesByRate(
   scope: ShopScope,
   period: Period,
-): Promise<
-  {taxRate: RateShare['rate']; sales: number; refunds: number; tax: number}[]
-> {
+): Promise<ProfitReport['taxRates']> {
   const rows = await rowsIn(scope, period)
-    .select([
-      'rate',
-      total('sales').as('sales'),
-      total('refunds').as('refunds'),
-      total('salesTax').as('salesTax'),
-      total('refundTax').as('refundTax'),
-    ])
+    .select(['rate', ...TAXED])
     .groupBy('rate')
     .orderBy('rate', 'desc')
     .execute();
-  return rows.map(({rate, salesTax, refundTax, ...row}) => ({
-    ...row,
-    taxRate: percentOf(rate),
-    tax: salesTax - refundTax,
-  }));
+  return rows.map(withPercent);
 }
 
 export const salesByMethod = (

@@ -21,9 +21,16 @@ async function holdsMoney(db: Db, shop: number): Promise<boolean> {
     .where('key', '=', shop)
     .where(({or, exists, selectFrom}) =>
       or([
-        ...(['transactions', 'deliveries', 'orders', 'shifts'] as const).map(
-          table =>
-            exists(selectFrom(table).select('shop').where('shop', '=', shop)),
+        ...(
+          [
+            'transactions',
+            'deliveries',
+            'orders',
+            'shifts',
+            'expenseSeries',
+          ] as const
+        ).map(table =>
+          exists(selectFrom(table).select('shop').where('shop', '=', shop)),
         ),
         exists(
           selectFrom('stockItems')

@@ -13,6 +13,7 @@ import {
   Card,
   Column,
   FormPage,
+  NumberField,
   PickerField,
   RowGroup,
   SectionHeading,
@@ -20,13 +21,14 @@ import {
   TextField,
   useFormat,
 } from '../../../components';
-import {call, useSave} from '../../../store';
+import {call, useSave, useShop} from '../../../store';
 import {inform} from '../../../utils/dialog';
 import {messageOf} from '../../../utils/errors';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {useField} from '../../../utils/useField';
 import {PhotoField} from '../../photos';
+import {changesRate, formatRate, TaxFromField} from '../../profit';
 import {productRules, productValues} from '../form/productValues';
 import type {Menu} from '../useMenu';
 import {confirmDelete} from '../wording';
@@ -55,7 +57,8 @@ export function ProductForm({
   const {categories, options, items} = menu;
   const navigation = useAppNavigation();
   const format = useFormat();
-  const save = useSave();
+  const {shop} = useShop();
+  const [save, saveRate] = [useSave(), useSave()];
   const hasRecipe = !!product && itemsUsedBy(product).length > 0;
   // A first recipe is usually one that was missing.
   const pastSales = usePastSales(
@@ -70,6 +73,12 @@ export function ProductForm({
   const category = useField(control, 'categoryId');
   const available = useField(control, 'available');
   const offered = useField(control, 'optionIds');
+  const rate = useField(control, 'taxRate');
+  const isNewRate = !!product && changesRate(rate.value, product.taxRate);
+  // A product's first rate is usually one that it has had for as long as the shop's.
+  const [taxFrom, setTaxFrom] = useState(
+    (opened.taxRate ? null : shop.taxFrom) ?? format.today,
+  );
 
   /** Only the options that the owner has ticked or unticked here are changed. */
   async function offerWith(productId: string, ticked: string[]): Promise<void> {
@@ -85,7 +94,7 @@ export function ProductForm({
     }
   }
 
-  const submit = handleSubmit(async ({optionIds, ...fields}) => {
+  const submit = handleSubmit(async ({optionIds, taxRate, ...fields}) => {
     const {recipe, sizes} = fields;
     const since =
       product && changesUsage(product, fields)
@@ -99,9 +108,12 @@ export function ProductForm({
           )
         : {};
     if (!since) return;
+    // An edit has one date, and the rate's may differ from the recipe's.
+    if (isNewRate)
+      await saveRate('updateProduct', {taxRate, applyFrom: taxFrom}, product);
     const {id} = product
       ? await save('updateProduct', {...fields, ...since}, product)
-      : await save('createProduct', fields);
+      : await save('createProduct', {...fields, taxRate});
     await offerWith(id, optionIds);
     navigation.goBack();
     toast('Product saved');
@@ -134,6 +146,15 @@ export function ProductForm({
           )
         }
       />
+      {(shop.hasTax || opened.taxRate !== '') && (
+        <NumberField
+          label="Tax rate"
+          trailing="%"
+          hint={`Leave it empty for the shop’s ${formatRate(shop.taxRate ?? 0)}.`}
+          {...rate}
+        />
+      )}
+      {isNewRate && <TaxFromField value={taxFrom} onChange={setTaxFrom} />}
       <PickerField
         label="Category"
         options={categories.map(({id, name}) => ({value: id, label: name}))}

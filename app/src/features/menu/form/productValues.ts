@@ -7,6 +7,7 @@ import {
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import type {Format} from '../../../components';
+import {rateRule, rateText} from '../../profit';
 import {priceRule, recipeRule, recipeValues, type RecipeValues} from './fields';
 
 /** A product as typed. A size with no recipe lines uses the product's. */
@@ -14,6 +15,8 @@ export interface ProductValues {
   name: string;
   description: string;
   price: string;
+  /** Empty for the shop's. */
+  taxRate: string;
   categoryId: string;
   photoUrl: string | null;
   available: boolean;
@@ -25,7 +28,7 @@ export interface ProductValues {
 
 const optionIds = z.array(z.string());
 const productFields = productInput
-  .omit({id: true, currency: true, taxRate: true})
+  .omit({id: true, currency: true})
   .required()
   .extend({optionIds});
 export type ProductFields = z.infer<typeof productFields>;
@@ -39,6 +42,7 @@ export const productValues = (
   name: product.name ?? '',
   description: product.description ?? '',
   price: product.price === undefined ? '' : format.moneyText(product.price),
+  taxRate: rateText(product.taxRate),
   categoryId: product.categoryId ?? '',
   photoUrl: product.photoUrl ?? null,
   available: product.available ?? true,
@@ -63,6 +67,7 @@ export function productRules(
       name: field.name,
       description: field.note,
       price,
+      taxRate: rateRule,
       categoryId: field.anyId,
       photoUrl: field.photoUrl.nullable(),
       available: z.boolean(),

@@ -9,7 +9,8 @@ import {ShopForm, type ShopValues} from '../components/ShopForm';
 
 export function ShopDetailsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const [opened] = useState(useShop().shop);
+  const {shop, today} = useShop();
+  const [opened] = useState(shop);
   const [product] = useAll('listProducts').data ?? [];
   const online = useOnline();
   const save = useSave();
@@ -32,5 +33,12 @@ export function ShopDetailsScreen(): ReactElement {
     if (repriced) inform('Check your menu prices', repriced);
   }
 
-  return <ShopForm shop={opened} onSave={submit} currencyWarning={repricing} />;
+  return (
+    <ShopForm
+      shop={opened}
+      today={today}
+      onSave={submit}
+      currencyWarning={repricing}
+    />
+  );
 }

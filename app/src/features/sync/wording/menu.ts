@@ -1,5 +1,6 @@
 import {formatDate, type RecipeLine} from '@coffee/domain';
 import {plural} from '../../../utils/plural';
+import {formatRate} from '../../profit';
 import {NONE, photoFact, yesOrNo} from './words';
 import type {Wording, Wordings, Words} from './words';
 
@@ -40,6 +41,9 @@ const product = (
   facts: (record, words) => [
     {label: 'Name', text: record.name},
     {label: 'Price', text: words.money(record.price)},
+    ...(typeof record.taxRate === 'number'
+      ? [{label: 'Tax rate', text: formatRate(record.taxRate)}]
+      : []),
     {label: 'Category', text: words.categoryName(record.categoryId)},
     {label: 'Description', text: record.description || NONE},
     {label: 'Available', text: yesOrNo(record.available ?? true)},

@@ -1,3 +1,4 @@
+import {formatRate} from '../../profit';
 import {NONE, type Wordings} from './words';
 
 export const shopWordings: Wordings = {
@@ -10,6 +11,8 @@ export const shopWordings: Wordings = {
       {label: 'Address', text: shop.address || NONE},
       {label: 'Currency', text: shop.currency},
       {label: 'Time zone', text: shop.timeZone},
+      {label: 'Measures', text: shop.measures === 'us' ? 'US' : 'Metric'},
+      {label: 'Tax rate', text: shop.taxRate ? formatRate(shop.taxRate) : NONE},
     ],
   },
 };
