@@ -21,8 +21,6 @@ import {measureSchema} from './measures';
 import {returnSchema} from './returns';
 import {correctedCount} from './stock';
 
-export * from './returns';
-
 /** The figure that was typed, which the app keeps when the quantity is corrected. */
 const pricedBy = z.enum(['unitCost', 'total']).optional();
 

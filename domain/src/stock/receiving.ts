@@ -9,9 +9,6 @@ import {invoiceTotal} from './deliveries';
 import type {Charged} from './deliveries';
 import {isPaid} from './quotes';
 
-export * from './invoices';
-export * from './returns';
-
 const firstFrom = (
   deliveries: readonly Delivery[],
   supplier: string,

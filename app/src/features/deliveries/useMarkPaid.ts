@@ -26,18 +26,16 @@ export function useMarkPaid(): Paying {
     }
     return changed;
   }
-  const markUnpaid: Paying['markUnpaid'] = deliveries =>
-    action.run(() => set(null, deliveries));
 
   return {
     action,
-    markUnpaid,
+    markUnpaid: deliveries => action.run(() => set(null, deliveries)),
     markPaid: deliveries =>
       action.run(async () => {
         const paid = await set(today, deliveries);
         toast(`${plural(paid.length, 'invoice')} marked paid`, {
           label: 'Undo',
-          onPress: () => markUnpaid(paid),
+          onPress: () => set(null, paid),
         });
       }),
   };

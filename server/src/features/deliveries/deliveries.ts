@@ -24,6 +24,8 @@ import {
   updateRow,
 } from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
+import {receiveOrders, reopenOrders} from '../ordering/orders';
+import {presentName} from '../ordering/suppliers';
 import {checkPhoto} from '../photos/photos';
 import {recordPurchases} from './purchases';
 import {deliveryRow, deliveryWith, toDelivery} from './queries';
@@ -64,11 +66,12 @@ async function checkContents(
   const {otherCharges = 0, tax = 0} = input;
   const problem = totalProblem({lines, otherCharges, tax});
   if (problem) throw invalid(problem.field, problem.message);
+  const supplier = await presentName(scope, input.supplier);
   const savedBefore = input.date > localDate(savedAt, shop.timeZone);
   return {
     ...checkInvoice(input),
-    supplier: input.supplier,
-    supplierKey: nameKey(input.supplier),
+    supplier,
+    supplierKey: nameKey(supplier),
     date: input.date,
     receivedAt: input.receivedAt
       ? happenedAt(scope, 'receivedAt', input.receivedAt)
@@ -132,6 +135,7 @@ export async function createDelivery(
     version: 1,
   };
   await scope.db.insertInto('deliveries').values(row).execute();
+  await receiveOrders(scope, {...input, supplier: row.supplier});
   return repost(scope, null, row, input.shiftId);
 }
 
@@ -193,5 +197,6 @@ export async function deleteDelivery(
 ): Promise<Delivery> {
   const old = await loadEditable(scope, id, version);
   await deleteRow(scope, 'deliveries', id);
+  await reopenOrders(scope, id);
   return repost(scope, old, null);
 }

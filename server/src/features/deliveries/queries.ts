@@ -29,6 +29,7 @@ import type {ReturnRow} from '../../db/tables/returns';
 import {found} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
+import {presentName} from '../ordering/suppliers';
 import {getStockItem} from '../stock/items';
 import {IS_OWED} from './owed';
 
@@ -147,7 +148,12 @@ export async function listDeliveries(
     .selectAll()
     .where('shop', '=', scope.shop.key)
     .where(within('date', paging));
-  if (supplier) query = query.where('supplierKey', '=', nameKey(supplier));
+  if (supplier)
+    query = query.where(
+      'supplierKey',
+      '=',
+      nameKey(await presentName(scope, supplier)),
+    );
   if (invoiceNumber)
     query = query.where('invoiceKey', '=', invoiceKey(invoiceNumber));
   if (owed) query = query.where(IS_OWED);

@@ -73,6 +73,13 @@ export function DeliveriesScreen(): ReactElement {
   });
   const page = {
     title: 'Deliveries',
+    actions: [
+      {
+        icon: 'contacts' as const,
+        label: 'Suppliers',
+        onPress: () => navigation.navigate('Suppliers'),
+      },
+    ],
     toolbar: (
       <UnderlinedTabs
         label="View"
