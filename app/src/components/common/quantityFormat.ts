@@ -9,8 +9,12 @@ export interface QuantityFormat {
   quantity: (qty: number, of: Unit | Measured, apartFrom?: number) => string;
   /** "+500 ml", "−1.2 L". */
   signedQuantity: (qty: number, unit: Unit) => string;
-  /** "12.25 kg", "8 fl oz": not rounded, for a figure that somebody typed. */
-  exactQuantity: (qty: number, of: Unit | Measured) => string;
+  /** "12.25 kg", "8 fl oz": not rounded, for a figure that somebody typed, in the `measure` that was stored with it. */
+  exactQuantity: (
+    qty: number,
+    of: Unit | Measured,
+    measure?: string | null,
+  ) => string;
   /** "89,550 ml", as the books keep it. */
   storedQuantity: (qty: number, unit: Unit) => string;
   /** "2 blocks", "1.5 lb": a quantity in the given pack or measure. */
@@ -30,12 +34,26 @@ export interface QuantityFormat {
     preferred?: Measure | null,
   ) => Measure;
   /** What a `QuantityField` starts with, given the measure that was stored with the quantity. */
-  fieldText: (qty: number, measure?: string) => string;
+  fieldText: (qty: number, measure?: string | null) => string;
   /** The measure to store with what a `QuantityField` holds. Metric needs none to read back. */
   typedIn: (text: string) => {measure?: string};
   /** Reads a number of measures, each of `size`, or else what a `QuantityField` holds, into g, ml or pcs. */
   parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
 }
+
+const storedMeasure = (
+  qty: number,
+  name?: string | null,
+): Measure | undefined =>
+  Object.values(domain.MEASURES).find(
+    one => one.name === name && domain.typedAmount(qty, one),
+  );
+
+const quantityIn = (qty: number, measure: Measure): string =>
+  domain.formatPacks(domain.amountIn(qty, measure), measure.name, locale);
+
+const quantityText = (qty: number, measure: Measure): string =>
+  domain.toInputText(domain.amountIn(qty, measure), separator);
 
 export function quantityFormat(system: MeasureSystem): QuantityFormat {
   return {
@@ -44,14 +62,16 @@ export function quantityFormat(system: MeasureSystem): QuantityFormat {
       domain.formatQuantity(qty, of, locale, system, apartFrom),
     signedQuantity: (qty, unit) =>
       (qty > 0 ? '+' : '') + domain.formatQuantity(qty, unit, locale, system),
-    exactQuantity: (qty, of) =>
-      domain.formatExactQuantity(qty, of, locale, system),
+    exactQuantity(qty, of, name) {
+      const measure = system === 'us' && storedMeasure(qty, name);
+      return measure
+        ? quantityIn(qty, measure)
+        : domain.formatExactQuantity(qty, of, locale, system);
+    },
     storedQuantity: (qty, unit) =>
       domain.formatStoredQuantity(qty, unit, locale, system),
-    quantityIn: (qty, measure) =>
-      domain.formatPacks(domain.amountIn(qty, measure), measure.name, locale),
-    quantityText: (qty, measure) =>
-      domain.toInputText(domain.amountIn(qty, measure), separator),
+    quantityIn,
+    quantityText,
     measures: of => domain.measuresOf(of, system),
     bulk: unit => domain.bulkMeasure(unit, system),
     usualMeasure: unit =>
@@ -61,12 +81,9 @@ export function quantityFormat(system: MeasureSystem): QuantityFormat {
     measureFor: (qty, of, preferred) =>
       domain.measureFor(qty, of, system, preferred),
     fieldText(qty, name) {
-      const measure = Object.values(domain.MEASURES).find(
-        one => one.name === name,
-      );
-      const amount = measure && domain.typedAmount(qty, measure);
-      return amount
-        ? `${domain.toInputText(amount, separator)} ${name}`
+      const measure = storedMeasure(qty, name);
+      return measure
+        ? `${quantityText(qty, measure)} ${name}`
         : domain.toInputText(qty, separator);
     },
     typedIn(text) {
