@@ -1,5 +1,6 @@
 import {Share} from 'react-native';
 
-export async function shareText(message: string): Promise<void> {
-  await Share.share({message});
+/** Gives false where the owner is known to have backed out. Android never says. */
+export async function shareText(message: string): Promise<boolean> {
+  return (await Share.share({message})).action !== Share.dismissedAction;
 }

@@ -92,7 +92,7 @@ export const urgencyOf = ({
     : (daysLeft ?? Number.MAX_SAFE_INTEGER);
 
 /** The active items to act on: negative, then low, then running out, each soonest first. */
-export function shortagesAmong<Item extends StockItem>(
+export function shortages<Item extends StockItem>(
   items: readonly Item[],
   cover: (item: Item) => Cover,
 ): Shortage<Item>[] {

@@ -1,10 +1,13 @@
 import {groupBy} from '../lists';
 import {fromMilli, sumBy, toMilli, type Milli} from '../numbers/fixed';
-import {bulkMeasure, type Measure} from '../numbers/quantity';
+import {bulkMeasure, smallMeasure} from '../numbers/measures';
+import type {Measure, MeasureSystem} from '../numbers/measures';
+import {toStored} from '../numbers/typedQuantity';
 import {addDays} from '../periods';
 import type {Purchase} from '../records/deliveries';
 import type {PurchaseOrder, UsageReport} from '../records/ordering';
 import type {StockItem} from '../records/stock';
+import {worthOf} from '../stock/costing';
 import {isPaid} from '../stock/quotes';
 import {nameKey} from '../text';
 import {
@@ -23,6 +26,7 @@ const USUAL_GAP_DAYS = 7;
 /** What suggestions are worked out from. */
 export interface Supply {
   today: string;
+  system: MeasureSystem;
   items: readonly StockItem[];
   usage: UsageReport;
   lastPurchases: readonly Purchase[];
@@ -63,20 +67,21 @@ export interface Suggestion {
   daysLeft: number | null;
 }
 
-/** The pack last bought, else the item's first, else kg or litres where that much is needed or usual. */
+/** The pack last bought, else the item's first, else a large measure where that much is needed or usual. */
 function packToOrder(
   {packs, unit}: StockItem,
   last: Purchase | undefined,
   needed: number,
+  system: MeasureSystem,
 ): Measure {
   const bought = last?.pack && last.pack.qty !== 1 ? last.pack : undefined;
-  const bulk = bulkMeasure(unit);
+  const bulk = bulkMeasure(unit, system);
   const inBulk = bulk.qty > 1 && Math.max(needed, last?.qty ?? 0) >= bulk.qty;
   return (
     packs.find(({name}) => bought && isSameName(name, bought.name)) ??
     packs[0] ??
     bought ??
-    (inBulk ? bulk : {name: unit, qty: 1})
+    (inBulk ? bulk : smallMeasure(unit, system))
   );
 }
 
@@ -107,6 +112,7 @@ function leftOn(end: number, lots: Lot[], life: number, demand: Demand): Milli {
  */
 export function suggester({
   today,
+  system,
   usage,
   lastPurchases,
   orders,
@@ -144,7 +150,7 @@ export function suggester({
     const keeps = life < Infinity ? demandOver(demand, arrival, life) : life;
     const needed = Math.min(wanted, keeps) - left;
 
-    const pack = packToOrder(item, last, fromMilli(needed));
+    const pack = packToOrder(item, last, fromMilli(needed), system);
     const size = toMilli(pack.qty);
     const packs = Math.min(
       Math.ceil(needed / size),
@@ -155,7 +161,7 @@ export function suggester({
       item,
       supplier: last?.supplier ?? '',
       pack,
-      qty: isNeeded ? fromMilli(Math.max(1, packs) * size) : 0,
+      qty: isNeeded ? toStored(Math.max(1, packs), pack.qty).toNumber() : 0,
       unitCost: last && isPaid(last) ? last.unitCost : item.avgCost,
       daysLeft,
     };
@@ -164,6 +170,22 @@ export function suggester({
 
 export const urgentFirst = (a: Suggestion, b: Suggestion): number =>
   urgencyOf(a) - urgencyOf(b) || Number(b.item.low) - Number(a.item.low);
+
+/** Whether an item is low already, or runs out before a date. */
+export const isShortBy = (
+  {item, daysLeft}: Suggestion,
+  date: string,
+  today: string,
+): boolean => item.low || (daysLeft ?? Infinity) < daysUntil(today, date);
+
+/** What an order should come to at its lines' costs, as an amount. */
+export const estimateOf = (lines: readonly Suggestion[]): number =>
+  sumBy(lines, ({qty, unitCost}) => worthOf(qty, unitCost));
+
+export const orderedLines = (
+  lines: readonly Suggestion[],
+): PurchaseOrder['lines'] =>
+  lines.map(({item, qty, pack}) => ({itemId: item.id, qty, pack}));
 
 export interface OrderToPlace extends OrderSpan {
   /** Empty for the items that nobody has delivered. */

@@ -2,7 +2,6 @@ export {};
 
 declare global {
   interface StackRoutes {
-    LowStock: undefined;
     Ordering: undefined;
     /** An order that was placed, or else a new one. Its supplier is empty for the items that have none. */
     PurchaseOrder: {id?: string; supplier?: string};

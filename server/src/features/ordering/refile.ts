@@ -24,12 +24,17 @@ export async function refile(
     .where('shop', '=', shop.key)
     .where(sql<SqlBool>`(date, seq) in ${misfiled.select(['date', 'seq'])}`)
     .execute();
+  const credits = db
+    .selectFrom('returns')
+    .select('id')
+    .where('shop', '=', shop.key)
+    .where('deliveryId', 'in', misfiled.select('id'));
   // A note that the owner wrote in place of the name stays.
   await db
     .updateTable('transactions')
     .set({note: name})
     .where('shop', '=', shop.key)
-    .where('id', 'in', misfiled.select('id'))
+    .where('id', 'in', misfiled.select('id').unionAll(credits))
     .where('note', 'in', misfiled.select('supplier'))
     .execute();
   for (const table of ['deliveries', 'purchaseOrders'] as const) {

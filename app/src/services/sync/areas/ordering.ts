@@ -6,7 +6,7 @@ import {
   NO_DETAILS,
   orderBroughtBy,
   searchKey,
-  withDeliveries,
+  withSpending,
 } from '@coffee/domain';
 import type {Page, PurchaseOrder, Supplier} from '@coffee/domain';
 import type {Area, Surroundings} from '../area';
@@ -107,6 +107,7 @@ const renaming: Area = {
   overlays: {
     listDeliveries: refiledPage,
     listPurchases: refiledPage,
+    listReturns: refiledPage,
     listPurchaseOrders: refiledPage,
     getDelivery: (one, edit) => (one && refiled([one], edit)[0]) ?? one,
     getPurchaseOrder: (one, edit) => (one && refiled([one], edit)[0]) ?? one,
@@ -126,7 +127,7 @@ const renaming: Area = {
       const suppliers = refiled(report.suppliers, edit);
       return suppliers === report.suppliers
         ? report
-        : withDeliveries({...report, suppliers}, [], []);
+        : withSpending({...report, suppliers}, [], []);
     },
   },
 };
