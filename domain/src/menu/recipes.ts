@@ -16,7 +16,11 @@ export const NO_SIZE = '';
 
 /** A recipe without the units that it was typed in. */
 export const bareRecipe = (recipe: readonly RecipeLine[]): RecipeLine[] =>
-  recipe.map(({itemId, qtyPerPortion}) => ({itemId, qtyPerPortion}));
+  recipe.map(({itemId, qtyPerPortion, measure}) => ({
+    itemId,
+    qtyPerPortion,
+    ...(measure && {measure}),
+  }));
 
 /** What a product or an option uses, by size. A size that adds nothing uses the product's recipe. */
 export function usagesOf(sold: ProductRecipes | Usage): Map<string, Usage> {

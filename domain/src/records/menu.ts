@@ -16,6 +16,7 @@ import {
   uuid,
   version,
 } from './fields';
+import {typedMeasure} from './measures';
 import {taxPercent} from './tax';
 
 const position = z.int().min(0).max(1_000_000);
@@ -41,6 +42,7 @@ const listedOnce = distinct(
 const recipeLine = z.object({
   itemId: anyId,
   qtyPerPortion: quantity,
+  measure: typedMeasure,
   unit: typedUnit,
 });
 export type RecipeLine = z.infer<typeof recipeLine>;
@@ -75,12 +77,10 @@ const productFields = z.object({
   photoUrl: photoUrl.nullable(),
   available: z.boolean(),
   recipe,
-  taxRate: taxPercent
-    .nullable()
-    .meta({
-      description:
-        "The percentage of tax that its prices include, or null for the shop's.",
-    }),
+  taxRate: taxPercent.nullable().meta({
+    description:
+      "The percentage of tax that its prices include, or null for the shop's.",
+  }),
 });
 export const productInput = productFields
   .partial()

@@ -12,9 +12,9 @@ export const recipeValues = (
   recipe: readonly RecipeLine[] | null | undefined,
   format: Format,
 ): RecipeValues[] =>
-  (recipe ?? []).map(({itemId, qtyPerPortion}) => ({
+  (recipe ?? []).map(({itemId, qtyPerPortion, measure}) => ({
     itemId,
-    qtyPerPortion: format.numberText(qtyPerPortion),
+    qtyPerPortion: format.fieldText(qtyPerPortion, measure),
   }));
 
 /** The lines whose quantity can be read so far. */
@@ -31,14 +31,20 @@ export const recipeRule = (
   format: Format,
 ): z.ZodType<RecipeLine[], RecipeValues[]> =>
   z.array(
-    z.object({
-      itemId: field.anyId,
-      qtyPerPortion: typed(
-        format.parseQuantity,
-        field.quantity,
-        'Enter a quantity',
+    z
+      .custom<RecipeValues>()
+      .transform(line => ({...line, ...format.typedIn(line.qtyPerPortion)}))
+      .pipe(
+        z.object({
+          itemId: field.anyId,
+          measure: z.string().optional(),
+          qtyPerPortion: typed(
+            format.parseQuantity,
+            field.quantity,
+            'Enter a quantity',
+          ),
+        }),
       ),
-    }),
   );
 
 export const priceRule = (format: Format): z.ZodType<number, string> =>
