@@ -5,6 +5,8 @@ import {locale, separator} from '../../utils/locale';
 /** Given an item in place of its unit, each of these uses the item's packs. */
 export interface QuantityFormat {
   system: MeasureSystem;
+  /** An item's unit as the shop knows it: "g", or "lb, oz". */
+  unitName: (unit: Unit) => string;
   /** "89.6 L", "5 cases + 4 L". Never rounded to 0, nor to `apartFrom`. */
   quantity: (qty: number, of: Unit | Measured, apartFrom?: number) => string;
   /** "+500 ml", "−1.2 L". */
@@ -41,6 +43,8 @@ export interface QuantityFormat {
   parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
 }
 
+const US_UNITS = {g: 'lb, oz', ml: 'gal, fl oz', pcs: 'pcs'};
+
 const storedMeasure = (
   qty: number,
   name?: string | null,
@@ -58,6 +62,7 @@ const quantityText = (qty: number, measure: Measure): string =>
 export function quantityFormat(system: MeasureSystem): QuantityFormat {
   return {
     system,
+    unitName: unit => (system === 'us' ? US_UNITS[unit] : unit),
     quantity: (qty, of, apartFrom) =>
       domain.formatQuantity(qty, of, locale, system, apartFrom),
     signedQuantity: (qty, unit) =>

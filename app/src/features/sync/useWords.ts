@@ -1,4 +1,9 @@
-import {formatLocal, formatMoney, formatExactQuantity} from '@coffee/domain';
+import {
+  formatLocal,
+  formatMoney,
+  formatExactQuantity,
+  UNITS,
+} from '@coffee/domain';
 import type {Edit, SeenItem} from '../../services/sync/edit';
 import {currencyOf} from '../../services/sync/request';
 import {useAll, useShop} from '../../store';
@@ -21,10 +26,12 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
       formatMoney(minor, currencyOf(edit) ?? shop.currency, locale),
     time: at => formatLocal(at, shop.timeZone, 'd MMM, HH:mm'),
     itemName: itemId => itemOf(itemId)?.name ?? 'Unknown item',
-    quantity: (qty, itemId) =>
+    quantity: (qty, unitOrItemId) =>
       formatExactQuantity(
         qty,
-        itemOf(itemId)?.unit ?? 'pcs',
+        UNITS.find(unit => unit === unitOrItemId) ??
+          itemOf(unitOrItemId)?.unit ??
+          'pcs',
         locale,
         shop.measures,
       ),
