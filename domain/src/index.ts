@@ -1,6 +1,7 @@
 export * from './limits';
 export * from './lists';
 export * from './periods';
+export * from './profit';
 export * from './records/batches';
 export * from './records/returns';
 export * from './records/waste';

@@ -33,9 +33,11 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listPurchaseOrders', {}, true),
     ...(['day', 'week', 'month'] as const).flatMap(kind => [
       read('getFinanceReport', periodAround(kind, today)),
-      read('listTransactions', periodAround(kind, today)),
+      read('listTransactions', {...periodAround(kind, today), sales: false}),
     ]),
     read('listTransactions', {type: 'expense'}),
+    read('listTransactions', {...periodAround('day', today), type: 'sale'}),
+    read('listSeries', {}, true),
     read('listStaff', {}, true),
     read('listNotes', {}, true),
     read('listFeedback', TO_REVIEW),

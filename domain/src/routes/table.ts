@@ -9,6 +9,7 @@ import {feedbackRoutes} from './feedback';
 import {menuRoutes} from './menu';
 import {moneyRoutes} from './money';
 import {orderingRoutes} from './ordering';
+import {profitRoutes} from './profit';
 import {reportRoutes} from './reports';
 import {shiftRoutes} from './shifts';
 import {shopRoutes} from './shops';
@@ -33,6 +34,7 @@ export const ROUTES = {
   ...spreadsheetRoutes,
   ...stockRoutes,
   ...teamRoutes,
+  ...profitRoutes,
 };
 
 export type Routes = typeof ROUTES;

@@ -13,6 +13,7 @@ import {menuHandlers} from './menu/routes';
 import {orderingHandlers} from './ordering/routes';
 import {orderHandlers} from './orders/routes';
 import {photoHandlers} from './photos/routes';
+import {profitHandlers} from './profit/routes';
 import {reportHandlers} from './reports/routes';
 import {shiftHandlers} from './shifts/routes';
 import {shopHandlers} from './shops/routes';
@@ -41,4 +42,5 @@ export const handlers: Handlers = {
   ...spreadsheetHandlers,
   ...staffHandlers,
   ...stockHandlers,
+  ...profitHandlers,
 };

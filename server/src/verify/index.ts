@@ -4,6 +4,7 @@ import {checkTeamTotals} from './sales';
 import {verifyMoney} from './money';
 import {checkRatingMonths} from './ratings';
 import type {Report} from './rows';
+import {verifySold} from './sold';
 import {verifyStock} from './stock';
 
 export interface Verdict {
@@ -49,6 +50,7 @@ export async function verifyBooks(database: Database): Promise<Verdict> {
       const [scope, report] = [{db, shop, now: 0}, reportOn(shop.name)];
       await verifyStock(scope, report);
       await verifyMoney(scope, report);
+      await verifySold(scope, report);
       (await checkTeamTotals(scope)).forEach(report);
       (await checkRatingMonths(scope)).forEach(report);
     });

@@ -118,6 +118,12 @@ export async function fullShop(server, mark = 'Sample') {
     date: '2099-01-01',
     lines: [{itemId: item.id, qty: 1}],
   });
+  await shop.create('createSeries', {
+    amount: 900,
+    category: `${mark} wages`,
+    every: 'week',
+    nextDate: '2099-01-01',
+  });
   await shop.create('startCount', {});
   const ids = {
     itemId: item.id,
