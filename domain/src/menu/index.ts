@@ -4,4 +4,3 @@ export * from './options';
 export * from './recipes';
 export * from './redo';
 export * from './writeOffs';
-export * from '../profit';

@@ -1,10 +1,8 @@
 import {pageOf, pageQuery} from '../records/fields';
 import {shopInput, shopPatch, shopSchema} from '../records/shops';
 import {defineRoutes, SHOP} from './define';
-import {profitRoutes} from './profit';
 
 export const shopRoutes = defineRoutes({
-  ...profitRoutes,
   listShops: {
     method: 'GET',
     path: '/shops',

@@ -1,11 +1,9 @@
 import {pageRows} from '../../db/paging';
 import {readShop, writeAccount, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
-import {profitHandlers} from '../profit/routes';
 import {createShop, toShop, updateShop} from './shops';
 
 export const shopHandlers = {
-  ...profitHandlers,
   listShops: ({services, ownerId, query}) =>
     services.database.read(async db => {
       const {items, nextCursor} = await pageRows(
