@@ -29,7 +29,7 @@ test(
   async () => {
     await fc.assert(
       fc.asyncProperty(
-        fc.array(step, {minLength: 50, maxLength: 70}),
+        fc.array(step, {minLength: 60, maxLength: 80}),
         async steps => {
           server.clock.set(NOON);
           const {shop, items, events, orders} = await play(server, steps);
@@ -88,9 +88,9 @@ test(
             }
             expect(balance).toBe((await shop.item(item)).balance);
           }
-          const paid = events
-            .filter(e => e.kind === 'delivery' && !e.struck)
-            .reduce((sum, e) => sum + e.total, 0);
+          const sumOf = kind =>
+            sumBy(events, e => (e.kind === kind && !e.struck ? e.total : 0));
+          const paid = sumOf('delivery') - sumOf('return');
           const query = {from: '2026-07-01', to: '2026-07-31'};
           expect(await shop.call('getFinanceReport', {query})).toMatchObject({
             expenses: paid,

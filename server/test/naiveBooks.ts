@@ -19,12 +19,20 @@ export function naiveBooks(events, from: number, until: number) {
       if (at >= from && at < until) sums[column] = sums[column].plus(value);
     };
     if (kind === 'opening') balance = zero;
-    if (kind === 'delivery' || kind === 'opening') {
+    if (['delivery', 'opening', 'batch'].includes(kind)) {
       cost = balance.gt(0)
         ? balance.times(cost).plus(total).div(balance.plus(qty))
         : new Big(total).div(qty);
       balance = balance.plus(qty);
       if (kind === 'delivery') note('received', total);
+    } else if (kind === 'return') {
+      const worth = balance.times(cost).minus(total);
+      balance = balance.minus(qty);
+      if (balance.gt(0) && worth.toDecimalPlaces(6).gte(0))
+        cost = Big.max(worth, 0).div(balance);
+      note('received', -total);
+    } else if (kind === 'ingredient') {
+      balance = balance.minus(qty);
     } else if (kind === 'count') {
       const difference = new Big(qty).minus(balance);
       differences.set(id, difference.toNumber() || 0);

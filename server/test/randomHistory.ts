@@ -1,5 +1,7 @@
 import {HOUR, MINUTE, toIso} from '@coffee/domain';
 import fc from 'fast-check';
+import {expect} from 'vitest';
+import {naiveBooks} from './naiveBooks';
 
 const KINDS = [
   ...[
@@ -12,6 +14,9 @@ const KINDS = [
     'open',
     'count',
     'mend',
+    'return',
+    'batch',
+    'unmake',
   ],
   ...['sell', 'sell', 'sell', 'sell', 'revise', 'refund', 'repeat', 'rewrite'],
 ];
@@ -106,7 +111,11 @@ export async function play(server, steps) {
     };
     const one = list => list[which % list.length];
     const standing = wanted =>
-      one(events.filter(event => event.kind === wanted && !event.struck));
+      one(
+        events.filter(
+          event => event.kind === wanted && !event.struck && !event.credited,
+        ),
+      );
     const order = one(orders);
     const strike = async (old, route) => {
       if (!old) return;
@@ -114,7 +123,7 @@ export async function play(server, steps) {
         params: {id: old.id},
         query: {version: old.version},
       });
-      old.struck = true;
+      for (const event of events) if (event.id === old.id) event.struck = true;
     };
     await {
       async deliver() {
@@ -187,6 +196,43 @@ export async function play(server, steps) {
         });
         old.qty = qty;
       },
+      async return(old = standing('delivery')) {
+        if (!old) return;
+        const line = {
+          qty: which % 4 ? Math.min(qty, old.qty) : 0,
+          total: Math.min(total + 1, old.total),
+        };
+        if (line.total === 0) return;
+        const time = Math.max(at, old.at + MINUTE);
+        if (time > server.clock.now()) return;
+        const {id} = await shop.create('createReturn', {
+          deliveryId: old.id,
+          date: toIso(time).slice(0, 10),
+          at: toIso(time),
+          lines: [{itemId: items[old.item].id, ...line}],
+        });
+        note({kind, id, version: 1, item: old.item, at: time, ...line});
+        old.credited = true;
+      },
+      async batch() {
+        const used = (which + 1) / 1000;
+        const earlier = events.filter(
+          event => event.item !== item && event.at <= at,
+        );
+        const {id, value} = await shop.create('createBatch', {
+          itemId,
+          qty,
+          at: toIso(at),
+          lines: [{itemId: items[1 - item].id, qty: used}],
+        });
+        expect(value).toBeCloseTo(naiveBooks(earlier, 0, 0).avgCost * used, 2);
+        note({kind: 'ingredient', id, item: 1 - item, at, qty: used});
+        note({kind, id, version: 1, item, at, qty, total: value});
+      },
+      unmake: () =>
+        which % 2
+          ? strike(standing('batch'), 'undoBatch')
+          : strike(standing('return'), 'undoReturn'),
       async sell() {
         // A second off the others, since a write-off that is redone is entered anew.
         const sales = [0, 1].map(i =>

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {laterPatchesOf} from '../../src/services/sync/merging';
 
 export function seededRandom(seed: number) {
@@ -75,6 +77,31 @@ export function createEditor(setting, reads) {
       undefined,
       {balance: -n},
     ],
+    async note => {
+      const old = await recent(
+        'listDeliveries',
+        d => d.lines[0].itemId === ownItem.id && d.returns.length === 0,
+      );
+      const input = old && {
+        deliveryId: old.id,
+        supplier: old.supplier,
+        date: today(),
+        lines: lines(ownItem, 1),
+        note,
+      };
+      return old && ['createReturn', input, undefined, {balance: -1}];
+    },
+    (_, n) => [
+      'createBatch',
+      {
+        id: randomUUID(),
+        itemId: ownItem.id,
+        qty: n,
+        lines: [{itemId: random.pick(shared).id, qty: 1}],
+      },
+      undefined,
+      {balance: n},
+    ],
     name => [
       'updateStockItem',
       {name},
@@ -99,6 +126,7 @@ export function createEditor(setting, reads) {
   function markOf(route, input, record, tag) {
     if (route === 'deleteExpense')
       return `delete /shops/${record.shopId}/transactions/${record.id}`;
+    if (route === 'createBatch') return `"${input.id}"`;
     return route.endsWith('Count')
       ? `"counted":${input.lines[0].counted},`
       : `"${tag}"`;

@@ -124,9 +124,15 @@ export async function fullShop(server, mark = 'Sample') {
     every: 'week',
     nextDate: '2099-01-01',
   });
+  await shop.create('createStorageArea', {
+    name: `${mark} fridge`,
+    serving: true,
+    itemIds: [item.id],
+  });
   await shop.create('startCount', {});
   const ids = {
     itemId: item.id,
+    itemIds: item.id,
     categoryId: category.id,
     productId: product.id,
     productIds: product.id,
