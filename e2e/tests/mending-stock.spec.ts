@@ -66,7 +66,7 @@ test('opening stock is corrected offline, and the sale since still counts', asyn
   await button(page, 'Save').click();
   await expect(figure(page, 'Balance: 800 g')).toContainText('Waiting');
   await button(page, /1 edit waiting/).click();
-  await expect(text(page, 'Beans, 1,000 g')).toBeVisible();
+  await expect(text(page, 'Beans, 1 kg')).toBeVisible();
   await page.context().setOffline(false);
   await expect
     .poll(() => shop.item(beans))

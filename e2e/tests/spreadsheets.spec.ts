@@ -55,7 +55,7 @@ test('a till’s export is checked, corrected and imported', async ({
   await radio(page, 'kg').click();
   await checkScreen(page, 'import-row');
   await button(page, 'Use this row').click();
-  await expect(button(page, /^Beans.*2,500 g/)).toBeVisible();
+  await expect(button(page, /^Beans.*2.5 kg/)).toBeVisible();
 
   await button(page, 'Import 3 items').click();
   await button(dialog(page, 'Leave out 1 row?'), 'Go back').click();
@@ -67,7 +67,7 @@ test('a till’s export is checked, corrected and imported', async ({
 
   await expect(text(page, 'Imported 4 items')).toBeVisible();
   await expect(button(page, 'Register delivery')).toBeVisible();
-  await expect(button(page, /^Beans.*2,500 g/)).toBeVisible();
+  await expect(button(page, /^Beans.*2.5 kg/)).toBeVisible();
   expect(await stockOf(shop)).toMatchObject([
     {balance: -2},
     {balance: 5},
@@ -125,7 +125,7 @@ test('a list in packs asks once, and its import can be undone', async ({
         'Item,Pack,On hand,Price per pack',
         'Milk,case of 12 L,3,14.40',
         'Cups,sleeve of 50,8,4.50',
-        'Oat milk,12 x 32 oz,2,30.00',
+        'Vanilla,12 x 32 tbsp,2,30.00',
       ].join('\n'),
       'Stocktake at the end of March, final version.csv',
     );

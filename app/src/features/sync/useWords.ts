@@ -18,6 +18,7 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
   const items = useAll('listStockItems', {shopId}).data;
   const categories = useAll('listCategories', {shopId}).data;
   const products = useAll('listProducts', {shopId}).data;
+  const areas = useAll('listStorageAreas', {shopId}).data;
   const itemOf = (itemId: string): SeenItem | undefined =>
     edit.items[itemId] ?? items?.find(({id}) => id === itemId);
   return {
@@ -37,6 +38,8 @@ export function useWords(edit: Edit): Words & {otherShopName?: string} {
       ),
     categoryName: categoryId =>
       categories?.find(({id}) => id === categoryId)?.name ?? 'Deleted category',
+    areaName: areaId =>
+      areas?.find(({id}) => id === areaId)?.name ?? 'Deleted area',
     productName: productId =>
       products?.find(({id}) => id === productId)?.name ?? 'Deleted product',
   };

@@ -19,9 +19,9 @@ export function RecipeField({control, items, size}: Props): ReactElement {
   const prefix = size === undefined ? '' : (`sizes.${size}.` as const);
   const name = `${prefix}recipe` as RecipePath;
   const {fields, append, remove, replace} = useFieldArray({control, name});
-  const [own, shared, price] = useWatch({
+  const [own, shared, price, taxRate] = useWatch({
     control,
-    name: [name, 'recipe', `${prefix}price` as 'price'],
+    name: [name, 'recipe', `${prefix}price` as 'price', 'taxRate'],
   });
   const [picking, setPicking] = useState(false);
   const inherits = size !== undefined && fields.length === 0;
@@ -57,6 +57,7 @@ export function RecipeField({control, items, size}: Props): ReactElement {
       <PortionCost
         recipe={inherits ? shared : (own ?? [])}
         price={price ?? ''}
+        taxRate={taxRate}
         items={items}
       />
       {picking && (

@@ -9,8 +9,9 @@ export interface Words {
   money: (minor: number) => string;
   time: (at: number | string) => string;
   itemName: (itemId: string) => string;
-  quantity: (qty: number, itemId: string) => string;
+  quantity: (qty: number, unitOrItemId: string) => string;
   categoryName: (categoryId: string) => string;
+  areaName: (areaId: string) => string;
   productName: (productId: string) => string;
 }
 
