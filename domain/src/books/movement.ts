@@ -22,7 +22,8 @@ export function toMovement(shopId: string, entry: LedgerEntry): Movement {
     type,
     kind,
     qty: fromMilli(entry.qty),
-    refId: isOwn ? null : refId,
+    // A run of sales has no one order behind it.
+    refId: isOwn ? null : refId || null,
     reason: reasonOf(entry),
     note: entry.note ?? null,
     at: toIso(entry.at),

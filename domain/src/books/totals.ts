@@ -12,6 +12,7 @@ import type {Holding} from '../stock/costing';
 import type {LedgerEntry, Outcome} from './ledger';
 import {MOVES} from './moves';
 import type {ReportColumn} from './moves';
+import {wasteByReason} from './wasteReport';
 
 /** `other` is not summed: it is what the rest leave unexplained. */
 type StockFlow = Exclude<ReportColumn, 'other'>;
@@ -106,7 +107,7 @@ export function totalsByDate(
 
 export type StockReportLine = Omit<
   StockReport['items'][number],
-  'itemId' | 'name' | 'unit'
+  'itemId' | 'name' | 'unit' | 'waste'
 >;
 
 /** An item's line of the stock report, from its running totals at either end. Each figure is rounded once. */
@@ -196,6 +197,7 @@ export function sumStockReport(
     costOfGoods: sum('costOfGoods'),
     sales,
     costShare: sales > 0 ? sum('used') / sales : null,
+    waste: wasteByReason(items),
     items,
   };
 }

@@ -10,7 +10,7 @@ const stockValues = z.object({
   used: figure,
   wasted: figure,
   countVariance: figure,
-  /** Opening stock, cost corrections, revaluing a negative balance, and rounding. */
+  /** Opening stock, batches, cost corrections, revaluing a negative balance, and rounding. */
   other: figure,
   closingValue: figure,
   /** All the value that left stock. Opening stock and cost corrections do not change it. */
@@ -18,7 +18,12 @@ const stockValues = z.object({
 });
 export type StockValues = z.infer<typeof stockValues>;
 
+const wasteShare = z.object({reason: z.string(), qty: figure, value: figure});
+export type WasteShare = z.infer<typeof wasteShare>;
+
 export const stockReportSchema = stockValues.extend({
+  /** `wasted` by reason, the dearest first. */
+  waste: z.array(wasteShare.omit({qty: true})),
   sales: figure,
   /** `used` as a share of `sales`, from 0; null without sales. */
   costShare: figure.nullable(),
@@ -33,6 +38,7 @@ export const stockReportSchema = stockValues.extend({
       wastedQty: figure,
       countVarianceQty: figure,
       closingQty: figure,
+      waste: z.array(wasteShare),
     }),
   ),
   /** Never sent by the server. The app sets it where a waiting edit makes the values estimates. */

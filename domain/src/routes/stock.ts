@@ -18,7 +18,9 @@ import {
   stockItemSchema,
 } from '../records/stock';
 import {MOVEMENT_KINDS} from '../books/moves';
+import {batchRoutes} from './batches';
 import {defineRoutes, SHOP} from './define';
+import {wasteRoutes} from './waste';
 
 const names = {item: ['itemId']};
 const inRecipe = {item: ['batchRecipe.lines.*.itemId']};
@@ -83,6 +85,14 @@ export const stockRoutes = defineRoutes({
     query: pageQuery,
     response: pageOf(purchaseSchema),
   },
+  listItemHistory: {
+    method: 'GET',
+    path: `${SHOP}/stock-items/:id/history`,
+    summary: 'The movements of an item, with the sales of each day as one',
+    topics: ['stock'],
+    query: pageQuery,
+    response: pageOf(movementSchema),
+  },
   listMovements: {
     method: 'GET',
     path: `${SHOP}/movements`,
@@ -119,4 +129,6 @@ export const stockRoutes = defineRoutes({
     edit: {does: 'delete', record: 'movement', names},
     response: movementSchema,
   },
+  ...wasteRoutes,
+  ...batchRoutes,
 });

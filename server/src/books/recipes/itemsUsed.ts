@@ -1,5 +1,5 @@
 import {itemsUsedBy} from '@coffee/domain';
-import type {ProductRecipes, Usage} from '@coffee/domain';
+import type {BatchRecipe, ProductRecipes, Usage} from '@coffee/domain';
 import type {ProductRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 
@@ -10,11 +10,27 @@ export const toRecipes = (
   sizes: JSON.parse(row.sizes) as ProductRecipes['sizes'],
 });
 
-/** The ids of the stock items that the menu's recipes and options use. */
-export async function itemsInRecipes({
+/** The items that the shop makes itself. */
+export async function itemsMade({
   db,
   shop,
-}: ShopScope): Promise<Set<string>> {
+}: ShopScope): Promise<{id: string; name: string; batchRecipe: BatchRecipe}[]> {
+  const rows = await db
+    .selectFrom('stockItems')
+    .select(['id', 'name', 'batchRecipe'])
+    .where('shop', '=', shop.key)
+    .where('batchRecipe', 'is not', null)
+    .$narrowType<{batchRecipe: string}>()
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    batchRecipe: JSON.parse(row.batchRecipe) as BatchRecipe,
+  }));
+}
+
+/** The ids of the stock items that the menu's recipes and options use, and the recipes of batches. */
+export async function itemsInRecipes(scope: ShopScope): Promise<Set<string>> {
+  const {db, shop} = scope;
   const products = await db
     .selectFrom('products')
     .select(['recipe', 'sizes'])
@@ -25,10 +41,15 @@ export async function itemsInRecipes({
     .select('usage')
     .where('shop', '=', shop.key)
     .execute();
+  const ingredients = (await itemsMade(scope)).flatMap(({batchRecipe}) =>
+    batchRecipe.lines.map(line => line.itemId),
+  );
   return new Set(
     [
       ...products.map(toRecipes),
       ...options.map(({usage}) => JSON.parse(usage) as Usage),
-    ].flatMap(itemsUsedBy),
+    ]
+      .flatMap(itemsUsedBy)
+      .concat(ingredients),
   );
 }

@@ -127,7 +127,20 @@ export interface CountRow {
   lines: string;
 }
 
+export interface BatchRow {
+  shop: number;
+  id: string;
+  itemId: string;
+  qty: number;
+  lines: string;
+  at: number;
+  seq: number;
+  date: string;
+  value: string;
+}
+
 export interface StockTables {
+  batches: BatchRow;
   stockItems: StockItemRow;
   moves: MoveRow;
   writeOffs: WriteOffRow;

@@ -3,6 +3,7 @@ import type {Period, StockReport} from '@coffee/domain';
 import {total, within} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
 import {totalsAt} from '../../books/ledger/days';
+import {wasteByItem} from '../../books/ledger/waste';
 import {financeReport} from './finance';
 
 export async function stockReport(
@@ -12,6 +13,7 @@ export async function stockReport(
   const {db, shop} = scope;
   const opening = await totalsAt(scope, addDays(period.from, -1));
   const closing = await totalsAt(scope, period.to);
+  const waste = await wasteByItem(scope, period);
   const names = await db
     .selectFrom('stockItems')
     .select(['id', 'name', 'unit'])
@@ -26,6 +28,7 @@ export async function stockReport(
           name,
           unit,
           ...reportLine(opening.get(id) ?? NO_TOTALS, end),
+          waste: waste.get(id) ?? [],
         }
       : [];
   });

@@ -1,6 +1,8 @@
 import {
+  bareLines,
   fromMilli,
   LIMITS,
+  madeFrom,
   searchKey,
   stockFigures,
   toIsoOrNull,
@@ -21,7 +23,7 @@ import type {StockItemRow} from '../../db/tables';
 import {checkVersion, found, invalid} from '../../errors';
 import {findRow, updateRow} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
-import {itemsInRecipes} from '../../books/recipes/itemsUsed';
+import {itemsInRecipes, itemsMade} from '../../books/recipes/itemsUsed';
 import {openingOf} from '../../books/ledger/items';
 import {heldIn} from '../../books/ledger/rows';
 
@@ -104,7 +106,7 @@ export const newItemRow = (
   batchRecipe: input.batchRecipe
     ? JSON.stringify({
         qty: input.batchRecipe.qty,
-        lines: input.batchRecipe.lines.map(({itemId, qty}) => ({itemId, qty})),
+        lines: bareLines(input.batchRecipe.lines),
       })
     : null,
   archived: 0,
@@ -129,6 +131,26 @@ export async function createStockItem(
   return getStockItem(scope, input.id);
 }
 
+async function refuseLoop(
+  scope: ShopScope,
+  {id, name}: StockItem,
+  {lines}: BatchRecipe,
+): Promise<void> {
+  const made = await itemsMade(scope);
+  const barred = madeFrom(id, made);
+  const index = lines.findIndex(({itemId}) => barred.has(itemId));
+  if (index < 0) return;
+  const other = made.find(
+    one => one.id === lines[index]?.itemId && one.id !== id,
+  );
+  throw invalid(
+    `batchRecipe.lines.${index}.itemId`,
+    other
+      ? `${other.name} is made from ${name}, so it cannot go into it`
+      : `${name} cannot be made from itself`,
+  );
+}
+
 export async function updateStockItem(
   scope: ShopScope,
   id: string,
@@ -137,6 +159,7 @@ export async function updateStockItem(
   const current = await getStockItem(scope, id);
   checkVersion(current, patch.version);
   const next = {...current, ...patch};
+  if (patch.batchRecipe) await refuseLoop(scope, next, patch.batchRecipe);
   if (next.unit !== current.unit) {
     if (current.hasMovements)
       throw invalid('unit', 'The unit is fixed while the item has movements');

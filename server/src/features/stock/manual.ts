@@ -134,7 +134,7 @@ export async function undoMovement(
   if (!MOVES[entry.type].standsAlone || isDerived(entry)) {
     throw new Refusal(
       'read_only',
-      'Only opening stock, waste and cost corrections can be undone.',
+      'Only opening stock, waste and cost corrections can be undone one by one.',
     );
   }
   const {correctedCounts} = await postMoves(scope, {

@@ -6,6 +6,9 @@ import type {ShopScope} from '../../scope/shop';
 import {historyPage} from '../../books/ledger/history';
 import {mapPage} from '../../db/paging';
 import {daysFrom} from '../../books/ledger/days';
+import {dailyHistoryPage} from '../../books/ledger/dailyHistory';
+import {usuallyWasted} from '../../books/ledger/waste';
+import {createBatch, getBatch, listBatches, undoBatch} from './batches';
 import {
   createStockItem,
   getStockItem,
@@ -18,6 +21,7 @@ import {
   getMovement,
   undoMovement,
 } from './manual';
+import {createWaste, undoWaste} from './waste';
 
 async function balanceHistory(
   scope: ShopScope,
@@ -61,4 +65,19 @@ export const stockHandlers = {
     writeShop(call, scope => createMovement(scope, call.body)),
   undoMovement: call =>
     writeShop(call, scope => undoMovement(scope, call.params.id)),
+  listItemHistory: call =>
+    readShop(call, async scope => {
+      const {id} = await getStockItem(scope, call.params.id);
+      return mapPage(await dailyHistoryPage(scope, id, call.query), entry =>
+        toMovement(scope.shop.id, entry),
+      );
+    }),
+  getUsualWaste: call =>
+    readShop(call, async scope => ({itemIds: await usuallyWasted(scope)})),
+  createWaste: call => writeShop(call, scope => createWaste(scope, call.body)),
+  undoWaste: call => writeShop(call, scope => undoWaste(scope, call.params.id)),
+  listBatches: call => readShop(call, scope => listBatches(scope, call.query)),
+  getBatch: call => readShop(call, scope => getBatch(scope, call.params.id)),
+  createBatch: call => writeShop(call, scope => createBatch(scope, call.body)),
+  undoBatch: call => writeShop(call, scope => undoBatch(scope, call.params.id)),
 } satisfies Partial<Handlers>;

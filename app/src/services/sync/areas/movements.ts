@@ -1,8 +1,8 @@
 import {toMovement} from '@coffee/domain';
-import type {LedgerEntry, Movement} from '@coffee/domain';
+import type {LedgerEntry, Movement, Page, Shop} from '@coffee/domain';
 import type {ArgsOf} from '../../api/routes';
 import type {Area} from '../area';
-import {collection, inRange} from './collection';
+import {collection, emptyPage, inRange} from './collection';
 import {ledgersAfter, type Projected} from './ledger';
 
 const matches = (
@@ -58,6 +58,25 @@ function withLedger(
     );
 }
 
+/** A page of movements with those of some edits. It gives the same page where they add none. */
+function pageWith(
+  page: Page<Movement>,
+  edits: readonly Edit[],
+  args: ArgsOf<'listMovements'>,
+  shop: Shop,
+): Page<Movement> {
+  let {items} = page;
+  for (const [itemId, ledger] of ledgersAfter(edits, shop)) {
+    if (itemId === (args.itemId ?? itemId))
+      items = withLedger(items, ledger, shop.id);
+  }
+  if (items === page.items) return page;
+  const last = page.nextCursor === null ? undefined : page.items.at(-1);
+  const onPage = (one: Movement): boolean =>
+    matches(one, args) && (!last || newestFirst(one, last) <= 0);
+  return {...page, items: items.filter(onPage).sort(newestFirst)};
+}
+
 const history: Area = {
   overlays: {
     getMovement: (held, edit, {args, shop}) =>
@@ -66,19 +85,12 @@ const history: Area = {
         .find(({id}) => id === args.id) ?? held,
   },
   projections: {
-    listMovements(page, edits, {args, shop}) {
-      let {items} = page;
-      for (const [itemId, ledger] of ledgersAfter(edits, shop)) {
-        if (itemId === (args.itemId ?? itemId))
-          items = withLedger(items, ledger, shop.id);
-      }
-      if (items === page.items) return page;
-      const last = page.nextCursor === null ? undefined : page.items.at(-1);
-      const onPage = (one: Movement): boolean =>
-        matches(one, args) && (!last || newestFirst(one, last) <= 0);
-      return {...page, items: items.filter(onPage).sort(newestFirst)};
-    },
+    listMovements: (page, edits, {args, shop}) =>
+      pageWith(page, edits, args, shop),
+    listItemHistory: (page, edits, {args, shop}) =>
+      pageWith(page, edits, {itemId: args.id}, shop),
   },
+  blanks: {listItemHistory: emptyPage},
 };
 
 export const movementAreas: Area[] = [

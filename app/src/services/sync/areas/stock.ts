@@ -11,6 +11,7 @@ import type {ArgsOf} from '../../api/routes';
 import {sameValue} from '../../../utils/sameValue';
 import type {Area} from '../area';
 import {fieldsOf, withArgs, type Edit} from '../edit';
+import {batchArea} from './batches';
 import {
   added,
   ascending,
@@ -25,6 +26,8 @@ import {ledgersAfter, touchesStock} from './ledger';
 const NEW_ITEM = {
   minLevel: 0,
   packs: [],
+  shelfLifeDays: null,
+  batchRecipe: null,
   balance: 0,
   avgCost: 0,
   value: 0,
@@ -93,6 +96,10 @@ function moved(
   });
 }
 
+/** It happened when it was saved, not when it is sent. */
+const timed = <E extends Edit & {args: {at?: string}}>(edit: E): E =>
+  withArgs(edit, {at: edit.args.at ?? toIso(edit.at)});
+
 const balances: Area = {
   projections: {
     listStockItems(page, edits, {args, shop}) {
@@ -109,9 +116,9 @@ const balances: Area = {
     },
   },
   rules: {
-    createMovement: {
-      prepare: edit => withArgs(edit, {at: edit.args.at ?? toIso(edit.at)}),
-    },
+    createMovement: {prepare: timed},
+    createWaste: {prepare: timed},
+    createBatch: {prepare: timed},
     correctOpening: {
       prepare: edit => withArgs(edit, {movementId: edit.key}),
       mergesWith: ({record}, current) =>
@@ -123,6 +130,7 @@ const balances: Area = {
 
 export const stockAreas: Area[] = [
   balances,
+  batchArea,
   collection({
     list: 'listStockItems',
     get: 'getStockItem',

@@ -5,13 +5,17 @@ import {
   eachDay,
   fromMilli,
   holdingOf,
+  inPeriod,
   NO_TOTALS,
   reportLine,
   sumStockReport,
+  toMilli,
+  toNano,
   totalsBehind,
   totalsByDate,
+  wasteShares,
 } from '@coffee/domain';
-import type {StockTotals} from '@coffee/domain';
+import type {Period, StockTotals, WasteShare} from '@coffee/domain';
 import type {Area} from '../area';
 import {ledgersAfter, type Projected} from './ledger';
 
@@ -33,6 +37,22 @@ function addedBy({
       NO_TOTALS,
     );
 }
+
+const wasteWith = (
+  known: WasteShare[] = [],
+  {late, recent}: Projected,
+  period: Period,
+): WasteShare[] =>
+  wasteShares([
+    ...known.map(({reason, qty, value}) => ({
+      reason,
+      qty: -toMilli(qty),
+      value: -toNano(value),
+    })),
+    ...[...late, ...recent]
+      .filter(entry => entry.type === 'waste')
+      .filter(entry => inPeriod(entry.date, period)),
+  ]);
 
 export const stockReportArea: Area = {
   projections: {
@@ -58,6 +78,7 @@ export const stockReportArea: Area = {
           unit,
           ...lines.get(itemId),
           ...figures,
+          waste: wasteWith(lines.get(itemId)?.waste, ledger, args),
         });
         changed.push(ledger);
       }
