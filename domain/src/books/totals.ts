@@ -182,7 +182,7 @@ export function totalsBehind(
 
 export function sumStockReport(
   items: StockReport['items'],
-  sales: number,
+  {sales, netSales}: Pick<StockReport, 'sales' | 'netSales'>,
 ): Omit<StockReport, 'productsWithoutRecipe'> {
   const sum = (column: keyof StockValues): number =>
     sumBy(items, item => item[column]);
@@ -196,7 +196,8 @@ export function sumStockReport(
     closingValue: sum('closingValue'),
     costOfGoods: sum('costOfGoods'),
     sales,
-    costShare: sales > 0 ? sum('used') / sales : null,
+    netSales,
+    costShare: netSales > 0 ? sum('costOfGoods') / netSales : null,
     waste: wasteByReason(items),
     items,
   };

@@ -25,7 +25,9 @@ export const stockReportSchema = stockValues.extend({
   /** `wasted` by reason, the dearest first. */
   waste: z.array(wasteShare.omit({qty: true})),
   sales: figure,
-  /** `used` as a share of `sales`, from 0; null without sales. */
+  /** Sales less refunds and tax. */
+  netSales: figure,
+  /** `costOfGoods` as a share of `netSales`, from 0; null without sales. */
   costShare: figure.nullable(),
   items: z.array(
     stockValues.extend({

@@ -1,5 +1,5 @@
 import type {Move} from '../books/moves';
-import {fromNano, toMilli, toNano, valueAt} from '../numbers/fixed';
+import {fromMilli, fromNano, toMilli, toNano, valueAt} from '../numbers/fixed';
 import type {Nano} from '../numbers/fixed';
 import type {Batch} from '../records/batches';
 import type {BatchRecipe} from '../records/stock';
@@ -12,6 +12,10 @@ export type BatchDocument = Pick<
 /** Lines without the units that they were typed in. */
 export const bareLines = (lines: BatchRecipe['lines']): Batch['lines'] =>
   lines.map(({itemId, qty}) => ({itemId, qty}));
+
+/** A recipe's quantity for some number of portions or batches. It is never rounded to nothing. */
+export const scaleQuantity = (qty: number, times: number): number =>
+  fromMilli(Math.max(1, Math.round(toMilli(qty) * times)));
 
 /** What some ingredients are worth at their average costs. */
 export const batchValue = (

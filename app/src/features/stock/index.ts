@@ -1,3 +1,5 @@
+export {ItemRow} from './components/ItemRow';
+export {WithoutRecipe} from './components/WithoutRecipe';
 export {NewItemSheet} from './components/NewItemSheet';
 export {ListSearch} from './components/ListSearch';
 export {nameList, namesOf, whyBalanceStays} from './wording';

@@ -1,4 +1,4 @@
-export {};
+import type {Period, StockValues} from '@coffee/domain';
 
 declare global {
   interface TabRoutes {
@@ -8,6 +8,11 @@ declare global {
     ItemDetail: {id: string};
     ItemForm: {id?: string} | undefined;
     LowStock: undefined;
-    StockReport: undefined;
+    StockReport:
+      | (Period & {rank?: Exclude<keyof StockValues, 'openingValue' | 'other'>})
+      | undefined;
+    ItemSales: {id: string; date: string};
+    BatchDetail: {id: string};
+    Waste: undefined;
   }
 }

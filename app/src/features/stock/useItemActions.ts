@@ -12,7 +12,7 @@ import {dismissToast, toast} from '../../utils/toast';
 import {useRecipesWith} from './useRecipesWith';
 import {nameList} from './wording';
 
-type ItemSheet = 'waste' | 'opening' | 'cost';
+type ItemSheet = 'waste' | 'batch' | 'opening' | 'cost';
 
 export interface ItemActions {
   sheet: ItemSheet | undefined;

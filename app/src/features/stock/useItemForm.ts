@@ -2,7 +2,7 @@ import {
   field,
   measuresOf,
   nameKey,
-  stockItemInput,
+  newStockItem,
   type StockItem,
   type Unit,
 } from '@coffee/domain';
@@ -20,6 +20,8 @@ interface Typed {
   unit: Unit;
   minLevel: string;
   packs: {name: string; qty: string}[];
+  shelfLifeDays: string;
+  batchRecipe: {qty: string; lines: {itemId: string; qty: string}[]};
 }
 type ItemFields = Pick<StockItem, keyof Typed>;
 export type ItemControl = Control<Typed, unknown, ItemFields>;
@@ -54,6 +56,18 @@ function packRule(
   });
 }
 
+/** An item without ingredients has no recipe, whatever yield was typed. */
+function recipeRule(
+  format: Format,
+): z.ZodType<ItemFields['batchRecipe'], Typed['batchRecipe']> {
+  const qty = typed(format.parseQuantity, field.quantity, 'Enter a quantity');
+  const lines = z.array(z.object({itemId: field.anyId, qty}));
+  return z
+    .custom<Typed['batchRecipe']>()
+    .transform(recipe => (recipe.lines.length > 0 ? recipe : null))
+    .pipe(z.object({qty, lines}).nullable());
+}
+
 function itemRule(
   format: Format,
   others: readonly StockItem[],
@@ -73,7 +87,14 @@ function itemRule(
       .string()
       .transform(text => text.trim() || '0')
       .pipe(typed(format.parseQuantity, field.level)),
-    packs: z.array(packRule(format)).pipe(stockItemInput.shape.packs.unwrap()),
+    packs: z.array(packRule(format)).pipe(newStockItem.shape.packs.unwrap()),
+    shelfLifeDays: z
+      .string()
+      .transform((text): ItemFields['shelfLifeDays'] =>
+        text.trim() ? Number(text) : null,
+      )
+      .pipe(newStockItem.shape.shelfLifeDays),
+    batchRecipe: recipeRule(format),
   });
 }
 
@@ -101,6 +122,16 @@ export function useItemForm(item?: StockItem, initialName = ''): ItemForm {
         name,
         qty: format.numberText(qty),
       })),
+      shelfLifeDays: String(opened?.shelfLifeDays ?? ''),
+      batchRecipe: {
+        qty: opened?.batchRecipe
+          ? format.numberText(opened.batchRecipe.qty)
+          : '',
+        lines: (opened?.batchRecipe?.lines ?? []).map(({itemId, qty}) => ({
+          itemId,
+          qty: format.numberText(qty),
+        })),
+      },
     },
   });
   const [unit, typedPacks] = useWatch({control, name: ['unit', 'packs']});

@@ -1,10 +1,10 @@
 import {addDays, NO_TOTALS, reportLine, sumStockReport} from '@coffee/domain';
 import type {Period, StockReport} from '@coffee/domain';
-import {total, within} from '../../db/expressions';
 import type {ShopScope} from '../../scope/shop';
 import {totalsAt} from '../../books/ledger/days';
 import {wasteByItem} from '../../books/ledger/waste';
-import {financeReport} from './finance';
+import {soldWithoutRecipe} from '../../books/recipes/unreciped';
+import {salesOf} from '../../books/sales/taxDays';
 
 export async function stockReport(
   scope: ShopScope,
@@ -32,23 +32,8 @@ export async function stockReport(
         }
       : [];
   });
-  const {sales} = await financeReport(scope, period);
-  const productsWithoutRecipe = await db
-    .selectFrom('unrecipedDays')
-    .select(eb => [
-      'productId',
-      eb.fn.max('name').as('name'),
-      total('qty').as('qty'),
-      total('sales').as('sales'),
-    ])
-    .where('shop', '=', shop.key)
-    .where(within('day', period))
-    .groupBy('productId')
-    .orderBy('sales', 'desc')
-    .orderBy('productId')
-    .execute();
   return {
-    ...sumStockReport(items, sales),
-    productsWithoutRecipe,
+    ...sumStockReport(items, await salesOf(scope, period)),
+    productsWithoutRecipe: await soldWithoutRecipe(scope, period),
   };
 }

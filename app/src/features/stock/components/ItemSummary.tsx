@@ -10,9 +10,12 @@ import {
   Notice,
   Row,
   useFormat,
+  useTapForExact,
 } from '../../../components';
 import {useRead, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {plural} from '../../../utils/plural';
+import {BatchSheet} from '../batches/BatchSheet';
 import type {ItemActions} from '../useItemActions';
 import {daysLeftText, ESTIMATED} from '../wording';
 import {CostCorrectionSheet} from './CostCorrectionSheet';
@@ -53,7 +56,7 @@ export function ItemSummary({item, actions}: Props): ReactElement {
         <FigureCard
           wide
           label="Balance"
-          value={format.quantity(balance, unit)}
+          {...useTapForExact(balance, item, item.minLevel)}
           tone={balanceTone(item)}
           note={pace}>
           <ItemChips item={item} />
@@ -81,15 +84,23 @@ export function ItemSummary({item, actions}: Props): ReactElement {
       )}
       {!archived && (
         <Row wrap>
+          {item.batchRecipe && (
+            <Button
+              label="Make a batch"
+              style={styles.action}
+              onPress={() => open('batch')}
+            />
+          )}
           {item.canOpen && (
             <Button
+              variant={item.batchRecipe ? 'outline' : 'solid'}
               label="Add opening stock"
               style={styles.action}
               onPress={() => open('opening')}
             />
           )}
           <Button
-            variant={item.canOpen ? 'outline' : 'solid'}
+            variant={item.canOpen || item.batchRecipe ? 'outline' : 'solid'}
             label="Record waste"
             style={styles.action}
             onPress={() => open('waste')}
@@ -104,8 +115,9 @@ export function ItemSummary({item, actions}: Props): ReactElement {
           )}
         </Row>
       )}
-      {sheet === 'waste' && (
-        <WasteSheet item={item} onUndo={actions.undo} onClose={close} />
+      {sheet === 'waste' && <WasteSheet item={item} onClose={close} />}
+      {sheet === 'batch' && item.batchRecipe && (
+        <BatchSheet item={item} recipe={item.batchRecipe} onClose={close} />
       )}
       {sheet === 'opening' && <OpeningSheet item={item} onClose={close} />}
       {sheet === 'cost' && <CostCorrectionSheet item={item} onClose={close} />}
@@ -125,15 +137,27 @@ export function ItemFacts({
       <KeyValue label="Unit" value={unit} />
       <KeyValue
         label="Minimum level"
-        value={minLevel > 0 ? format.quantity(minLevel, unit) : 'None'}
+        value={minLevel > 0 ? format.exactQuantity(minLevel, unit) : 'None'}
       />
       {packs.map(({name, qty}) => (
         <KeyValue
           key={name}
           label={`1 ${name}`}
-          value={format.quantity(qty, unit)}
+          value={format.exactQuantity(qty, unit)}
         />
       ))}
+      {!!item.shelfLifeDays && (
+        <KeyValue
+          label="Shelf life"
+          value={plural(item.shelfLifeDays, 'day')}
+        />
+      )}
+      {item.batchRecipe && (
+        <KeyValue
+          label="Usual yield"
+          value={format.exactQuantity(item.batchRecipe.qty, unit)}
+        />
+      )}
       <KeyValue
         label="Last counted"
         value={lastCountedAt ? format.dayTime(lastCountedAt) : 'Never'}
@@ -148,7 +172,7 @@ export function ItemFacts({
             value={
               opening.undone
                 ? 'Undone'
-                : `${format.quantity(opening.qty, unit)} · ${format.day(format.dateOf(opening.at))}`
+                : `${format.exactQuantity(opening.qty, unit)} · ${format.day(format.dateOf(opening.at))}`
             }
           />
           <Button

@@ -21,22 +21,26 @@ import {useAppNavigation} from '../../../utils/navigation';
 import {settlerOf, type ItemActions} from '../useItemActions';
 import {whyBalanceStays} from '../wording';
 
+/** The screen of the document behind a movement. */
+type Source = 'DeliveryDetail' | 'BatchDetail' | 'OrderDetail' | 'CountDetail';
+
 const LOOKS: Record<
   MoveType,
-  {icon: IconName; remark?: string; undoable?: true}
+  {icon: IconName; remark?: string; undoable?: true; source?: Source}
 > = {
-  receipt: {icon: 'local-shipping'},
+  receipt: {icon: 'local-shipping', source: 'DeliveryDetail'},
   return: {icon: 'assignment-return'},
-  batch: {icon: 'blender'},
-  ingredient: {icon: 'blender'},
-  sale: {icon: 'local-cafe'},
+  batch: {icon: 'blender', source: 'BatchDetail'},
+  ingredient: {icon: 'blender', source: 'BatchDetail'},
+  sale: {icon: 'local-cafe', source: 'OrderDetail'},
   waste: {icon: 'delete-outline', undoable: true},
   addition: {icon: 'swap-vert', undoable: true},
   cost: {icon: 'sell', undoable: true},
   opening: {icon: 'inventory-2', undoable: true},
-  count: {icon: 'fact-check'},
+  count: {icon: 'fact-check', source: 'CountDetail'},
   correction: {
     icon: 'fact-check',
+    source: 'CountDetail',
     remark: 'A late entry changed this count. The balance stayed as counted.',
   },
   clearing: {
@@ -45,16 +49,10 @@ const LOOKS: Record<
   },
 };
 
-const SOURCES = {
-  delivery: 'DeliveryDetail',
-  sale_writeoff: 'OrderDetail',
-  inventory_adjust: 'CountDetail',
-} as const;
-
 interface Props {
   movement: Marked<Movement>;
   item: StockItem;
-  /** Whether the delivery, order or count behind it still holds this item. */
+  /** Whether the document behind it still holds this item. */
   hasSource: boolean;
   actions: ItemActions;
 }
@@ -67,10 +65,11 @@ export function MovementRow({
 }: Props): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {type, kind, refId, qty, note, at, balanceAfter} = movement;
+  const {type, date, refId, qty, note, at, balanceAfter} = movement;
   const {unit} = item;
-  const title = describeMove(movement);
-  const {icon, remark = note, undoable} = LOOKS[type];
+  const isWholeDay = type === 'sale' && refId === null;
+  const title = isWholeDay ? 'Sales' : describeMove(movement);
+  const {icon, remark = note, undoable, source} = LOOKS[type];
   const cancelled = movement.reversed || movement.isReversal;
   const isCost = type === 'cost';
   const change = isCost
@@ -79,9 +78,9 @@ export function MovementRow({
   const worth = format.money(Math.abs(roundNano(toNano(movement.value))));
 
   async function open(): Promise<void> {
-    if (kind !== 'manual') {
-      return navigation.navigate(SOURCES[kind], {id: refId ?? ''});
-    }
+    if (isWholeDay)
+      return navigation.navigate('ItemSales', {id: item.id, date});
+    if (source) return navigation.navigate(source, {id: refId ?? ''});
     const settler = settlerOf(item, movement);
     const effect = settler
       ? `It can be undone. ${whyBalanceStays(settler, [item])}`
@@ -107,7 +106,11 @@ export function MovementRow({
       iconTone={cancelled || qty < 0 ? 'muted' : 'accent'}
       title={title}
       titleTone={cancelled ? 'muted' : 'text'}
-      subtitle={format.time(at) + (isCost ? '' : ` · ${worth}`)}
+      subtitle={
+        (isWholeDay ? 'Until ' : '') +
+        format.time(at) +
+        (isCost ? '' : ` · ${worth}`)
+      }
       value={change}
       valueTone={cancelled ? 'muted' : qty > 0 ? 'positive' : 'text'}
       valueNote={
@@ -116,7 +119,7 @@ export function MovementRow({
           : `${format.quantity(balanceAfter, unit)} left`
       }
       onPress={
-        (kind === 'manual' ? undoable && !cancelled : hasSource)
+        (source ? isWholeDay || hasSource : undoable && !cancelled)
           ? open
           : undefined
       }>

@@ -42,7 +42,7 @@ export function ValueFlow({
         <View>
           <KeyValue label="Other" value={change(values.other)} />
           <Text variant="caption" tone="muted">
-            Opening stock, cost changes and rounding
+            Opening stock, batches, cost changes and rounding
           </Text>
         </View>
       )}

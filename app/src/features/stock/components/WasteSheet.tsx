@@ -1,10 +1,9 @@
 import {
   LIMITS,
-  toIso,
   WASTE_REASONS,
   worthOf,
-  type Movement,
   type StockItem,
+  type WasteInput,
 } from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -18,59 +17,38 @@ import {
   TextField,
   useFormat,
 } from '../../../components';
-import {useSave, useShop} from '../../../store';
-import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
 import {useQuantityInput} from '../useMeasuredInput';
+import {useRecordWaste} from '../waste/useRecordWaste';
 import {reasonLabel} from '../wording';
 import {MeasuredQuantityField} from './MeasuredFields';
 
+type Reason = WasteInput['reason'];
+
 interface Props {
   item: StockItem;
-  onUndo: (movement: Movement) => unknown;
   onClose: () => void;
 }
 
 /** A quantity, then a reason: the tap on the reason saves. */
-export function WasteSheet({item, onUndo, onClose}: Props): ReactElement {
+export function WasteSheet({item, onClose}: Props): ReactElement {
   const format = useFormat();
-  const {now} = useShop();
-  const save = useSave();
+  const recordWaste = useRecordWaste();
   const action = useAction();
   const quantity = useQuantityInput(item);
   const [note, setNote] = useState('');
-  const [chosen, setChosen] = useState('');
+  const [chosen, setChosen] = useState<Reason>(WASTE_REASONS[0]);
   const {unit, balance, avgCost} = item;
 
-  async function record(reason: string): Promise<void> {
+  async function record(reason: Reason): Promise<void> {
     const wasted = quantity.submit();
     if (wasted === undefined) return;
     setChosen(reason);
-    const input = {itemId: item.id, qty: -wasted, reason, note: note || null};
-    const at = toIso(now());
-    const {id, reply} = await save('createMovement', input);
-    // Offline there is no answer to undo by, so this stands in for it.
-    const movement: Movement = reply ?? {
-      ...input,
-      id,
-      shopId: item.shopId,
-      version: 1,
-      kind: 'manual',
-      type: 'waste',
-      refId: null,
-      at,
-      date: format.dateOf(at),
-      unitCost: avgCost,
-      value: worthOf(-wasted, avgCost),
-      balanceAfter: null,
-      reversed: false,
-      isReversal: false,
-    };
+    await recordWaste(
+      {reason, lines: [{itemId: item.id, qty: wasted, note: note || null}]},
+      `${format.exactQuantity(wasted, unit)} written off`,
+    );
     onClose();
-    toast(`${format.quantity(wasted, unit)} written off`, {
-      label: 'Undo',
-      onPress: () => onUndo(movement),
-    });
   }
 
   async function close(): Promise<void> {

@@ -48,10 +48,9 @@ function ItemDetail({item}: {item: Marked<StockItem>}): ReactElement {
   const {id, unit, minLevel} = item;
   // The figures and buttons answer the tap; the chart and the history follow.
   const settled = useDeferredValue(true, false);
-  const history = usePaged(
-    'listMovements',
-    settled ? {itemId: id, kind} : null,
-  );
+  const all = usePaged('listItemHistory', settled && !kind ? {id} : null);
+  const ofKind = usePaged('listMovements', kind ? {itemId: id, kind} : null);
+  const history = kind ? ofKind : all;
   const prices = usePaged('listPurchases', tab === 'prices' ? {id} : null);
   const purchases = prices.data ?? [];
   const movements = history.data ?? [];

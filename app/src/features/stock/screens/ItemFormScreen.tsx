@@ -1,8 +1,15 @@
 import type {StockItem} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Column, FormPage, SectionHeading} from '../../../components';
+import {
+  Column,
+  FormPage,
+  NumberField,
+  SectionHeading,
+} from '../../../components';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
+import {useField} from '../../../utils/useField';
+import {BatchRecipeFields} from '../batches/BatchRecipeFields';
 import {ItemFields} from '../components/ItemFields';
 import {OpeningFields} from '../components/OpeningFields';
 import {WithItem} from '../components/WithItem';
@@ -49,12 +56,21 @@ function ItemEditor({item}: {item?: StockItem}): ReactElement {
         unitFixed={whyUnitIsFixed(item, recipes)}
         autoFocus={!item}
       />
+      <NumberField
+        label="Shelf life"
+        hint="No more is suggested for an order than you use in this time"
+        placeholder="No limit"
+        trailing="days"
+        keyboardType="number-pad"
+        {...useField(form.control, 'shelfLifeDays')}
+      />
       {!item && (
         <Column>
           <SectionHeading title="Opening stock (optional)" />
           <OpeningFields form={opening} unit={form.measured.unit} />
         </Column>
       )}
+      <BatchRecipeFields form={form} />
     </FormPage>
   );
 }

@@ -12,7 +12,7 @@ import {
   usePeriod,
 } from '../../../components';
 import {useRead} from '../../../store';
-import {useAppNavigation} from '../../../utils/navigation';
+import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {ReportSummary} from '../components/ReportSummary';
 import {ValueFlow} from '../components/ValueFlow';
 
@@ -28,6 +28,7 @@ const RANKINGS = [
   },
   {label: 'Received', value: 'received', qty: 'receivedQty', order: -1},
   {label: 'Closing', value: 'closingValue', qty: 'closingQty', order: -1},
+  {label: 'Cost of goods', value: 'costOfGoods', qty: undefined, order: -1},
 ] as const;
 type Ranking = (typeof RANKINGS)[number];
 
@@ -40,9 +41,13 @@ const ranked = (
 export function StockReportScreen(): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const periodState = usePeriod('month');
+  const params = useParams<'StockReport'>();
+  const periodState = usePeriod(
+    params ? {from: params.from, to: params.to} : 'month',
+  );
   const query = useRead('getStockReport', periodState.period);
-  const [ranking, setRanking] = useState<Ranking>(RANKINGS[0]);
+  const [rank, setRank] = useState(params?.rank);
+  const ranking = RANKINGS.find(one => one.value === rank) ?? RANKINGS[0];
   const [openId, setOpenId] = useState<string>();
   const report = query.data;
   const lines = useMemo(
@@ -61,7 +66,9 @@ export function StockReportScreen(): ReactElement {
           <ListRow
             title={line.name}
             value={format.money(line[ranking.value])}
-            valueNote={format.quantity(line[ranking.qty], line.unit)}
+            valueNote={
+              ranking.qty && format.quantity(line[ranking.qty], line.unit)
+            }
             onPress={() => setOpenId(line.itemId)}
           />
         )}
@@ -78,11 +85,7 @@ export function StockReportScreen(): ReactElement {
                   label="Show for each item"
                   options={RANKINGS}
                   value={ranking.value}
-                  onChange={value =>
-                    setRanking(
-                      RANKINGS.find(one => one.value === value) ?? ranking,
-                    )
-                  }
+                  onChange={setRank}
                 />
               </>
             )}

@@ -10,7 +10,22 @@ import {
 } from '@coffee/domain';
 import {locale} from '../../../utils/locale';
 import {plural} from '../../../utils/plural';
-import {NONE, photoFact, yesOrNo, type Wording, type Wordings} from './words';
+import {
+  NONE,
+  photoFact,
+  yesOrNo,
+  type Wording,
+  type Wordings,
+  type Words,
+} from './words';
+
+const linesText = (
+  lines: readonly {itemId: string; qty: number}[],
+  {itemName, quantity}: Words,
+): string =>
+  lines
+    .map(({itemId, qty}) => `${itemName(itemId)} ${quantity(qty, itemId)}`)
+    .join(', ');
 
 const item = (
   action: string,
@@ -19,7 +34,18 @@ const item = (
   action,
   subject: ({name}) => name,
   openForm: (navigation, id) => navigation.navigate('ItemForm', {id}),
-  facts: ({name, unit, minLevel = 0, packs = [], archived = false}) => [
+  facts: (
+    {
+      name,
+      unit,
+      minLevel = 0,
+      packs = [],
+      archived = false,
+      shelfLifeDays,
+      batchRecipe,
+    },
+    words,
+  ) => [
     {label: 'Name', text: name},
     {label: 'Unit', text: unit},
     {label: 'Minimum level', text: formatQuantity(minLevel, unit, locale)},
@@ -31,6 +57,16 @@ const item = (
             pack => `${pack.name}: ${formatQuantity(pack.qty, unit, locale)}`,
           )
           .join('\n') || NONE,
+    },
+    {
+      label: 'Shelf life',
+      text: shelfLifeDays ? plural(shelfLifeDays, 'day') : NONE,
+    },
+    {
+      label: 'Batch recipe',
+      text: batchRecipe
+        ? `${linesText(batchRecipe.lines, words)}\nMakes ${formatQuantity(batchRecipe.qty, unit, locale)}`
+        : NONE,
     },
     {label: 'Archived', text: yesOrNo(archived)},
   ],
@@ -64,6 +100,21 @@ const movement = (
     ]
       .filter(Boolean)
       .join(', '),
+});
+
+const waste = (action: string): Wording<'createWaste' | 'undoWaste'> => ({
+  icon: 'delete-outline',
+  action,
+  subject: ({lines}, words) => linesText(lines, words),
+});
+
+const batch = (action: string): Wording<'createBatch' | 'undoBatch'> => ({
+  icon: 'blender',
+  action,
+  subject: (record, words) => linesText([record], words),
+  facts: ({lines}, words) => [
+    {label: 'Ingredients', text: linesText(lines, words)},
+  ],
 });
 
 const totalOf = ({lines, otherCharges = 0}: Delivery): number =>
@@ -123,6 +174,10 @@ export const stockWordings: Wordings = {
   correctOpening: opening,
   createMovement: movement('Record stock change'),
   undoMovement: movement('Undo stock change'),
+  createWaste: waste('Record waste'),
+  undoWaste: waste('Undo waste'),
+  createBatch: batch('Make a batch'),
+  undoBatch: batch('Undo batch'),
   createDelivery: delivery('Register delivery'),
   updateDelivery: delivery('Edit delivery'),
   deleteDelivery: delivery('Delete delivery'),

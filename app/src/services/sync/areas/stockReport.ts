@@ -85,7 +85,7 @@ export const stockReportArea: Area = {
       if (changed.length === 0) return report;
       return {
         ...report,
-        ...sumStockReport([...lines.values()], report.sales),
+        ...sumStockReport([...lines.values()], report),
         ...(changed.some(ledger => ledger.estimated) && {estimated: true}),
       };
     },

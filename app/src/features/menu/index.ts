@@ -1,0 +1,1 @@
+export {Ingredient, itemChoices} from './components/Ingredient';

@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {Icon, Row, Text, Touchable, type IconAction} from '../../../components';
+import {usePaged} from '../../../store';
+import {useAppNavigation} from '../../../utils/navigation';
+import {radius, size, space, themedStyles} from '../../../utils/theme';
+
+function Tile({
+  icon,
+  label,
+  onPress,
+  main,
+}: IconAction & {main?: boolean}): ReactElement {
+  const styles = useStyles();
+  const tone = main ? 'onAccent' : 'accent';
+  return (
+    <Touchable
+      once
+      aria-label={label}
+      style={[styles.tile, main && styles.main]}
+      onPress={() => onPress()}>
+      <Icon name={icon} tone={tone} size={22} />
+      <Text variant="caption" bold tone={tone} align="center">
+        {label.replace(' ', '\n')}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The stockroom's daily jobs in one row, and the way to the rest. */
+export function StockActions({
+  hasItems,
+  onMore,
+}: {
+  hasItems: boolean;
+  onMore: () => void;
+}): ReactElement {
+  const {navigate} = useAppNavigation();
+  const counts = usePaged('listCounts', {lines: false}).data;
+  const underWay = counts?.some(count => count.status === 'draft');
+  return (
+    <Row wrap gap="xs">
+      <Tile
+        main
+        icon="local-shipping"
+        label="Register delivery"
+        onPress={() => navigate('DeliveryForm')}
+      />
+      {hasItems && (
+        <>
+          <Tile
+            icon="fact-check"
+            label={underWay ? 'Resume inventory' : 'Start inventory'}
+            onPress={() => navigate('Count')}
+          />
+          <Tile
+            icon="delete-outline"
+            label="Waste"
+            onPress={() => navigate('Waste')}
+          />
+          <Tile
+            icon="shopping-cart"
+            label="Order"
+            onPress={() => navigate('Ordering')}
+          />
+        </>
+      )}
+      <Tile icon="more-horiz" label="More" onPress={onMore} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  tile: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    minWidth: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.accentSoft,
+  },
+  main: {backgroundColor: colors.accent},
+}));
