@@ -7,7 +7,6 @@ declare global {
   interface StackRoutes {
     ItemDetail: {id: string};
     ItemForm: {id?: string} | undefined;
-    LowStock: undefined;
     StockReport:
       | (Period & {rank?: Exclude<keyof StockValues, 'openingValue' | 'other'>})
       | undefined;

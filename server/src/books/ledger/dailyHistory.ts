@@ -1,13 +1,11 @@
-import {DAY, groupBy, inLedgerOrder, sumBy} from '@coffee/domain';
+import {groupBy, inLedgerOrder, sumBy} from '@coffee/domain';
 import type {LedgerEntry, Page} from '@coffee/domain';
 import {pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
 import type {MoveRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
+import {LONGEST_RUN} from './history';
 import {toEntry} from './rows';
-
-/** How long a date can last, even across a change of time zone. */
-const LONGEST_DATE = 3 * DAY;
 
 /** A page of an item's ledger, newest first, with all the sales of a date as one entry at the last of them. */
 export async function dailyHistoryPage(
@@ -31,7 +29,7 @@ export async function dailyHistoryPage(
   const near = await ledger
     .where('type', '=', 'sale')
     .where(eb =>
-      eb.between('at', oldest.at - LONGEST_DATE, newest.at + LONGEST_DATE),
+      eb.between('at', oldest.at - LONGEST_RUN, newest.at + LONGEST_RUN),
     )
     .execute();
   const runsByDate = groupBy(near.sort(inLedgerOrder), run => run.date);

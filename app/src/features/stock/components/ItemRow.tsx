@@ -1,34 +1,44 @@
-import type {StockItem} from '@coffee/domain';
+import {RUNNING_OUT_DAYS, type Cover, type StockItem} from '@coffee/domain';
 import {memo, type ReactElement} from 'react';
-import {ListRow, useFormat} from '../../../components';
+import {ListRow, Row, Text, useFormat} from '../../../components';
 import type {Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {daysLeftText} from '../wording';
 import {balanceTone, ItemChips} from './ItemChips';
 
 export const ItemRow = memo(function ItemRow({
   item,
+  daysLeft = null,
+  onOrder,
   note,
-}: {
+}: Partial<Cover> & {
   item: Marked<StockItem>;
-  /** Goes under the balance, in place of its value. */
+  /** Goes under the balance, in place of the days left. */
   note?: string;
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const {id, name, unit, balance, minLevel, value} = item;
+  const {id, name, unit, balance, minLevel, archived} = item;
+  const days = archived ? null : daysLeft;
+  const isRunningOut = balance >= 0 && days !== null && days < RUNNING_OUT_DAYS;
   return (
     <ListRow
       title={name}
-      subtitle={
-        minLevel > 0 ? `Min. ${format.quantity(minLevel, unit)}` : 'No minimum'
-      }
-      value={format.quantity(balance, unit)}
-      valueTone={balanceTone(item)}
+      value={format.quantity(balance, unit, minLevel)}
+      valueTone={isRunningOut ? 'warning' : balanceTone(item)}
       valueNote={
-        note ?? `${item.estimated ? 'about ' : ''}${format.money(value)}`
+        note ?? (days === null ? undefined : daysLeftText(balance, days))
       }
       onPress={() => navigation.navigate('ItemDetail', {id})}>
-      <ItemChips item={item} />
+      <Row wrap gap="xs">
+        <ItemChips item={item} />
+        <Text variant="label" tone="muted">
+          {minLevel > 0
+            ? `Min. ${format.exactQuantity(minLevel, unit)}`
+            : 'No minimum'}
+          {!!onOrder && ' · on order'}
+        </Text>
+      </Row>
     </ListRow>
   );
 });

@@ -1,4 +1,4 @@
-import {daysLeft, type StockItem} from '@coffee/domain';
+import type {StockItem} from '@coffee/domain';
 import {type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -15,6 +15,7 @@ import {
 import {useRead, type Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
+import {useCover} from '../../ordering';
 import {BatchSheet} from '../batches/BatchSheet';
 import type {ItemActions} from '../useItemActions';
 import {daysLeftText, ESTIMATED} from '../wording';
@@ -38,11 +39,14 @@ export function ItemSummary({item, actions}: Props): ReactElement {
   const dailyUse = useRead('getUsageReport').data?.items.find(
     one => one.itemId === id,
   )?.dailyUse;
-  const pace =
-    dailyUse === undefined
-      ? undefined
-      : `${daysLeftText(balance, daysLeft(balance, dailyUse))} at about ` +
-        `${format.number(dailyUse, {maximumSignificantDigits: 3})} ${unit} a day`;
+  const {daysLeft, onOrder} = useCover()(item);
+  const pace = [
+    dailyUse &&
+      `${daysLeftText(balance, daysLeft)} at about ${format.quantity(dailyUse, unit)} a day`,
+    onOrder && `${format.exactQuantity(onOrder, item)} on order`,
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <>
       {archived && (
@@ -58,7 +62,7 @@ export function ItemSummary({item, actions}: Props): ReactElement {
           label="Balance"
           {...useTapForExact(balance, item, item.minLevel)}
           tone={balanceTone(item)}
-          note={pace}>
+          note={pace || undefined}>
           <ItemChips item={item} />
         </FigureCard>
         <FigureCard

@@ -22,14 +22,19 @@ import {settlerOf, type ItemActions} from '../useItemActions';
 import {whyBalanceStays} from '../wording';
 
 /** The screen of the document behind a movement. */
-type Source = 'DeliveryDetail' | 'BatchDetail' | 'OrderDetail' | 'CountDetail';
+type Source =
+  | 'DeliveryDetail'
+  | 'ReturnDetail'
+  | 'BatchDetail'
+  | 'OrderDetail'
+  | 'CountDetail';
 
 const LOOKS: Record<
   MoveType,
   {icon: IconName; remark?: string; undoable?: true; source?: Source}
 > = {
   receipt: {icon: 'local-shipping', source: 'DeliveryDetail'},
-  return: {icon: 'assignment-return'},
+  return: {icon: 'assignment-return', source: 'ReturnDetail'},
   batch: {icon: 'blender', source: 'BatchDetail'},
   ingredient: {icon: 'blender', source: 'BatchDetail'},
   sale: {icon: 'local-cafe', source: 'OrderDetail'},
@@ -74,7 +79,9 @@ export function MovementRow({
   const isCost = type === 'cost';
   const change = isCost
     ? format.unitCost(movement.unitCost, unit)
-    : format.signedQuantity(qty, unit);
+    : qty === 0 && type === 'return'
+      ? 'Price only'
+      : format.signedQuantity(qty, unit);
   const worth = format.money(Math.abs(roundNano(toNano(movement.value))));
 
   async function open(): Promise<void> {

@@ -1,8 +1,10 @@
-import type {ReactElement} from 'react';
+import type {StockItem} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
 import {Icon, Row, Text, Touchable, type IconAction} from '../../../components';
 import {usePaged} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {radius, size, space, themedStyles} from '../../../utils/theme';
+import {MoreSheet} from './MoreSheet';
 
 function Tile({
   icon,
@@ -28,24 +30,25 @@ function Tile({
 
 /** The stockroom's daily jobs in one row, and the way to the rest. */
 export function StockActions({
-  hasItems,
-  onMore,
+  items,
+  onShowArchive,
 }: {
-  hasItems: boolean;
-  onMore: () => void;
+  items: readonly StockItem[];
+  onShowArchive: () => void;
 }): ReactElement {
+  const [more, setMore] = useState(false);
   const {navigate} = useAppNavigation();
   const counts = usePaged('listCounts', {lines: false}).data;
   const underWay = counts?.some(count => count.status === 'draft');
   return (
     <Row wrap gap="xs">
       <Tile
-        main
+        main={items.length > 0}
         icon="local-shipping"
         label="Register delivery"
         onPress={() => navigate('DeliveryForm')}
       />
-      {hasItems && (
+      {items.length > 0 && (
         <>
           <Tile
             icon="fact-check"
@@ -64,7 +67,10 @@ export function StockActions({
           />
         </>
       )}
-      <Tile icon="more-horiz" label="More" onPress={onMore} />
+      <Tile icon="more-horiz" label="More" onPress={() => setMore(true)} />
+      {more && (
+        <MoreSheet {...{items, onShowArchive}} onClose={() => setMore(false)} />
+      )}
     </Row>
   );
 }

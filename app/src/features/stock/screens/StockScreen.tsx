@@ -1,4 +1,4 @@
-import {matchesSearch} from '@coffee/domain';
+import {matchesSearch, shortagesAmong} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
   Button,
@@ -7,46 +7,57 @@ import {
   ListPage,
   Page,
   Row,
-  UnderlinedTabs,
   type Empty,
 } from '../../../components';
 import {useAll} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {useCover} from '../../ordering';
 import {ItemRow} from '../components/ItemRow';
 import {ListSearch} from '../components/ListSearch';
-import {StockOverview} from '../components/StockOverview';
+import {StockActions} from '../components/StockActions';
+import {StockValue} from '../components/StockValue';
 
 export function StockScreen(): ReactElement {
   const navigation = useAppNavigation();
   const query = useAll('listStockItems');
+  const coverOf = useCover();
   const [search, setSearch] = useState('');
-  const [lowOnly, setLowOnly] = useState(false);
-  const [wantsArchive, setWantsArchive] = useState(false);
+  const [wanted, setFilter] = useState<'low' | 'archived'>();
   const items = query.data;
-  const archivedCount = items?.filter(item => item.archived).length ?? 0;
-  const inArchive = wantsArchive && archivedCount > 0 && !lowOnly;
+  const filter =
+    wanted === 'archived' && !items?.some(item => item.archived)
+      ? undefined
+      : wanted;
+  const inOrder = useMemo(
+    () =>
+      items && [
+        ...new Set([
+          ...shortagesAmong(items, coverOf).map(({item}) => item),
+          ...items.filter(item => !item.archived),
+          ...items,
+        ]),
+      ],
+    [items, coverOf],
+  );
   // A search finds archived items too, after the active ones.
   const shown = useMemo(
     () =>
-      items
+      inOrder
         ?.filter(item =>
-          lowOnly
+          filter === 'low'
             ? item.low && !item.archived
-            : search !== '' || item.archived === inArchive,
+            : search !== '' || item.archived === (filter === 'archived'),
         )
-        .filter(item => !search || matchesSearch(item.name, search))
-        .sort((a, b) => Number(a.archived) - Number(b.archived)),
-    [items, search, lowOnly, inArchive],
+        .filter(item => !search || matchesSearch(item.name, search)),
+    [inOrder, search, filter],
   );
   const addItem = {
     label: 'Add item',
     onPress: () => navigation.navigate('ItemForm'),
   };
-  const importItems = {
-    label: 'Import from a spreadsheet',
-    icon: 'upload-file',
-    onPress: () => navigation.navigate('ImportStock'),
-  } as const;
+  const actions = items && (
+    <StockActions items={items} onShowArchive={() => setFilter('archived')} />
+  );
 
   if (items?.length === 0) {
     return (
@@ -57,23 +68,28 @@ export function StockScreen(): ReactElement {
           message="Add what you keep on the shelf, such as milk, beans and cups."
           action={addItem}
         />
-        <Button variant="plain" {...importItems} />
-        <StockOverview items={items} />
+        <Button
+          variant="plain"
+          icon="upload-file"
+          label="Import from a spreadsheet"
+          onPress={() => navigation.navigate('ImportStock')}
+        />
+        {actions}
       </Page>
     );
   }
 
   function empty(): Empty {
     if (search) {
-      const title = `No ${lowOnly ? 'low ' : ''}item matches “${search}”`;
+      const title = `No ${filter === 'low' ? 'low ' : ''}item matches “${search}”`;
       return {icon: 'search-off', title, action: addItem};
     }
-    return lowOnly
+    return filter === 'low'
       ? {
           icon: 'check-circle',
           title: 'Nothing is low',
           message: 'Every item is at or above its minimum.',
-          action: {label: 'Show all', onPress: () => setLowOnly(false)},
+          action: {label: 'Show all', onPress: () => setFilter(undefined)},
         }
       : {icon: 'archive', title: 'Every item is archived', action: addItem};
   }
@@ -82,16 +98,16 @@ export function StockScreen(): ReactElement {
     <ListPage
       query={query}
       items={shown}
-      renderItem={item => <ItemRow item={item} />}
-      actions={[importItems]}
+      renderItem={item => <ItemRow item={item} {...coverOf(item)} />}
+      add={shown?.length ? addItem : undefined}
       empty={empty()}
       toolbar={
         <Row wrap>
           <ListSearch onSearch={setSearch} />
           <FilterChip
-            label="Low only"
-            selected={lowOnly}
-            onPress={() => setLowOnly(!lowOnly)}
+            label={filter === 'archived' ? 'Archived' : 'Low only'}
+            selected={!!filter}
+            onPress={() => setFilter(filter ? undefined : 'low')}
           />
         </Row>
       }
@@ -99,18 +115,8 @@ export function StockScreen(): ReactElement {
         items &&
         !search && (
           <>
-            <StockOverview items={items} />
-            {archivedCount > 0 && !lowOnly && (
-              <UnderlinedTabs
-                label="Items"
-                value={inArchive}
-                onChange={setWantsArchive}
-                options={[
-                  {value: false, label: 'Active'},
-                  {value: true, label: `Archived (${archivedCount})`},
-                ]}
-              />
-            )}
+            {actions}
+            <StockValue items={items} />
           </>
         )
       }

@@ -73,7 +73,7 @@ function WasteForm({items, products, usualIds}: Props): ReactElement {
   const rule = typed(format.parseQuantity, field.level);
   const rows = [...likely, ...added].map(choice => {
     const value = texts[choice.key] ?? '';
-    const {data: amount, error} = rule.safeParse(isBlank(value) ? '0' : value);
+    const {data: amount, error} = rule.safeParse(value.trim() || '0');
     return {choice, value, amount, error: error?.issues[0]?.message};
   });
   const filled = rows.filter(row => row.amount !== 0);

@@ -1,23 +1,7 @@
-import {
-  describeMove,
-  deliveryTotal,
-  formatDate,
-  formatQuantity,
-  motionOf,
-  priceLine,
-  worthOf,
-  type Delivery,
-} from '@coffee/domain';
+import {describeMove, formatQuantity, motionOf, worthOf} from '@coffee/domain';
 import {locale} from '../../../utils/locale';
 import {plural} from '../../../utils/plural';
-import {
-  NONE,
-  photoFact,
-  yesOrNo,
-  type Wording,
-  type Wordings,
-  type Words,
-} from './words';
+import {NONE, yesOrNo, type Wording, type Wordings, type Words} from './words';
 
 const linesText = (
   lines: readonly {itemId: string; qty: number}[],
@@ -117,30 +101,6 @@ const batch = (action: string): Wording<'createBatch' | 'undoBatch'> => ({
   ],
 });
 
-const totalOf = ({lines, otherCharges = 0}: Delivery): number =>
-  deliveryTotal(lines.map(priceLine), otherCharges);
-
-const delivery = (
-  action: string,
-): Wording<'createDelivery' | 'updateDelivery' | 'deleteDelivery'> => ({
-  icon: 'local-shipping',
-  action,
-  subject: (record, {money}) => `${record.supplier}, ${money(totalOf(record))}`,
-  facts: (record, {money, time, itemName, quantity}) => [
-    {label: 'Supplier', text: record.supplier},
-    {label: 'Date', text: formatDate(record.date)},
-    {label: 'Received', text: time(record.receivedAt)},
-    ...record.lines.map(priceLine).map(({itemId, qty, total}) => ({
-      label: itemName(itemId),
-      text: `${quantity(qty, itemId)} for ${money(total)}`,
-    })),
-    {label: 'Other charges', text: money(record.otherCharges ?? 0)},
-    {label: 'Total', text: money(totalOf(record))},
-    photoFact(record.photoUrl),
-  ],
-  openForm: (navigation, id) => navigation.navigate('DeliveryForm', {id}),
-});
-
 const count = (
   action: string,
 ): Wording<'startCount' | 'updateCount' | 'finishCount' | 'discardCount'> => ({
@@ -178,9 +138,6 @@ export const stockWordings: Wordings = {
   undoWaste: waste('Undo waste'),
   createBatch: batch('Make a batch'),
   undoBatch: batch('Undo batch'),
-  createDelivery: delivery('Register delivery'),
-  updateDelivery: delivery('Edit delivery'),
-  deleteDelivery: delivery('Delete delivery'),
   startCount: count('Start count'),
   updateCount: count('Save counts'),
   finishCount: count('Finish count'),
