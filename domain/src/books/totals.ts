@@ -9,10 +9,10 @@ import {
 import type {Milli, Nano} from '../numbers/fixed';
 import type {StockReport, StockValues} from '../records/reports';
 import type {Holding} from '../stock/costing';
+import {wasteByReason} from '../stock/waste';
 import type {LedgerEntry, Outcome} from './ledger';
 import {MOVES} from './moves';
 import type {ReportColumn} from './moves';
-import {wasteByReason} from './wasteReport';
 
 /** `other` is not summed: it is what the rest leave unexplained. */
 type StockFlow = Exclude<ReportColumn, 'other'>;

@@ -2,6 +2,7 @@ import {toMovement} from '@coffee/domain';
 import type {LedgerEntry, Movement, Page, Shop} from '@coffee/domain';
 import type {ArgsOf} from '../../api/routes';
 import type {Area} from '../area';
+import type {Edit} from '../edit';
 import {collection, emptyPage, inRange} from './collection';
 import {ledgersAfter, type Projected} from './ledger';
 
