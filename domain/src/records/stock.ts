@@ -26,8 +26,13 @@ import {
   uuid,
   version,
 } from './fields';
+import {typedMeasure} from './measures';
 
-export const packSchema = z.object({name, qty: quantity});
+export const packSchema = z.object({
+  name,
+  qty: quantity,
+  measure: typedMeasure,
+});
 
 /** What goes into a batch. */
 export const ingredients = z
@@ -48,6 +53,7 @@ const itemFields = z.object({
   name,
   unit,
   minLevel: level,
+  minMeasure: typedMeasure.nullable(),
   packs: z
     .array(packSchema)
     .max(LIMITS.packs)
@@ -68,6 +74,7 @@ export const newStockItem = itemFields
 export type StockItemInput = z.infer<typeof newStockItem>;
 /** What a spreadsheet can say of a new item. */
 export const stockItemInput = newStockItem.omit({
+  minMeasure: true,
   shelfLifeDays: true,
   batchRecipe: true,
 });

@@ -1,4 +1,3 @@
-export {ItemRow} from './components/ItemRow';
 export {WithoutRecipe} from './components/WithoutRecipe';
 export {NewItemSheet} from './components/NewItemSheet';
 export {ListSearch} from './components/ListSearch';

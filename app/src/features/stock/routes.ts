@@ -10,6 +10,7 @@ declare global {
     StockReport:
       | (Period & {rank?: Exclude<keyof StockValues, 'openingValue' | 'other'>})
       | undefined;
+    LowStock: undefined;
     ItemSales: {id: string; date: string};
     BatchDetail: {id: string};
     Waste: undefined;

@@ -1,6 +1,6 @@
 import {
   field,
-  measuresOf,
+  MEASURES,
   nameKey,
   newStockItem,
   type StockItem,
@@ -23,7 +23,7 @@ interface Typed {
   shelfLifeDays: string;
   batchRecipe: {qty: string; lines: {itemId: string; qty: string}[]};
 }
-type ItemFields = Pick<StockItem, keyof Typed>;
+type ItemFields = Pick<StockItem, keyof Typed | 'minMeasure'>;
 export type ItemControl = Control<Typed, unknown, ItemFields>;
 
 export interface ItemForm {
@@ -38,22 +38,24 @@ export interface ItemForm {
 }
 
 const RESERVED = new Set(
-  field.unit.options
-    .flatMap(unit => measuresOf({unit, packs: []}))
-    .map(({name}) => nameKey(name))
-    .concat('pc'),
+  Object.values(MEASURES).map(({name}) => nameKey(name)),
 );
 
 function packRule(
   format: Format,
 ): z.ZodType<ItemFields['packs'][number], Typed['packs'][number]> {
-  return z.object({
+  const read = z.object({
     name: field.name.refine(
       name => !RESERVED.has(nameKey(name)),
       'This is a unit. Name the pack, such as “case”',
     ),
     qty: typed(format.parseQuantity, field.quantity, 'Enter its size'),
+    measure: z.string().optional(),
   });
+  return z
+    .custom<Typed['packs'][number]>()
+    .transform(pack => ({...pack, ...format.typedIn(pack.qty)}))
+    .pipe(read);
 }
 
 /** An item without ingredients has no recipe, whatever yield was typed. */
@@ -72,7 +74,7 @@ function itemRule(
   format: Format,
   others: readonly StockItem[],
 ): z.ZodType<ItemFields, Typed> {
-  return z.object({
+  const read = z.object({
     name: field.name.superRefine((name, context) => {
       const twin = others.find(one => nameKey(one.name) === nameKey(name));
       if (!twin) return;
@@ -87,6 +89,7 @@ function itemRule(
       .string()
       .transform(text => text.trim() || '0')
       .pipe(typed(format.parseQuantity, field.level)),
+    minMeasure: z.string().nullable(),
     packs: z.array(packRule(format)).pipe(newStockItem.shape.packs.unwrap()),
     shelfLifeDays: z
       .string()
@@ -96,6 +99,13 @@ function itemRule(
       .pipe(newStockItem.shape.shelfLifeDays),
     batchRecipe: recipeRule(format),
   });
+  return z
+    .custom<Typed>()
+    .transform(item => ({
+      ...item,
+      minMeasure: format.typedIn(item.minLevel).measure ?? null,
+    }))
+    .pipe(read);
 }
 
 /** The fields of a new item, or of `item` as it was when the form opened. */
@@ -117,10 +127,12 @@ export function useItemForm(item?: StockItem, initialName = ''): ItemForm {
     defaultValues: {
       name: opened?.name ?? initialName,
       unit: opened?.unit ?? 'g',
-      minLevel: opened?.minLevel ? format.numberText(opened.minLevel) : '',
-      packs: (opened?.packs ?? []).map(({name, qty}) => ({
+      minLevel: opened?.minLevel
+        ? format.fieldText(opened.minLevel, opened.minMeasure)
+        : '',
+      packs: (opened?.packs ?? []).map(({name, qty, measure}) => ({
         name,
-        qty: format.numberText(qty),
+        qty: format.fieldText(qty, measure),
       })),
       shelfLifeDays: String(opened?.shelfLifeDays ?? ''),
       batchRecipe: {

@@ -8,6 +8,7 @@ export interface StockItemRow {
   sortKey: string;
   unit: Unit;
   minLevel: number;
+  minMeasure: string | null;
   packs: string;
   shelfLifeDays: number | null;
   /** A `BatchRecipe`. */

@@ -40,6 +40,7 @@ export function toStockItem({shop}: ShopScope, row: StockItemRow): StockItem {
     name: row.name,
     unit: row.unit,
     minLevel: fromMilli(row.minLevel),
+    minMeasure: row.minMeasure,
     packs: JSON.parse(row.packs) as Measure[],
     shelfLifeDays: row.shelfLifeDays,
     batchRecipe: JSON.parse(row.batchRecipe ?? 'null') as BatchRecipe | null,
@@ -101,6 +102,7 @@ export const newItemRow = (
   sortKey: searchKey(input.name),
   unit: input.unit,
   minLevel: toMilli(input.minLevel ?? 0),
+  minMeasure: input.minMeasure ?? null,
   packs: JSON.stringify(input.packs ?? []),
   shelfLifeDays: input.shelfLifeDays ?? null,
   batchRecipe: input.batchRecipe
@@ -169,13 +171,22 @@ export async function updateStockItem(
         'The unit is fixed while a recipe or option uses the item',
       );
   }
-  const {name, sortKey, unit, minLevel, packs, shelfLifeDays, batchRecipe} =
-    newItemRow(scope, next);
+  const {
+    name,
+    sortKey,
+    unit,
+    minLevel,
+    minMeasure,
+    packs,
+    shelfLifeDays,
+    batchRecipe,
+  } = newItemRow(scope, next);
   const row = await updateRow(scope, 'stockItems', id, {
     name,
     sortKey,
     unit,
     minLevel,
+    minMeasure,
     packs,
     shelfLifeDays,
     batchRecipe,

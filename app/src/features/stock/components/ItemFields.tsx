@@ -12,15 +12,15 @@ import {
   Segments,
   Text,
   TextField,
+  useFormat,
 } from '../../../components';
 import {useField} from '../../../utils/useField';
 import type {ItemControl, ItemForm} from '../useItemForm';
 
-const UNIT_OPTIONS = UNITS.map(unit => ({value: unit, label: unit}));
 const UNIT_HINTS: Record<Unit, string> = {
-  g: 'Grams, for what you weigh. Deliveries can be in kg.',
-  ml: 'Millilitres, for what you pour. Deliveries can be in litres.',
-  pcs: 'Pieces, for what you count.',
+  g: 'For what you weigh.',
+  ml: 'For what you pour.',
+  pcs: 'For what you count.',
 };
 
 function PackFields({
@@ -74,6 +74,7 @@ export function ItemFields({
   unitFixed?: string;
   autoFocus?: boolean;
 }): ReactElement {
+  const format = useFormat();
   const {unit} = measured;
   const packs = useFieldArray({control, name: 'packs'});
   const {onChange: setUnit} = useField(control, 'unit');
@@ -87,7 +88,7 @@ export function ItemFields({
       <FieldFrame label="Unit" hint={unitFixed ?? UNIT_HINTS[unit]}>
         <Segments
           label="Unit"
-          options={UNIT_OPTIONS}
+          options={UNITS.map(value => ({value, label: format.unitName(value)}))}
           value={unit}
           onChange={setUnit}
           disabled={!!unitFixed}

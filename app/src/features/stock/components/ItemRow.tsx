@@ -34,7 +34,7 @@ export const ItemRow = memo(function ItemRow({
         <ItemChips item={item} />
         <Text variant="label" tone="muted">
           {minLevel > 0
-            ? `Min. ${format.exactQuantity(minLevel, unit)}`
+            ? `Min. ${format.exactQuantity(minLevel, unit, item.minMeasure)}`
             : 'No minimum'}
           {!!onOrder && ' · on order'}
         </Text>

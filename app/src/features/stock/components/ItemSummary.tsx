@@ -138,16 +138,20 @@ export function ItemFacts({
   return (
     <Card>
       <KeyValue label="Name" value={item.name} />
-      <KeyValue label="Unit" value={unit} />
+      <KeyValue label="Unit" value={format.unitName(unit)} />
       <KeyValue
         label="Minimum level"
-        value={minLevel > 0 ? format.exactQuantity(minLevel, unit) : 'None'}
+        value={
+          minLevel > 0
+            ? format.exactQuantity(minLevel, unit, item.minMeasure)
+            : 'None'
+        }
       />
-      {packs.map(({name, qty}) => (
+      {packs.map(({name, qty, measure}) => (
         <KeyValue
           key={name}
           label={`1 ${name}`}
-          value={format.exactQuantity(qty, unit)}
+          value={format.exactQuantity(qty, unit, measure)}
         />
       ))}
       {!!item.shelfLifeDays && (

@@ -1,4 +1,4 @@
-import {matchesSearch, shortagesAmong} from '@coffee/domain';
+import {matchesSearch, shortages} from '@coffee/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {
   Button,
@@ -32,7 +32,7 @@ export function StockScreen(): ReactElement {
     () =>
       items && [
         ...new Set([
-          ...shortagesAmong(items, coverOf).map(({item}) => item),
+          ...shortages(items, coverOf).map(({item}) => item),
           ...items.filter(item => !item.archived),
           ...items,
         ]),

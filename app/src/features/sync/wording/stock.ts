@@ -1,5 +1,4 @@
-import {describeMove, formatQuantity, motionOf, worthOf} from '@coffee/domain';
-import {locale} from '../../../utils/locale';
+import {describeMove, motionOf, worthOf} from '@coffee/domain';
 import {plural} from '../../../utils/plural';
 import {NONE, yesOrNo, type Wording, type Wordings, type Words} from './words';
 
@@ -32,14 +31,12 @@ const item = (
   ) => [
     {label: 'Name', text: name},
     {label: 'Unit', text: unit},
-    {label: 'Minimum level', text: formatQuantity(minLevel, unit, locale)},
+    {label: 'Minimum level', text: words.quantity(minLevel, unit)},
     {
       label: 'Packs',
       text:
         packs
-          .map(
-            pack => `${pack.name}: ${formatQuantity(pack.qty, unit, locale)}`,
-          )
+          .map(pack => `${pack.name}: ${words.quantity(pack.qty, unit)}`)
           .join('\n') || NONE,
     },
     {
@@ -49,7 +46,7 @@ const item = (
     {
       label: 'Batch recipe',
       text: batchRecipe
-        ? `${linesText(batchRecipe.lines, words)}\nMakes ${formatQuantity(batchRecipe.qty, unit, locale)}`
+        ? `${linesText(batchRecipe.lines, words)}\nMakes ${words.quantity(batchRecipe.qty, unit)}`
         : NONE,
     },
     {label: 'Archived', text: yesOrNo(archived)},
@@ -59,14 +56,14 @@ const item = (
 const opening: Wording<'correctOpening'> = {
   icon: 'inventory-2',
   action: 'Correct opening stock',
-  subject: ({name, unit}, _words, {args}) =>
-    `${name}, ${formatQuantity(args.qty, unit, locale)}`,
-  facts(record, {money}) {
+  subject: ({name, unit}, words, {args}) =>
+    `${name}, ${words.quantity(args.qty, unit)}`,
+  facts(record, words) {
     // The edit's own figures lie on the item, beside its `opening`.
     const {qty = 0, unitCost} = {...record.opening, ...record};
     return [
-      {label: 'Opening stock', text: formatQuantity(qty, record.unit, locale)},
-      {label: 'Worth', text: money(worthOf(qty, unitCost ?? 0))},
+      {label: 'Opening stock', text: words.quantity(qty, record.unit)},
+      {label: 'Worth', text: words.money(worthOf(qty, unitCost ?? 0))},
     ];
   },
 };

@@ -25,6 +25,7 @@ import {ledgersAfter, touchesStock} from './ledger';
 
 const NEW_ITEM = {
   minLevel: 0,
+  minMeasure: null,
   packs: [],
   shelfLifeDays: null,
   batchRecipe: null,

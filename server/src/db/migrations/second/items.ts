@@ -3,6 +3,7 @@ import type {Migration} from '../table';
 
 export const upgradeItems: Migration = async (db, engine) => {
   await addColumns(db, engine, 'stockItems', {
+    minMeasure: 'text?',
     shelfLifeDays: 'int?',
     batchRecipe: 'text?',
   });
