@@ -28,6 +28,9 @@ interface Props {
 
 const NARROWEST = 132;
 
+/** A line may otherwise break between a minus and a currency sign. */
+const ONE_LINE = {numberOfLines: 1, adjustsFontSizeToFit: true};
+
 /** A figure's rough width, in multiples of its font size. */
 const emsOf = (figure: string): number =>
   [...figure].reduce((sum, sign) => sum + (/[.,\s]/.test(sign) ? 0.3 : 0.6), 0);
@@ -54,6 +57,7 @@ export function FigureCard({
     Platform.OS === 'web'
       ? ('min-content' as DimensionValue)
       : Math.min(Math.max(NARROWEST * fontScale, needed), 280);
+  const isOneWord = !value.includes(' ');
   return (
     <Card
       onPress={onPress}
@@ -70,7 +74,7 @@ export function FigureCard({
         </Fill>
         {onPress && <Icon name="chevron-right" size={18} />}
       </Row>
-      <Text variant={variant} tone={tone}>
+      <Text variant={variant} tone={tone} {...(isOneWord && !wide && ONE_LINE)}>
         {value}
       </Text>
       {note ? (
