@@ -25,6 +25,7 @@ export * from './ui/Touchable';
 export * from './common/ActionError';
 export * from './common/Bars';
 export * from './common/Charts';
+export * from './common/FilterMenu';
 export * from './common/FormPage';
 export * from './common/FormSheet';
 export * from './common/Header';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useAll} from '../../../store';
-import {FilterMenu} from './FilterMenu';
+import {FilterMenu} from '../../../components';
 
 interface Props {
   staffId: string | undefined;

@@ -1,10 +1,9 @@
 import type {FeedbackQuery} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {FilterChip, Row} from '../../../components';
+import {FilterMenu, FilterChip, Row} from '../../../components';
 import {plural} from '../../../utils/plural';
 import {ALL_REASONS, REASON_LABELS} from '../wording/reasons';
 import {BaristaMenu} from './BaristaMenu';
-import {FilterMenu} from './FilterMenu';
 import {PeriodMenu} from './PeriodMenu';
 import {STARS} from './Stars';
 

@@ -1,8 +1,12 @@
 import {daysIn, lastDays, type Period} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {RangeSheet, useFormat, type Format} from '../../../components';
+import {
+  FilterMenu,
+  RangeSheet,
+  useFormat,
+  type Format,
+} from '../../../components';
 import {RATING_DAYS} from '../../../config';
-import {FilterMenu} from './FilterMenu';
 
 /** Ratings need weeks to mean something, so periods run back from today and not from the 1st. */
 const PRESETS = [

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {FilterChip, PickerSheet, type PickerOption} from '../../../components';
+import {FilterChip} from '../ui/FilterChips';
+import {PickerSheet, type PickerOption} from './PickerField';
 
 interface Props<T> {
   title: string;

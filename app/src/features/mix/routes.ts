@@ -1,0 +1,7 @@
+import type {Period} from '@coffee/domain';
+
+declare global {
+  interface StackRoutes {
+    ProductMix: Period;
+  }
+}
