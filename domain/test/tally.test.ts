@@ -1,5 +1,12 @@
 import {expect, test} from 'vitest';
-import {byBiggestLoss, MINUTE, needsAsking, parseTally, toIso} from '../src';
+import {
+  byBiggestLoss,
+  MINUTE,
+  needsAsking,
+  isFarOff,
+  parseTally,
+  toIso,
+} from '../src';
 
 const tally = (cases, loose) =>
   parseTally(
@@ -52,4 +59,18 @@ test.each([
     expect(
       needsAsking({moved, online, since: toIso(0), now: minutes * MINUTE}),
     ).toBe(asks),
+);
+
+test.each([
+  [10_000, -1000, 'ml', true, false],
+  [10_000, -1001, 'ml', true, true],
+  [9500, 85_500, 'ml', true, true],
+  [3, -1, 'pcs', true, false],
+  [3, -2, 'pcs', true, true],
+  [0, 5000, 'g', false, false],
+] as const)(
+  'expected %d, off by %d %s, with a history %s: far off is %s',
+  (expected, difference, unit, hasMovements, farOff) => {
+    expect(isFarOff({expected, difference}, {unit, hasMovements})).toBe(farOff);
+  },
 );

@@ -15,6 +15,7 @@ import {
   addLatte,
   back,
   balanceOf,
+  fromStock,
   offlineReady,
   row,
   stockMilk,
@@ -38,13 +39,13 @@ test('check 5: counting 9,500 of 10,000 ml lists a −500 adjustment', async ({
   const milk = await stockMilk(shop);
   await open('Stock');
   await button(page, 'Start inventory').click();
-  await expect(line(page, 'Milk')).toContainText('Expected 10,000 ml');
-  await textbox(page, 'Milk, ml').fill('9,500');
+  await expect(line(page, 'Milk')).toContainText('Expected 10 L');
+  await textbox(page, 'Milk, L').fill('9.5');
   await expect(line(page, 'Milk')).toContainText('−500 ml · −€0.60');
   await finish(page);
   await expect(figure(page, 'Variance: −€0.60')).toBeVisible();
   await back(page);
-  await expect(row(page, 'Milk')).toContainText('9,500 ml');
+  await expect(row(page, 'Milk')).toContainText('9.5 L');
   await row(page, 'Milk').click();
   await expect(row(page, 'Inventory adjustment')).toContainText('−500 ml');
   const query = {itemId: milk.id, kind: 'inventory_adjust'};
@@ -68,8 +69,8 @@ test('a count in packs is left, resumed, and finished after a warning', async ({
   await button(page, 'Start inventory').click();
   await textbox(page, 'Beans, bag').fill('4');
   await page.keyboard.press('Enter');
-  await expect(textbox(page, 'Beans, g')).toBeFocused();
-  await page.keyboard.type('250');
+  await expect(textbox(page, 'Beans, kg')).toBeFocused();
+  await page.keyboard.type('0.25');
   await expect(line(page, 'Beans')).toContainText('−750 g · −€13.50');
   await textbox(page, 'Cups, pcs').fill('0');
   await back(page);
@@ -81,13 +82,13 @@ test('a count in packs is left, resumed, and finished after a warning', async ({
   await page.getByRole('checkbox', {name: 'Not counted'}).click();
   await expect(line(page, 'Beans')).toBeHidden();
   await page.getByRole('searchbox').fill('milk');
-  await textbox(page, 'Milk, ml').fill('10..1');
+  await textbox(page, 'Milk, L').fill('10..1');
   await button(page, 'Finish').click();
   await expect(dialog(page, 'Some counts cannot be read')).toContainText(
     'Milk',
   );
   await button(page, 'OK').click();
-  await textbox(page, 'Milk, ml').fill('10100');
+  await textbox(page, 'Milk, L').fill('10.1');
   await button(page, 'Finish').click();
   await expect(dialog(page, '1 item not counted')).toContainText('caramel');
   await button(page, 'Finish anyway').click();
@@ -116,8 +117,8 @@ test('sales before and after a line is counted make no false difference', async 
   await open('Stock');
   await button(page, 'Start inventory').click();
   await shop.sell(latte);
-  await expect(line(page, 'Milk')).toContainText('Expected 9,800 ml');
-  await textbox(page, 'Milk, ml').fill('9800');
+  await expect(line(page, 'Milk')).toContainText('Expected 9.8 L');
+  await textbox(page, 'Milk, L').fill('9.8');
   await expect.poll(countedOnServer(shop)).toBe(1);
   await shop.sell(latte, 3);
   await expect(line(page, 'Milk')).toContainText('Matches');
@@ -136,7 +137,7 @@ test('a sale that arrives late explains a draft’s shortage', async ({
   const placedAt = toIso(server.clock.now() + 1);
   await open('Stock');
   await button(page, 'Start inventory').click();
-  await textbox(page, 'Milk, ml').fill('9600');
+  await textbox(page, 'Milk, L').fill('9.6');
   await expect(line(page, 'Milk')).toContainText('−400 ml');
   await expect.poll(countedOnServer(shop)).toBe(1);
   await shop.sell(latte, 2, {placedAt});
@@ -156,21 +157,21 @@ test('a whole count works offline, through a restart in mid-typing', async ({
   await offlineReady(page);
   await context.setOffline(true);
   await button(page, 'Start inventory').click();
-  await textbox(page, 'Beans, g').fill('-');
+  await textbox(page, 'Beans, kg').fill('-');
   await textbox(page, 'Beans, bag').fill('4');
-  await textbox(page, 'Milk, ml').fill('9000');
+  await textbox(page, 'Milk, L').fill('9');
   await expect(text(page, '1 edit waiting')).toBeVisible();
   await page.reload();
 
   await tab(page, 'Stock').click();
   await button(page, /^(Start|Resume) inventory$/).click();
-  await expect(textbox(page, 'Milk, ml')).toHaveValue('9000');
+  await expect(textbox(page, 'Milk, L')).toHaveValue('9');
   await expect(textbox(page, 'Beans, bag')).toHaveValue('4');
-  await textbox(page, 'Beans, g').fill('500');
+  await textbox(page, 'Beans, kg').fill('0.5');
   await finish(page);
   await expect(figure(page, 'Variance: −€10.20')).toContainText('Waiting');
   await back(page);
-  await expect(row(page, 'Beans')).toContainText('4,500 g');
+  await expect(row(page, 'Beans')).toContainText('4.5 kg');
   await expect(button(page, 'Start inventory')).toBeVisible();
 
   await context.setOffline(false);
@@ -189,18 +190,19 @@ test('another phone’s counts join the draft, and discarding changes nothing', 
   const [milk, beans] = [await stockMilk(shop), await stockBeans(shop)];
   await open('Stock');
   await button(page, 'Start inventory').click();
-  await textbox(page, 'Milk, ml').fill('1');
+  await textbox(page, 'Milk, L').fill('0.001');
   await expect.poll(countedOnServer(shop)).toBe(1);
   const [{id, version}] = await drafts(shop);
   await shop.call('updateCount', {
     params: {id},
     body: {version, lines: [{itemId: beans.id, counted: 4321}]},
   });
-  await expect(textbox(page, 'Beans, g')).toHaveValue('4321');
+  await expect(textbox(page, 'Beans, bag')).toHaveValue('4');
+  await expect(textbox(page, 'Beans, kg')).toHaveValue('0.321');
   await button(page, 'Discard inventory').click();
   await button(page, 'Discard').click();
   await button(page, 'Start inventory').click();
-  await expect(textbox(page, 'Milk, ml')).toHaveValue('');
+  await expect(textbox(page, 'Milk, L')).toHaveValue('');
   expect(await drafts(shop)).toEqual([]);
   expect(await balanceOf(shop, milk)()).toBe(10000);
 });
@@ -212,7 +214,7 @@ test('past counts are listed by date or by loss', async ({
 }) => {
   const milk = await stockMilk(shop);
   await open('Stock');
-  await button(page, 'Counts').click();
+  await fromStock(page, 'Counts');
   await expect(text(page, 'No counts yet')).toBeVisible();
   for (const counted of [9000, 4000, 4500])
     await shop.count([{itemId: milk.id, counted}]);

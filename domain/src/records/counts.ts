@@ -36,6 +36,11 @@ export interface Spot {
 export const spotKey = ({itemId, areaId}: Spot): string =>
   areaId ? `${itemId} ${areaId}` : itemId;
 
+export function spotOf(key: string): Spot {
+  const [itemId = key, areaId] = key.split(' ');
+  return {itemId, areaId};
+}
+
 const countedLine = z.object({
   itemId: anyId,
   /** The storage area that this figure is for. Left out, the figure is all that the shop has of the item. */

@@ -3,6 +3,7 @@ import {refuse, type DecimalSeparator, type Parsed} from '../numbers/parse';
 import {addQuantities, parseQuantity} from '../numbers/quantity';
 import {MINUTE} from '../periods';
 import type {CountLine} from '../records/counts';
+import type {StockItem} from '../records/stock';
 
 /** Adds up what was typed as packs and loose units, each of its `size`. Null where nothing was typed. */
 export function parseTally(
@@ -40,6 +41,18 @@ export const needsAsking = ({
   online: boolean;
 }): boolean =>
   moved || (!online && now - Date.parse(since) > UNHEARD_SALES_AFTER);
+
+/** The share of the expected balance by which a count may differ without a second look. */
+const FAR_OFF = 0.1;
+
+/** Whether a line is worth counting again. One piece never is, nor is an item of which the books know nothing. */
+export const isFarOff = (
+  {expected, difference}: CountLine,
+  {unit, hasMovements}: Pick<StockItem, 'unit' | 'hasMovements'>,
+): boolean =>
+  hasMovements &&
+  Math.abs(difference ?? 0) >
+    Math.max(Math.abs(expected) * FAR_OFF, unit === 'pcs' ? 1 : 0);
 
 const OUTCOMES = ['short', 'over', 'matched', 'uncounted'] as const;
 export type CountOutcome = (typeof OUTCOMES)[number];

@@ -1,10 +1,12 @@
-import {needsAsking, summarizeCount, toIso} from '@coffee/domain';
-import type {CountLine, CountLineInput, Count, StockItem} from '@coffee/domain';
+import {needsAsking, spotKey, summarizeCount, toIso} from '@coffee/domain';
+import type {CountLineInput, Count, MeasureSystem} from '@coffee/domain';
 import {createStore, type StoreApi} from 'zustand';
 import {newId, type Save} from '../../store';
-import {carriesOn, entryFor, tallyOf, unsentLines} from './entries';
-import type {Entries, Entry, Tally} from './entries';
+import {entryFor, tallyOf, unsentLines} from './entries';
+import type {Entries, Entry} from './entries';
 import type {Meaning, Moment} from './recount';
+import {foundAt, rowKey, type SheetRow} from './rows';
+import {carriesOn, type Texts} from './slots';
 
 /** Counts go to the outbox in a pause, so that sending never slows typing. */
 const PAUSE = 1500;
@@ -15,9 +17,11 @@ export interface CountSheet {
   entries: StoreApi<Entries>;
   /** Tells the sheet of the shop's draft count, as last read, and of the network. */
   follow: (draft: Count | undefined, online: boolean) => void;
-  type: (item: StockItem, texts: Tally['texts']) => void;
+  type: (row: SheetRow, texts: Texts) => void;
   /** Takes the owner's answer on what a changed figure means. */
-  settle: (item: StockItem, meaning: Meaning) => void;
+  settle: (row: SheetRow, meaning: Meaning) => void;
+  /** Takes a row's figure as counted again just now. */
+  renew: (row: SheetRow) => void;
   /** Hands what is typed to the outbox. The first count starts the draft. */
   send: () => Promise<void>;
   /** Gives the finished count's id. */
@@ -27,6 +31,7 @@ export interface CountSheet {
 
 interface Parts {
   shopId: string;
+  system: MeasureSystem;
   kept: Entries | undefined;
   keep: (entries: Entries) => Promise<void>;
   save: Save;
@@ -35,7 +40,7 @@ interface Parts {
 }
 
 export function createCountSheet(parts: Parts): CountSheet {
-  const {shopId, keep, save, now} = parts;
+  const {shopId, system, keep, save, now} = parts;
   const entries = createStore<Entries>(() => parts.kept ?? {});
   entries.subscribe(() =>
     setTimeout(
@@ -46,32 +51,44 @@ export function createCountSheet(parts: Parts): CountSheet {
   let draft: Count | undefined;
   let online = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** The item whose figure is being typed, until the next pause. */
+  /** The row whose figure is being typed, until the next pause. */
   let typing: string | undefined;
 
-  function put(itemId: string, entry: Entry): void {
-    entries.setState({[itemId]: entry});
+  function put(
+    row: SheetRow,
+    texts: Texts,
+    moment: Moment,
+    unsure?: Entry['unsure'],
+  ): void {
+    const entry = {...entryFor(row.item, texts, moment, system), unsure};
+    entries.setState({[rowKey(row)]: entry});
     clearTimeout(timer);
     timer = setTimeout(send, PAUSE);
   }
 
+  const entryAt = (row: SheetRow): Entry | undefined =>
+    entries.getState()[rowKey(row)];
+  const present = ({item}: SheetRow): Moment => ({
+    countedAt: toIso(now()),
+    expected: item.balance,
+  });
+
   /** A line that was cleared to be retyped keeps its moment, unless that is from an earlier draft. */
-  function momentOf(line?: CountLine, entry?: Entry): Moment | undefined {
+  function momentOf(found?: Moment, entry?: Entry): Moment | undefined {
     const wasCleared =
       entry?.counted === null && draft && entry.countedAt >= draft.startedAt;
-    const isOwn = entry?.sent === false || (wasCleared && !line?.countedAt);
-    const {countedAt, expected = 0} = (isOwn ? entry : line) ?? {};
-    return countedAt ? {countedAt, expected} : undefined;
+    const moment =
+      entry?.sent === false || (wasCleared && !found) ? entry : found;
+    return moment && {countedAt: moment.countedAt, expected: moment.expected};
   }
 
-  function type(item: StockItem, texts: Tally['texts']): void {
-    const line = draft?.lines.find(one => one.itemId === item.id);
-    const entry = entries.getState()[item.id];
-    const shown = tallyOf(item, line, entry);
-    const recounted = {countedAt: toIso(now()), expected: item.balance};
-    const mended = momentOf(line, entry) ?? recounted;
+  function type(row: SheetRow, texts: Texts): void {
+    const entry = entryAt(row);
+    const shown = tallyOf(row, entry, system);
+    const recounted = present(row);
+    const mended = momentOf(foundAt(row), entry) ?? recounted;
     const isUnsure =
-      typing === item.id || carriesOn(shown.texts, texts)
+      typing === rowKey(row) || carriesOn(shown.texts, texts)
         ? shown.unsure
         : needsAsking({
             moved: mended.expected !== recounted.expected,
@@ -79,11 +96,8 @@ export function createCountSheet(parts: Parts): CountSheet {
             now: now(),
             online,
           });
-    typing = item.id;
-    put(item.id, {
-      ...entryFor(item, texts, mended),
-      unsure: isUnsure ? {mended, recounted} : undefined,
-    });
+    typing = rowKey(row);
+    put(row, texts, mended, isUnsure ? {mended, recounted} : undefined);
   }
 
   function takeUnsent(): CountLineInput[] {
@@ -130,10 +144,10 @@ export function createCountSheet(parts: Parts): CountSheet {
     }
     entries.setState(state =>
       Object.fromEntries(
-        lines.flatMap(({itemId}) => {
-          const entry = state[itemId];
-          return entry && entry === before[itemId]
-            ? [[itemId, {...entry, sent: true}]]
+        lines.map(spotKey).flatMap(key => {
+          const entry = state[key];
+          return entry && entry === before[key]
+            ? [[key, {...entry, sent: true}]]
             : [];
         }),
       ),
@@ -148,10 +162,12 @@ export function createCountSheet(parts: Parts): CountSheet {
       draft = next;
       online = isOnline;
     },
-    settle(item, meaning) {
-      const {texts, unsure} = entries.getState()[item.id] ?? {};
-      if (texts && unsure) put(item.id, entryFor(item, texts, unsure[meaning]));
+    settle(row, meaning) {
+      const {texts, unsure} = entryAt(row) ?? {};
+      if (texts && unsure) put(row, texts, unsure[meaning]);
     },
+    renew: row =>
+      put(row, tallyOf(row, entryAt(row), system).texts, present(row)),
     async finish() {
       const lines = takeUnsent();
       const count = draft ?? (await start(lines));

@@ -1,25 +1,18 @@
-import {holdingOf, parseTally, recountLine, toInputText} from '@coffee/domain';
+import {holdingOf, sameQuantity, spotOf, withFigure} from '@coffee/domain';
 import type {
   CountLine,
   CountLineInput,
-  Measure,
-  Parsed,
+  MeasureSystem,
   StockItem,
 } from '@coffee/domain';
-import {separator} from '../../utils/locale';
 import type {Moment, Moments} from './recount';
+import {areasOf, foundAt, rowKey, type SheetRow} from './rows';
+import {readTexts, textsFor, type Texts} from './slots';
 
-/** The key of the loose units among an entry's texts. No pack has an empty name. */
-const LOOSE = '';
-
-/** What a row of the count shows. */
+/** What the fields of a row show. */
 export interface Tally {
-  /** What was typed, by pack name. */
-  texts: Record<string, string>;
+  texts: Texts;
   counted: number | null;
-  expected: number;
-  /** The difference as an amount. */
-  value: number;
   /** Why the texts cannot be read. */
   error?: string;
   /** Set until the owner says what a changed figure means. Meanwhile it is taken as mended. */
@@ -32,116 +25,103 @@ export interface Entry extends Tally, Moment {
   sent: boolean;
 }
 
-/** By item. */
+/** By the key of their row. */
 export type Entries = Record<string, Entry>;
-
-export const textIn = (texts: Tally['texts'], name: string): string =>
-  Object.hasOwn(texts, name) ? (texts[name] ?? '') : '';
-
-/** An item's fields: one for each pack, then the loose units. */
-export const slotsOf = ({
-  packs,
-  unit,
-}: StockItem): (Measure & {slot: string})[] => [
-  ...packs.map(pack => ({...pack, slot: pack.name})),
-  {name: unit, qty: 1, slot: LOOSE},
-];
-
-const read = (item: StockItem, texts: Tally['texts']): Parsed<number | null> =>
-  parseTally(
-    slotsOf(item).map(({slot, qty}) => ({
-      text: textIn(texts, slot),
-      size: qty,
-    })),
-    separator,
-  );
-
-/** Whether `after` only fills in another field, as when the loose units follow the packs. */
-export function carriesOn(
-  before: Tally['texts'],
-  after: Tally['texts'],
-): boolean {
-  const filled = Object.entries(before).filter(([, text]) => text.trim());
-  return (
-    filled.length > 0 &&
-    filled.every(([slot, text]) => textIn(after, slot) === text)
-  );
-}
 
 export function entryFor(
   item: StockItem,
-  texts: Tally['texts'],
+  texts: Texts,
   {countedAt, expected}: Moment,
+  system: MeasureSystem,
 ): Entry {
-  const tally = read(item, texts);
-  const counted = tally.ok ? tally.value : null;
-  const {value} = recountLine(
-    {itemId: item.id, counted, countedAt},
-    holdingOf({balance: expected, avgCost: item.avgCost}),
-  );
+  const typed = readTexts(item, texts, system);
+  const counted = typed.ok ? typed.value : null;
+  const matches =
+    !!counted && sameQuantity(counted, expected, item.unit, system);
   return {
     texts,
-    counted,
-    expected,
-    value: value ?? 0,
-    error: tally.ok ? undefined : tally.message,
+    counted: matches ? expected : counted,
+    error: typed.ok ? undefined : typed.message,
     countedAt,
+    expected,
     sent: false,
   };
 }
 
-/** The entry until it is sent, then the count's own line, which another device or a late entry may change. */
+/** The entry until it is sent, then the count's own figure, which another device may change. */
 export function tallyOf(
-  item: StockItem,
-  line: CountLine | undefined,
+  row: SheetRow,
   entry: Entry | undefined,
+  system: MeasureSystem,
 ): Tally {
   if (entry && !entry.sent) return entry;
-  if (!line || line.counted === null) {
-    return {texts: {}, counted: null, expected: item.balance, value: 0};
-  }
-  const {counted, expected, value} = line;
-  const typed = entry && read(item, entry.texts);
-  const {texts, unsure}: Pick<Tally, 'texts' | 'unsure'> =
-    entry && typed?.ok && typed.value === counted
-      ? entry
-      : {texts: {[LOOSE]: toInputText(counted, separator)}};
-  return {texts, counted, expected, value: value ?? 0, unsure};
+  const {item} = row;
+  const counted = foundAt(row)?.counted;
+  if (counted === undefined) return {texts: {}, counted: null};
+  const typed = entry && readTexts(item, entry.texts, system);
+  const stands =
+    typed?.ok &&
+    typed.value !== null &&
+    sameQuantity(typed.value, counted, item.unit, system);
+  return entry && stands
+    ? entry
+    : {texts: textsFor(counted, item, system), counted};
+}
+
+/** The line of a row's item, with what is not sent yet from any of its rows. */
+export function lineOf(row: SheetRow, entries: Entries): CountLine | undefined {
+  const {item, keepers = []} = row;
+  return areasOf(row).reduce((line, areaId) => {
+    const entry = entries[rowKey({...row, areaId})];
+    if (!entry || entry.sent) return line;
+    const held = holdingOf({balance: entry.expected, avgCost: item.avgCost});
+    return withFigure(line, {...entry, itemId: item.id, areaId}, held, keepers);
+  }, row.line);
 }
 
 export const unsentLines = (entries: Entries): CountLineInput[] =>
   Object.entries(entries)
     .filter(([, {sent, error}]) => !sent && !error)
-    .map(([itemId, {counted, countedAt}]) => ({itemId, counted, countedAt}));
+    .map(([key, {counted, countedAt}]) => ({
+      ...spotOf(key),
+      counted,
+      countedAt,
+    }));
 
 export interface Progress {
-  uncounted: StockItem[];
-  unreadable: StockItem[];
-  unsure: [StockItem, Moments][];
+  counted: SheetRow[];
+  uncounted: SheetRow[];
+  unreadable: SheetRow[];
+  unsure: [SheetRow, Moments][];
+  lines: Map<StockItem, CountLine>;
   variance: number;
 }
 
 export function progressOf(
-  items: readonly StockItem[],
-  lines: ReadonlyMap<string, CountLine>,
+  rows: readonly SheetRow[],
   entries: Entries,
 ): Progress {
   const progress: Progress = {
+    counted: [],
     uncounted: [],
     unreadable: [],
     unsure: [],
+    lines: new Map(),
     variance: 0,
   };
-  for (const item of items) {
-    const entry = entries[item.id];
+  for (const row of rows) {
+    const entry = entries[rowKey(row)];
     const unsent = entry && !entry.sent ? entry : undefined;
-    const {counted = null, value} = unsent ?? lines.get(item.id) ?? {};
-    if (counted === null) progress.uncounted.push(item);
-    if (unsent?.error) progress.unreadable.push(item);
+    const {counted = null} = unsent ?? foundAt(row) ?? {};
+    progress[counted === null ? 'uncounted' : 'counted'].push(row);
+    if (unsent?.error) progress.unreadable.push(row);
     else if (entry?.unsure && counted !== null && counted === entry.counted) {
-      progress.unsure.push([item, entry.unsure]);
+      progress.unsure.push([row, entry.unsure]);
     }
-    progress.variance += value ?? 0;
+    const line = !progress.lines.has(row.item) && lineOf(row, entries);
+    if (!line) continue;
+    progress.lines.set(row.item, line);
+    progress.variance += line.value ?? 0;
   }
   return progress;
 }

@@ -2,17 +2,19 @@ import {useEffect, useState} from 'react';
 import type {CountSheet} from './countSheet';
 import type {Entries} from './entries';
 
-/** The entries as they were `delay` ms after the last key, or the last key for one item. What reads them stays out of that key's frame. */
+/** The entries as they were `delay` ms after the last key, or the last key in some rows. What reads them stays out of that key's frame. */
 export function useSettled(
   {entries}: CountSheet,
   delay: number,
-  itemId?: string,
+  rowKeys?: readonly string[],
 ): Entries {
   const [settled, setSettled] = useState(entries.getState);
+  const watched = rowKeys?.join();
   useEffect(() => {
+    const keys = watched?.split(',');
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = entries.subscribe((state, before) => {
-      if (itemId && state[itemId] === before[itemId]) return;
+      if (keys?.every(key => state[key] === before[key])) return;
       clearTimeout(timer);
       timer = setTimeout(setSettled, delay, state);
     });
@@ -20,6 +22,6 @@ export function useSettled(
       stop();
       clearTimeout(timer);
     };
-  }, [entries, delay, itemId]);
+  }, [entries, delay, watched]);
   return settled;
 }

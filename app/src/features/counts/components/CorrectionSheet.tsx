@@ -1,18 +1,12 @@
-import {
-  addQuantities,
-  settledBy,
-  type CountLine,
-  type Count,
-  type StockItem,
-} from '@coffee/domain';
+import {addQuantities, figuresOf, mendedLines, settledBy} from '@coffee/domain';
+import type {CountLine, Count, StockItem} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {
   Button,
+  Column,
   FormSheet,
   KeyValue,
   Notice,
-  NumberField,
   Row,
   Text,
   useFormat,
@@ -20,9 +14,12 @@ import {
 import {useSave} from '../../../store';
 import {toast} from '../../../utils/toast';
 import {whyBalanceStays} from '../../stock';
-import {entryFor, slotsOf, tallyOf, textIn} from '../entries';
+import {entryFor, type Tally} from '../entries';
 import type {Moment} from '../recount';
+import {slotsOf, textIn, textsFor, type Texts} from '../slots';
+import {useAreas} from '../useAreas';
 import {Outcome} from './Outcome';
+import {SlotField} from './SlotField';
 
 /** A line of a finished count, as it was when the owner chose to correct it. */
 export interface Correction {
@@ -32,6 +29,8 @@ export interface Correction {
   moment: Moment;
 }
 
+type Figure = Tally & {areaId?: string; was: number | null};
+
 export function CorrectionSheet({
   count,
   line,
@@ -40,70 +39,113 @@ export function CorrectionSheet({
   onClose,
 }: Correction & {onClose: () => void}): ReactElement {
   const format = useFormat();
+  const {system} = format;
   const save = useSave();
-  const [texts, setTexts] = useState(tallyOf(item, line, undefined).texts);
-  const tally = entryFor(item, texts, moment);
-  const {counted, expected, error} = tally;
-  const {name, unit} = item;
-  const changed = counted !== line.counted;
+  const {keepers, nameOf} = useAreas();
+  const [figures, setFigures] = useState(() =>
+    figuresOf(line).map(({areaId, counted}): Figure => ({
+      areaId,
+      counted,
+      was: counted,
+      texts: counted === null ? {} : textsFor(counted, item, system),
+    })),
+  );
+  const error = figures.find(figure => figure.error)?.error;
+  const lines = figures.flatMap(({areaId, counted, was}) =>
+    counted === was ? [] : {itemId: item.id, areaId, counted},
+  );
+  const [mended = line] = mendedLines(
+    {...count, lines: [line]},
+    lines,
+    () => item.avgCost,
+  );
   const settler = settledBy(item, Date.parse(moment.countedAt));
   const balance = addQuantities(
     item.balance,
-    counted ?? expected,
-    -(line.counted ?? expected),
+    mended.difference ?? 0,
+    -(line.difference ?? 0),
   );
+  const byArea = figures.length > 1;
+  const inAll =
+    byArea || (!line.parts && (keepers.get(item.id)?.length ?? 0) > 1);
+
+  const retyped = (figure: Figure, texts: Texts): Figure => ({
+    ...figure,
+    ...entryFor(item, texts, moment, system),
+  });
 
   async function correct(): Promise<void> {
     if (error) return;
-    if (changed) {
-      await save('correctCount', {lines: [{itemId: item.id, counted}]}, count);
-      toast(`Count of ${name} corrected`);
+    if (lines.length > 0) {
+      await save('correctCount', {lines}, count);
+      toast(`Count of ${item.name} corrected`);
     }
     onClose();
   }
 
   return (
     <FormSheet
-      title={`Correct ${name}`}
-      dirty={changed || !!error}
+      title={`Correct ${item.name}`}
+      dirty={lines.length > 0 || !!error}
       onSave={correct}
       onClose={onClose}>
       <Text variant="label" tone="muted">
-        What was on the shelf at the count ({format.dayTime(moment.countedAt)}
-        ). The books expected {format.quantity(expected, unit)}.
+        {`What was ${inAll ? 'in all its areas' : 'on the shelf'} at the count (${format.dayTime(moment.countedAt)}). The books expected ${format.quantity(mended.expected, item, mended.counted ?? 0)}.`}
       </Text>
-      <Row wrap>
-        {slotsOf(item).map(({slot, name: measure}) => (
-          <NumberField
-            key={slot}
-            hideLabel
-            label={`${name}, ${measure}`}
-            trailing={measure}
-            value={textIn(texts, slot)}
-            aria-invalid={!!error}
-            onChange={text => setTexts({...texts, [slot]: text})}
-            style={styles.input}
-          />
-        ))}
-      </Row>
-      <Outcome {...{tally, unit}} />
+      {figures.map(figure => (
+        <Column key={figure.areaId ?? ''} gap="xs">
+          {byArea && (
+            <Text variant="label" bold>
+              {nameOf(figure.areaId)}
+            </Text>
+          )}
+          <Row wrap>
+            {slotsOf(item, figure.texts, system).map(
+              ({slot, name, qty, isPack}) => (
+                <SlotField
+                  key={slot}
+                  name={
+                    byArea
+                      ? `${item.name} in ${nameOf(figure.areaId)}`
+                      : item.name
+                  }
+                  measure={name}
+                  size={
+                    isPack ? format.exactQuantity(qty, item.unit) : undefined
+                  }
+                  value={textIn(figure.texts, slot)}
+                  aria-invalid={!!figure.error}
+                  onChange={text => {
+                    const next = retyped(figure, {
+                      ...figure.texts,
+                      [slot]: text,
+                    });
+                    setFigures(
+                      figures.map(one => (one === figure ? next : one)),
+                    );
+                  }}
+                />
+              ),
+            )}
+          </Row>
+        </Column>
+      ))}
+      <Outcome line={mended} {...{item, error, inAll}} />
       {settler ? (
         <Notice message={whyBalanceStays(settler, [item])} />
       ) : (
         <KeyValue
           label="New balance"
-          value={error ? '—' : format.quantity(balance, unit)}
+          value={error ? '—' : format.quantity(balance, item.unit)}
         />
       )}
-      {counted !== null && line.counted !== null && (
+      {mended.counted !== null && line.counted !== null && (
         <Button
           variant="plain"
           label="Mark as not counted"
-          onPress={() => setTexts({})}
+          onPress={() => setFigures(figures.map(one => retyped(one, {})))}
         />
       )}
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({input: {flexGrow: 1, flexBasis: 124}});

@@ -1,15 +1,15 @@
-import type {CountLine, StockItem} from '@coffee/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row, Text, useFormat} from '../../../components';
 import {toneOfSign} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
 import {progressOf} from '../entries';
+import type {SheetRow} from '../rows';
 import {useSettled} from '../useSettled';
 
 interface Props {
-  items: readonly StockItem[];
-  lines: ReadonlyMap<string, CountLine>;
+  /** Those of the chosen area, or of the whole shop. */
+  rows: readonly SheetRow[];
   sheet: CountSheet;
   /** The Finish button. */
   children: ReactNode;
@@ -18,24 +18,15 @@ interface Props {
 /** The totals wait for the end of a number, which keeps them out of each key's frame. */
 const SETTLE = 400;
 
-export function CountFooter({
-  items,
-  lines,
-  sheet,
-  children,
-}: Props): ReactElement {
+export function CountFooter({rows, sheet, children}: Props): ReactElement {
   const format = useFormat();
-  const {uncounted, variance} = progressOf(
-    items,
-    lines,
-    useSettled(sheet, SETTLE),
-  );
-  const counted = format.number(items.length - uncounted.length);
+  const {uncounted, variance} = progressOf(rows, useSettled(sheet, SETTLE));
+  const counted = format.number(rows.length - uncounted.length);
   return (
     <Row wrap>
       <View style={styles.figures}>
         <Text variant="label" tone="muted">
-          {`${counted} of ${format.number(items.length)} counted`}
+          {`${counted} of ${format.number(rows.length)} counted`}
         </Text>
         <Text bold tone={toneOfSign(variance)}>
           {`Variance ${format.signedMoney(variance)}`}

@@ -1,25 +1,21 @@
-import {type CountLine, type StockItem} from '@coffee/domain';
+import {awaitedParts, type MeasureSystem} from '@coffee/domain';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
-import {
-  Button,
-  Notice,
-  NumberField,
-  Row,
-  Text,
-  useFormat,
-} from '../../../components';
+import {Button, Notice, Row, Text, useFormat} from '../../../components';
 import {radius, space, themedStyles} from '../../../utils/theme';
 import type {CountSheet} from '../countSheet';
-import {slotsOf, tallyOf, textIn} from '../entries';
+import {lineOf, tallyOf} from '../entries';
 import {meaningQuestion, MEANINGS} from '../recount';
+import {areasOf, isSplit, rowKey, rowName, type SheetRow} from '../rows';
+import {slotsOf, textIn} from '../slots';
+import type {Areas} from '../useAreas';
 import {useSettled} from '../useSettled';
-import {Outcome} from './Outcome';
+import {Outcome, Parts} from './Outcome';
+import {SlotField, type SlotLabel} from './SlotField';
 
-interface Props {
-  item: StockItem;
-  line: CountLine | undefined;
+interface Props extends SheetRow {
+  areas: Areas;
   sheet: CountSheet;
   disabled: boolean;
 }
@@ -29,60 +25,79 @@ const AFTER_KEY = 60;
 
 /** Listens to its own entry alone, so a key redraws one row's fields however long the list is. */
 const CountInput = memo(function CountInput({
-  item,
-  line,
   sheet,
   disabled,
   slot,
+  name,
   measure,
+  size,
   invalid,
-}: Props & {slot: string; measure: string; invalid: boolean}): ReactElement {
-  const styles = useStyles();
-  const entry = useStore(sheet.entries, entries => entries[item.id]);
-  const {texts} = tallyOf(item, line, entry);
+  system,
+  ...row
+}: Props &
+  SlotLabel & {
+    slot: string;
+    invalid: boolean;
+    system: MeasureSystem;
+  }): ReactElement {
+  const key = rowKey(row);
+  const entry = useStore(sheet.entries, entries => entries[key]);
+  const {texts} = tallyOf(row, entry, system);
   return (
-    <NumberField
-      hideLabel
-      label={`${item.name}, ${measure}`}
-      trailing={measure}
+    <SlotField
+      {...{name, measure, size, disabled}}
       value={textIn(texts, slot)}
-      disabled={disabled}
       aria-invalid={invalid}
-      onChange={text => sheet.type(item, {...texts, [slot]: text})}
-      style={styles.input}
+      onChange={text => sheet.type(row, {...texts, [slot]: text})}
     />
   );
 });
 
-export const CountRow = memo(function CountRow(props: Props): ReactElement {
-  const {item, line, sheet} = props;
+export const CountRow = memo(function CountRow(row: Props): ReactElement {
+  const {item, areas, sheet, disabled} = row;
   const styles = useStyles();
   const format = useFormat();
-  const entry = useSettled(sheet, AFTER_KEY, item.id)[item.id];
-  const tally = tallyOf(item, line, entry);
-  const {counted, expected, error, unsure} = tally;
-  const {name, unit, packs} = item;
+  const {system} = format;
+  const keys = areasOf(row).map(areaId => rowKey({...row, areaId}));
+  const entries = useSettled(sheet, AFTER_KEY, keys);
+  const {texts, counted, error, unsure} = tallyOf(
+    row,
+    entries[rowKey(row)],
+    system,
+  );
+  const line = lineOf(row, entries);
+  const expected = line?.countedAt ? line.expected : item.balance;
+  const isOutdated = awaitedParts(line?.parts ?? []).some(
+    part => part.found && part.areaId === row.areaId,
+  );
+  const name = rowName(row, areas);
+  const inAll = isSplit(row) ? ' in all' : '';
 
   return (
     <View role="group" aria-label={name} style={styles.card}>
       <View style={styles.line}>
-        <View style={packs.length > 0 ? styles.nameAbove : styles.name}>
-          <Text bold>{name}</Text>
+        <View style={item.packs.length > 0 ? styles.nameAbove : styles.name}>
+          <Text bold>{item.name}</Text>
           <Text variant="label" tone="muted">
-            {`Expected ${format.quantity(expected, unit)}`}
+            {`Expected ${format.quantity(expected, item, line?.counted ?? 0)}${inAll}`}
           </Text>
         </View>
-        {slotsOf(item).map(({slot, name: measure}) => (
-          <CountInput
-            key={slot}
-            {...props}
-            {...{slot, measure}}
-            invalid={!!error}
-          />
-        ))}
+        {slotsOf(item, texts, system).map(
+          ({slot, name: measure, qty, isPack}, index) => (
+            <CountInput
+              // The loose field keeps the focus when its measure changes.
+              key={index}
+              {...row}
+              {...{slot, name, measure, system}}
+              size={isPack ? format.exactQuantity(qty, item.unit) : undefined}
+              invalid={!!error}
+            />
+          ),
+        )}
       </View>
-      <Outcome {...{tally, unit}} />
-      {unsure && counted !== null && (
+      {line && <Parts {...{line, item, areas}} />}
+      <Outcome {...{line, item, error}} inAll={isSplit(row)} />
+      {unsure && counted !== null ? (
         <>
           <Notice
             tone="warning"
@@ -93,14 +108,22 @@ export const CountRow = memo(function CountRow(props: Props): ReactElement {
               <Button
                 key={value}
                 variant="outline"
-                label={label}
-                disabled={props.disabled}
+                {...{label, disabled}}
                 style={styles.answer}
-                onPress={() => sheet.settle(item, value)}
+                onPress={() => sheet.settle(row, value)}
               />
             ))}
           </Row>
         </>
+      ) : (
+        isOutdated && (
+          <Button
+            variant="outline"
+            label="I counted again: no change"
+            disabled={disabled}
+            onPress={() => sheet.renew(row)}
+          />
+        )
       )}
     </View>
   );
@@ -129,6 +152,5 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  input: {flexGrow: 1, flexBasis: 124},
   answer: {flexGrow: 1, maxWidth: '100%'},
 }));

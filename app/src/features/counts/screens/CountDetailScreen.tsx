@@ -22,8 +22,9 @@ import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {toneOfSign} from '../../../utils/theme';
 import {CorrectionSheet, type Correction} from '../components/CorrectionSheet';
-import {Difference} from '../components/Outcome';
+import {Difference, Parts} from '../components/Outcome';
 import {askMeaning} from '../recount';
+import {useAreas, type Areas} from '../useAreas';
 
 const HEADINGS: Record<CountOutcome, string> = {
   short: 'Short, biggest loss first',
@@ -67,23 +68,27 @@ function Totals({count}: {count: Marked<Count>}): ReactElement {
 }
 
 function LineRow({
-  line: {expected, counted, difference, value},
-  item: {id, name, unit},
+  line,
+  item,
+  areas,
   onCorrect,
 }: {
   line: CountLine;
   item: StockItem;
+  areas: Areas;
   onCorrect?: () => unknown;
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const books = format.quantity(expected, unit);
+  const {expected, counted, difference, value} = line;
+  const {id, name, unit} = item;
+  const books = format.quantity(expected, unit, counted ?? 0);
   return (
     <ListRow
       title={name}
       subtitle={
         difference
-          ? `Counted ${format.number(counted ?? 0)} of ${books}`
+          ? `Counted ${format.exactQuantity(counted ?? 0, unit)} of ${books}`
           : books
       }
       onPress={() => navigation.push('ItemDetail', {id})}
@@ -96,6 +101,7 @@ function LineRow({
           />
         )
       }>
+      <Parts {...{line, item, areas}} />
       {!!difference && (
         <Difference {...{difference, unit}} value={value ?? 0} />
       )}
@@ -111,6 +117,7 @@ export function CountDetailScreen(): ReactElement {
   const [correction, setCorrection] = useState<Correction>();
   const query = useRead('getCount', useParams<'CountDetail'>());
   const stock = useAll('listStockItems');
+  const areas = useAreas();
   const count = query.data;
   const rows = useMemo(() => {
     const items = new Map(stock.data?.map(item => [item.id, item]));
@@ -154,6 +161,7 @@ export function CountDetailScreen(): ReactElement {
         renderItem={row => (
           <LineRow
             {...row}
+            areas={areas}
             onCorrect={
               count?.finishedAt ? () => correct(row.line, row.item) : undefined
             }

@@ -1,7 +1,7 @@
-import {matchesSearch} from '@coffee/domain';
+import {hasFigure} from '@coffee/domain';
 import type {Count, StockItem} from '@coffee/domain';
-import {useMemo, useState, type ReactElement} from 'react';
-import {FlatList, Platform, type ViewStyle} from 'react-native';
+import {useMemo, type ReactElement} from 'react';
+import {FlatList, Platform, StyleSheet, type ViewStyle} from 'react-native';
 import {
   ActionError,
   Button,
@@ -11,18 +11,24 @@ import {
   Page,
   PageFrame,
   Row,
+  Text,
   useFormat,
 } from '../../../components';
 import {useAll, usePaged} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
+import {space} from '../../../utils/theme';
 import {useAction} from '../../../utils/useAction';
 import {ListSearch} from '../../stock';
+import {AreaChips} from '../components/AreaChips';
 import {CountFooter} from '../components/CountFooter';
 import {CountRow} from '../components/CountRow';
 import {confirmFinish} from '../confirmFinish';
-import {progressOf, type Progress} from '../entries';
+import {progressOf} from '../entries';
+import {rowKey, rowsOf} from '../rows';
+import {useAreas} from '../useAreas';
 import {useCountSheet} from '../useCountSheet';
+import {shortlist, useShownRows} from '../useShownRows';
 
 const TITLE = 'Inventory';
 
@@ -40,42 +46,33 @@ function Counting({
   const navigation = useAppNavigation();
   const sheet = useCountSheet(draft);
   const action = useAction();
-  const initialSearch = useParams<'Count'>()?.search ?? '';
-  const [search, setSearch] = useState(initialSearch);
-  // Fixed when the filter goes on, so that a row does not vanish at its first digit.
-  const [remaining, setRemaining] = useState<ReadonlySet<string>>();
-  const lines = useMemo(
-    () =>
-      new Map(
-        draft?.lines
-          .filter(line => line.counted !== null)
-          .map(line => [line.itemId, line]),
-      ),
-    [draft],
+  const areas = useAreas();
+  const rows = useMemo(() => {
+    const lines = draft?.lines.filter(hasFigure) ?? [];
+    return rowsOf(stock, areas, new Map(lines.map(one => [one.itemId, one])));
+  }, [stock, areas, draft]);
+  const {area, search, only, areaIds, inArea, shown, filter} = useShownRows(
+    rows,
+    useParams<'Count'>()?.search ?? '',
   );
-  const items = useMemo(
-    () => stock.filter(item => !item.archived || lines.has(item.id)),
-    [stock, lines],
-  );
-  const shown = useMemo(
-    () =>
-      items.filter(
-        ({id, name}) =>
-          (remaining?.has(id) ?? true) &&
-          (!search || matchesSearch(name, search)),
-      ),
-    [items, remaining, search],
-  );
-  const progress = (): Progress =>
-    progressOf(items, lines, sheet.entries.getState());
-  const showRemaining = (): void =>
-    setRemaining(new Set(progress().uncounted.map(item => item.id)));
+  const recounted = only?.label === 'Recount' ? only.keys : undefined;
+  const hasHeadings = area === null && areaIds.length > 1;
+  const showAll = (): void => filter({only: undefined});
+
+  function showRemaining(): void {
+    const {uncounted} = progressOf(rows, sheet.entries.getState());
+    filter({only: shortlist('Not counted', uncounted)});
+  }
 
   async function askToFinish(): Promise<void> {
-    if (!(await confirmFinish(sheet, progress, format))) return;
-    await action.run(async () =>
-      navigation.replace('CountDetail', {id: await sheet.finish()}),
-    );
+    const answer = await confirmFinish({sheet, rows, areas, recounted}, format);
+    if (answer === 'finish') {
+      await action.run(async () =>
+        navigation.replace('CountDetail', {id: await sheet.finish()}),
+      );
+    } else if (answer) {
+      filter({area: null, search: '', only: shortlist('Recount', answer)});
+    }
   }
 
   async function askToDiscard(): Promise<void> {
@@ -99,6 +96,12 @@ function Counting({
       backDisabled={action.busy}
       actions={[
         {
+          icon: 'shelves',
+          label: 'Storage areas',
+          disabled: action.busy,
+          onPress: () => navigation.navigate('StorageAreas'),
+        },
+        {
           icon: 'delete-outline',
           label: 'Discard inventory',
           disabled: action.busy,
@@ -106,36 +109,61 @@ function Counting({
         },
       ]}
       toolbar={
-        <Row wrap>
-          <ListSearch initial={initialSearch} onSearch={setSearch} />
-          <FilterChip
-            label="Not counted"
-            selected={!!remaining}
-            onPress={remaining ? () => setRemaining(undefined) : showRemaining}
-          />
-        </Row>
+        <>
+          <Row wrap>
+            <ListSearch
+              key={String(!!recounted)}
+              initial={search}
+              onSearch={text => filter({search: text})}
+            />
+            <FilterChip
+              label={only?.label ?? 'Not counted'}
+              selected={!!only}
+              onPress={only ? showAll : showRemaining}
+            />
+          </Row>
+          {areaIds.length > 1 && (
+            <AreaChips
+              {...{areaIds, areas}}
+              value={area}
+              onChange={choice => filter({area: choice})}
+            />
+          )}
+        </>
       }
       footer={
         <>
           <ActionError action={action} />
-          <CountFooter {...{items, lines, sheet}}>
+          <CountFooter rows={inArea} sheet={sheet}>
             <Button label="Finish" busy={action.busy} onPress={askToFinish} />
           </CountFooter>
         </>
       }>
       {scroll => (
         <FlatList
+          // Another area starts at its first shelf.
+          key={String(area)}
           {...scroll}
           style={STACKED}
           contentContainerStyle={[scroll.contentContainerStyle, STACKED]}
           data={shown}
-          keyExtractor={item => item.id}
-          renderItem={({item}) => (
-            <CountRow
-              {...{item, sheet}}
-              line={lines.get(item.id)}
-              disabled={action.busy}
-            />
+          keyExtractor={rowKey}
+          renderItem={({item: row, index}) => (
+            <>
+              {hasHeadings &&
+                (index === 0 || shown[index - 1]?.areaId !== row.areaId) && (
+                  <Text
+                    variant="label"
+                    bold
+                    tone="muted"
+                    role="heading"
+                    aria-level={2}
+                    style={styles.heading}>
+                    {areas.nameOf(row.areaId)}
+                  </Text>
+                )}
+              <CountRow {...row} {...{areas, sheet}} disabled={action.busy} />
+            </>
           )}
           // Few rows, in small batches: mounting more would hold up the keys.
           initialNumToRender={7}
@@ -154,7 +182,7 @@ function Counting({
                 title="Everything is counted"
                 action={{
                   label: 'Show all',
-                  onPress: () => setRemaining(undefined),
+                  onPress: showAll,
                 }}
               />
             )
@@ -170,14 +198,16 @@ export function CountScreen(): ReactElement {
   const stock = useAll('listStockItems');
   const drafts = usePaged('listCounts', {status: 'draft'});
   const draft = drafts.data?.[0];
-  if (stock.data && drafts.data) {
+  const areas = useAll('listStorageAreas');
+  if (stock.data && drafts.data && !areas.isPending) {
     if (draft || stock.data.some(item => !item.archived)) {
       return <Counting stock={stock.data} draft={draft} />;
     }
   }
   return (
     <Page title={TITLE}>
-      <LoadState<unknown> query={stock.data ? drafts : stock}>
+      <LoadState<unknown>
+        query={areas.isPending ? areas : stock.data ? drafts : stock}>
         {() => (
           <EmptyState
             icon="inventory-2"
@@ -192,3 +222,5 @@ export function CountScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({heading: {paddingBottom: space.sm}});
