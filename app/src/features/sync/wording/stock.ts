@@ -98,33 +98,6 @@ const batch = (action: string): Wording<'createBatch' | 'undoBatch'> => ({
   ],
 });
 
-const count = (
-  action: string,
-): Wording<'startCount' | 'updateCount' | 'finishCount' | 'discardCount'> => ({
-  icon: 'fact-check',
-  action,
-  subject: ({lines = []}) =>
-    `${plural(lines.filter(line => line.counted !== null).length, 'item')} counted`,
-  facts: ({lines = []}, {itemName, quantity}) =>
-    lines.flatMap(({itemId, counted}) =>
-      counted === null
-        ? []
-        : {label: itemName(itemId), text: quantity(counted, itemId)},
-    ),
-});
-
-const correction: Wording<'correctCount'> = {
-  icon: 'fact-check',
-  action: 'Correct count',
-  subject: ({lines}, {itemName}) =>
-    lines.map(line => itemName(line.itemId)).join(', '),
-  facts: ({lines}, {itemName, quantity}) =>
-    lines.map(({itemId, counted}) => ({
-      label: itemName(itemId),
-      text: counted === null ? 'Not counted' : quantity(counted, itemId),
-    })),
-};
-
 export const stockWordings: Wordings = {
   createStockItem: item('Add item'),
   updateStockItem: item('Edit item'),
@@ -135,9 +108,4 @@ export const stockWordings: Wordings = {
   undoWaste: waste('Undo waste'),
   createBatch: batch('Make a batch'),
   undoBatch: batch('Undo batch'),
-  startCount: count('Start count'),
-  updateCount: count('Save counts'),
-  finishCount: count('Finish count'),
-  correctCount: correction,
-  discardCount: count('Discard count'),
 };
