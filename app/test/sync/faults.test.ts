@@ -125,9 +125,10 @@ test(`${EDITS} edits from two devices under faults: each is applied once or wait
   });
   expect(misfits.map(({route, mark}) => `${route} ${mark}`)).toEqual([]);
 
-  const notes = (await everything(shop, 'listMovements', {kind: 'manual'})).map(
-    m => m.note,
-  );
+  const manual = await everything(shop, 'listMovements', {kind: 'manual'});
+  const notes = manual.flatMap(m => m.note ?? []);
+  for (const route of ['createReturn', 'createBatch'])
+    expect(made.map(edit => edit.route)).toContain(route);
   expect(notes.sort()).toEqual(
     made
       .filter(edit => edit.route === 'createMovement')
