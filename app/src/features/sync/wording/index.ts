@@ -5,6 +5,7 @@ import {disputedItems} from '../../../services/sync/areas/counts';
 import {fieldsOf, isDelete, type Edit} from '../../../services/sync/edit';
 import {setsCounts} from '../../../services/sync/resolutions';
 import {sameValue} from '../../../utils/sameValue';
+import {countWordings} from './counts';
 import {deliveryWordings} from './deliveries';
 import {feedbackWordings} from './feedback';
 import {menuWordings} from './menu';
@@ -32,6 +33,7 @@ const WORDINGS: Wordings = {
   ...shiftWordings,
   ...feedbackWordings,
   ...deliveryWordings,
+  ...countWordings,
 };
 
 export const wordingOf = ({route}: Edit): Wording<EditRoute> =>
