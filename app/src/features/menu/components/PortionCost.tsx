@@ -8,7 +8,7 @@ import {readableLines, type RecipeValues} from '../form/fields';
 interface Props {
   recipe: readonly RecipeValues[];
   price: string;
-  taxRate?: string;
+  taxRate: string;
   items: readonly StockItem[];
 }
 

@@ -1,0 +1,4 @@
+import type {ScreenList} from '../../../utils/navigation';
+import {ProfitScreen} from './ProfitScreen';
+
+export const profitScreens: ScreenList = {Profit: () => ProfitScreen};
