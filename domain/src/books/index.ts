@@ -4,4 +4,5 @@ export * from './ledger';
 export * from './movement';
 export * from './moves';
 export * from './projection';
+export * from './shares';
 export * from './totals';

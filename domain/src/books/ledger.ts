@@ -1,9 +1,10 @@
-import {valueAt} from '../numbers/fixed';
+import {sumBy, valueAt} from '../numbers/fixed';
 import type {Milli, Nano} from '../numbers/fixed';
 import {moveStock} from '../stock/costing';
 import type {Holding} from '../stock/costing';
 import {isBefore} from './moves';
 import type {Motion, Move, Position} from './moves';
+import {packShares, sharesOf} from './shares';
 
 /** A move that has its place in the ledger. A reversed move and its reversal sum to zero, and both are passed over. */
 export type Placed = Move &
@@ -134,26 +135,30 @@ export function replay(
 export const endOf = (move: Placed): Position =>
   (move.type === 'sale' && move.last) || move;
 
+export type PlacedSale = Placed & {type: 'sale'};
+
+function runOf(sales: readonly PlacedSale[]): PlacedSale {
+  const first = sales[0] as PlacedSale;
+  const qty = sumBy(sales, sale => sale.qty);
+  const {at, seq} = sales.map(endOf).reduce((a, b) => (isBefore(a, b) ? b : a));
+  const shares =
+    sales.length === 1 ? first.shares : packShares(sharesOf(sales), -qty);
+  return {...first, refId: '', qty, shares, last: {at, seq}};
+}
+
 /**
  * Folds the sales of one date that no other move comes between into one run. They all leave at
  * the same cost, so revaluing a ledger takes a step for each day, however much was sold.
  */
 export function foldSales(moves: readonly Placed[]): Placed[] {
-  const folded: Placed[] = [];
-  let run: (Placed & {type: 'sale'; last: Position}) | undefined;
+  const folded: (Placed | PlacedSale[])[] = [];
+  let run: PlacedSale[] = [];
   for (const move of moves) {
     if (move.type !== 'sale') {
       folded.push(move);
-      if (move.state === 'live' && !isDerived(move)) run = undefined;
-      continue;
-    }
-    const {at, seq} = endOf(move);
-    if (run?.date === move.date) {
-      run.qty += move.qty;
-      if (isBefore(run.last, {at, seq})) run.last = {at, seq};
-    } else {
-      folded.push((run = {...move, refId: '', last: {at, seq}}));
-    }
+      if (move.state === 'live' && !isDerived(move)) run = [];
+    } else if (run[0]?.date === move.date) run.push(move);
+    else folded.push((run = [move]));
   }
-  return folded;
+  return folded.map(one => (Array.isArray(one) ? runOf(one) : one));
 }

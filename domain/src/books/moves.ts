@@ -21,8 +21,8 @@ export type Motion =
   /** Goods that go back at what they are credited with, and what a batch makes at what went into it. */
   | {type: 'return' | 'batch'; qty: Milli; value: Nano}
   | {type: 'ingredient'; qty: Milli}
-  /** The ledger keeps a run of sales as one entry, which reaches to `last`. */
-  | {type: 'sale'; qty: Milli; last?: Position}
+  /** The ledger keeps a run of sales as one entry, which reaches to `last`. `shares` are packed `Shares`. */
+  | {type: 'sale'; qty: Milli; shares?: string; last?: Position}
   | {type: 'waste'; qty: Milli; reason: string}
   | {type: 'addition'; qty: Milli; unitCost: Nano | null; reason: string}
   | {type: 'cost'; unitCost: Nano}
@@ -179,6 +179,7 @@ function typedFigures(move: Motion): unknown[] {
     case 'opening':
       return [move.qty, move.unitCost, move.counted];
     case 'sale':
+      return [move.qty, move.shares];
     case 'ingredient':
     case 'correction':
     case 'clearing':

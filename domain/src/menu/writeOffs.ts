@@ -88,9 +88,9 @@ export class Recipes {
     return meant?.findLast(isInForce) ?? meant?.[0];
   }
 
-  private read(
+  read(
     {productId: sent, name, size, options}: SoldLine,
-    booked: Booked,
+    booked = BOOKED_NOW,
   ): Portion {
     const parts: PortionPart[] = [];
     const gaps: MenuGap[] = [];
@@ -123,6 +123,7 @@ export class Recipes {
     return {parts, ingredients: ingredientsOf(parts), gaps, unreciped};
   }
 
+  /** Like `read`, but it remembers the line. */
   portionOf(line: SoldLine, booked = BOOKED_NOW): Portion {
     if (booked.bookedSeq < this.lastSeq) return this.read(line, booked);
     let portion = this.current.get(line);

@@ -7,6 +7,7 @@ import {deliveryRoutes} from './deliveries';
 import {feedRoutes} from './feed';
 import {feedbackRoutes} from './feedback';
 import {menuRoutes} from './menu';
+import {mixRoutes} from './mix';
 import {moneyRoutes} from './money';
 import {orderingRoutes} from './ordering';
 import {profitRoutes} from './profit';
@@ -26,6 +27,7 @@ export const ROUTES = {
   ...feedRoutes,
   ...feedbackRoutes,
   ...menuRoutes,
+  ...mixRoutes,
   ...moneyRoutes,
   ...reportRoutes,
   ...orderingRoutes,

@@ -10,6 +10,7 @@ import {feedbackHandlers} from './feedback/routes';
 import {financeHandlers} from './finance/routes';
 import {keyHandlers} from './keys/routes';
 import {menuHandlers} from './menu/routes';
+import {mixHandlers} from './mix/routes';
 import {orderingHandlers} from './ordering/routes';
 import {orderHandlers} from './orders/routes';
 import {photoHandlers} from './photos/routes';
@@ -33,6 +34,7 @@ export const handlers: Handlers = {
   ...financeHandlers,
   ...keyHandlers,
   ...menuHandlers,
+  ...mixHandlers,
   ...orderHandlers,
   ...photoHandlers,
   ...reportHandlers,

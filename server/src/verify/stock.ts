@@ -10,7 +10,9 @@ import {
 import type {LedgerEntry, Placed, StockTotals} from '@coffee/domain';
 import {toTotals} from '../books/ledger/days';
 import {entriesFrom} from '../books/ledger/entries';
-import {heldIn, toMoveRow, toSale} from '../books/ledger/rows';
+import {heldIn, toMoveRow} from '../books/ledger/rows';
+import {toSale, writeOffsOf} from '../books/ledger/sales';
+import {MixCosts} from '../db/mixTotals';
 import {inPages} from '../db/paging';
 import type {StockItemRow} from '../db/tables';
 import type {ShopScope} from '../scope/shop';
@@ -21,15 +23,11 @@ const TOTALS = Object.keys(NO_TOTALS) as (keyof StockTotals)[];
 
 /** An item's moves, with its runs made afresh from the single write-offs. */
 async function movesOf(
-  {db}: ShopScope,
-  {shop, id}: StockItemRow,
+  scope: ShopScope,
+  {id}: StockItemRow,
   stored: LedgerEntry[],
 ): Promise<Placed[]> {
-  const query = db
-    .selectFrom('writeOffs')
-    .selectAll()
-    .where('shop', '=', shop)
-    .where('itemId', '=', id);
+  const query = writeOffsOf(scope, id);
   let moves: Placed[] = stored.filter(entry => entry.type !== 'sale');
   for await (const rows of inPages(query, {at: 'int', seq: 'int'})) {
     moves = foldSales([...moves, ...rows.map(toSale)].sort(inLedgerOrder));
@@ -63,6 +61,7 @@ async function verifyDays(
 async function verifyItem(
   scope: ShopScope,
   item: StockItemRow,
+  costs: MixCosts,
   report: Report,
 ): Promise<void> {
   const stored = await entriesFrom(scope, item.id, {at: 0, seq: 0});
@@ -78,14 +77,24 @@ async function verifyItem(
       `${item.name}, movement ${row.at}-${row.seq}-${row.part} on ${row.date}`,
     has,
     due,
-    ['balance', 'qty', 'avgCost', 'value', 'state', 'lastAt', 'lastSeq'],
+    [
+      'balance',
+      'qty',
+      'avgCost',
+      'value',
+      'state',
+      'lastAt',
+      'lastSeq',
+      'shares',
+    ],
     report,
   );
   compare(item.name, heldIn(item), held, ['balance', 'avgCost'], report);
   await verifyDays(scope, item, totalsByDate(EMPTY_HOLDING, entries), report);
+  for (const entry of entries) costs.count(entry, 1);
 }
 
-/** Replays every item's movements from nothing, against its balance, cost and daily totals. */
+/** Replays every item's movements from nothing, against its balance, cost and daily totals, and the products' costs. */
 export async function verifyStock(
   scope: ShopScope,
   report: Report,
@@ -95,5 +104,8 @@ export async function verifyStock(
     .selectAll()
     .where('shop', '=', scope.shop.key)
     .execute();
-  for (const item of items) await verifyItem(scope, item, report);
+  const costs = new MixCosts(scope);
+  for (const item of items) await verifyItem(scope, item, costs, report);
+  for (const span of await costs.differingSpans())
+    report(`Costs by product in ${span} differ from the ledger`);
 }

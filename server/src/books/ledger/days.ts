@@ -1,9 +1,9 @@
-import {addTotals, NO_TOTALS} from '@coffee/domain';
-import type {StockTotals} from '@coffee/domain';
+import {addDays, addTotals, NO_TOTALS} from '@coffee/domain';
+import type {ItemUse, Period, StockTotals} from '@coffee/domain';
 import {sql} from 'kysely';
-import type {RawBuilder} from 'kysely';
+import type {RawBuilder, SelectQueryBuilder} from 'kysely';
 import {insertRows} from '../../db/bulk';
-import type {StockDayRow} from '../../db/tables';
+import type {StockDayRow, StockItemRow, Tables} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 
 export type DayChanges = Map<string, StockTotals>;
@@ -49,22 +49,56 @@ const toRow = (
 const lastDayUpTo = (day: string): RawBuilder<string> =>
   sql`(select max(day) from "stockDays" where shop = i.shop and "itemId" = i.id and day <= ${day})`;
 
-/** Every item's running totals at the end of a day: one look-up each, however long its history. */
-export async function totalsAt(
+/** Every item's row in force at the end of a day: one look-up each, however long its history. */
+const rowsAt = (
   {db, shop}: ShopScope,
   day: string,
-): Promise<Map<string, StockTotals>> {
+): SelectQueryBuilder<
+  Tables & {i: StockItemRow; d: StockDayRow},
+  'i' | 'd',
+  object
+> =>
   // `cross join` keeps SQLite to this order: items first.
-  const rows = await db
+  db
     .selectFrom('stockItems as i')
     .crossJoin('stockDays as d')
-    .selectAll('d')
     .where('i.shop', '=', shop.key)
     .whereRef('d.shop', '=', 'i.shop')
     .whereRef('d.itemId', '=', 'i.id')
-    .where('d.day', '=', lastDayUpTo(day))
-    .execute();
+    .where('d.day', '=', lastDayUpTo(day));
+
+/** Every item's running totals at the end of a day. */
+export async function totalsAt(
+  scope: ShopScope,
+  day: string,
+): Promise<Map<string, StockTotals>> {
+  const rows = await rowsAt(scope, day).selectAll('d').execute();
   return new Map(rows.map(row => [row.itemId, toTotals(row)]));
+}
+
+/** What a period's sales took of each item. */
+export async function usedIn(
+  scope: ShopScope,
+  {from, to}: Period,
+): Promise<Map<string, ItemUse>> {
+  async function usedUpTo(day: string): Promise<Map<string, ItemUse>> {
+    const rows = await rowsAt(scope, day)
+      .select(['d.itemId', 'd.usedQty', 'd.used'])
+      .where('d.usedQty', '<>', 0)
+      .execute();
+    return new Map(
+      rows.map(row => [
+        row.itemId,
+        {qty: -row.usedQty, cost: -BigInt(row.used)},
+      ]),
+    );
+  }
+  const uses = await usedUpTo(to);
+  for (const [itemId, before] of await usedUpTo(addDays(from, -1))) {
+    const {qty, cost} = uses.get(itemId) ?? before;
+    uses.set(itemId, {qty: qty - before.qty, cost: cost - before.cost});
+  }
+  return uses;
 }
 
 /** Some items' rows from the one in force on `from` up to `to`. */

@@ -6,14 +6,20 @@ import {
   isDerived,
   LIMITS,
 } from '@coffee/domain';
-import type {Holding, LedgerEntry, Move, Position} from '@coffee/domain';
+import type {
+  Holding,
+  LedgerEntry,
+  Move,
+  PlacedSale,
+  Position,
+} from '@coffee/domain';
 import {sql} from 'kysely';
 import type {RawBuilder, SelectQueryBuilder, SqlBool} from 'kysely';
 import {total} from '../../db/expressions';
 import type {MoveRow, StockItemRow, Tables} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
-import {heldIn, toEntry, toSale} from './rows';
-import type {Sale} from './rows';
+import {heldIn, toEntry} from './rows';
+import {toSale, writeOffsOf} from './sales';
 
 const lies = (
   relation: '<' | '<=' | '>=',
@@ -35,14 +41,10 @@ const ledgerOf = (
     .orderBy('part', direction);
 
 const salesFrom = (
-  {db, shop}: ShopScope,
+  scope: ShopScope,
   run: LedgerEntry,
-): SelectQueryBuilder<Tables, 'writeOffs', object> =>
-  db
-    .selectFrom('writeOffs')
-    .where('shop', '=', shop.key)
-    .where('itemId', '=', run.itemId)
-    .where(lies('>=', run));
+): ReturnType<typeof writeOffsOf> =>
+  writeOffsOf(scope, run.itemId).where(lies('>=', run));
 
 /** Whether nothing stands in the item's ledger at or after a position. */
 export const isAtEnd = (item: StockItemRow, {at}: Position): boolean =>
@@ -79,11 +81,10 @@ export const entriesFrom = async (
 export const salesIn = async (
   scope: ShopScope,
   run: LedgerEntry,
-): Promise<Sale[]> =>
+): Promise<PlacedSale[]> =>
   (
     await salesFrom(scope, run)
       .where(lies('<=', endOf(run)))
-      .selectAll()
       .execute()
   ).map(toSale);
 
@@ -98,6 +99,7 @@ export async function holdingBefore(
   if (!entry || isBefore(endOf(entry), position)) return entry ?? EMPTY_HOLDING;
   const {sold} = await salesFrom(scope, entry)
     .where(lies('<', position))
+    .clearSelect()
     .select(total('qty').as('sold'))
     .executeTakeFirstOrThrow();
   return {balance: heldBefore(entry).balance + sold, avgCost: entry.avgCost};
@@ -108,21 +110,20 @@ export type Source = Pick<Move, 'refId' | 'at'>;
 
 /** The moves that some documents have standing, in the order entered. */
 export async function standingMoves(
-  {db, shop}: ShopScope,
+  scope: ShopScope,
   sources: readonly Source[],
-): Promise<(LedgerEntry | Sale)[]> {
+): Promise<(LedgerEntry | PlacedSale)[]> {
+  const {db, shop} = scope;
   const refIds = new Set(sources.map(source => source.refId));
   const times = [...new Set(sources.map(source => source.at))];
-  const moves: (LedgerEntry | Sale)[][] = [];
+  const moves: (LedgerEntry | PlacedSale)[][] = [];
   for (let i = 0; i < times.length; i += LIMITS.page) {
     const then = sql<SqlBool>`shop = ${shop.key} and at in (${sql.join(times.slice(i, i + LIMITS.page))})`;
     moves.push(
       (await db.selectFrom('moves').selectAll().where(then).execute()).map(
         toEntry,
       ),
-      (await db.selectFrom('writeOffs').selectAll().where(then).execute()).map(
-        toSale,
-      ),
+      (await writeOffsOf(scope).where(then).execute()).map(toSale),
     );
   }
   return moves

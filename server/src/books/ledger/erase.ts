@@ -23,13 +23,13 @@ export async function itemsMovedSince(
   return moved;
 }
 
-/** Removes all that the ledger holds of some items, which the caller then deletes. */
+/** Removes all that the ledger holds of some items, which have no sale standing and which the caller then deletes. */
 export async function eraseItems(
   {db, shop}: ShopScope,
   itemIds: readonly string[],
 ): Promise<void> {
   for (let i = 0; i < itemIds.length; i += LIMITS.page) {
-    for (const table of ['moves', 'writeOffs', 'stockDays'] as const) {
+    for (const table of ['moves', 'stockDays'] as const) {
       await db
         .deleteFrom(table)
         .where('shop', '=', shop.key)

@@ -11,14 +11,20 @@ import {
   MOVE_TYPES,
   MOVES,
 } from '@coffee/domain';
-import type {LedgerEntry, MovementKind, Page, Period} from '@coffee/domain';
+import type {
+  LedgerEntry,
+  MovementKind,
+  Page,
+  Period,
+  PlacedSale,
+} from '@coffee/domain';
 import {sql} from 'kysely';
 import type {SqlBool} from 'kysely';
 import {cursorAfter, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
 import type {ShopScope} from '../../scope/shop';
-import {toEntry, toSale} from './rows';
-import type {Sale} from './rows';
+import {toEntry} from './rows';
+import {codeOfItem, toSale, writeOffsOf} from './sales';
 
 /** A run holds the sales of one date, which lasts this long at most, even across a change of time zone. */
 export const LONGEST_RUN = 3 * DAY;
@@ -26,7 +32,7 @@ export const LONGEST_RUN = 3 * DAY;
 /** Gives sales their value and balance, from their runs. They are in ledger order, and none of a run is skipped between them. */
 async function valued(
   {db, shop}: ShopScope,
-  sales: Sale[],
+  sales: PlacedSale[],
 ): Promise<LedgerEntry[]> {
   const [first, last] = [sales[0], sales.at(-1)];
   if (!first || !last) return [];
@@ -35,7 +41,7 @@ async function valued(
     .selectAll()
     .select(
       sql<number>`(select coalesce(sum(qty), 0) from "writeOffs"
-        where shop = run.shop and "itemId" = run."itemId"
+        where shop = run.shop and item = ${codeOfItem(shop.key, sql.ref('run.itemId'))}
         and (at, seq) >= (run.at, run.seq) and (at, seq) < (${first.at}, ${first.seq}))`.as(
         'skipped',
       ),
@@ -95,7 +101,6 @@ export async function historyPage(
     [
       sql`shop = ${shop.key} and date between ${from} and ${to}`,
       ...(cursor ? [bounds[direction]] : Object.values(bounds)),
-      ...(itemId ? [sql`"itemId" = ${itemId}`] : []),
     ],
     sql` and `,
   )}`;
@@ -105,9 +110,7 @@ export async function historyPage(
   const order = {by: {at: 'int', seq: 'int', part: 'int'}, direction} as const;
   const paging = {limit: limit + 1, cursor};
   const none = {items: []};
-  const writeOffs = db
-    .selectFrom('writeOffs')
-    .selectAll()
+  const writeOffs = writeOffsOf(scope, itemId)
     .select(sql.lit(0).as('part'))
     .where(wanted);
   const sales = types.includes('sale')
@@ -125,6 +128,7 @@ export async function historyPage(
             .selectFrom('moves')
             .selectAll()
             .where(wanted)
+            .where(eb => eb.and({itemId}))
             .where(
               'type',
               'in',
@@ -137,8 +141,10 @@ export async function historyPage(
           order,
         );
   const sign = direction === 'asc' ? 1 : -1;
-  const inOrder = (a: Sale | LedgerEntry, b: Sale | LedgerEntry): number =>
-    sign * inLedgerOrder(a, b);
+  const inOrder = (
+    a: PlacedSale | LedgerEntry,
+    b: PlacedSale | LedgerEntry,
+  ): number => sign * inLedgerOrder(a, b);
   const found = [...sales.items.map(toSale), ...others.items.map(toEntry)].sort(
     inOrder,
   );
@@ -146,7 +152,7 @@ export async function historyPage(
   const items = [
     ...(await valued(
       scope,
-      ((page.get(true) ?? []) as Sale[]).sort(inLedgerOrder),
+      ((page.get(true) ?? []) as PlacedSale[]).sort(inLedgerOrder),
     )),
     ...((page.get(false) ?? []) as LedgerEntry[]),
   ].sort(inOrder);
@@ -184,10 +190,8 @@ export async function findEntry(
     .where(eb => eb.and({at, seq, part}))
     .executeTakeFirst();
   if (row || part !== 0) return row && toEntry(row);
-  const sales = await db
-    .selectFrom('writeOffs')
-    .selectAll()
-    .where(eb => eb.and({shop: shop.key, at, seq}))
+  const sales = await writeOffsOf(scope)
+    .where(eb => eb.and({at, seq}))
     .execute();
   return (await valued(scope, sales.map(toSale)))[0];
 }

@@ -1,7 +1,13 @@
 import {differenceOf, localDate, placeAfter, unadjusted} from '@coffee/domain';
-import type {CorrectedCount, LedgerEntry, Move, Placed} from '@coffee/domain';
+import type {
+  CorrectedCount,
+  LedgerEntry,
+  Move,
+  PlacedSale,
+} from '@coffee/domain';
 import {deleteRows, insertRows} from '../../db/bulk';
-import type {MoveRow, StockItemRow, WriteOffRow} from '../../db/tables';
+import {MixCosts} from '../../db/mixTotals';
+import type {MoveRow, StockItemRow} from '../../db/tables';
 import {found} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
@@ -13,7 +19,8 @@ import type {Source} from './entries';
 import {alertIfLow, itemAfter, LEDGER_COLUMNS} from './items';
 import {rewriteItem} from './rewrite';
 import type {ItemChange} from './rewrite';
-import {toMoveRow, toWriteOffRow} from './rows';
+import {toMoveRow} from './rows';
+import {replaceSales} from './sales';
 
 export interface Posting {
   moves: readonly Move[];
@@ -67,7 +74,7 @@ async function changesOf(
 
 /**
  * The one way in which stock moves. It writes the moves, revalues what follows a late
- * one, keeps counts true, updates balances and daily totals, and raises low-stock alerts.
+ * one, keeps counts true, updates balances, daily totals and products' costs, and raises low-stock alerts.
  */
 export async function postMoves(
   scope: WriteScope,
@@ -83,6 +90,7 @@ export async function postMoves(
   const written: LedgerEntry[][] = [];
   const dropped: LedgerEntry[][] = [];
   const days = new Map<string, DayChanges>();
+  const costs = new MixCosts(scope);
   for (const [id, change] of changes) {
     const item = found(posting.items?.get(id) ?? read.get(id), 'stock item');
     const rewrite = await rewriteItem(scope, item, change);
@@ -92,19 +100,19 @@ export async function postMoves(
     written.push(rewrite.written);
     dropped.push(rewrite.dropped);
     days.set(id, rewrite.days);
+    for (const entry of rewrite.written) costs.count(entry, 1);
+    for (const entry of [...rewrite.overwritten, ...rewrite.dropped])
+      costs.count(entry, -1);
   }
 
-  const sales = (side: keyof ItemChange): WriteOffRow[] =>
+  const sales = (side: keyof ItemChange): PlacedSale[] =>
     [...changes.values()].flatMap(change =>
-      change[side]
-        .filter((move: Placed) => move.type === 'sale')
-        .map(sale => toWriteOffRow(shop.key, sale)),
+      change[side].filter(move => move.type === 'sale'),
     );
   const rowsOf = (entries: LedgerEntry[][]): MoveRow[] =>
     entries.flat().map(entry => toMoveRow(shop.key, entry));
   const key = ['shop', 'at', 'seq', 'part'] as const;
-  await deleteRows(db, 'writeOffs', sales('remove'), ['shop', 'at', 'seq']);
-  await insertRows(db, 'writeOffs', sales('add'));
+  await replaceSales(scope, sales('remove'), sales('add'));
   await deleteRows(db, 'moves', rowsOf(dropped), key);
   await insertRows(db, 'moves', rowsOf(written), {
     key,
@@ -112,6 +120,7 @@ export async function postMoves(
       'type',
       'qty',
       'counted',
+      'shares',
       'lastAt',
       'lastSeq',
       'state',
@@ -125,6 +134,7 @@ export async function postMoves(
     set: LEDGER_COLUMNS,
   });
   await applyDayChanges(scope, days);
+  await costs.save();
   return {
     written: written.flat(),
     correctedCounts: await restateCounts(scope, written.flat()),

@@ -15,7 +15,7 @@ import type {StockItemRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 import type {DayChanges} from './days';
 import {entriesFrom, entryBefore, isAtEnd, salesIn} from './entries';
-import {heldIn} from './rows';
+import {heldIn, sharesIn} from './rows';
 
 export interface ItemChange {
   add: Placed[];
@@ -27,6 +27,8 @@ export interface Rewrite {
   /** The last entry that stands afterwards. */
   last: LedgerEntry | undefined;
   written: LedgerEntry[];
+  /** Those that were written, as they were before. */
+  overwritten: LedgerEntry[];
   dropped: LedgerEntry[];
   days: DayChanges;
 }
@@ -96,6 +98,7 @@ const isSame = (a: LedgerEntry, b: LedgerEntry): boolean =>
   a.avgCost === b.avgCost &&
   a.value === b.value &&
   a.state === b.state &&
+  sharesIn(a) === sharesIn(b) &&
   endOf(a).seq === endOf(b).seq;
 
 /** Works a change through one item's ledger, from the first place that it touches. It writes nothing. */
@@ -113,11 +116,15 @@ export async function rewriteItem(
   );
 
   const dropped = new Map(stored.map(entry => [keyOf(entry), entry]));
-  const written = entries.filter(entry => {
+  const written: LedgerEntry[] = [];
+  const overwritten: LedgerEntry[] = [];
+  for (const entry of entries) {
     const old = dropped.get(keyOf(entry));
     dropped.delete(keyOf(entry));
-    return !old || !isSame(old, entry);
-  });
+    if (old && isSame(old, entry)) continue;
+    written.push(entry);
+    if (old) overwritten.push(old);
+  }
   const days = totalsByDate(start, entries);
   for (const [date, totals] of totalsByDate(start, stored)) {
     days.set(date, addTotals(days.get(date) ?? NO_TOTALS, totals, -1));
@@ -125,5 +132,5 @@ export async function rewriteItem(
   const last =
     entries.findLast(entry => entry.state === 'live') ??
     (await entryBefore(scope, item.id, stored[0] ?? first));
-  return {last, written, dropped: [...dropped.values()], days};
+  return {last, written, overwritten, dropped: [...dropped.values()], days};
 }

@@ -1,6 +1,6 @@
 import {endOf} from '@coffee/domain';
 import type {Holding, LedgerEntry, Placed} from '@coffee/domain';
-import type {MoveRow, WriteOffRow} from '../../db/tables';
+import type {MoveRow} from '../../db/tables';
 
 export const heldIn = (row: {balance: number; avgCost: string}): Holding => ({
   balance: row.balance,
@@ -23,11 +23,15 @@ export const toEntry = (row: MoveRow): LedgerEntry =>
     qty: row.qty,
     unitCost: row.unitCost === null ? null : BigInt(row.unitCost),
     counted: row.counted,
+    shares: row.shares ?? undefined,
     last: {at: row.lastAt, seq: row.lastSeq},
     value: BigInt(row.value),
     balance: row.balance,
     avgCost: BigInt(row.avgCost),
   }) as LedgerEntry;
+
+export const sharesIn = (move: Placed): string | null =>
+  (move.type === 'sale' && move.shares) || null;
 
 export const toMoveRow = (shop: number, entry: LedgerEntry): MoveRow => ({
   shop,
@@ -43,6 +47,7 @@ export const toMoveRow = (shop: number, entry: LedgerEntry): MoveRow => ({
   qty: entry.qty,
   unitCost: 'unitCost' in entry ? (entry.unitCost?.toString() ?? null) : null,
   counted: 'counted' in entry ? entry.counted : null,
+  shares: sharesIn(entry),
   lastAt: endOf(entry).at,
   lastSeq: endOf(entry).seq,
   state: entry.state,
@@ -50,29 +55,3 @@ export const toMoveRow = (shop: number, entry: LedgerEntry): MoveRow => ({
   balance: entry.balance,
   avgCost: entry.avgCost.toString(),
 });
-
-export type Sale = Placed & {type: 'sale'};
-
-export const toSale = ({
-  itemId,
-  refId,
-  at,
-  seq,
-  date,
-  qty,
-}: WriteOffRow): Sale => ({
-  type: 'sale',
-  itemId,
-  refId,
-  at,
-  seq,
-  part: 0,
-  date,
-  state: 'live',
-  qty,
-});
-
-export const toWriteOffRow = (
-  shop: number,
-  {at, seq, itemId, date, refId, qty}: Sale,
-): WriteOffRow => ({shop, at, seq, itemId, date, refId, qty});

@@ -93,8 +93,16 @@ export async function changeHistory(
   await unreciped.clear(change.id, change.from);
   for (const sale of named) unreciped.count(redo.now, sale.lines, sale, 1);
   for (let done = 0; done < sales.length; done += SALES_AT_ONCE) {
-    const some = sales.slice(done, done + SALES_AT_ONCE);
-    await postUse(scope, some, (sale, taken) => redo.usedBy(sale, taken));
+    // The lines that are redone come first, since they take all that their recipes say.
+    const some = sales.slice(done, done + SALES_AT_ONCE).map(sale => ({
+      ...sale,
+      lines: [
+        ...new Set([...redo.touchedLines(sale), ...sale.lines]),
+      ] as OrderLine[],
+    }));
+    await postUse(scope, some, redo.now, (sale, taken) =>
+      redo.usedBy(sale, taken),
+    );
   }
   await unreciped.save();
   return sales.length;

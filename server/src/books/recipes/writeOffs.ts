@@ -1,5 +1,13 @@
-import {addIngredient, LIMITS, toMilli} from '@coffee/domain';
-import type {Booked, Ingredients, OrderLine, Recipes} from '@coffee/domain';
+import {groupBy, LIMITS, mixRowsOf, sharesOfUse, toMilli} from '@coffee/domain';
+import type {
+  Booked,
+  CodedLine,
+  Ingredients,
+  Move,
+  OrderLine,
+  Recipes,
+} from '@coffee/domain';
+import {giveCodes} from '../../db/codes';
 import {invalid} from '../../errors';
 import {findRows} from '../../scope/records';
 import type {WriteScope} from '../../scope/shop';
@@ -28,42 +36,63 @@ function checkQuantities(used: Ingredients): void {
   }
 }
 
+/** Each sale's lines, with their ingredients and their rows of the product mix. */
+async function codedLines(
+  {db, shop}: WriteScope,
+  sales: readonly Sale[],
+  recipes: Recipes,
+): Promise<CodedLine[][]> {
+  const rows = sales.map(sale => sale.lines.map(mixRowsOf));
+  const codeOf = await giveCodes(db, shop.key, rows.flat(2));
+  return sales.map((sale, i) =>
+    sale.lines.map((line, j) => ({
+      codes: rows[i]?.[j]?.map(codeOf) ?? [],
+      qty: line.qty,
+      ingredients: recipes.portionOf(line, sale).ingredients,
+    })),
+  );
+}
+
 /** Posts what sales use, in place of what they took before. An archived item gives no more than it already has. */
 export async function postUse(
   scope: WriteScope,
   sales: readonly Sale[],
-  usedBy: (sale: Sale, taken?: Ingredients) => Ingredients,
+  recipes: Recipes,
+  usedBy: (sale: Sale, taken: Ingredients) => Ingredients = sale =>
+    recipes.usedBy(sale.lines, sale),
 ): Promise<void> {
   const replacing = sales.flatMap(({orderId, at, before}) =>
     before ? {refId: orderId, at} : [],
   );
-  const standing = await standingMoves(scope, replacing);
-  const taken = new Map<string, Ingredients>();
-  for (const move of standing) {
-    if (move.type !== 'sale') continue;
-    const byOrder = taken.get(move.refId) ?? new Map();
-    addIngredient(byOrder, move.itemId, -move.qty);
-    taken.set(move.refId, byOrder);
-  }
-  const due = [];
-  for (const sale of sales) {
-    const {orderId: refId, at, date} = sale;
-    const used = usedBy(sale, taken.get(refId));
-    checkQuantities(used);
-    for (const [itemId, qty] of used)
-      due.push({type: 'sale' as const, itemId, refId, at, date, qty: -qty});
-  }
-  const items = await findRows(
-    scope,
-    'stockItems',
-    [...standing, ...due].map(move => move.itemId),
+  const standing = groupBy(
+    (await standingMoves(scope, replacing)).filter(
+      move => move.type === 'sale',
+    ),
+    move => move.refId,
   );
-  for (const move of due) {
-    if (items.get(move.itemId)?.archived === 0) continue;
-    const given = taken.get(move.refId)?.get(move.itemId) ?? 0;
-    move.qty = Math.max(move.qty, -given);
-  }
-  const moves = due.filter(move => move.qty < 0);
+  const itemIds = new Set<string>();
+  const uses = sales.map(sale => {
+    const taken: Ingredients = new Map(
+      standing.get(sale.orderId)?.map(move => [move.itemId, -move.qty]),
+    );
+    const used = usedBy(sale, taken);
+    checkQuantities(used);
+    for (const itemId of [...taken.keys(), ...used.keys()]) itemIds.add(itemId);
+    return used;
+  });
+  const items = await findRows(scope, 'stockItems', itemIds);
+  const lines = await codedLines(scope, sales, recipes);
+  const moves: Move[] = [];
+  sales.forEach(({orderId: refId, at, date}, i) => {
+    for (const [itemId, due] of uses[i] ?? []) {
+      const old = standing.get(refId)?.find(move => move.itemId === itemId);
+      const isInUse = items.get(itemId)?.archived === 0;
+      const qty = isInUse ? -due : Math.max(-due, old?.qty ?? 0);
+      if (qty >= 0) continue;
+      const shares = sharesOfUse(lines[i] ?? [], {itemId, qty}, old);
+      moves.push({type: 'sale', itemId, refId, at, date, qty, shares});
+    }
+  });
   await postMoves(scope, {moves, replacing, items});
 }
 
@@ -82,6 +111,6 @@ export async function writeOff(
     unreciped.count(earlier, sale.before ?? [], sale, -1);
     unreciped.count(recipes, sale.lines, sale, 1);
   }
-  await postUse(scope, sales, sale => recipes.usedBy(sale.lines, sale));
+  await postUse(scope, sales, recipes);
   await unreciped.save();
 }

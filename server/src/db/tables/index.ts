@@ -4,6 +4,7 @@ import type {AreaTables} from './areas';
 import type {FeedbackTables} from './feedback';
 import type {ImportTables} from './imports';
 import type {MenuTables} from './menu';
+import type {MixTables} from './mix';
 import type {OrderingTables} from './ordering';
 import type {SalesTables} from './sales';
 import type {StockTables} from './stock';
@@ -14,6 +15,7 @@ export type * from './areas';
 export type * from './feedback';
 export type * from './imports';
 export type * from './menu';
+export type * from './mix';
 export type * from './ordering';
 export type * from './returns';
 export type * from './sales';
@@ -31,6 +33,7 @@ export interface Tables
     FeedbackTables,
     ImportTables,
     MenuTables,
+    MixTables,
     OrderingTables,
     SalesTables,
     StockTables,

@@ -8,7 +8,6 @@ import {
   totalsByDate,
   valueAt,
 } from '@coffee/domain';
-import {sql} from 'kysely';
 import {insertRows} from '../../bulk';
 import type {Db} from '../../database';
 import {pageRows} from '../../paging';
@@ -32,6 +31,7 @@ const TABLES: Record<string, TableSpec> = {
       qty: 'int',
       unitCost: 'text?',
       counted: 'int?',
+      shares: 'text?',
       lastAt: 'int',
       lastSeq: 'int',
       state: 'text',
@@ -49,26 +49,12 @@ const TABLES: Record<string, TableSpec> = {
       },
     },
   },
-  writeOffs: {
-    columns: {
-      shop: 'shop',
-      at: 'int',
-      seq: 'int',
-      itemId: 'text',
-      date: 'text',
-      refId: 'text',
-      qty: 'int',
-    },
-    key: ['shop', 'at', 'seq'],
-    clustered: true,
-    indexes: {item: {on: ['shop', 'itemId', 'at', 'seq', 'qty']}},
-  },
 };
 
 /** A row of format 1's `movements`. */
-interface OldRow extends Omit<
+export interface OldRow extends Omit<
   MoveRow,
-  'date' | 'type' | 'lastAt' | 'lastSeq' | 'state'
+  'date' | 'type' | 'shares' | 'lastAt' | 'lastSeq' | 'state'
 > {
   day: string;
   kind: 'delivery' | 'sale_writeoff' | 'inventory_adjust' | 'manual';
@@ -99,6 +85,7 @@ function toRow(old: OldRow): MoveRow {
     refId: type === 'sale' ? '' : old.refId,
     // Format 1 added opening stock to earlier deliveries. It stays on top of them, so that no balance changes.
     counted: type === 'opening' ? old.balance - old.qty : old.counted,
+    shares: null,
     lastAt: old.at,
     lastSeq: old.seq,
     state:
@@ -199,7 +186,7 @@ function openingIn(rows: MoveRow[]): string | null {
   });
 }
 
-/** Splits `movements` into the ledger and the single write-offs behind its runs of sales. */
+/** Folds `movements` into the ledger. `upgradeMix` then takes its single sales, and drops it. */
 export const upgradeLedger: Migration = async (db, engine) => {
   await createTables(db, engine, TABLES);
   await addColumns(db, engine, 'stockItems', {opening: 'text?'});
@@ -207,9 +194,6 @@ export const upgradeLedger: Migration = async (db, engine) => {
     restated: 'text',
     uncostedQty: 'int',
   });
-  await sql`insert into "writeOffs" (shop, at, seq, "itemId", date, "refId", qty)
-    select shop, at, seq, "itemId", day, "refId", qty from movements
-    where kind = 'sale_writeoff' and state = 'live'`.execute(db);
   const items = await db
     .selectFrom('stockItems')
     .select(['shop', 'id as itemId'])
@@ -232,7 +216,6 @@ export const upgradeLedger: Migration = async (db, engine) => {
       .where(eb => eb.and({shop: item.shop, id: item.itemId}))
       .execute();
   }
-  await db.schema.dropTable('movements').execute();
   for (const column of ['openingAt', 'openingSeq']) {
     await db.schema.alterTable('stockItems').dropColumn(column).execute();
   }
