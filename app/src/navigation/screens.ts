@@ -5,6 +5,7 @@ import {dashboardScreens} from '../features/dashboard/screens';
 import {deliveriesScreens} from '../features/deliveries/screens';
 import {financeScreens} from '../features/finance/screens';
 import {menuScreens} from '../features/menu/screens';
+import {mixScreens} from '../features/mix/screens';
 import {orderingScreens} from '../features/ordering/screens';
 import {photosScreens} from '../features/photos/screens';
 import {settingsScreens} from '../features/settings/screens';
@@ -23,6 +24,7 @@ export const screens: ScreenList = {
   ...deliveriesScreens,
   ...financeScreens,
   ...menuScreens,
+  ...mixScreens,
   ...orderingScreens,
   ...photosScreens,
   ...settingsScreens,

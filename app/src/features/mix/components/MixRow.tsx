@@ -1,0 +1,40 @@
+import type {MarginFall, MixFigures} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {ListRow, StatusChip, useFormat} from '../../../components';
+import {shareText} from '../wording';
+
+interface Props {
+  name: string;
+  figures: MixFigures & {marginFall?: MarginFall | null};
+  onPress?: () => unknown;
+}
+
+/** A product, category, size or option: what it sold, and what was left of that. */
+export function MixRow({name, figures, onPress}: Props): ReactElement {
+  const format = useFormat();
+  const {qty, sales, cost, margin, marginShare, marginFall} = figures;
+  const share =
+    marginShare === null
+      ? 'margin'
+      : `${shareText(marginShare, format)} margin`;
+  return (
+    <ListRow
+      title={name}
+      subtitle={[
+        `${format.number(qty)} sold for ${format.money(sales)}`,
+        ...(cost > 0 ? [`cost\u00a0${format.money(cost)}`] : []),
+      ].join(', ')}
+      value={format.money(cost > 0 ? margin : null)}
+      valueTone={margin < 0 ? 'negative' : 'text'}
+      valueNote={cost > 0 ? share : 'no cost'}
+      onPress={onPress}>
+      {marginFall && (
+        <StatusChip
+          icon="trending-down"
+          tone="warning"
+          label={`Margin was ${shareText(marginFall.marginShareBefore, format)}`}
+        />
+      )}
+    </ListRow>
+  );
+}
