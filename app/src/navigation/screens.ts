@@ -8,6 +8,7 @@ import {menuScreens} from '../features/menu/screens';
 import {mixScreens} from '../features/mix/screens';
 import {orderingScreens} from '../features/ordering/screens';
 import {photosScreens} from '../features/photos/screens';
+import {profitScreens} from '../features/profit/screens';
 import {settingsScreens} from '../features/settings/screens';
 import {shopsScreens} from '../features/shops/screens';
 import {spreadsheetsScreens} from '../features/spreadsheets/screens';
@@ -33,4 +34,5 @@ export const screens: ScreenList = {
   ...stockScreens,
   ...syncScreens,
   ...teamScreens,
+  ...profitScreens,
 };

@@ -1,4 +1,4 @@
-import {lastDays, localDate, periodAround} from '@coffee/domain';
+import {lastDays, localDate, periodAround, periodBefore} from '@coffee/domain';
 import {FEEDBACK_PAGE, RATING_DAYS, TO_REVIEW} from '../config';
 import type {ArgsOf, ReadRoute} from './api/routes';
 import {engine} from './engine';
@@ -17,6 +17,7 @@ function neededOffline(shopId: string, today: string): Read[] {
     args: ArgsOf<N>,
     all = false,
   ): Read => ({route, args: {...args, shopId}, all});
+  const month = periodAround('month', today);
   return [
     read('listCounts', {status: 'draft'}),
     read('getPurchasing', {}),
@@ -38,6 +39,10 @@ function neededOffline(shopId: string, today: string): Read[] {
     read('listTransactions', {type: 'expense'}),
     read('listTransactions', {...periodAround('day', today), type: 'sale'}),
     read('listSeries', {}, true),
+    read('listBatches', {}),
+    read('getUsualWaste', {}),
+    read('getProfitReport', month),
+    read('getProfitReport', periodBefore(month, today)),
     read('listStaff', {}, true),
     read('listNotes', {}, true),
     read('listFeedback', TO_REVIEW),

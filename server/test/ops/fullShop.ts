@@ -129,6 +129,12 @@ export async function fullShop(server, mark = 'Sample') {
     serving: true,
     itemIds: [item.id],
   });
+  const made = await shop.addItem({
+    name: `${mark} shake`,
+    shelfLifeDays: 2,
+    batchRecipe: {qty: 500, lines: [{itemId: syrup.id, qty: 400}]},
+  });
+  await shop.create('createBatch', {itemId: made.id, ...made.batchRecipe});
   await shop.create('startCount', {});
   const ids = {
     itemId: item.id,
