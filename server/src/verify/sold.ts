@@ -36,4 +36,5 @@ export async function verifySold(
     TAX_FIGURES,
     report,
   );
+  (await totals.mix.differences()).forEach(report);
 }

@@ -1,5 +1,6 @@
 import {isBooked, splitOrder} from '@coffee/domain';
 import type {TaxRates} from '@coffee/domain';
+import {SoldMix} from '../../db/mixTotals';
 import type {ShopScope} from '../../scope/shop';
 import type {DatedOrder, SoldOrder} from './orderRows';
 import {refundDatesOf} from './payments';
@@ -9,9 +10,11 @@ import {TaxDays} from './taxDays';
 /** The totals that depend on how an order is shared over its lines and rates. Each order is split once for all of them. */
 export class SoldTotals {
   readonly taxDays: TaxDays;
+  readonly mix: SoldMix;
 
   constructor(private readonly scope: ShopScope) {
     this.taxDays = new TaxDays(scope);
+    this.mix = new SoldMix(scope);
   }
 
   async count(
@@ -33,10 +36,12 @@ export class SoldTotals {
         refundDates: datesOf(order.id),
       };
       this.taxDays.count(sold, sign);
+      this.mix.count(sold, sign);
     }
   }
 
   async save(): Promise<void> {
     await this.taxDays.save();
+    await this.mix.save();
   }
 }
