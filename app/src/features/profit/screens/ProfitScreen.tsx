@@ -14,6 +14,7 @@ import {useParams} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
 import {WithoutRecipe} from '../../stock';
 import {Bridge} from '../components/Bridge';
+import {LeftOut} from '../components/LeftOut';
 import {Statement} from '../components/Statement';
 import {TaxSummary} from '../components/TaxSummary';
 import {WithoutCost} from '../components/WithoutCost';
