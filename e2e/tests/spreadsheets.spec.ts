@@ -12,6 +12,7 @@ import {
   text,
   textbox,
 } from '../support';
+import {fromStock} from '../support/stock';
 
 async function chooseFile(page, content, name = 'stock.csv') {
   const chooser = page.waitForEvent('filechooser');
@@ -20,10 +21,8 @@ async function chooseFile(page, content, name = 'stock.csv') {
   await (await chooser).setFiles({name, mimeType: 'text/csv', buffer});
 }
 
-const openImport = page =>
-  button(page, /Import from a spreadsheet/)
-    .first()
-    .click();
+/** Only an empty Stock tab has this button. */
+const openImport = page => button(page, /Import from a spreadsheet/).click();
 
 test('a till’s export is checked, corrected and imported', async ({
   page,
@@ -32,7 +31,7 @@ test('a till’s export is checked, corrected and imported', async ({
 }) => {
   await shop.addItem({name: 'Sugar', unit: 'g'});
   await open('Stock');
-  await openImport(page);
+  await fromStock(page, 'Import');
   await checkScreen(page, 'import-start');
   await chooseFile(page, '%PDF-1.7', 'invoice.pdf');
   await expect(text(page, /not a CSV/)).toBeVisible();
@@ -150,7 +149,7 @@ test('a list in packs asks once, and its import can be undone', async ({
   await importList();
   const [cups] = (await shop.call('listStockItems')).items;
   await shop.addProduct({recipe: [{itemId: cups.id, qtyPerPortion: 1}]});
-  await openImport(page);
+  await fromStock(page, 'Import');
   await expect(text(page, 'Earlier imports')).toBeVisible();
   await checkScreen(page, 'import-earlier');
   await button(page, /^Undo the import of Stocktake/).click();
