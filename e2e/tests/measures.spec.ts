@@ -34,6 +34,7 @@ test('quantities read as people say them, and a tap gives the exact figure', asy
   await stockMilk(shop, {
     name: 'Oat',
     qty: 64_000,
+    minLevel: 24_000,
     packs: [{name: 'case', qty: 12_000}],
   });
   await open('Stock');
@@ -83,6 +84,8 @@ test('a US shop’s item and recipe read back as they were typed', async ({
   await textbox(page, 'Milk').fill('16');
   await expect(figure(page, 'Portion cost: $0.54')).toBeVisible();
   await button(page, 'Save').click();
+  await radio(page, 'From now on').click();
+  await button(page.getByRole('dialog'), /^Save/).click();
   await row(page, 'Latte').click();
   await expectEntry(page, 'Milk', '16', 'fl oz');
   const menu = await shop.call('listProducts');

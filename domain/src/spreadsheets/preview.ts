@@ -158,8 +158,8 @@ export function* previewInSteps(
     if (i % ROWS_PER_STEP === 0) yield;
     const {row, fields} = one.entry;
     const {item, ...found} = readRow(one);
-    const blocking = unreadable.has(row);
-    if (item && question && (blocking || waiting.has(row))) {
+    const blocking = unreadable.has(row) || !!one.waitsFor;
+    if ((item || one.waitsFor) && question && (blocking || waiting.has(row))) {
       const name = textOf(fields.name);
       problems.push({row, name, field: null, message: question.text, blocking});
     } else {

@@ -146,4 +146,4 @@ export function QuantityField({
   );
 }
 
-export * from './QuantityText';
+export * from './useTapForExact';

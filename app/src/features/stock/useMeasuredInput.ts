@@ -5,8 +5,8 @@ import {
   quoteText,
   unitCostOfQuote,
   type Measure,
+  type Measured,
   type Parsed,
-  type StockItem,
 } from '@coffee/domain';
 import {useState} from 'react';
 import type {z} from 'zod';
@@ -14,7 +14,7 @@ import {useFormat} from '../../components';
 import {separator} from '../../utils/locale';
 import {typed} from '../../utils/typed';
 
-export type Measured = Pick<StockItem, 'unit' | 'packs'>;
+export type {Measured};
 
 /** A number typed in one of an item's measures: a pack, kg, litres or its own unit. */
 export interface MeasuredInput {
