@@ -30,9 +30,11 @@ export function SuggestedCard({order}: {order: OrderToPlace}): ReactElement {
 
   async function share(): Promise<void> {
     if (!(await shareText(orderText(shop.name, order, format)))) return;
-    await action.run(() =>
-      save('createPurchaseOrder', {supplier, date, lines: orderedLines(lines)}),
-    );
+    await save('createPurchaseOrder', {
+      supplier,
+      date,
+      lines: orderedLines(lines),
+    });
   }
 
   return (
@@ -76,7 +78,7 @@ export function SuggestedCard({order}: {order: OrderToPlace}): ReactElement {
             label="Share"
             busy={action.busy}
             style={styles.button}
-            onPress={share}
+            onPress={() => action.run(share)}
           />
         )}
       </Row>
