@@ -39,7 +39,7 @@ test(
     const quarter = () =>
       lastDays(90, localDate(server.clock.now(), demo.zone));
     const stock = await read('getStockReport', quarter());
-    expect(stock.items).toHaveLength(27);
+    expect(stock.items).toHaveLength(28);
     expect(stock.costShare).toBeGreaterThan(0.15);
     expect(stock.costShare).toBeLessThan(0.35);
     expect(stock.wasted).toBeGreaterThan(0);
@@ -66,6 +66,29 @@ test(
       ),
     ).toBe(true);
     expect((await read('getFeedStatus')).notices).toEqual([]);
+
+    const {profit, netSales, salesTax, purchaseTax} = await read(
+      'getProfitReport',
+      quarter(),
+    );
+    expect(profit / netSales).toBeGreaterThan(0.05);
+    expect(profit / netSales).toBeLessThan(0.25);
+    expect(salesTax).toBeGreaterThan(purchaseTax);
+    expect(purchaseTax).toBeGreaterThan(0);
+    const has = async (name, is, query?) =>
+      expect((await read(name, query)).items.some(is), name).toBe(true);
+    for (const name of [
+      'listSuppliers',
+      'listPurchaseOrders',
+      'listStorageAreas',
+      'listBatches',
+      'listReturns',
+      'listSeries',
+    ])
+      await has(name, Boolean);
+    await has('listDeliveries', one => one.dueDate < month.to, {owed: true});
+    await has('listTransactions', one => one.shiftId, {type: 'expense'});
+    await has('listShifts', one => one.cashDropped > 0);
 
     server.clock.advance(3 * DAY);
     expect(await prepareDemo(server.services)).toMatchObject({

@@ -52,8 +52,8 @@ describe('the forecast', () => {
       });
     await s.use(50, noon(addDays(s.today(), -1)));
     for (const days of [-16, -9, -2]) await make(days);
-    const {id, version} = await make(-1);
-    await s.call('undoBatch', {params: {id}, query: {version}});
+    const {id} = await make(-1);
+    await s.call('undoBatch', {params: {id}});
     expect((await usageOf(s)).forecast).toEqual(Array(14).fill(150));
   });
 });

@@ -5,7 +5,6 @@ import {useAll} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {useCover} from '../../ordering';
 import {ItemRow} from '../components/ItemRow';
-import {daysLeftText} from '../wording';
 
 const HEADINGS = {
   negative: 'Below zero: a delivery or a count is missing',
@@ -28,9 +27,7 @@ export function LowStockScreen(): ReactElement {
       items={short}
       keyOf={({item}) => item.id}
       sectionOf={({kind}) => HEADINGS[kind]}
-      renderItem={({item, daysLeft}) => (
-        <ItemRow item={item} note={daysLeftText(item.balance, daysLeft)} />
-      )}
+      renderItem={({item}) => <ItemRow item={item} {...coverOf(item)} />}
       footer={
         !!short?.length && (
           <Button
