@@ -12,7 +12,14 @@ import {
   text,
   textbox,
 } from '../support';
-import {addLatte, back, balanceOf, row, stockMilk} from '../support/stock';
+import {
+  addLatte,
+  back,
+  balanceOf,
+  fromStock,
+  row,
+  stockMilk,
+} from '../support/stock';
 
 test('an item is added with a pack and opening stock, and books no expense', async ({
   page,
@@ -39,7 +46,7 @@ test('an item is added with a pack and opening stock, and books no expense', asy
   await checkScreen(page, 'item-form');
   await button(page, 'Save').click();
 
-  await expect(row(page, 'Milk')).toContainText('24,000 ml');
+  await expect(row(page, 'Milk')).toContainText('24 L');
   await expect(figure(page, 'Stock value: €28.56')).toBeVisible();
   expect((await shop.call('listStockItems')).items).toMatchObject([
     {avgCost: 0.119, minLevel: 6000, packs: [{name: 'case', qty: 12000}]},
@@ -76,11 +83,12 @@ test('check 6: an order for 2 lattes takes 400 ml off the milk', async ({
 }) => {
   const latte = await addLatte(shop, await stockMilk(shop));
   await open('Stock');
-  await expect(row(page, 'Milk')).toContainText('10,000 ml');
+  await expect(row(page, 'Milk')).toContainText('10 L');
   await shop.sell(latte, 2);
-  await expect(row(page, 'Milk')).toContainText('9,600 ml');
+  await expect(row(page, 'Milk')).toContainText('9.6 L');
   await row(page, 'Milk').click();
-  await expect(row(page, 'Sale')).toContainText('−400 ml');
+  await expect(row(page, 'Sales')).toContainText('−400 ml');
+  await row(page, 'Sales').click();
   await row(page, 'Sale').click();
   await expect(text(page, /Latte/)).toBeVisible();
 });
@@ -102,14 +110,14 @@ test('check 7: a write-off below the minimum flags the item and sends one push',
   const milk = await stockMilk(shop, {qty: 9500, minLevel: 9300});
   const latte = await addLatte(shop, milk);
   await open('Stock');
-  await expect(row(page, 'Milk')).toContainText('9,500 ml');
+  await expect(row(page, 'Milk')).toContainText('9.5 L');
   await expect(row(page, 'Milk')).not.toContainText('Low');
   await shop.sell(latte, 2);
-  await expect(row(page, 'Milk')).toContainText(/Low.*9,100 ml/);
+  await expect(row(page, 'Milk')).toContainText(/Low.*9.1 L/);
   const pushes = () => page.evaluate(() => window.pushes);
   await expect.poll(pushes).toEqual(['Milk is low']);
   await shop.sell(latte, 2);
-  await expect(row(page, 'Milk')).toContainText('8,700 ml');
+  await expect(row(page, 'Milk')).toContainText('8.7 L');
   expect(await pushes()).toEqual(['Milk is low']);
   expect((await shop.call('listAlerts')).items).toHaveLength(1);
 });
@@ -127,9 +135,9 @@ test('waste takes three taps and a number, and is undone with one more', async (
   await page.keyboard.type('500');
   await checkScreen(page, 'waste');
   await button(page, 'Spilled').click();
-  await expect(figure(page, 'Balance: 9,500 ml')).toBeVisible();
+  await expect(figure(page, 'Balance: 9.5 L')).toBeVisible();
   await button(page, 'Undo').click();
-  await expect(figure(page, 'Balance: 10,000 ml')).toBeVisible();
+  await expect(figure(page, 'Balance: 10 L')).toBeVisible();
   await expect(text(page, 'Waste: spilled')).toHaveCount(2);
   await expect.poll(balanceOf(shop, milk)).toBe(10000);
 });
@@ -151,12 +159,12 @@ test('waste and its undo work offline, and reach the books once', async ({
     await textbox(page, 'Quantity wasted').fill(litres);
     await button(page, 'Expired').click();
   }
-  await expect(figure(page, 'Balance: 7,500 ml')).toContainText('Waiting');
+  await expect(figure(page, 'Balance: 7.5 L')).toContainText('Waiting');
   await button(page, 'Undo').click();
-  await expect(figure(page, 'Balance: 9,500 ml')).toBeVisible();
+  await expect(figure(page, 'Balance: 9.5 L')).toBeVisible();
   await checkScreen(page, 'item-offline');
   await context.setOffline(false);
-  await expect(figure(page, 'Balance: 9,500 ml')).not.toContainText('Waiting');
+  await expect(figure(page, 'Balance: 9.5 L')).not.toContainText('Waiting');
   await expect.poll(balanceOf(shop, milk)).toBe(9500);
 });
 
@@ -179,7 +187,7 @@ test('undoing waste from before a count says that the count stands', async ({
     'stays as counted',
   );
   await button(page, 'Undo').click();
-  await expect(figure(page, 'Balance: 9,500 ml')).toBeVisible();
+  await expect(figure(page, 'Balance: 9.5 L')).toBeVisible();
   await row(page, 'Inventory correction').click();
   await expect(figure(page, 'Variance: −€0.60')).toBeVisible();
   await expect(text(page, 'variance has been corrected')).toBeVisible();
@@ -233,7 +241,7 @@ test('archiving names the recipes and asks; restoring brings the item back', asy
   await expect(button(page, 'Restore')).toBeVisible();
   await back(page);
   await expect(row(page, 'Milk')).toBeHidden();
-  await tab(page, 'Archived (1)').click();
+  await fromStock(page, 'Archived');
   await row(page, 'Milk').click();
   await button(page, 'Restore').click();
   await expect(button(page, 'Record waste')).toBeVisible();
@@ -241,7 +249,7 @@ test('archiving names the recipes and asks; restoring brings the item back', asy
   await expect(row(page, 'Milk')).not.toContainText('Archived');
 });
 
-test('an item shows its chart, its prices by supplier and a paged history', async ({
+test('an item shows its chart, its prices by supplier and a day’s sales in one row', async ({
   page,
   open,
   shop,
@@ -263,15 +271,17 @@ test('an item shows its chart, its prices by supplier and a paged history', asyn
   for (let sale = 0; sale < 105; sale++) await shop.sell(latte);
   await open('Stock');
   await row(page, 'Milk').click();
-  await expect(
-    figure(page, /from 0 ml to 9,000 ml. Minimum 20,000 ml/),
-  ).toBeVisible();
+  await expect(figure(page, /from 0 ml to 9 L. Minimum 20 L/)).toBeVisible();
   await checkScreen(page, 'item');
+  await expect(row(page, 'Delivery')).toHaveCount(3);
+  await expect(row(page, 'Sales')).toContainText(/−21 L.*9 L left/);
+  await row(page, 'Sales').click();
   await expect(async () => {
     await page.mouse.move(200, 500);
     await page.mouse.wheel(0, 20000);
-    await expect(row(page, 'Delivery')).toHaveCount(3, {timeout: 300});
+    await expect(text(page, '29.8 L left')).toBeVisible({timeout: 300});
   }).toPass();
+  await back(page);
   await tab(page, 'Prices').click();
   await expect(figure(page, /^Dairy: €1.32 \/ L$/i)).toBeVisible();
   await expect(figure(page, 'Market: €1.45 / L')).toBeVisible();
