@@ -8,7 +8,16 @@ export const reportRoutes = defineRoutes({
     method: 'GET',
     path: `${SHOP}/dashboard`,
     summary: 'The figures of today',
-    topics: ['money', 'stock', 'shifts', 'feedback', 'staff', 'shop', 'feed'],
+    topics: [
+      'money',
+      'stock',
+      'shifts',
+      'feedback',
+      'staff',
+      'shop',
+      'feed',
+      'deliveries',
+    ],
     response: dashboardSchema,
   },
   getFinanceReport: {

@@ -41,6 +41,8 @@ export interface MoveRow {
   qty: number;
   unitCost: string | null;
   counted: number | null;
+  /** A run's packed `Shares`. */
+  shares: string | null;
   /** Where it ends: a run at its last write-off, and any other entry where it starts. */
   lastAt: number;
   lastSeq: number;
@@ -51,10 +53,13 @@ export interface MoveRow {
 }
 
 /** What one order took of one item. Its value and balance follow from its run, so a late entry leaves it alone. */
-export type WriteOffRow = Pick<
+export interface WriteOffRow extends Pick<
   MoveRow,
-  'shop' | 'at' | 'seq' | 'itemId' | 'date' | 'refId' | 'qty'
->;
+  'shop' | 'at' | 'seq' | 'date' | 'refId' | 'qty' | 'shares'
+> {
+  /** The item's code. */
+  item: number;
+}
 
 /** An item's running totals, from its first movement to the end of a day on which it moved. */
 export interface StockDayRow {

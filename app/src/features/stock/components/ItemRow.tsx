@@ -10,31 +10,30 @@ export const ItemRow = memo(function ItemRow({
   item,
   daysLeft = null,
   onOrder,
-  note,
 }: Partial<Cover> & {
   item: Marked<StockItem>;
-  /** Goes under the balance, in place of the days left. */
-  note?: string;
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const {id, name, unit, balance, minLevel, archived} = item;
   const days = archived ? null : daysLeft;
   const isRunningOut = balance >= 0 && days !== null && days < RUNNING_OUT_DAYS;
+  // In packs only where the minimum is whole packs, so that the two can be compared.
+  const inPacks =
+    !item.minMeasure && item.packs.includes(format.measureFor(minLevel, item));
+  const of = inPacks ? item : unit;
   return (
     <ListRow
       title={name}
-      value={format.quantity(balance, unit, minLevel)}
+      value={format.quantity(balance, of, minLevel)}
       valueTone={isRunningOut ? 'warning' : balanceTone(item)}
-      valueNote={
-        note ?? (days === null ? undefined : daysLeftText(balance, days))
-      }
+      valueNote={days === null ? undefined : daysLeftText(balance, days)}
       onPress={() => navigation.navigate('ItemDetail', {id})}>
       <Row wrap gap="xs">
         <ItemChips item={item} />
         <Text variant="label" tone="muted">
           {minLevel > 0
-            ? `Min. ${format.exactQuantity(minLevel, unit, item.minMeasure)}`
+            ? `Min. ${format.exactQuantity(minLevel, of, item.minMeasure)}`
             : 'No minimum'}
           {!!onOrder && ' · on order'}
         </Text>

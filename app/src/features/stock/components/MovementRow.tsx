@@ -5,6 +5,7 @@ import {
   type Movement,
   type MoveType,
   type StockItem,
+  type Unit,
 } from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
@@ -13,6 +14,7 @@ import {
   WaitingChip,
   Text,
   useFormat,
+  type Format,
   type IconName,
 } from '../../../components';
 import type {Marked} from '../../../store';
@@ -54,6 +56,20 @@ const LOOKS: Record<
   },
 };
 
+function changeText(
+  {type, kind, qty, unitCost}: Movement,
+  unit: Unit,
+  format: Format,
+): string {
+  if (type === 'cost') return format.unitCost(unitCost, unit);
+  if (type === 'return' && qty === 0) return 'Price only';
+  const wasTyped =
+    kind === 'delivery' || (kind === 'manual' && type !== 'clearing');
+  return wasTyped
+    ? (qty > 0 ? '+' : '') + format.exactQuantity(qty, unit)
+    : format.signedQuantity(qty, unit);
+}
+
 interface Props {
   movement: Marked<Movement>;
   item: StockItem;
@@ -77,11 +93,7 @@ export function MovementRow({
   const {icon, remark = note, undoable, source} = LOOKS[type];
   const cancelled = movement.reversed || movement.isReversal;
   const isCost = type === 'cost';
-  const change = isCost
-    ? format.unitCost(movement.unitCost, unit)
-    : qty === 0 && type === 'return'
-      ? 'Price only'
-      : format.signedQuantity(qty, unit);
+  const change = changeText(movement, unit, format);
   const worth = format.money(Math.abs(roundNano(toNano(movement.value))));
 
   async function open(): Promise<void> {
@@ -123,7 +135,7 @@ export function MovementRow({
       valueNote={
         balanceAfter === null || isCost
           ? undefined
-          : `${format.quantity(balanceAfter, unit)} left`
+          : `${format.quantity(balanceAfter, unit, item.minLevel)} left`
       }
       onPress={
         (source ? isWholeDay || hasSource : undoable && !cancelled)

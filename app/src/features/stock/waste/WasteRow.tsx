@@ -75,6 +75,7 @@ export function WasteRow({
           </View>
         ) : (
           <QuantityField
+            portion
             {...field}
             {...{unit, autoFocus}}
             style={styles.input}
