@@ -7,7 +7,6 @@ export * from './deliveries';
 export * from './invoices';
 export * from './quotes';
 export * from './receiving';
-export * from './reorder';
 export * from './returns';
 export * from './tally';
 export * from './waste';

@@ -80,12 +80,6 @@ export async function fullShop(server, mark = 'Sample') {
     feedbackIds: [rating.id],
   });
   await shop.create('createReview', {filter: {}});
-  await shop.create('createMovement', {
-    itemId: item.id,
-    qty: -100,
-    reason: 'spilled',
-    note: mark,
-  });
   await shop.create('createExpense', {
     amount: 1250,
     date: shop.today(),
@@ -135,6 +129,14 @@ export async function fullShop(server, mark = 'Sample') {
     batchRecipe: {qty: 500, lines: [{itemId: syrup.id, qty: 400}]},
   });
   await shop.create('createBatch', {itemId: made.id, ...made.batchRecipe});
+  // Last, since only a manual movement has an id that no other shop's can equal.
+  await shop.create('createMovement', {
+    itemId: item.id,
+    qty: -100,
+    reason: 'spilled',
+    note: mark,
+  });
+
   await shop.create('startCount', {});
   const ids = {
     itemId: item.id,
@@ -153,6 +155,7 @@ export async function fullShop(server, mark = 'Sample') {
     ids,
     item: () => shop.call('getStockItem', {params: {id: item.id}}),
     product,
+    made,
     records: await recordsOf(shop),
   });
 }

@@ -19,7 +19,7 @@ export function plausible(schema, name, shop) {
     currency: 'EUR',
     timeZone: 'Europe/Berlin',
     email: 'nobody@example.com',
-    reason: 'opening',
+    reason: schema.enum?.[0] ?? 'opening',
     password: 'a long password',
   };
   if (schema.anyOf) return plausible(schema.anyOf[0], name, shop);
@@ -55,10 +55,12 @@ export function paramsFor({path}, shop, nth = 0) {
 /** A well-formed request for any route, about the records of `shop`. */
 export async function requestFor(route, shop) {
   const fill = schema => schema && plausible(describeInput(schema), '', shop);
+  const body = route.upload ? await jpegForm() : fill(route.body);
+  if (route.name === 'createBatch') body.itemId = shop.made.id;
   return {
     params: paramsFor(route, shop),
     query: fill(route.query),
-    body: route.upload ? await jpegForm() : fill(route.body),
+    body,
   };
 }
 
