@@ -16,6 +16,19 @@ export const dashboardSchema = z.object({
   feedNoticeCount: figure,
   /** When the last order arrived, if none has come for an hour that is usually busy. */
   feedQuietSince: instant.nullable(),
+  /** The same weekday last week, up to this time of day. Null if that day had no orders. */
+  lastWeek: z
+    .object({
+      revenue: figure,
+      orderCount: figure,
+      averageCheck: figure.nullable(),
+      /** By the end of that day. */
+      dayRevenue: figure,
+    })
+    .nullable(),
+  /** How many of the low items are below zero. */
+  negativeStockCount: figure,
+  overdueInvoices: z.object({count: figure, total: figure}),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 

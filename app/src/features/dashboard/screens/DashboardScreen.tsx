@@ -1,7 +1,6 @@
-import {formatDate} from '@coffee/domain';
+import {addDays, formatDate, periodAround} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {
-  FigureCard,
   FigureGrid,
   LoadState,
   Notice,
@@ -11,86 +10,64 @@ import {
 } from '../../../components';
 import {useRead} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
-import {FeedPointer} from '../components/FeedPointer';
+import {LeftOut} from '../../profit';
+import {BacklogCards} from '../components/BacklogCards';
+import {NeedsYou} from '../components/NeedsYou';
 import {OpenShiftCard} from '../components/OpenShiftCard';
+import {ProfitCard} from '../components/ProfitCard';
+import {SalesCards} from '../components/SalesCards';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const format = useFormat();
+  const {today} = useFormat();
+  const yesterday = periodAround('day', addDays(today, -1));
+  const month = periodAround('month', today);
   const dashboard = useRead('getDashboard');
+  const ofYesterday = useRead('getProfitReport', yesterday);
+  const ofMonth = useRead('getProfitReport', month);
   const keys = useRead('listServiceKeys');
   // Offline, the figures may be of an earlier day: the heading is theirs, not the clock's.
-  const date = dashboard.data?.date ?? format.today;
-  const day = {from: date, to: date};
-  const openOrders = (): void => navigation.navigate('Orders', day);
+  const date = dashboard.data?.date ?? today;
 
   return (
-    <Page onRefresh={dashboard.refetch}>
+    <Page
+      onRefresh={() =>
+        Promise.all(
+          [dashboard, ofYesterday, ofMonth].map(read => read.refetch()),
+        )
+      }>
       <SectionHeading
         title={
-          date === format.today
+          date === today
             ? `Today, ${formatDate(date, 'd MMMM')}`
             : formatDate(date, 'EEEE, d MMMM')
         }
       />
-      {dashboard.data && <FeedPointer dashboard={dashboard.data} />}
       <LoadState query={dashboard}>
-        {({
-          revenue,
-          orderCount,
-          averageCheck,
-          openShift,
-          lowStockCount,
-          newNegativeFeedbackCount,
-        }) => (
-          <FigureGrid>
-            <FigureCard
-              wide
-              icon="payments"
-              label="Revenue"
-              value={format.money(revenue)}
-              tone={revenue > 0 ? 'positive' : 'text'}
-              onPress={() =>
-                navigation.popTo('Tabs', {screen: 'Finance', params: {...day}})
-              }
-            />
-            <FigureCard
-              label="Orders"
-              value={format.number(orderCount)}
-              onPress={openOrders}
-            />
-            <FigureCard
-              label="Average check"
-              value={format.money(averageCheck)}
-              onPress={openOrders}
-            />
-            <OpenShiftCard shift={openShift} />
-            <FigureCard
-              label="Low stock"
-              value={format.number(lowStockCount)}
-              status={
-                lowStockCount > 0
-                  ? {label: 'To order', icon: 'warning-amber', tone: 'warning'}
-                  : undefined
-              }
-              onPress={() => navigation.navigate('LowStock')}
-            />
-            <FigureCard
-              label="Negative feedback"
-              value={format.number(newNegativeFeedbackCount)}
-              status={
-                newNegativeFeedbackCount > 0
-                  ? {label: 'To review', icon: 'feedback', tone: 'negative'}
-                  : undefined
-              }
-              onPress={() =>
-                navigation.navigate('FeedbackList', {
-                  negative: true,
-                  unreviewed: true,
-                })
-              }
-            />
-          </FigureGrid>
+        {figures => (
+          <>
+            <FigureGrid>
+              <SalesCards dashboard={figures} />
+              <ProfitCard
+                label="Profit yesterday"
+                period={yesterday}
+                report={ofYesterday.data}
+              />
+              <ProfitCard
+                label="Profit this month"
+                period={month}
+                report={ofMonth.data}
+              />
+            </FigureGrid>
+            {[ofYesterday, ofMonth].some(({data}) => data?.sales) && (
+              <LeftOut />
+            )}
+            <NeedsYou dashboard={figures} />
+            <FigureGrid>
+              <BacklogCards dashboard={figures} />
+              <OpenShiftCard shift={figures.openShift} />
+            </FigureGrid>
+          </>
         )}
       </LoadState>
       {keys.data?.items.length === 0 && (
