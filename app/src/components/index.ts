@@ -43,3 +43,4 @@ export * from './common/NumberFields';
 export * from './common/PeriodSelector';
 export * from './common/useFormat';
 export * from './common/fieldRefusals';
+export * from './common/useTapForExact';
