@@ -309,7 +309,7 @@ describe('tax in sales', () => {
         .execute();
     await shift(1);
     expect((await problems().finally(() => shift(-1))).join()).toMatch(
-      /Sales on 2026-07-15 .*: salesTax/,
+      /Sales of 2026-07-15 .*: salesTax/,
     );
   });
 });

@@ -26,13 +26,13 @@ export async function verifySold(
     );
   }
   compareTotals(
-    row => `Sales on ${row.date} by ${row.paymentMethod} at rate ${row.rate}`,
+    row => `Sales of ${row.span} by ${row.paymentMethod} at rate ${row.rate}`,
     await db
       .selectFrom('taxDays')
       .selectAll()
       .where('shop', '=', shop.key)
       .execute(),
-    [...totals.taxDays.rows.values()],
+    totals.taxDays.rows(),
     TAX_FIGURES,
     report,
   );

@@ -1,15 +1,17 @@
 import {
   DEFAULT_PAYMENT_METHOD,
   fromMillionths,
+  groupBy,
   netSalesOf,
+  spansAround,
+  spansCovering,
   splitRefunds,
+  sumBy,
   toMillionths,
 } from '@coffee/domain';
 import type {Period, Profit, ProfitReport, RateShare} from '@coffee/domain';
-import {sql} from 'kysely';
-import type {SelectQueryBuilder} from 'kysely';
-import {total, within} from '../../db/expressions';
-import type {Tables, TaxDayRow} from '../../db/tables';
+import {within} from '../../db/expressions';
+import type {TaxDayRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 import type {SoldOrder} from './orderRows';
 import {entry, RunningTotals} from './runningTotals';
@@ -27,9 +29,18 @@ const NOTHING_SOLD = {
 type Figures = typeof NOTHING_SOLD;
 export const TAX_FIGURES = Object.keys(NOTHING_SOLD) as (keyof Figures)[];
 
-/** What a write changes in each date's sales and refunds, by payment method and tax rate. */
+const sumOf = (rows: readonly Figures[]): Figures =>
+  Object.fromEntries(
+    TAX_FIGURES.map(figure => [figure, sumBy(rows, row => row[figure])]),
+  ) as Figures;
+
+/** A changed rate or payment method leaves empty rows behind. */
+const holdsAny = (row: Figures): boolean =>
+  TAX_FIGURES.some(figure => row[figure] !== 0);
+
+/** What a write changes in the sales and refunds of dates, months and years, by payment method and tax rate. */
 export class TaxDays extends RunningTotals {
-  readonly rows = new Map<string, TaxDayRow>();
+  private readonly dates = new Map<string, TaxDayRow>();
 
   count(
     {order, date: soldOn, refundDates, split}: SoldOrder,
@@ -37,9 +48,9 @@ export class TaxDays extends RunningTotals {
   ): void {
     const paymentMethod = order.paymentMethod ?? DEFAULT_PAYMENT_METHOD;
     const rowOf = (date: string, {rate}: RateShare): TaxDayRow =>
-      entry(this.rows, `${date} ${rate} ${paymentMethod}`, () => ({
+      entry(this.dates, `${date} ${rate} ${paymentMethod}`, () => ({
         shop: this.scope.shop.key,
-        date,
+        span: date,
         paymentMethod,
         rate: rate === null ? UNKNOWN_RATE : toMillionths(rate),
         ...NOTHING_SOLD,
@@ -62,42 +73,35 @@ export class TaxDays extends RunningTotals {
     });
   }
 
+  rows(): TaxDayRow[] {
+    const rows = new Map<string, TaxDayRow>();
+    for (const row of this.dates.values()) {
+      for (const span of spansAround(row.span)) {
+        const key = `${span} ${row.rate} ${row.paymentMethod}`;
+        rows.set(key, {
+          ...row,
+          span,
+          ...sumOf([row, rows.get(key) ?? NOTHING_SOLD]),
+        });
+      }
+    }
+    return [...rows.values()];
+  }
+
   tables(): TotalsTable[] {
     return [
       {
         table: 'taxDays',
-        rows: [...this.rows.values()],
-        key: ['shop', 'date', 'paymentMethod', 'rate'],
+        rows: this.rows(),
+        key: ['shop', 'span', 'paymentMethod', 'rate'],
         add: TAX_FIGURES,
       },
     ];
   }
 }
 
-/** A changed rate or payment method leaves empty rows behind. */
-const rowsIn = (
-  {db, shop}: ShopScope,
-  period: Period,
-): SelectQueryBuilder<Tables, 'taxDays', object> =>
-  db
-    .selectFrom('taxDays')
-    .where('shop', '=', shop.key)
-    .where(within('date', period))
-    .where(eb => eb.or(TAX_FIGURES.map(figure => eb(figure, '<>', 0))));
-
-const withPercent = <Row extends {rate: number}>({
-  rate,
-  ...row
-}: Row): Omit<Row, 'rate'> & Pick<TaxDay, 'taxRate'> => ({
-  ...row,
-  taxRate: rate === UNKNOWN_RATE ? null : fromMillionths(rate),
-});
-
-const TAXED = [
-  total('sales').as('sales'),
-  total('refunds').as('refunds'),
-  sql<number>`${total('salesTax')} - ${total('refundTax')}`.as('tax'),
-] as const;
+const percentOf = (rate: number): number | null =>
+  rate === UNKNOWN_RATE ? null : fromMillionths(rate);
 
 export interface TaxDay extends Figures {
   date: string;
@@ -106,56 +110,82 @@ export interface TaxDay extends Figures {
 }
 
 export async function taxDaysOf(
-  scope: ShopScope,
+  {db, shop}: ShopScope,
   period: Period,
 ): Promise<TaxDay[]> {
-  const rows = await rowsIn(scope, period)
-    .select(['date', 'paymentMethod', 'rate', ...TAX_FIGURES])
-    .orderBy('date')
+  const rows = await db
+    .selectFrom('taxDays')
+    .select(['span as date', 'paymentMethod', 'rate', ...TAX_FIGURES])
+    .where('shop', '=', shop.key)
+    .where(within('span', period))
+    .where('span', 'like', '____-__-__')
+    .orderBy('span')
     .orderBy('paymentMethod')
     .orderBy('rate')
     .execute();
-  return rows.map(withPercent);
+  return rows
+    .filter(holdsAny)
+    .map(({rate, ...row}) => ({...row, taxRate: percentOf(rate)}));
 }
+
+/** A period's totals for each rate or payment method, from the few years, months and dates that make it up. */
+async function totalsBy<Key extends 'rate' | 'paymentMethod'>(
+  {db, shop}: ShopScope,
+  period: Period,
+  key: Key,
+): Promise<[TaxDayRow[Key], Figures][]> {
+  const signs = spansCovering(period);
+  const rows: TaxDayRow[] = await db
+    .selectFrom('taxDays')
+    .selectAll()
+    .where('shop', '=', shop.key)
+    .where('span', 'in', [...signs.keys()])
+    .execute();
+  for (const row of rows) {
+    for (const figure of TAX_FIGURES) row[figure] *= signs.get(row.span) ?? 0;
+  }
+  return [...groupBy(rows, row => row[key])]
+    .map(([value, own]): [TaxDayRow[Key], Figures] => [value, sumOf(own)])
+    .filter(([, totals]) => holdsAny(totals))
+    .sort(([a], [b]) => (a < b ? -1 : 1));
+}
+
+/** The highest rate first. */
+export const salesByRate = async (
+  scope: ShopScope,
+  period: Period,
+): Promise<ProfitReport['taxRates']> =>
+  (await totalsBy(scope, period, 'rate'))
+    .reverse()
+    .map(([rate, {sales, refunds, salesTax, refundTax}]) => ({
+      taxRate: percentOf(rate),
+      sales,
+      refunds,
+      tax: salesTax - refundTax,
+    }));
 
 export async function salesOf(
   scope: ShopScope,
   period: Period,
 ): Promise<Pick<Profit, 'sales' | 'salesTax' | 'netSales'>> {
-  const {
-    sales,
-    refunds,
-    tax: salesTax,
-  } = await rowsIn(scope, period).select(TAXED).executeTakeFirstOrThrow();
+  const byRate = await totalsBy(scope, period, 'rate');
+  const {sales, refunds, ...tax} = sumOf(byRate.map(([, totals]) => totals));
+  const salesTax = tax.salesTax - tax.refundTax;
   return {sales, salesTax, netSales: netSalesOf({sales, refunds, salesTax})};
 }
 
-export async function salesByRate(
-  scope: ShopScope,
-  period: Period,
-): Promise<ProfitReport['taxRates']> {
-  const rows = await rowsIn(scope, period)
-    .select(['rate', ...TAXED])
-    .groupBy('rate')
-    .orderBy('rate', 'desc')
-    .execute();
-  return rows.map(withPercent);
-}
-
-export const salesByMethod = (
+/** The most used first. */
+export const salesByMethod = async (
   scope: ShopScope,
   period: Period,
 ): Promise<
   Pick<TaxDay, 'paymentMethod' | 'sales' | 'refunds' | 'orderCount'>[]
 > =>
-  rowsIn(scope, period)
-    .select([
-      'paymentMethod',
-      total('sales').as('sales'),
-      total('refunds').as('refunds'),
-      total('orderCount').as('orderCount'),
-    ])
-    .groupBy('paymentMethod')
-    .orderBy('sales', 'desc')
-    .orderBy('paymentMethod')
-    .execute();
+  (await totalsBy(scope, period, 'paymentMethod'))
+    .map(([paymentMethod, {sales, refunds, orderCount}]) => ({
+      paymentMethod,
+      sales,
+      refunds,
+      orderCount,
+    }))
+    .sort((a, b) => b.sales - a.sales);

@@ -1,4 +1,4 @@
-import type {Match} from '@coffee/domain';
+import type {Match, Span} from '@coffee/domain';
 
 export interface CategoryRow {
   shop: number;
@@ -79,10 +79,10 @@ export interface TaxRateRow {
   rate: number | null;
 }
 
-/** What was sold and refunded on a date, by one payment method at one rate. */
+/** What was sold and refunded on a date, or in a month or year, by one payment method at one rate. */
 export interface TaxDayRow {
   shop: number;
-  date: string;
+  span: Span;
   paymentMethod: string;
   /** In millionths, or −1 where only the service knows it. */
   rate: number;
