@@ -61,6 +61,8 @@ test('a format 1 shop with late entries gives every figure that it gave then', a
   const read = await open(`${name}.gz`);
   const answers = JSON.parse(unpacked(`${name}.json.gz`));
   for (const [route, request, answer] of answers) {
+    // It was what recipes used as a share of sales, and is now the cost of goods as a share of net sales.
+    delete answer.costShare;
     const fold =
       route === 'listMovements' ? withCorrectionsSummed : same => same;
     expect
