@@ -48,12 +48,19 @@ function ItemDetail({item}: {item: Marked<StockItem>}): ReactElement {
   const {id, unit, minLevel} = item;
   // The figures and buttons answer the tap; the chart and the history follow.
   const settled = useDeferredValue(true, false);
-  const all = usePaged('listItemHistory', settled && !kind ? {id} : null);
-  const ofKind = usePaged('listMovements', kind ? {itemId: id, kind} : null);
-  const history = kind ? ofKind : all;
+  const all = usePaged('listItemHistory', settled ? {id} : null);
+  // A history that is all here is filtered here, which also works offline.
+  const asksServer = !!kind && all.hasNextPage;
+  const ofKind = usePaged(
+    'listMovements',
+    asksServer ? {itemId: id, kind} : null,
+  );
+  const history = asksServer ? ofKind : all;
   const prices = usePaged('listPurchases', tab === 'prices' ? {id} : null);
   const purchases = prices.data ?? [];
-  const movements = history.data ?? [];
+  const movements = (history.data ?? []).filter(
+    one => one.kind === (kind ?? one.kind),
+  );
   const sources = new Set(
     movements
       .filter(one => !one.reversed && !one.isReversal)
