@@ -113,7 +113,11 @@ const balances: Area = {
     getDashboard(dashboard, edits, {items}) {
       if (!edits.some(touchesStock) || items().size === 0) return dashboard;
       const low = [...items().values()].filter(one => one.low && !one.archived);
-      return {...dashboard, lowStockCount: low.length};
+      return {
+        ...dashboard,
+        lowStockCount: low.length,
+        negativeStockCount: low.filter(one => one.balance < 0).length,
+      };
     },
   },
   rules: {
