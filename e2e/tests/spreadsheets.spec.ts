@@ -184,7 +184,7 @@ test.describe('export', () => {
     const lines = (await readFile(await download.path(), 'utf8')).split('\r\n');
     expect(lines).toEqual([
       expect.stringMatching(/^\uFEFFDate;/),
-      "2026-03-02;;expense;-12,50;EUR;Café;'=1+1;;;;;",
+      "2026-03-02;;expense;-12,50;EUR;Café;'=1+1;;;;;;;",
       '',
     ]);
   });
