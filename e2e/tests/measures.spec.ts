@@ -1,5 +1,7 @@
 import {button, checkScreen, dialog, expect, figure, pick} from '../support';
 import {radio, tab, test, text, textbox} from '../support';
+import {finish, line} from '../support/counts';
+import {addLine, pickUnit, register} from '../support/deliveries';
 import {openSignedIn} from '../support/fixtures';
 import {back, row, stockMilk} from '../support/stock';
 
@@ -55,7 +57,7 @@ test('quantities read as people say them, and a tap gives the exact figure', asy
   await expect(row(page, 'Milk')).toContainText('23.7 gal');
 });
 
-test('a US shop’s item and recipe read back as they were typed', async ({
+test('a US shop’s quantities read back as they were typed, and add up in a count', async ({
   page,
   server,
   owner,
@@ -106,6 +108,19 @@ test('a US shop’s item and recipe read back as they were typed', async ({
   await expect(text(page, 'Milk saved')).toBeVisible();
   expect(await shop.call('listStockItems')).toEqual(stock);
   expect(await shop.call('listProducts')).toEqual(menu);
+
+  await back(page);
+  await register(page);
+  await textbox(page, 'Supplier').fill('Dairy');
+  await addLine(page, 'Milk', '48', '2.00');
+  await pickUnit(page, 'Milk', 'fl oz');
+  await button(page, /^Save/).click();
+  await expect(row(page, 'Milk')).toContainText('3.25 gal');
+  await button(page, 'Start inventory').click();
+  await textbox(page, 'Milk, gal').fill('3.25');
+  await expect(line(page, 'Milk')).toContainText(/match/i);
+  await finish(page);
+  await expect(figure(page, 'Variance: $0.00')).toBeVisible();
 });
 
 test('an import asks once what “oz” is', async ({page, server, owner}) => {
