@@ -3,6 +3,6 @@ export {};
 declare global {
   interface StackRoutes {
     ImportStock: undefined;
-    Export: undefined;
+    Export: {from: string; to: string} | undefined;
   }
 }
