@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {pageOf, pageQuery} from '../records/fields';
+import {pageOf, pageQuery, periodQuery} from '../records/fields';
 import {
   EXPORT_NAMES,
   exportQuery,
@@ -53,6 +53,15 @@ export const spreadsheetRoutes = defineRoutes({
     summary: `A period as CSV: ${EXPORT_NAMES.join(', ')}`,
     query: exportQuery,
     produces: 'text/csv',
+    response: z.unknown(),
+  },
+  exportAccounts: {
+    method: 'GET',
+    path: `${SHOP}/exports/accounts.zip`,
+    summary:
+      'A period for the accountant: CSV files, a daily summary and photos',
+    query: periodQuery.safeExtend({decimal: exportQuery.shape.decimal}),
+    produces: 'application/zip',
     response: z.unknown(),
   },
 });

@@ -87,3 +87,6 @@ export function financeReportOf(
 /** A report's days, to count more transactions into or to report a part of. */
 export const moneyDaysOf = ({days}: FinanceReport): MoneyDays =>
   new Map(days.map(day => [day.date, {...NO_MONEY, ...day}]));
+
+export const accountsFileName = ({from, to}: Period): string =>
+  `accounts_${from}_${to}.zip`;

@@ -138,8 +138,8 @@ test('text stays text, numbers stay numbers, and Excel gets its byte-order mark'
     'transactions_2026-07-13_2026-07-14.csv',
   );
   expect(`${await download(shop, 'transactions')}`).toBe(
-    '\uFEFFDate,Time,Type,Amount,Currency,Category,Note,Order ID,Delivery ID,Payment method,Tax,Tip\r\n' +
-      `2026-07-15,,expense,-12.50,EUR,"Café,\nbar",'=1+1,,,,,\r\n`,
+    '\uFEFFDate,Time,Type,Amount,Currency,Category,Note,Order ID,Delivery ID,Payment method,Tax,Tip,Invoice number,Photo\r\n' +
+      `2026-07-15,,expense,-12.50,EUR,"Café,\nbar",'=1+1,,,,,,,\r\n`,
   );
   expect(`${await download(shop, 'transactions', {decimal: ','})}`).toContain(
     ';expense;-12,50;EUR;',

@@ -1,10 +1,12 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {
+  accountsFileName,
   EXPORT_NAMES,
   exportFileName,
   previewInSteps,
   SHEET_LIMITS,
 } from '@coffee/domain';
+import type {FastifyReply} from 'fastify';
 import {found} from '../../errors';
 import {readShop, writeShop} from '../../http/call';
 import type {Handlers} from '../../http/call';
@@ -13,6 +15,11 @@ import {viewShop} from '../../scope/shop';
 import {importStock, itemNames} from './importStock';
 import {openFile} from './openFile';
 import {listStockImports, undoStockImport} from './undoImport';
+
+function attach(reply: FastifyReply, type: string, fileName: string): void {
+  reply.type(type);
+  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+}
 
 export const spreadsheetHandlers = {
   previewStockImport: async call => {
@@ -49,11 +56,18 @@ export const spreadsheetHandlers = {
       'export',
     );
     const {streamCsv} = await import('./exports/stream');
-    reply.type('text/csv; charset=utf-8');
-    reply.header(
-      'content-disposition',
-      `attachment; filename="${exportFileName(name, query)}"`,
-    );
+    attach(reply, 'text/csv; charset=utf-8', exportFileName(name, query));
     return streamCsv(name, shop, query, work => viewShop(services, call, work));
+  },
+
+  exportAccounts: async call => {
+    const {services, query, reply} = call;
+    const shop = await readShop(call, async scope => scope.shop);
+    const {streamAccounts} = await import('./exports/accounts');
+    const zip = await streamAccounts(shop, query, work =>
+      viewShop(services, call, work),
+    );
+    attach(reply, 'application/zip', accountsFileName(query));
+    return zip;
   },
 } satisfies Partial<Handlers>;

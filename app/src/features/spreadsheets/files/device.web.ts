@@ -1,8 +1,8 @@
-import {exportFileName} from '@coffee/domain';
+import {ROUTES} from '@coffee/domain';
 import type {DocumentPickerAsset} from 'expo-document-picker';
 import {call} from '../../../store';
 import {toast} from '../../../utils/toast';
-import type {ExportOrder} from './order';
+import {fileOf, type ExportOrder} from './order';
 
 /** The browser may still be reading the file after the click. */
 const KEEP_URL = 60_000;
@@ -14,10 +14,16 @@ export async function bytesOf({
 }
 
 export async function deliverExport(order: ExportOrder): Promise<void> {
-  const bytes = (await call('exportCsv', order)) as ArrayBuffer;
+  const {name, ...query} = order;
+  const {route, fileName} = fileOf(order);
+  const bytes = (await (route === 'exportCsv'
+    ? call(route, {name, ...query})
+    : call(route, query))) as ArrayBuffer;
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], {type: 'text/csv'}));
-  link.download = exportFileName(order.name, order);
+  link.href = URL.createObjectURL(
+    new Blob([bytes], {type: ROUTES[route].produces}),
+  );
+  link.download = fileName;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL);
   toast(`Downloaded ${link.download}`);

@@ -1,5 +1,5 @@
 import {EXPORT_NAMES} from '@coffee/domain';
-import type {DecimalSeparator, ExportName} from '@coffee/domain';
+import type {DecimalSeparator} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   Notice,
@@ -11,14 +11,23 @@ import {
 } from '../../../components';
 import {useSession, useShop, useWaitingEdits} from '../../../store';
 import {separator} from '../../../utils/locale';
+import {useParams} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
 import {useAction} from '../../../utils/useAction';
 import {deliverExport} from '../files/device';
+import type {ExportOrder} from '../files/order';
 
-const FILES: Record<ExportName, {label: string; detail: string}> = {
+const NAMES = ['accounts', ...EXPORT_NAMES] as const;
+
+const FILES: Record<ExportOrder['name'], {label: string; detail: string}> = {
+  accounts: {
+    label: 'Everything for the accountant',
+    detail:
+      'A daily summary, transactions, deliveries and stock, with receipt and invoice photos',
+  },
   transactions: {
     label: 'Transactions',
-    detail: 'Every sale, refund and expense',
+    detail: 'Every sale, refund, expense and supplier credit',
   },
   stock: {
     label: 'Stock balances',
@@ -28,7 +37,10 @@ const FILES: Record<ExportName, {label: string; detail: string}> = {
     label: 'Stock movements',
     detail: 'Everything received, sold, wasted or counted',
   },
-  deliveries: {label: 'Deliveries', detail: 'Each invoice, line by line'},
+  deliveries: {
+    label: 'Deliveries',
+    detail: 'Each invoice and return, line by line',
+  },
   feedback: {label: 'Feedback', detail: 'Ratings and comments, with baristas'},
 };
 
@@ -41,8 +53,11 @@ export function ExportScreen(): ReactElement {
   const {shop} = useShop();
   const {serverUrl} = useSession();
   const waiting = useWaitingEdits().length;
-  const periodState = usePeriod('month');
-  const [name, setName] = useState<ExportName>('transactions');
+  const fromFinance = useParams<'Export'>();
+  const periodState = usePeriod(fromFinance ?? 'month');
+  const [name, setName] = useState<ExportOrder['name']>(
+    fromFinance ? 'accounts' : 'transactions',
+  );
   const [decimal, setDecimal] = useState<DecimalSeparator>(separator);
   const action = useAction();
   const order = {shopId: shop.id, name, decimal, ...periodState.period};
@@ -53,7 +68,7 @@ export function ExportScreen(): ReactElement {
       footer={
         <SaveBar
           action={action}
-          saveLabel="Export CSV"
+          saveLabel={name === 'accounts' ? 'Export ZIP' : 'Export CSV'}
           onSave={() => deliverExport(order, serverUrl)}
         />
       }>
@@ -61,7 +76,7 @@ export function ExportScreen(): ReactElement {
       <PickerField
         label="What to export"
         hint={FILES[name].detail}
-        options={EXPORT_NAMES.map(value => ({value, ...FILES[value]}))}
+        options={NAMES.map(value => ({value, ...FILES[value]}))}
         value={name}
         onChange={setName}
       />

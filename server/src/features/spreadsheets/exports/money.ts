@@ -1,15 +1,19 @@
-import {flowOf, toMilli, toNano} from '@coffee/domain';
+import {addDays, flowOf, isPayment} from '@coffee/domain';
 import type {Period} from '@coffee/domain';
 import {BOOKING_ORDER} from '../../../books/money';
 import {paymentMethodsOf} from '../../../books/sales/payments';
+import {taxDaysOf} from '../../../books/sales/taxDays';
 import {mapPage, pageRows} from '../../../db/paging';
 import {findRows} from '../../../scope/records';
-import {linesOf} from '../../deliveries/queries';
 import {upTo} from './table';
-import type {ExportTable, Value} from './table';
+import type {ExportRequest, ExportTable} from './table';
 
 /** Money out is negative, so the amounts add up to the net. */
-export const transactionsTable = ({from, to}: Period): ExportTable => ({
+export const transactionsTable = ({
+  from,
+  to,
+  photo,
+}: ExportRequest): ExportTable => ({
   columns: {
     Date: 'text',
     Time: 'time',
@@ -23,6 +27,8 @@ export const transactionsTable = ({from, to}: Period): ExportTable => ({
     'Payment method': 'text',
     Tax: 'money',
     Tip: 'money',
+    'Invoice number': 'text',
+    Photo: 'text',
   },
   async page(scope, paging) {
     const {db, shop} = scope;
@@ -36,10 +42,15 @@ export const transactionsTable = ({from, to}: Period): ExportTable => ({
       {by: BOOKING_ORDER, direction: 'asc'},
     );
     const methods = await paymentMethodsOf(scope, page.items);
+    const deliveries = await findRows(
+      scope,
+      'deliveries',
+      page.items.flatMap(row => row.deliveryId ?? []),
+    );
     return mapPage(page, row => [
       row.date,
       // An expense has only a date; it may have been entered on another day.
-      row.type === 'expense' ? null : row.createdAt,
+      isPayment(row) ? row.createdAt : null,
       row.type,
       flowOf(row),
       shop.currency,
@@ -47,56 +58,51 @@ export const transactionsTable = ({from, to}: Period): ExportTable => ({
       row.note,
       row.orderId,
       row.deliveryId,
-      methods.get(row.orderId) ?? null,
+      row.shiftId ? 'cash' : (methods.get(row.orderId) ?? null),
       row.tax === null ? null : flowOf({...row, amount: row.tax}),
       row.tip,
+      deliveries.get(row.deliveryId ?? '')?.invoiceNumber ?? null,
+      row.photoUrl && photo(row.photoUrl, row.date),
     ]);
   },
 });
 
-/** A delivery brings up to 500 lines. */
-const DELIVERIES_PER_PAGE = 20;
+const SUMMARY_DAYS_PER_PAGE = 60;
 
-/** A row for each line, and one for other charges, so the totals add up to the invoices. */
-export const deliveriesTable = ({from, to}: Period): ExportTable => ({
+/** A row for each date, payment method and tax rate. The tax is that of the sales less that of the refunds. */
+export const summaryTable = (period: Period): ExportTable => ({
   columns: {
     Date: 'text',
-    Supplier: 'text',
-    Item: 'text',
-    Quantity: 'quantity',
-    Unit: 'text',
-    'Unit cost': 'rate',
-    Total: 'money',
+    'Payment method': 'text',
+    'Tax rate (%)': 'count',
+    Sales: 'money',
+    Refunds: 'money',
+    Tax: 'money',
+    'Net sales': 'money',
+    Tips: 'money',
     Currency: 'text',
-    'Delivery ID': 'text',
   },
-  async page(scope, paging) {
-    const {db, shop} = scope;
-    const {items: deliveries, nextCursor} = await pageRows(
-      db
-        .selectFrom('deliveries')
-        .selectAll()
-        .where('shop', '=', shop.key)
-        .where(upTo('date', from, to, paging)),
-      {...paging, limit: DELIVERIES_PER_PAGE},
-      {by: {date: 'text', seq: 'int'}, direction: 'asc'},
-    );
-    const stock = await findRows(
-      scope,
-      'stockItems',
-      deliveries.flatMap(linesOf).map(line => line.itemId),
-    );
-    const items = deliveries.flatMap(delivery => {
-      const {id, date, supplier, otherCharges} = delivery;
-      const lines = linesOf(delivery).map((line): Value[] => {
-        const {name = '', unit = ''} = stock.get(line.itemId) ?? {};
-        const {qty, unitCost, total} = line;
-        return [name, toMilli(qty), unit, toNano(unitCost), total];
-      });
-      if (otherCharges !== 0)
-        lines.push(['Other charges', null, null, null, otherCharges]);
-      return lines.map(line => [date, supplier, ...line, shop.currency, id]);
+  async page(scope, {cursor: from = period.from}) {
+    const next = addDays(from, SUMMARY_DAYS_PER_PAGE);
+    const isLast = next > period.to;
+    const days = await taxDaysOf(scope, {
+      from,
+      to: isLast ? period.to : addDays(next, -1),
     });
-    return {items, nextCursor};
+    const items = days.map(({sales, refunds, ...day}) => {
+      const tax = day.salesTax - day.refundTax;
+      return [
+        day.date,
+        day.paymentMethod,
+        day.taxRate,
+        sales,
+        0 - refunds,
+        tax,
+        sales - refunds - tax,
+        day.tips,
+        scope.shop.currency,
+      ];
+    });
+    return {items, nextCursor: isLast ? null : next};
   },
 });

@@ -1,23 +1,8 @@
-import {
-  instantsOf,
-  MOVES,
-  packsText,
-  reasonOf,
-  roundNano,
-} from '@coffee/domain';
-import type {
-  LedgerEntry,
-  Measure,
-  Nano,
-  Period,
-  STOCK_HEADINGS,
-} from '@coffee/domain';
-import {mapPage, pageRows} from '../../../db/paging';
-import type {StockItemRow} from '../../../db/tables';
-import {findRows} from '../../../scope/records';
+import {instantsOf, packsText, roundNano} from '@coffee/domain';
+import type {Measure, STOCK_HEADINGS} from '@coffee/domain';
+import {pageRows} from '../../../db/paging';
 import {daysFrom} from '../../../books/ledger/days';
 import {holdingBefore} from '../../../books/ledger/entries';
-import {historyPage} from '../../../books/ledger/history';
 import {yesOrNo} from './table';
 import type {ExportRequest, ExportTable, Kind, Value} from './table';
 
@@ -68,64 +53,3 @@ export const stockTable = ({to, decimal}: ExportRequest): ExportTable => ({
     return {items, nextCursor};
   },
 });
-
-/**
- * Rounds movements so that they add up to the stock report, which rounds once for each item
- * and column: what one rounding leaves over goes into the next of its kind.
- */
-function carryingRound(): (row: LedgerEntry) => number {
-  const sums = new Map<string, Nano>();
-  return row => {
-    const {value} = row;
-    if (row.state !== 'live') return roundNano(value);
-    const key = row.itemId + MOVES[row.type].column;
-    const before = sums.get(key) ?? 0n;
-    sums.set(key, before + value);
-    return roundNano(before + value) - roundNano(before);
-  };
-}
-
-export function movementsTable({from, to}: Period): ExportTable {
-  const stock = new Map<string, StockItemRow>();
-  const valueOf = carryingRound();
-  return {
-    columns: {
-      Date: 'text',
-      Time: 'time',
-      Item: 'text',
-      Kind: 'text',
-      Reason: 'text',
-      Quantity: 'quantity',
-      Unit: 'text',
-      Value: 'money',
-      Currency: 'text',
-      'Balance after': 'quantity',
-      Status: 'text',
-      Note: 'text',
-      Reference: 'text',
-    },
-    async page(scope, paging) {
-      const page = await historyPage(scope, {from, to, ...paging}, 'asc');
-      const unseen = page.items
-        .map(row => row.itemId)
-        .filter(id => !stock.has(id));
-      for (const [id, item] of await findRows(scope, 'stockItems', unseen))
-        stock.set(id, item);
-      return mapPage(page, row => [
-        row.date,
-        row.at,
-        stock.get(row.itemId)?.name ?? null,
-        MOVES[row.type].kind,
-        reasonOf(row),
-        row.qty,
-        stock.get(row.itemId)?.unit ?? null,
-        valueOf(row),
-        scope.shop.currency,
-        row.state === 'live' ? row.balance : null,
-        row.state === 'live' ? null : row.state,
-        row.note ?? null,
-        MOVES[row.type].kind === 'manual' ? null : row.refId,
-      ]);
-    },
-  };
-}

@@ -14,12 +14,20 @@ import {stringify} from 'csv-stringify/sync';
 import type {Options} from 'csv-stringify/sync';
 import type {ShopRow} from '../../../db/tables';
 import type {ShopScope} from '../../../scope/shop';
+import {deliveriesTable} from './deliveries';
 import {feedbackTable} from './feedback';
-import {deliveriesTable, transactionsTable} from './money';
-import {movementsTable, stockTable} from './stock';
+import {transactionsTable} from './money';
+import {movementsTable} from './movements';
+import {stockTable} from './stock';
 import type {ExportRequest, ExportTable, Kind} from './table';
 
-const TABLES: Record<ExportName, (request: ExportRequest) => ExportTable> = {
+/** Runs one read of the shop. */
+export type View = <T>(work: (scope: ShopScope) => Promise<T>) => Promise<T>;
+
+export const TABLES: Record<
+  ExportName,
+  (request: ExportRequest) => ExportTable
+> = {
   transactions: transactionsTable,
   stock: stockTable,
   movements: movementsTable,
@@ -80,25 +88,33 @@ function csvOptions(
  * Each page is read in its own short transaction, and only once the client has taken
  * the last, so neither a long period nor a slow download holds up anyone else.
  */
+export async function* csvChunks(
+  {columns, page}: ExportTable,
+  shop: ShopRow,
+  decimal: DecimalSeparator,
+  view: View,
+): AsyncGenerator<string> {
+  const options = csvOptions(shop, Object.values(columns), decimal);
+  // Without the byte-order mark, Excel does not read the file as UTF-8.
+  yield stringify([Object.keys(columns)], {...options, bom: true});
+  let cursor: string | undefined;
+  do {
+    await nextTurn();
+    const paging = {limit: PAGE_ROWS, cursor};
+    const {items, nextCursor} = await view(scope => page(scope, paging));
+    yield stringify(items, options);
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+}
+
 export function streamCsv(
   name: ExportName,
   shop: ShopRow,
   {from = '2000-01-01', to = '2099-12-31', decimal = '.'}: QueryOf<'exportCsv'>,
-  view: <T>(work: (scope: ShopScope) => Promise<T>) => Promise<T>,
+  view: View,
 ): Readable {
-  const {columns, page} = TABLES[name]({from, to, decimal});
-  const options = csvOptions(shop, Object.values(columns), decimal);
-  async function* chunks(): AsyncGenerator<string> {
-    // Without the byte-order mark, Excel does not read the file as UTF-8.
-    yield stringify([Object.keys(columns)], {...options, bom: true});
-    let cursor: string | undefined;
-    do {
-      await nextTurn();
-      const paging = {limit: PAGE_ROWS, cursor};
-      const {items, nextCursor} = await view(scope => page(scope, paging));
-      yield stringify(items, options);
-      cursor = nextCursor ?? undefined;
-    } while (cursor);
-  }
-  return Readable.from(chunks(), {objectMode: false});
+  const table = TABLES[name]({from, to, decimal, photo: photoUrl => photoUrl});
+  return Readable.from(csvChunks(table, shop, decimal, view), {
+    objectMode: false,
+  });
 }

@@ -17,6 +17,8 @@ export interface Paging {
 
 export interface ExportRequest extends Period {
   decimal: DecimalSeparator;
+  /** What a row of some date calls its photo. */
+  photo: (photoUrl: string, date: string) => string;
 }
 
 /** One file. It is made for one download, and asked for its pages in order. */
