@@ -157,8 +157,10 @@ test('a shift shows its overlap, tips and orders, and is checked offline', async
     figure(page, 'Revenue: €12.00, Plus €1.00 in tips'),
   ).toBeVisible();
   await expect(figure(page, 'Net: €7.00')).toBeVisible();
-  await expect(button(page, /Sale.*Gift card.*Tip €1.00/)).toBeVisible();
   await checkScreen(page, 'finance-tips');
+  await button(page, /^\d+ sales? /).click();
+  await expect(button(page, /Sale.*Gift card.*Tip €1.00/)).toBeVisible();
+  await button(page, 'Back').click();
 
   await tab(page, 'Staff').click();
   await tab(page, 'Shifts').click();

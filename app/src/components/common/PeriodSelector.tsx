@@ -1,4 +1,5 @@
 import {
+  addDays,
   field,
   inPeriod,
   periodAround,
@@ -40,6 +41,17 @@ export function kindOf({from, to}: Period): Kind {
         periodAround(kind, from).from === from &&
         periodAround(kind, from).to === to,
     ) ?? 'custom'
+  );
+}
+
+/** A day, week or month where a period lies: at today if it holds today, and else at its start. */
+function periodAt(kind: PeriodKind, shown: Period, today: string): Period {
+  if (inPeriod(today, shown)) return periodAround(kind, today);
+  // A week belongs to the month that holds its fourth day.
+  const fourth = addDays(shown.from, 3);
+  return periodAround(
+    kind,
+    kind !== 'day' && fourth <= shown.to ? fourth : shown.from,
   );
 }
 
@@ -117,7 +129,11 @@ export function PeriodSelector({
         label="Period"
         options={KINDS}
         value={kind}
-        onChange={next => (next === 'custom' ? setEditing(true) : choose(next))}
+        onChange={next =>
+          next === 'custom'
+            ? setEditing(true)
+            : choose(next, periodAt(next, period, format.today))
+        }
       />
       {kind === 'custom' ? (
         <Button

@@ -1,4 +1,4 @@
-import type {TransactionType} from '@coffee/domain';
+import type {Series, TransactionType} from '@coffee/domain';
 
 declare global {
   interface TabRoutes {
@@ -15,6 +15,10 @@ declare global {
       type?: TransactionType;
       category?: string;
     };
-    ExpenseForm: {id?: string; shiftId?: string; date?: string} | undefined;
+    ExpenseForm:
+      | {id?: string; shiftId?: string; date?: string; every?: Series['every']}
+      | undefined;
+    SeriesList: undefined;
+    SeriesForm: {id: string};
   }
 }

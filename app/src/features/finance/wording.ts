@@ -1,8 +1,9 @@
-import {amountOf, formatDate} from '@coffee/domain';
+import {amountOf, field, formatDate} from '@coffee/domain';
 import type {
   Order,
   OrderLine,
   OrderStatus,
+  Series,
   Transaction,
   TransactionType,
 } from '@coffee/domain';
@@ -65,6 +66,21 @@ export const describeLine = (line: OrderLine): string =>
 /** A date ahead always has its year, since a wrong year is how most come about. */
 export const dateText = (date: string, format: Format): string =>
   date > format.today ? formatDate(date, 'EEE d MMM yyyy') : format.day(date);
+
+export const RHYTHMS = [
+  {value: 'week', label: 'Weekly'},
+  {value: 'month', label: 'Monthly'},
+] as const;
+
+/** "Every Friday", "Every month on the 1st". Nothing while the date is still being typed. */
+export function rhythmText(
+  every: Series['every'],
+  date: string,
+): string | undefined {
+  if (!field.date.safeParse(date).success) return undefined;
+  if (every === 'week') return `Every ${formatDate(date, 'EEEE')}`;
+  return `Every month on the ${date.endsWith('31') ? 'last day' : formatDate(date, 'do')}`;
+}
 
 export const titleOf = ({type, category}: Transaction): string =>
   (type === 'expense' && category) || transactionTypes[type].label;

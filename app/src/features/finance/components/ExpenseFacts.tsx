@@ -4,17 +4,22 @@ import {
   ActionError,
   Button,
   Card,
+  ListRow,
   Notice,
+  RowGroup,
   Text,
   useFormat,
 } from '../../../components';
-import {useSave} from '../../../store';
+import {useAll, useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
 import {useAction} from '../../../utils/useAction';
 import {PhotoCard} from '../../photos';
+import {rhythmText} from '../wording';
+import {TillRow} from './Till';
 
+/** An expense, or a supplier credit, which is changed through its delivery. */
 export function ExpenseFacts({
   expense,
   onDeleting,
@@ -27,13 +32,16 @@ export function ExpenseFacts({
   const save = useSave();
   const action = useAction();
   const {id, amount, note, photoUrl, deliveryId, deliveryTotal} = expense;
+  const series = useAll('listSeries', expense.seriesId ? {} : null).data?.find(
+    one => one.id === expense.seriesId,
+  );
 
   async function remove(): Promise<void> {
     const agreed = await confirm({
       title: `Delete this expense of ${format.money(amount)}?`,
       message: deliveryId
         ? 'Its delivery and the stock received stay as they are.'
-        : undefined,
+        : series && 'Those that follow are still booked on their days.',
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -68,6 +76,17 @@ export function ExpenseFacts({
           <Text>{note}</Text>
         </Card>
       ) : null}
+      {expense.shiftId && <TillRow shiftId={expense.shiftId} />}
+      {series && (
+        <RowGroup>
+          <ListRow
+            icon="repeat"
+            title="Repeating expense"
+            subtitle={rhythmText(series.every, series.startDate)}
+            onPress={() => navigation.navigate('SeriesForm', {id: series.id})}
+          />
+        </RowGroup>
+      )}
       {photoUrl ? (
         <PhotoCard label="Receipt photo" photoUrl={photoUrl} />
       ) : null}
@@ -81,21 +100,25 @@ export function ExpenseFacts({
           }
         />
       )}
-      <ActionError action={action} />
-      <Button
-        icon="edit"
-        label="Edit"
-        disabled={action.busy}
-        onPress={() => navigation.navigate('ExpenseForm', {id})}
-      />
-      <Button
-        destructive
-        variant="outline"
-        icon="delete-outline"
-        label="Delete"
-        busy={action.busy}
-        onPress={remove}
-      />
+      {expense.type === 'expense' && (
+        <>
+          <ActionError action={action} />
+          <Button
+            icon="edit"
+            label="Edit"
+            disabled={action.busy}
+            onPress={() => navigation.navigate('ExpenseForm', {id})}
+          />
+          <Button
+            destructive
+            variant="outline"
+            icon="delete-outline"
+            label="Delete"
+            busy={action.busy}
+            onPress={remove}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -1,104 +1,120 @@
-import {field, LIMITS, type Transaction} from '@coffee/domain';
-import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {nextDateProblem, type Series, type Transaction} from '@coffee/domain';
+import {useState, type ReactElement} from 'react';
 import {
-  Column,
   DateField,
-  FilterChips,
+  FieldFrame,
   FormPage,
-  MoneyField,
   Notice,
+  Segments,
   showRefusedFields,
   TextField,
   useFormat,
 } from '../../../components';
-import {useSave} from '../../../store';
+import {KeptError, useSave} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
 import {toast} from '../../../utils/toast';
-import {typed} from '../../../utils/typed';
 import {useField} from '../../../utils/useField';
 import {PhotoField} from '../../photos';
+import {agreesToBacklog, meantDate} from '../form/questions';
+import {useExpenseForm, type ExpenseValues} from '../form/values';
+import {dateText, RHYTHMS, rhythmText} from '../wording';
+import {AmountFields} from './AmountFields';
+import {TillField} from './Till';
 
-const COMMON_CATEGORIES = [
-  'Rent',
-  'Wages',
-  'Utilities',
-  'Supplies',
-  'Repairs',
-].map(name => ({value: name, label: name}));
+type Fields = Omit<ExpenseValues, 'every'>;
 
-/** Adds an expense, or edits the one given. */
-export function ExpenseForm({expense}: {expense?: Transaction}): ReactElement {
+interface Props {
+  expense?: Transaction;
+  /** What a new one starts with. */
+  preset?: StackRoutes['ExpenseForm'];
+}
+
+/** Adds an expense, once or repeating, or edits the one given. */
+export function ExpenseForm({expense, preset = {}}: Props): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const save = useSave();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        amount: typed(
-          format.parseMoney,
-          field.positiveAmount,
-          'Enter an amount',
-        ),
-        category: field.text(LIMITS.nameLength),
-        date: field.date,
-        note: field.note,
-        photoUrl: field.photoUrl.nullable(),
-      }),
-    ),
-    defaultValues: {
-      amount: expense ? format.moneyText(expense.amount) : '',
-      category: expense?.category ?? '',
-      date: expense?.date ?? format.today,
-      note: expense?.note ?? '',
-      photoUrl: expense?.photoUrl ?? null,
-    },
-  });
+  const form = useExpenseForm(expense ?? preset);
   const {control} = form;
-  const category = useField(control, 'category');
+  const date = useField(control, 'date');
+  const repeat = useField(control, 'every');
+  const till = useField(control, 'shiftId');
+  // A single expense that may have reached the server cannot become a repeating one, nor the reverse.
+  const [isOnItsWay, setOnItsWay] = useState(false);
 
-  const submit = form.handleSubmit(async values => {
-    const fields = {
-      ...values,
-      category: values.category || null,
-      note: values.note || null,
-    };
+  function leave(message: string): void {
+    toast(message);
+    navigation.goBack();
+  }
+
+  async function saveOnce(values: Fields): Promise<void> {
+    const meant =
+      values.date === expense?.date
+        ? values.date
+        : await meantDate(values.date, format);
+    if (!meant) return;
+    date.onChange(meant);
+    const fields = {...values, date: meant};
     await (expense
       ? save('updateExpense', fields, expense)
       : save('createExpense', fields));
-    toast(
-      values.date === format.today
+    leave(
+      meant === format.today
         ? 'Expense saved'
-        : `Expense saved (${format.day(values.date)})`,
+        : `Expense saved (${dateText(meant, format)})`,
     );
-    navigation.goBack();
-  });
+  }
+
+  async function saveRepeating(
+    {date: nextDate, shiftId: _, ...fields}: Fields,
+    every: Series['every'],
+  ): Promise<void> {
+    const message = nextDateProblem({nextDate, lastDate: null}, format.today);
+    if (message) return form.setError('date', {message});
+    const series = {...fields, every, nextDate};
+    if (!(await agreesToBacklog(series, format))) return;
+    await save('createSeries', series);
+    leave('Repeating expense saved');
+  }
+
+  const submit = form.handleSubmit(({every, ...fields}) =>
+    every ? saveRepeating(fields, every) : saveOnce(fields),
+  );
 
   return (
     <FormPage
       title={expense ? 'Edit expense' : 'Add expense'}
       dirty={form.formState.isDirty}
-      onSave={() => submit().catch(error => showRefusedFields(form, error))}>
+      onSave={() =>
+        submit().catch(error => {
+          setOnItsWay(error instanceof KeptError);
+          showRefusedFields(form, error);
+        })
+      }>
       {expense?.deliveryId && (
         <Notice message="This expense came from a delivery. Changing it leaves the delivery and your stock as they are." />
       )}
-      <MoneyField
-        label="Amount"
-        autoFocus={!expense}
-        {...useField(control, 'amount')}
-      />
-      <Column gap="xs">
-        <TextField label="Category" {...category} />
-        <FilterChips
-          label="Common categories"
-          options={COMMON_CATEGORIES}
-          value={category.value}
-          onChange={category.onChange}
-        />
-      </Column>
-      <DateField label="Date" {...useField(control, 'date')} />
+      {expense?.seriesId && (
+        <Notice message="This changes only this one, and not those that follow." />
+      )}
+      <AmountFields form={form} autoFocus={!expense} />
+      <DateField label="Date" {...date} />
+      {!expense && !preset.shiftId && (
+        <FieldFrame
+          label="Repeat"
+          hint={
+            repeat.value ? rhythmText(repeat.value, date.value) : undefined
+          }>
+          <Segments
+            label="Repeat"
+            options={[{value: null, label: 'Never'}, ...RHYTHMS]}
+            value={repeat.value}
+            onChange={repeat.onChange}
+            disabled={isOnItsWay}
+          />
+        </FieldFrame>
+      )}
+      {!repeat.value && <TillField date={date.value} {...till} />}
       <TextField multiline label="Note" {...useField(control, 'note')} />
       <PhotoField label="Receipt photo" {...useField(control, 'photoUrl')} />
     </FormPage>

@@ -1,6 +1,6 @@
 import {daysIn, formatDate, lastDays, type Period} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {Card, LineChart, Text, useFormat} from '../../../components';
+import {LineChart, Text, useFormat} from '../../../components';
 import {useRead} from '../../../store';
 
 /** Revenue by day. One day is shown with the six before it, since a single point makes no line. */
@@ -16,15 +16,15 @@ export function RevenueChart({period}: {period: Period}): ReactElement | null {
         ? 'd MMM'
         : 'd MMM yy';
   return (
-    <Card>
-      <Text variant="label" tone="muted">
+    <>
+      <Text variant="caption" tone="muted">
         Revenue by day, {format.period(shown)}
       </Text>
       {data.sales === 0 ? (
         <Text tone="muted">No sales on these days</Text>
       ) : (
         <LineChart
-          height={170}
+          height={136}
           description={`Revenue by day, ${format.money(data.sales)} in all`}
           labels={data.days.map(day => formatDate(day.date, pattern))}
           series={[
@@ -38,6 +38,6 @@ export function RevenueChart({period}: {period: Period}): ReactElement | null {
           formatValue={value => format.shortMoney(Math.round(value))}
         />
       )}
-    </Card>
+    </>
   );
 }

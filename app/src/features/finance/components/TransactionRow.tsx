@@ -1,8 +1,14 @@
-import {flowOf, isPayment, type Transaction} from '@coffee/domain';
+import {
+  flowOf,
+  isPayment,
+  type FinanceReport,
+  type Transaction,
+} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, useFormat, WaitingChip} from '../../../components';
 import type {Marked} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
+import {plural} from '../../../utils/plural';
 import {toneOfSign} from '../../../utils/theme';
 import {paymentText, titleOf, transactionTypes} from '../wording';
 
@@ -23,7 +29,11 @@ export function TransactionRow({
   return (
     <ListRow
       icon={
-        deliveryId ? 'local-shipping' : transaction.seriesId ? 'repeat' : icon
+        deliveryId && type === 'expense'
+          ? 'local-shipping'
+          : transaction.seriesId
+            ? 'repeat'
+            : icon
       }
       iconTone={tone}
       title={titleOf(transaction)}
@@ -34,5 +44,32 @@ export function TransactionRow({
       onPress={() => navigation.navigate('TransactionDetail', {id})}>
       {waiting && <WaitingChip />}
     </ListRow>
+  );
+}
+
+/** All of a day's sales, which open one by one. */
+export function DaySalesRow({
+  day: {date, orderCount, sales},
+}: {
+  day: FinanceReport['days'][number];
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const {icon, tone} = transactionTypes.sale;
+  return (
+    <ListRow
+      icon={icon}
+      iconTone={tone}
+      title={plural(orderCount, 'sale')}
+      value={format.signedMoney(sales)}
+      valueTone={toneOfSign(sales)}
+      onPress={() =>
+        navigation.navigate('Transactions', {
+          type: 'sale',
+          from: date,
+          to: date,
+        })
+      }
+    />
   );
 }

@@ -5,9 +5,10 @@ import {useParams} from '../../../utils/navigation';
 import {ExpenseForm} from '../components/ExpenseForm';
 
 export function ExpenseFormScreen(): ReactElement {
-  const id = useParams<'ExpenseForm'>()?.id;
+  const {id, ...preset} = useParams<'ExpenseForm'>() ?? {};
   const query = useOpened('getTransaction', id ? {id} : null);
-  if (!id || query.data) return <ExpenseForm expense={query.data} />;
+  if (!id || query.data)
+    return <ExpenseForm expense={query.data} preset={preset} />;
   return (
     <Page title="Edit expense">
       <LoadState query={query}>{() => null}</LoadState>

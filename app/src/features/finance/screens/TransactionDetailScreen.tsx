@@ -1,4 +1,4 @@
-import {flowOf, type Transaction} from '@coffee/domain';
+import {flowOf, isPayment, type Transaction} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {
   FigureCard,
@@ -15,7 +15,7 @@ import {useParams} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
 import {ExpenseFacts} from '../components/ExpenseFacts';
 import {OrderFacts} from '../components/OrderFacts';
-import {titleOf, transactionTypes} from '../wording';
+import {dateText, titleOf, transactionTypes} from '../wording';
 
 export function TransactionDetailScreen(): ReactElement {
   const {id} = useParams<'TransactionDetail'>();
@@ -28,12 +28,11 @@ export function TransactionDetailScreen(): ReactElement {
     <Page title={data ? transactionTypes[data.type].label : 'Transaction'}>
       <LoadState query={{...query, data}}>
         {transaction => {
-          const {type, date, createdAt, orderId, tax, waiting} = transaction;
+          const {date, createdAt, orderId, tax, waiting} = transaction;
           const flow = flowOf(transaction);
-          const when =
-            type === 'expense'
-              ? format.day(date)
-              : `${format.day(date)}, ${format.time(createdAt)}`;
+          const when = isPayment(transaction)
+            ? `${format.day(date)}, ${format.time(createdAt)}`
+            : dateText(date, format);
           return (
             <>
               <FigureGrid>
@@ -48,7 +47,7 @@ export function TransactionDetailScreen(): ReactElement {
                   status={waiting ? WAITING : undefined}
                 />
               </FigureGrid>
-              {type === 'expense' && (
+              {!isPayment(transaction) && (
                 <ExpenseFacts expense={transaction} onDeleting={setDeleting} />
               )}
               {orderId && (

@@ -3,6 +3,8 @@ import {ExpenseFormScreen} from './ExpenseFormScreen';
 import {FinanceScreen} from './FinanceScreen';
 import {OrderDetailScreen} from './OrderDetailScreen';
 import {OrdersScreen} from './OrdersScreen';
+import {SeriesFormScreen} from './SeriesFormScreen';
+import {SeriesListScreen} from './SeriesListScreen';
 import {ShiftOrdersScreen} from './ShiftOrdersScreen';
 import {TransactionDetailScreen} from './TransactionDetailScreen';
 import {TransactionsScreen} from './TransactionsScreen';
@@ -12,6 +14,8 @@ export const financeScreens: ScreenList = {
   Finance: () => FinanceScreen,
   OrderDetail: () => OrderDetailScreen,
   Orders: () => OrdersScreen,
+  SeriesForm: () => SeriesFormScreen,
+  SeriesList: () => SeriesListScreen,
   ShiftOrders: () => ShiftOrdersScreen,
   TransactionDetail: () => TransactionDetailScreen,
   Transactions: () => TransactionsScreen,

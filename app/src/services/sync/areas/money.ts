@@ -7,8 +7,13 @@ import {
   rebooked,
   toIso,
 } from '@coffee/domain';
-import type {FinanceReport, Transaction} from '@coffee/domain';
-import type {Area} from '../area';
+import type {
+  FinanceReport,
+  MoneyEffect,
+  Shop,
+  Transaction,
+} from '@coffee/domain';
+import type {Area, Surroundings} from '../area';
 import {editSpecOf, type Edit} from '../edit';
 import {
   ascending,
@@ -19,10 +24,26 @@ import {
   type Change,
 } from './collection';
 import {differenceMadeBy} from './documents';
+import {seriesAfter, seriesArea} from './series';
 
-function changes(edit: Edit): Change<Transaction>[] {
-  const {before, after} = differenceMadeBy(edit).money;
-  const isOwnEdit = editSpecOf(edit).record === 'expense';
+/** The transactions that an edit takes off the books, and those it puts on. */
+export const moneyMadeBy = (
+  edit: Edit,
+  shop: Shop,
+): {before: MoneyEffect[]; after: MoneyEffect[]} =>
+  edit.route === 'createSeries' || edit.route === 'updateSeries'
+    ? {
+        before: [],
+        after: seriesAfter(edit, shop).expenses.map(one => ({
+          ...one,
+          deliveryId: null,
+        })),
+      }
+    : differenceMadeBy(edit).money;
+
+function changes(edit: Edit, {shop}: Surroundings): Change<Transaction>[] {
+  const {before, after} = moneyMadeBy(edit, shop);
+  const {record} = editSpecOf(edit);
   const gone = before.filter(old => !after.some(({id}) => id === old.id));
   const booked = after.map((next): Change<Transaction> => {
     const old = before.find(({id}) => id === next.id);
@@ -41,9 +62,12 @@ function changes(edit: Edit): Change<Transaction>[] {
       id: next.id,
       seen: edit.route === 'updateExpense' ? edit.record : fresh,
       to: standing =>
-        isOwnEdit
+        record === 'expense'
           ? versioned(rebooked(standing, undefined, next), edit)
-          : {...rebooked(standing, old, next), deliveryTotal: next.amount},
+          : {
+              ...rebooked(standing, old, next),
+              deliveryTotal: record === 'delivery' ? next.amount : null,
+            },
     };
   });
   return [...gone.map(({id}) => removed<Transaction>(id)), ...booked];
@@ -51,8 +75,8 @@ function changes(edit: Edit): Change<Transaction>[] {
 
 const totals: Area = {
   overlays: {
-    getFinanceReport(report, edit, {args}) {
-      const {before, after} = differenceMadeBy(edit).money;
+    getFinanceReport(report, edit, {args, shop}) {
+      const {before, after} = moneyMadeBy(edit, shop);
       if (![...before, ...after].some(({date}) => inPeriod(date, args)))
         return report;
       const days = moneyDaysOf(report);
@@ -77,6 +101,7 @@ const totals: Area = {
 
 export const moneyAreas: Area[] = [
   totals,
+  seriesArea,
   collection({
     list: 'listTransactions',
     get: 'getTransaction',
