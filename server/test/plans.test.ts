@@ -5,6 +5,14 @@ import {migrate} from '../src/db/migrate';
 
 test.each([
   [
+    'transactions_unsoldByDate',
+    `transactions where shop = 1 and type <> 'sale' and date >= '2021' and date <= '2027' order by date desc, "createdAt" desc, seq desc`,
+  ],
+  [
+    'transactions_till',
+    `transactions where shop = 1 and type = 'expense' and type <> 'sale' and "shiftId" = 's' and date >= '0' order by date desc, "createdAt" desc, seq desc`,
+  ],
+  [
     'moves_item',
     `moves where shop = 1 and "itemId" = 'milk' and (at, seq) < (5, 5) and state = 'live' order by at desc, seq desc, part desc`,
   ],

@@ -48,6 +48,7 @@ function changes(edit: Edit, {shop}: Surroundings): Change<Transaction>[] {
   const booked = after.map((next): Change<Transaction> => {
     const old = before.find(({id}) => id === next.id);
     const fresh = {
+      seriesId: null,
       tax: null,
       ...(old ?? next),
       shopId: edit.shopId,
