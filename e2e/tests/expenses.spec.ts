@@ -228,3 +228,25 @@ test('rent with tax is made to repeat offline, then raised and stopped', async (
   expect((await shop.call('listSeries')).items).toEqual([]);
   expect(await booked()).toEqual(both);
 });
+
+test('a repeating expense whose reply is lost is booked once', async ({
+  page,
+  open,
+  shop,
+}) => {
+  await open('Finance');
+  await button(page, 'Add expense').click();
+  await textbox(page, 'Amount').fill('70');
+  await radio(page, 'Weekly').click();
+  let posts = 0;
+  await page.route('**/repeating-expenses', async route => {
+    const response = await route.fetch();
+    await route.fulfill(posts++ === 0 ? {status: 500} : {response});
+  });
+  await button(page, 'Save').dblclick();
+  await expect(text(page, /waiting to be sent$/)).toBeVisible();
+  await expect(button(page, 'Expense −€70.00')).toBeVisible();
+  await expect(figure(page, 'Net: −€70.00')).toBeVisible();
+  expect(posts).toBe(2);
+  expect((await shop.call('listTransactions')).items).toHaveLength(1);
+});

@@ -39,7 +39,7 @@ export function ExpenseForm({expense, preset = {}}: Props): ReactElement {
   const date = useField(control, 'date');
   const repeat = useField(control, 'every');
   const till = useField(control, 'shiftId');
-  // A single expense that may have reached the server cannot become a repeating one, nor the reverse.
+  // A single expense that may have reached the server cannot become a repeating one.
   const [isOnItsWay, setOnItsWay] = useState(false);
 
   function leave(message: string): void {
@@ -73,8 +73,14 @@ export function ExpenseForm({expense, preset = {}}: Props): ReactElement {
     if (message) return form.setError('date', {message});
     const series = {...fields, every, nextDate};
     if (!(await agreesToBacklog(series, format))) return;
-    await save('createSeries', series);
-    leave('Repeating expense saved');
+    try {
+      await save('createSeries', series);
+      leave('Repeating expense saved');
+    } catch (error) {
+      if (!(error instanceof KeptError)) throw error;
+      // It may have booked some already, and a correction made here would not reach those.
+      leave('Saved on this device, and waiting to be sent');
+    }
   }
 
   const submit = form.handleSubmit(({every, ...fields}) =>

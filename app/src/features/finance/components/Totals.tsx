@@ -7,7 +7,10 @@ import {toneOfSign} from '../../../utils/theme';
 /** Net, and beside it the three figures that make it. */
 export function Totals({report}: {report: FinanceReport}): ReactElement {
   const {money} = useFormat();
-  const isNarrow = useWindowDimensions().width < 360;
+  const [large, small] =
+    useWindowDimensions().width < 360
+      ? (['title', 'caption'] as const)
+      : (['figure', 'label'] as const);
   const {sales, refunds, expenses, net, tips, supplierCredits} = report;
   const parts = [
     {
@@ -34,7 +37,7 @@ export function Totals({report}: {report: FinanceReport}): ReactElement {
         <Text variant="label" tone="muted">
           Net
         </Text>
-        <Text variant={isNarrow ? 'title' : 'figure'} tone={toneOfSign(net)}>
+        <Text variant={large} tone={toneOfSign(net)}>
           {money(net)}
         </Text>
       </View>
@@ -46,10 +49,10 @@ export function Totals({report}: {report: FinanceReport}): ReactElement {
             role="group"
             aria-label={`${label}: ${money(amount)}${note ? `, ${note}` : ''}`}>
             <Row spread wrap>
-              <Text variant="label" tone="muted">
+              <Text variant={small} tone="muted">
                 {label}
               </Text>
-              <Text variant="label" bold tone={toneOfSign(sign * amount)}>
+              <Text variant={small} bold tone={toneOfSign(sign * amount)}>
                 {money(amount)}
               </Text>
             </Row>
