@@ -90,7 +90,7 @@ export function CorrectionSheet({
       onSave={correct}
       onClose={onClose}>
       <Text variant="label" tone="muted">
-        {`What was ${inAll ? 'in all its areas' : 'on the shelf'} at the count (${format.dayTime(moment.countedAt)}). The books expected ${format.quantity(mended.expected, item, mended.counted ?? 0)}.`}
+        {`What was ${inAll ? 'in all its areas' : 'on the shelf'} at the count (${format.dayTime(moment.countedAt)}). The books expected ${format.exactQuantity(mended.expected, item.unit)}.`}
       </Text>
       {figures.map(figure => (
         <Column key={figure.areaId ?? ''} gap="xs">

@@ -25,7 +25,7 @@ const TITLE = 'Storage area';
 const SERVING = 'Do baristas serve from here?';
 const USES = [
   {value: true, label: 'Yes'},
-  {value: false, label: 'No, it holds reserves'},
+  {value: false, label: 'No'},
 ];
 
 function AreaForm({
@@ -95,7 +95,7 @@ function AreaForm({
       />
       <FieldFrame
         label={SERVING}
-        hint="This keeps a count right if you sell between counting two areas."
+        hint="No for a storeroom that holds spares. It keeps a count right if you sell between counting two areas."
         error={serving.error}>
         <Segments
           label={SERVING}
