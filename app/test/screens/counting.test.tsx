@@ -1,4 +1,4 @@
-import {toIso} from '@coffee/domain';
+import {MINUTE, toIso} from '@coffee/domain';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {currentWorkspace} from '../../src/services/engine';
 import {phoneForTests} from '../support/phone';
@@ -52,5 +52,32 @@ test('a US shop counts in gallons, and what converting ounces leaves over is no 
   fireEvent.changeText(await field('Milk, gal'), '0.5');
   await waitFor(async () =>
     expect(await linesOnServer(shop)).toMatchObject([{difference: 0}]),
+  );
+});
+
+test('after a delivery between two areas’ counts, the earlier area is confirmed and the sum stands', async () => {
+  const {clock} = phone.server();
+  const shop = await phone.server().addShop();
+  const {id: itemId} = await shop.addItem();
+  const addArea = (name, serving) =>
+    shop.create('createStorageArea', {name, serving, itemIds: [itemId]});
+  const fridge = await addArea('Fridge', true);
+  await addArea('Storeroom', false);
+  await shop.deliver([{itemId, qty: 3000, total: 300}]);
+  await shop.create('startCount', {
+    lines: [{itemId, areaId: fridge.id, counted: 3000}],
+  });
+  clock.advance(MINUTE);
+  await shop.deliver([{itemId, qty: 12_000, total: 1200}]);
+  clock.advance(MINUTE);
+  await phone.open(shop);
+  await press('Stock');
+  await press('Resume inventory');
+  fireEvent.changeText(await field('Milk in Storeroom, L'), '12');
+  await press('I counted again: no change');
+  await waitFor(async () =>
+    expect(await linesOnServer(shop)).toMatchObject([
+      {counted: 15_000, difference: 0},
+    ]),
   );
 });

@@ -90,7 +90,7 @@ export async function confirmFinish(
     message: [
       missed.length > 0 &&
         `${namesOf(missed, MOST_NAMED)} will stay at the expected balance.`,
-      `Each counted item is set to what you counted, for a variance of ${format.signedMoney(progress.variance)}.`,
+      `Variance: ${format.signedMoney(progress.variance)}. Each counted item is set to what you counted.`,
       heldBack(progress, areas),
       farOff.length > 0 &&
         `${namesOf(farOff, MOST_NAMED)} ${farOff.length > 1 ? 'are' : 'is'} far from what the books expect.`,

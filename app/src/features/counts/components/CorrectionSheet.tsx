@@ -18,7 +18,7 @@ import {entryFor, type Tally} from '../entries';
 import type {Moment} from '../recount';
 import {slotsOf, textIn, textsFor, type Texts} from '../slots';
 import {useAreas} from '../useAreas';
-import {Outcome} from './Outcome';
+import {Outcome, Parts} from './Outcome';
 import {SlotField} from './SlotField';
 
 /** A line of a finished count, as it was when the owner chose to correct it. */
@@ -41,7 +41,8 @@ export function CorrectionSheet({
   const format = useFormat();
   const {system} = format;
   const save = useSave();
-  const {keepers, nameOf} = useAreas();
+  const areas = useAreas();
+  const {keepers, nameOf} = areas;
   const [figures, setFigures] = useState(() =>
     figuresOf(line).map(({areaId, counted}): Figure => ({
       areaId,
@@ -130,6 +131,7 @@ export function CorrectionSheet({
           </Row>
         </Column>
       ))}
+      {mended.counted === null && <Parts line={mended} {...{item, areas}} />}
       <Outcome line={mended} {...{item, error, inAll}} />
       {settler ? (
         <Notice message={whyBalanceStays(settler, [item])} />

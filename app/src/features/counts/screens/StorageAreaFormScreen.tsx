@@ -95,7 +95,7 @@ function AreaForm({
       />
       <FieldFrame
         label={SERVING}
-        hint="No for a storeroom that holds spares. It keeps a count right if you sell between counting two areas."
+        hint="Choose No for a storeroom of spares. The answer keeps a count right if you sell between counting two areas."
         error={serving.error}>
         <Segments
           label={SERVING}
