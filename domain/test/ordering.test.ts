@@ -158,6 +158,7 @@ describe('the suggested order', () => {
 
   test('leaves out what is ordered, even if the owner chose less', () => {
     expect(lineFor({}, 100, {orders: [ordered(1, 5)]})).toBeUndefined();
+    expect(lineFor({}, 100, {orders: [ordered(-1, 5)]})).toBeUndefined();
   });
 
   test('counts an order that is due today as stock', () => {

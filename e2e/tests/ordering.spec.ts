@@ -105,7 +105,11 @@ test('orders are suggested, shared or edited, remembered offline, and received w
   await checkScreen(page, 'on-order');
   await row(page, 'Dairy').click();
   await textbox(page, 'Order Butter, block').fill('4');
-  await button(page, 'Save order').click();
+  await button(page, 'Share and save').click();
+  await expect(row(page, 'Dairy')).toContainText('2 items');
+  expect(await page.evaluate(() => window.shared)).toContain(
+    'Milk: 1 case (12 L)\nButter: 4 blocks (1 kg)',
+  );
 
   await button(page, 'Receive from Dairy').click();
   await page.getByRole('checkbox', {name: 'Milk came'}).click();

@@ -41,14 +41,16 @@ export interface OrderSpan {
   until: string;
 }
 
+const daysOf = (suppliers: Supply['suppliers'], supplier: string): number[] =>
+  suppliers.find(({name}) => isSameName(name, supplier))?.deliveryDays ?? [];
+
 /** Without a date, an order placed today comes on the next delivery day, or else tomorrow. */
 export function orderSpan(
   {today, suppliers}: Pick<Supply, 'today' | 'suppliers'>,
   supplier: string,
   chosenDate?: string,
 ): OrderSpan {
-  const days =
-    suppliers.find(({name}) => isSameName(name, supplier))?.deliveryDays ?? [];
+  const days = daysOf(suppliers, supplier);
   const date = chosenDate ?? deliveryAfter(today, days) ?? addDays(today, 1);
   const until = deliveryAfter(date, days) ?? addDays(date, USUAL_GAP_DAYS);
   return {date, until};
@@ -201,12 +203,16 @@ export const isBought = (item: StockItem): boolean =>
 
 /** What to order from each supplier, the most urgent first. An item ordered for that delivery is left out. */
 export function ordersToPlace(supply: Supply): OrderToPlace[] {
-  const {today, items, lastPurchases, orders} = supply;
+  const {today, items, lastPurchases, suppliers, orders} = supply;
   const suggest = suggester(supply);
   const from = new Map(lastPurchases.map(one => [one.itemId, one.supplier]));
   const supplierOf = (item?: StockItem): string =>
     from.get(item?.id ?? '') ?? '';
-  const ahead = orders.filter(order => order.date > today);
+  // Without delivery days, there is no next order until this one has come.
+  const ahead = orders.filter(
+    ({date, supplier}) =>
+      date > today || daysOf(suppliers, supplier).length === 0,
+  );
   const decided = new Set(
     ahead.flatMap(order => order.lines.map(line => line.itemId)),
   );

@@ -3,6 +3,7 @@ import type {PurchaseOrder, Suggestion, Supply} from '@coffee/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
+  ActionError,
   Button,
   Card,
   DateField,
@@ -23,6 +24,8 @@ import {confirm} from '../../../utils/dialog';
 import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {shareText} from '../../../utils/shareText';
 import {toast} from '../../../utils/toast';
+import {useAction} from '../../../utils/useAction';
+import {useLatest} from '../../../utils/useLatest';
 import {LineLabel} from '../components/LineLabel';
 import {useOrderForm} from '../useOrderForm';
 import {useSupply} from '../useSupply';
@@ -46,19 +49,20 @@ function OrderEditor({supply, from, order}: Props): ReactElement {
   const [adding, setAdding] = useState(false);
   const errors = tried ? form.errors : {};
   const estimate = estimateOf(form.lines);
-  const share = (): Promise<boolean> =>
-    shareText(orderText(shop.name, form, format));
+  const sharing = useAction();
   const type = ({item}: Suggestion, text: string): void =>
     form.change({typed: {...form.typed, [item.id]: text}});
 
-  async function submit(): Promise<void> {
+  async function submit({share = false} = {}): Promise<void> {
     setTried(true);
     if (!form.input) return;
+    if (share && !(await shareText(orderText(shop.name, form, format)))) return;
     if (order) await save('updatePurchaseOrder', form.input, order);
     else await save('createPurchaseOrder', form.input);
-    toast('Saved as on order', {label: 'Share', onPress: share});
     navigation.goBack();
   }
+
+  const shareAndSave = useLatest(() => submit({share: true}));
 
   async function cancel(placed: PurchaseOrder): Promise<void> {
     const agreed = await confirm({
@@ -77,7 +81,8 @@ function OrderEditor({supply, from, order}: Props): ReactElement {
   return (
     <FormPage
       title={order ? 'On order' : 'New order'}
-      dirty={form.dirty}
+      dirty={form.dirty && !sharing.busy}
+      saveDisabled={sharing.busy}
       saveLabel="Save order"
       onSave={submit}
       remove={order && {label: 'Cancel order', onPress: () => cancel(order)}}
@@ -147,14 +152,14 @@ function OrderEditor({supply, from, order}: Props): ReactElement {
           onPress={() => setAdding(true)}
         />
       </Card>
-      {order && !form.dirty && (
-        <Button
-          variant="outline"
-          icon="ios-share"
-          label="Share"
-          onPress={share}
-        />
-      )}
+      <ActionError action={sharing} />
+      <Button
+        variant="outline"
+        icon="ios-share"
+        label="Share and save"
+        busy={sharing.busy}
+        onPress={() => sharing.run(shareAndSave)}
+      />
       {adding && (
         <PickerSheet
           title="Add item"
