@@ -180,7 +180,8 @@ test('a delivery on a count’s day is asked about once, and the answer can be c
   await open('Stock');
   await register(page);
   await textbox(page, 'Supplier').fill('Dairy');
-  await addLine(page, 'Milk', '6', '7');
+  await addLine(page, 'Milk', '6');
+  await textbox(page, 'Price per L of Milk').fill('1.20');
   await button(page, 'Save').click();
   await button(page, 'No, they came after').click();
 

@@ -95,6 +95,11 @@ describe('a return', () => {
     expect(credit.reason).toBe('wrong_price');
     expect(await shop.held()).toMatchObject({balance: 10, avgCost: 80});
     expect(await shop.expenses()).toBe(800);
+    const lastPrice = async () =>
+      (await shop.call('getPurchasing')).lastPurchases[0].unitCost;
+    expect(await lastPrice()).toBe(80);
+    await undo(credit);
+    expect(await lastPrice()).toBe(100);
   });
 
   test.each([

@@ -8,6 +8,7 @@ import {nameKey} from '../text';
 import {invoiceTotal} from './deliveries';
 import type {Charged} from './deliveries';
 import {isPaid} from './quotes';
+import {linesAsPriced} from './returns';
 
 const firstFrom = (
   deliveries: readonly Delivery[],
@@ -20,13 +21,15 @@ export const lastDeliveryFrom = (
   supplier: string,
 ): Delivery | undefined => firstFrom(lastDeliveries, supplier);
 
-export const purchasesIn = ({
-  id,
-  supplier,
-  date,
-  lines,
-}: Delivery): Purchase[] =>
-  lines.map(line => ({...line, deliveryId: id, supplier, date}));
+export function purchasesIn(delivery: Delivery): Purchase[] {
+  const {id: deliveryId, supplier, date} = delivery;
+  return linesAsPriced(delivery).map(line => ({
+    ...line,
+    deliveryId,
+    supplier,
+    date,
+  }));
+}
 
 const firstPaid = (
   purchases: readonly Purchase[],

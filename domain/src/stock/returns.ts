@@ -1,7 +1,14 @@
 import {groupBy} from '../lists';
-import {divideRounded, fromMilli, sumBy, toMilli} from '../numbers/fixed';
+import {
+  divideRounded,
+  fromMilli,
+  fromNano,
+  sumBy,
+  toMilli,
+  toNano,
+} from '../numbers/fixed';
 import {toIso} from '../periods';
-import type {Delivery} from '../records/deliveries';
+import type {Delivery, DeliveryLine} from '../records/deliveries';
 import type {Return, ReturnInput, ReturnLine} from '../records/returns';
 import {defaultReceivedAt, invoiceTotal, taxLike} from './deliveries';
 import {creditedOn} from './invoices';
@@ -52,6 +59,24 @@ export const linesLeftOf = (delivery: Credited): ReturnLine[] =>
   [...returnable(delivery).items.values()].filter(
     ({qty, total}) => qty > 0 || total > 0,
   );
+
+/** A delivery's lines at the prices that its credit notes leave, so that a wrong price is not offered again. */
+export function linesAsPriced(delivery: Credited): DeliveryLine[] {
+  const {items} = returnable(delivery);
+  const credits = byItem(
+    delivery.returns.flatMap(one => one.lines).filter(line => line.qty === 0),
+  );
+  return delivery.lines.map(line => {
+    const credit = credits.get(line.itemId)?.total;
+    if (!credit) return line;
+    const paid = BigInt(items.get(line.itemId)?.total ?? 0);
+    const cost = divideRounded(
+      toNano(line.unitCost) * paid,
+      paid + BigInt(credit),
+    );
+    return {...line, unitCost: fromNano(cost)};
+  });
+}
 
 /** The credit to expect for some of what is left of an item. All of it gives all that was paid. */
 export const creditFor = (left: ReturnLine, qty: number): number =>

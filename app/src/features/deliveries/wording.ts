@@ -12,16 +12,19 @@ import {toast} from '../../utils/toast';
 import {namesOf, whyBalanceStays} from '../stock';
 
 export const WINDOW_CLOSED =
-  'A delivery can be edited or deleted only for 24 hours after it was registered. To put it right now, record a return or credit note. Goods that were left off go on a new delivery.';
+  'A delivery can be edited or deleted only for 24 hours after it was registered. To mend it, record a return or credit note, or register what was left off as a new delivery.';
 
 /** How a delivery's expense has come to differ from it. */
-export const expenseChange = (
-  {expense, total}: Delivery,
+export function expenseChange(
+  {expense, total, date}: Delivery,
   format: Format,
-): string =>
-  expense
-    ? `Its expense was changed to ${format.money(expense.amount)} (${format.day(expense.date)}), while the delivery comes to ${format.money(total)}.`
-    : `Its expense of ${format.money(total)} was deleted in Finance.`;
+): string {
+  if (!expense)
+    return `Its expense of ${format.money(total)} was deleted in Finance.`;
+  return expense.amount === total && expense.date === date
+    ? 'Its expense was changed in Finance.'
+    : `Its expense was changed to ${format.money(expense.amount)} (${format.day(expense.date)}), while the delivery comes to ${format.money(total)}.`;
+}
 
 export const receiptOf = ({receivedAt, lines}: Delivery): Receipt => ({
   receivedAt: Date.parse(receivedAt),

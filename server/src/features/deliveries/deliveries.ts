@@ -28,6 +28,7 @@ import {receiveOrders, reopenOrders} from '../ordering/orders';
 import {presentName} from '../ordering/suppliers';
 import {checkPhoto} from '../photos/photos';
 import {recordPurchases} from './purchases';
+import type {Stored} from './purchases';
 import {deliveryRow, deliveryWith, toDelivery} from './queries';
 
 type Contents = Omit<
@@ -89,8 +90,6 @@ async function checkContents(
   };
 }
 
-type Stored = [row: DeliveryRow, delivery: Delivery];
-
 /** Replaces what a delivery did to stock, prices and money. Either form of it may be absent. */
 async function repost(
   scope: WriteScope,
@@ -109,7 +108,11 @@ async function repost(
     );
   const blocked = old && blockedByReturns(old[1], delivery ?? undefined);
   if (blocked) throw new Refusal('has_history', blocked);
-  await recordPurchases(scope, old?.[0] ?? null, row);
+  await recordPurchases(
+    scope,
+    old?.[0] ?? null,
+    row && delivery && [row, delivery],
+  );
   const {correctedCounts} = await postDocument(scope, {
     before: old ? {delivery: old[1]} : undefined,
     after: delivery ? {delivery} : undefined,

@@ -12,9 +12,10 @@ import {within} from '../../db/expressions';
 import {mapPage, pageRows} from '../../db/paging';
 import type {Tables} from '../../db/tables';
 import type {ReturnRow} from '../../db/tables/returns';
-import {checkVersion, found, invalidFields, Refusal} from '../../errors';
+import {checkVersion, found, Refusal} from '../../errors';
 import {deleteRow, findCreated, happenedAt} from '../../scope/records';
 import type {ShopScope, WriteScope} from '../../scope/shop';
+import {recordPurchases} from './purchases';
 import {deliveryRow, toDelivery, toReturn} from './queries';
 
 /** A shop's returns, each with its delivery's supplier. */
@@ -58,6 +59,17 @@ export async function listReturns(
   return mapPage(page, row => toReturn(scope, row, row.supplier));
 }
 
+async function post(
+  scope: WriteScope,
+  side: 'before' | 'after',
+  record: Return,
+): Promise<Return> {
+  await postDocument(scope, {[side]: {return: record}});
+  const row = await deliveryRow(scope, record.deliveryId);
+  await recordPurchases(scope, row, [row, await toDelivery(scope, row)]);
+  return record;
+}
+
 export async function createReturn(
   scope: WriteScope,
   input: ReturnInput,
@@ -72,12 +84,9 @@ export async function createReturn(
     scope,
     await deliveryRow(scope, input.deliveryId),
   );
-  const problems = returnProblems(
-    delivery,
-    input,
-    localDate(now, shop.timeZone),
-  );
-  if (Object.keys(problems).length > 0) throw invalidFields(problems);
+  const fields = returnProblems(delivery, input, localDate(now, shop.timeZone));
+  const [message] = Object.values(fields);
+  if (message) throw new Refusal('invalid', message, {fields});
   const at = input.at
     ? // Nothing goes back before it came, whatever a device's clock says.
       Math.max(
@@ -96,9 +105,7 @@ export async function createReturn(
     seq: scope.nextSeq(),
   };
   await db.insertInto('returns').values(row).execute();
-  const record = toReturn(scope, row, delivery.supplier);
-  await postDocument(scope, {after: {return: record}});
-  return record;
+  return post(scope, 'after', toReturn(scope, row, delivery.supplier));
 }
 
 export async function undoReturn(
@@ -109,6 +116,5 @@ export async function undoReturn(
   const record = await getReturn(scope, id);
   checkVersion(record, version);
   await deleteRow(scope, 'returns', id);
-  await postDocument(scope, {before: {return: record}});
-  return record;
+  return post(scope, 'before', record);
 }

@@ -57,7 +57,7 @@ export function ReturnLineField({
       <MoneyField
         label="Credit"
         accessibilityLabel={`Credit for ${item.name}`}
-        hint={priceOnly ? 'How much too much you were charged' : undefined}
+        hint={priceOnly ? 'What you were overcharged in all' : undefined}
         value={read?.total ?? ''}
         error={errors.total}
         onChange={total => onChange({...values, total})}

@@ -7,6 +7,7 @@ import {
   invoiceTotal,
   lastDeliveryFrom,
   lastPurchaseOf,
+  linesAsPriced,
   taxLike,
   totalProblem,
   type Delivery,
@@ -124,7 +125,7 @@ export const repeatedValues = (
   format: Format,
 ): Partial<DeliveryValues> => ({
   supplier: delivery.supplier,
-  lines: delivery.lines.flatMap(line => {
+  lines: linesAsPriced(delivery).flatMap(line => {
     const item = items.get(line.itemId);
     return item && !item.archived
       ? presetLine(item, format, line, line.qty)

@@ -161,6 +161,13 @@ const purchasing: Area = {
   rules: {
     createDelivery: {prepare: stamped},
     updateDelivery: {prepare: stamped},
+    // Two devices that mark an invoice paid agree, whatever the day.
+    updateInvoice: {
+      mergesWith: ({record}, current) =>
+        (['total', 'invoiceNumber', 'dueDate'] as const).every(
+          name => record[name] === current[name],
+        ),
+    },
     createReturn: {
       prepare: (edit, {timeZone}) =>
         withArgs(edit, {
