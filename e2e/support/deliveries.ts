@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {button, dialog, radio, textbox} from './screens';
+import {fromStock} from './stock';
 
 export const CASE = {name: 'case', qty: 12000};
 
@@ -32,7 +33,7 @@ export async function addLine(page: Page, item: string, qty: string, total?) {
 
 /** From the Stock tab. */
 export async function openDelivery(page: Page, supplier: string) {
-  await button(page, /^Deliveries/).click();
+  await fromStock(page, 'Deliveries');
   await button(page, new RegExp(`^${supplier}`))
     .first()
     .click();

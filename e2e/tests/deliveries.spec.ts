@@ -2,6 +2,7 @@ import {button, checkScreen, dialog, expect, figure} from '../support';
 import {tab, test, text, textbox} from '../support';
 import {CASE, deliveriesOf, expensesOf} from '../support/deliveries';
 import {openDelivery, pickUnit} from '../support/deliveries';
+import {fromStock} from '../support/stock';
 
 const HOUR = 3_600_000;
 const KG = {name: 'kg', qty: 1000};
@@ -125,12 +126,12 @@ test('the breakdown adds up by supplier and item, and opens a supplier’s deliv
     21000,
   );
   await open('Stock');
-  await button(page, /^Deliveries/).click();
+  await fromStock(page, 'Deliveries');
   await expect(button(page, /^Northern Lights/)).toBeVisible();
   await checkScreen(page, 'deliveries-list');
   await tab(page, 'Breakdown').click();
   await expect(figure(page, 'Spent: €241.28')).toBeVisible();
-  await expect(button(page, 'Milk · 24,000 ml: €29.28')).toBeVisible();
+  await expect(button(page, 'Milk · 24 L: €29.28')).toBeVisible();
   await checkScreen(page, 'deliveries-breakdown');
   await button(page, /^Dairy \(2\): €31\.28/i).click();
   await expect(button(page, /^Dairy/i)).toHaveCount(2);

@@ -39,7 +39,7 @@ test('check 3: 10,000 ml at 0.10 raises the balance and books 1,000.00', async (
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('1000.00');
   await save(page);
 
-  await expect(button(page, /Milk.*10,000 ml/)).toBeVisible();
+  await expect(button(page, /Milk.*10 L/)).toBeVisible();
   expect(await shop.item(milk)).toMatchObject({balance: 10000, avgCost: 10});
   await tab(page, 'Finance').click();
   await expect(button(page, /Stock delivery.*€1,000\.00/)).toBeVisible();
@@ -212,7 +212,7 @@ for (const [answer, balance, variance] of [
     await page.getByLabel('Date', {exact: true}).fill('2026-07-10');
     await addLine(page, 'Milk', '1', '14.28');
     await button(page, 'Save').click();
-    await expect(text(page, 'found 12,000 ml more Milk')).toBeVisible();
+    await expect(text(page, 'found 12 L more Milk')).toBeVisible();
     if (variance === 0) await checkScreen(page, 'delivery-question');
     await button(page, answer).click();
     await expect(

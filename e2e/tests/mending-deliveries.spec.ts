@@ -75,7 +75,7 @@ test('litres are offered, and a far-off price is asked about, on an edit too', a
   await button(question, 'Let me check').click();
   await pickUnit(page, 'Milk', 'L');
   await button(page, 'Save').click();
-  await expect(row(page, 'Milk')).toContainText('16,000 ml');
+  await expect(row(page, 'Milk')).toContainText('16 L');
 
   await register(page);
   await radio(page, 'Dairy').click();
@@ -119,7 +119,7 @@ test('goods that the opening stock included are an expense only', async ({
   expect((await shop.item(milk)).balance).toBe(10_000);
   await receive('2026-07-12');
   await button(page, 'No, they came after').click();
-  await expect(row(page, 'Milk')).toContainText('16,000 ml');
+  await expect(row(page, 'Milk')).toContainText('16 L');
   expect(await expensesOf(shop)).toHaveLength(3);
 });
 
@@ -144,14 +144,14 @@ test('a draft from the 12th is saved on the 14th, then moved across the count of
   await register(page);
   await expect(date(page)).toHaveValue('2026-07-14');
   await button(page, 'Save').click();
-  await expect(row(page, 'Milk')).toContainText('22,000 ml');
+  await expect(row(page, 'Milk')).toContainText('22 L');
   expect((await deliveriesOf(shop))[0].date).toBe('2026-07-14');
   expect((await shop.call('listCounts')).items).toMatchObject([{variance: 0}]);
 
   await openDelivery(page, 'Hill Farm');
   for (const [day, message, balance, onDelete] of [
-    ['2026-07-12', 'goes down by 12,000 ml', 10_000, 'stays as counted'],
-    ['2026-07-14', 'goes up by 12,000 ml', 22_000, 'taken back out of stock'],
+    ['2026-07-12', 'goes down by 12 L', 10_000, 'stays as counted'],
+    ['2026-07-14', 'goes up by 12 L', 22_000, 'taken back out of stock'],
   ] as const) {
     await button(page, 'Edit').click();
     await date(page).fill(day);
@@ -188,7 +188,7 @@ test('a draft follows a pack and a unit that were mended meanwhile', async ({
   await expect(textbox(page, 'Quantity of Cups')).toHaveValue('');
   await textbox(page, 'Quantity of Cups').fill('50');
   await button(page, 'Save').click();
-  await expect(row(page, 'Milk')).toContainText('24,000 ml');
+  await expect(row(page, 'Milk')).toContainText('24 L');
   await expect(row(page, 'Cups')).toContainText('50 pcs€4.50');
 });
 

@@ -36,10 +36,10 @@ test('a whole delivery is made offline, with a photo and reloads', async ({
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('14.28');
   await addLine(page, 'Beans', '1', '18');
   await button(page, 'Save').click();
-  await expect(button(page, /Milk.*12,000 ml/)).toBeVisible();
+  await expect(button(page, /Milk.*12 L/)).toBeVisible();
 
   await reload(page);
-  await expect(button(page, /Milk.*12,000 ml/)).toBeVisible();
+  await expect(button(page, /Milk.*12 L/)).toBeVisible();
   await tab(page, 'Finance').click();
   await expect(figure(page, 'Expenses: €32.28')).toBeVisible();
 
@@ -74,23 +74,23 @@ test('a whole count is made offline, with a reload, while the shop goes on selli
   await goOffline(page);
   await tab(page, 'Stock').click();
   await button(page, /inventory/).click();
-  await textbox(page, 'Milk, ml').fill('9500');
+  await textbox(page, 'Milk, L').fill('9.5');
   await expect(text(page, '1 edit waiting')).toBeVisible();
 
   await reload(page);
   await button(page, /inventory/).click();
-  await expect(textbox(page, 'Milk, ml')).toHaveValue('9500');
-  await textbox(page, 'Beans, g').fill('900');
+  await expect(textbox(page, 'Milk, L')).toHaveValue('9.5');
+  await textbox(page, 'Beans, kg').fill('0.9');
   await button(page, 'Finish').click();
   await button(dialog(page, 'Finish the inventory?'), 'Finish').click();
   await expect(text(page, '−€2.30').first()).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /Milk.*9,500 ml/)).toBeVisible();
+  await expect(button(page, /Milk.*9.5 L/)).toBeVisible();
 
   server.clock.advance(60_000);
   await shop.sell(latte);
   await page.context().setOffline(false);
-  await expect(button(page, /Milk.*9,300 ml/)).toBeVisible();
+  await expect(button(page, /Milk.*9.3 L/)).toBeVisible();
   await expect.poll(() => shop.item(beans)).toMatchObject({balance: 900});
   expect((await shop.item(milk)).balance).toBe(9300);
   expect((await shop.call('listCounts')).items).toMatchObject([

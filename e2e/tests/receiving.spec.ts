@@ -4,7 +4,7 @@ import {radio, tab, test, text, textbox} from '../support';
 import {addLine, CASE, deliveriesOf, expensesOf} from '../support/deliveries';
 import {openDelivery, openLine, register} from '../support/deliveries';
 import {goOffline} from '../support/offline';
-import {row} from '../support/stock';
+import {fromStock, row} from '../support/stock';
 
 test.use({serverOptions: {now: '2026-07-13T10:00:00Z'}});
 
@@ -62,7 +62,7 @@ test('an invoice reads a row a line, keeps its supplier’s terms, and is not re
     .poll(() => deliveriesOf(shop))
     .toMatchObject([{dueDate: '2026-07-20', total: 4471}, {}]);
 
-  await button(page, /^Deliveries/).click();
+  await fromStock(page, 'Deliveries');
   await tab(page, 'Owed').click();
   await expect(figure(page, 'Owed: €83.83')).toBeVisible();
   await checkScreen(page, 'deliveries-owed');

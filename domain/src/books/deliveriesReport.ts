@@ -50,10 +50,7 @@ export function withSpending(
   sign: 1 | -1 = 1,
 ): DeliveriesReport {
   /** Adds rows to those with the same key, under the first one's name, and drops those that come to nothing. */
-  function summed<
-    Figure extends string,
-    Row extends Partial<Record<Figure, number>>,
-  >(
+  function summed<Figure extends string, Row extends Record<Figure, number>>(
     rows: Row[],
     more: Row[],
     figures: Figure[],
@@ -69,14 +66,14 @@ export function withSpending(
         ...Object.fromEntries(
           figures.map(name => [
             name,
-            sumBy(group, ({row, by}) => by * (row[name] ?? 0)),
+            sumBy(group, ({row, by}) => by * row[name]),
           ]),
         ),
       }))
       .filter(row => figures.some(name => row[name] !== 0));
   }
   const sum = (name: Exclude<keyof Spending, 'supplier' | 'date'>): number =>
-    (report[name] ?? 0) + sign * sumBy(spending, one => one[name]);
+    report[name] + sign * sumBy(spending, one => one[name]);
   const inMilli = (items: typeof brought): typeof brought =>
     items.map(row => ({...row, qty: toMilli(row.qty)}));
   return {

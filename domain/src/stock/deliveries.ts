@@ -63,11 +63,6 @@ export const invoiceTotal = ({
   tax = 0,
 }: Charged): number => sumBy(lines, line => line.total) + otherCharges + tax;
 
-export const deliveryTotal = (
-  lines: readonly {total: number}[],
-  otherCharges: number,
-): number => invoiceTotal({lines, otherCharges});
-
 /** The tax on an amount, at the rate that a delivery was taxed at overall. */
 export const taxLike = (
   {tax, total}: Pick<Delivery, 'tax' | 'total'>,

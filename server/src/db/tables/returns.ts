@@ -15,17 +15,3 @@ export interface ReturnRow {
   seq: number;
   lines: string;
 }
-
-declare module './stock' {
-  interface DeliveryRow {
-    tax: number;
-    invoiceNumber: string | null;
-    invoiceKey: string | null;
-    dueDate: string | null;
-    paidDate: string | null;
-    purchaseOrderId: string | null;
-  }
-  interface StockTables {
-    returns: ReturnRow;
-  }
-}

@@ -24,8 +24,12 @@ import type {SqlBool} from 'kysely';
 import {within} from '../../db/expressions';
 import {mapPage, pageRows} from '../../db/paging';
 import type {PageQuery} from '../../db/paging';
-import type {DeliveryRow, PurchaseRow, TransactionRow} from '../../db/tables';
-import type {ReturnRow} from '../../db/tables/returns';
+import type {
+  DeliveryRow,
+  PurchaseRow,
+  ReturnRow,
+  TransactionRow,
+} from '../../db/tables';
 import {found} from '../../errors';
 import {findRow, findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';

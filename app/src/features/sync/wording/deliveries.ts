@@ -30,11 +30,12 @@ const lineFacts = (
 const given = (facts: Record<string, string | 0 | null>): Fact[] =>
   Object.entries(facts).flatMap(([label, text]) => (text ? {label, text} : []));
 
-const invoiceFacts = ({invoiceNumber, dueDate, paidDate}: Delivery): Fact[] =>
+const invoiceFacts = (record: Delivery, {money}: Words): Fact[] =>
   given({
-    'Invoice number': invoiceNumber,
-    Due: dueDate && formatDate(dueDate),
-    Paid: paidDate && formatDate(paidDate),
+    Total: money(totalOf(record)),
+    'Invoice number': record.invoiceNumber,
+    Due: record.dueDate && formatDate(record.dueDate),
+    Paid: record.paidDate && formatDate(record.paidDate),
   });
 
 const subject = (record: Delivery, {money}: Words): string =>
@@ -56,8 +57,7 @@ const delivery = (
       Tax: record.tax && words.money(record.tax),
       'Paid from a till': record.shiftId && 'Yes',
     }),
-    {label: 'Total', text: words.money(totalOf(record))},
-    ...invoiceFacts(record),
+    ...invoiceFacts(record, words),
     photoFact(record.photoUrl),
   ],
   openForm: (navigation, id) => navigation.navigate('DeliveryForm', {id}),

@@ -4,17 +4,13 @@ import {
   differenceOf,
   effectsOf,
   expenseFor,
-  holdingOf,
   invoiceTotal,
-  mendedLines,
   OPENING,
   priceLine,
-  recountLine,
   returnContents,
   toIso,
 } from '@coffee/domain';
 import type {
-  CountLine,
   Delivery,
   DocumentChange,
   MoneyEffect,
@@ -22,7 +18,9 @@ import type {
   Swap,
 } from '@coffee/domain';
 import {fieldsOf, type Edit} from '../edit';
+import {batchOf} from './batches';
 import {newRecord} from './collection';
+import {linesAfter} from './countLines';
 
 /** The delivery that an edit takes off the books, and the one it puts on. */
 export function deliveriesOf(edit: Edit): {
@@ -66,31 +64,6 @@ export function returnsOf(edit: Edit): {before?: Return; after?: Return} {
   };
 }
 
-export type CountEdit = Edit<'startCount' | 'updateCount' | 'finishCount'>;
-
-/** A count's lines with those of an edit merged in, each against the balance seen when it was counted. */
-export function linesAfter(
-  lines: CountLine[],
-  edit: CountEdit | Edit<'correctCount'>,
-): CountLine[] {
-  const avgCostOf = (itemId: string): number =>
-    edit.items[itemId]?.avgCost ?? 0;
-  if (edit.route === 'correctCount')
-    return mendedLines({...edit.record, lines}, edit.args.lines, avgCostOf);
-  const merged = new Map(lines.map(line => [line.itemId, line]));
-  for (const {itemId, counted, countedAt = null} of edit.args.lines ?? []) {
-    const old = merged.get(itemId);
-    const sameMoment = countedAt !== null && old?.countedAt === countedAt;
-    const balance =
-      (sameMoment ? undefined : edit.items[itemId]?.balance) ??
-      old?.expected ??
-      0;
-    const held = holdingOf({balance, avgCost: avgCostOf(itemId)});
-    merged.set(itemId, recountLine({itemId, counted, countedAt}, held));
-  }
-  return [...merged.values()];
-}
-
 /** The document that an edit changes. A new kind of document needs a case here, and no more, to show in the books. */
 function documentOf(edit: Edit): DocumentChange {
   switch (edit.route) {
@@ -107,6 +80,14 @@ function documentOf(edit: Edit): DocumentChange {
       return {after: {movement: {at: toIso(edit.at), ...edit.args}}};
     case 'undoMovement':
       return {before: {movement: edit.record}};
+    case 'createWaste':
+      return {after: {waste: {at: toIso(edit.at), ...edit.args}}};
+    case 'undoWaste':
+      return {before: {waste: edit.record}};
+    case 'createBatch':
+      return {after: {batch: batchOf(edit)}};
+    case 'undoBatch':
+      return {before: {batch: edit.record}};
     case 'correctOpening': {
       const {id: itemId, opening} = edit.record;
       if (!opening) return {};
