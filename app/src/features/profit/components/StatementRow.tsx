@@ -19,14 +19,11 @@ export function StatementHead({
   return (
     <View aria-hidden style={[styles.cells, styles.head]}>
       {columns.map(({name}) => (
-        <Text
-          key={name}
-          variant="caption"
-          tone="muted"
-          align="right"
-          style={styles.name}>
-          {name}
-        </Text>
+        <View key={name} style={styles.name}>
+          <Text variant="caption" tone="muted" align="right">
+            {name}
+          </Text>
+        </View>
       ))}
     </View>
   );

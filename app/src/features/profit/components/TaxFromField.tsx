@@ -24,6 +24,9 @@ export function TaxFromField({value, onChange}: Props): ReactElement {
   const isForAll = value === FIRST_DATE;
   return (
     <Column gap="sm">
+      <Text variant="label" bold>
+        The rate applies to
+      </Text>
       <Segments
         label="The rate applies to"
         options={SALES}

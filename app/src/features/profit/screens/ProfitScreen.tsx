@@ -10,7 +10,7 @@ import {
   usePeriod,
 } from '../../../components';
 import {useRead} from '../../../store';
-import {useParams} from '../../../utils/navigation';
+import {useAppNavigation, useParams} from '../../../utils/navigation';
 import {toneOfSign} from '../../../utils/theme';
 import {WithoutRecipe} from '../../stock';
 import {Bridge} from '../components/Bridge';
@@ -46,7 +46,13 @@ function Result({report}: {report: ProfitReport}): ReactElement {
   );
 }
 
+const isBlank = (report: ProfitReport): boolean =>
+  ![report.sales, report.net, report.costOfGoods, report.received].some(
+    Boolean,
+  );
+
 export function ProfitScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const format = useFormat();
   const selector = usePeriod(useParams<'Profit'>());
   const {period} = selector;
@@ -61,7 +67,18 @@ export function ProfitScreen(): ReactElement {
       title="Profit"
       onRefresh={() => Promise.all([query.refetch(), before.refetch()])}>
       <PeriodSelector {...selector} />
-      <LoadState query={query}>
+      <LoadState
+        query={query}
+        isEmpty={report => isBlank(report) && isBlank(before.data ?? report)}
+        empty={{
+          icon: 'savings',
+          title: 'Nothing sold or spent in this period',
+          message: 'Profit starts with a sale or an expense.',
+          action: {
+            label: 'Add an expense',
+            onPress: () => navigation.navigate('ExpenseForm'),
+          },
+        }}>
         {report => (
           <>
             <LeftOut />

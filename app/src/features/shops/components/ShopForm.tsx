@@ -96,6 +96,17 @@ export function ShopForm({
         hint="Optional"
         {...useField(control, 'address')}
       />
+      {shop && (
+        <NumberField
+          label="Tax rate"
+          trailing="%"
+          hint="Optional: the VAT or sales tax in your prices"
+          {...rate}
+        />
+      )}
+      {(isNewRate || !!shop?.taxRate) && (
+        <TaxFromField value={taxFrom} onChange={setChosenDate} />
+      )}
       <PickerField
         label="Currency"
         options={currencyOptions}
@@ -124,17 +135,6 @@ export function ShopForm({
         hint="How quantities are shown. Changing it changes no stock."
         {...useField(control, 'measures')}
       />
-      {shop && (
-        <NumberField
-          label="Tax rate"
-          trailing="%"
-          hint="The VAT or sales tax within your prices. Leave it empty for none."
-          {...rate}
-        />
-      )}
-      {(isNewRate || !!shop?.taxRate) && (
-        <TaxFromField value={taxFrom} onChange={setChosenDate} />
-      )}
     </FormPage>
   );
 }
