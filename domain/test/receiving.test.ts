@@ -255,6 +255,7 @@ test('a quantity is entered in the last measure that still fits it', () => {
   expect(name(null, 250)).toBe('ml');
   expect(measureToEnter({unit: 'g', packs: []}, 'metric').name).toBe('kg');
   expect(measureToEnter({unit: 'g', packs: []}, 'us').name).toBe('lb');
+  expect(measureToEnter({unit: 'pcs', packs: []}, 'us').name).toBe('pcs');
 });
 
 test('a discount may cancel the goods but not exceed them', () => {

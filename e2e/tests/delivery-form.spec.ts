@@ -171,6 +171,9 @@ test('offline, a repeat and a new item are received, and sent once later', async
   await register(page);
   await radio(page, 'Hill Farm').click();
   await button(page, /Repeat last delivery/).click();
+  await expect(
+    button(page, 'Espresso beans · 3 kg × 16.67 · 50.00'),
+  ).toBeVisible();
   await button(page, 'Add item').click();
   await button(page, 'New item').click();
   const sheet = dialog(page, 'New item');

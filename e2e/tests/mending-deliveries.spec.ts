@@ -189,7 +189,9 @@ test('a draft follows a pack and a unit that were mended meanwhile', async ({
   await textbox(page, 'Quantity of Cups').fill('50');
   await button(page, 'Save').click();
   await expect(row(page, 'Milk')).toContainText('24 L');
-  await expect(row(page, 'Cups')).toContainText('50 pcs€4.50');
+  await expect
+    .poll(() => shop.item(cups))
+    .toMatchObject({balance: 50, value: 450});
 });
 
 test('a free line is no price: the next one is compared with the last that was paid', async ({
@@ -211,6 +213,7 @@ test('a free line is no price: the next one is compared with the last that was p
   await textbox(page, 'Line total of Milk').fill('15');
   await expect(text(page, '25% more than last time')).toBeVisible();
   await button(page, 'Save').click();
+  await expect(text(page, 'Delivery saved')).toBeVisible();
 
   await row(page, 'Milk').click();
   await tab(page, 'Prices').click();

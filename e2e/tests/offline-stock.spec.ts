@@ -10,8 +10,10 @@ import {goOffline} from '../support/offline';
 import {choosePhoto, storedPhoto} from '../support/photos';
 
 async function reload(page) {
-  page.once('dialog', question => question.accept());
+  const accept = question => question.accept();
+  page.on('dialog', accept);
   await page.reload();
+  page.off('dialog', accept);
   await tab(page, 'Stock').click();
 }
 

@@ -39,6 +39,18 @@ export function quoteText(
   return toInputText(price, separator, Math.max(digits, price.decimalPlaces()));
 }
 
+/** The same to read at a glance: "16.67", or "0.035" where whole cents would say too little. */
+export function briefQuoteText(
+  unitCost: number,
+  size: number,
+  currency: string,
+  separator?: DecimalSeparator,
+): string {
+  const price = new Exact(unitCost).times(size);
+  const brief = price.lt(100) ? price.toSignificantDigits(3) : price.round();
+  return quoteText(brief.toNumber(), 1, currency, separator);
+}
+
 /** A free line ("one case on the house") says nothing about the price. */
 export const isPaid = ({unitCost}: {unitCost: number}): boolean => unitCost > 0;
 

@@ -1,6 +1,6 @@
 import {LIMITS} from '../limits';
 import {sumBy, toMilli} from '../numbers/fixed';
-import {bulkMeasure, measuresOf} from '../numbers/measures';
+import {measuresOf} from '../numbers/measures';
 import type {Measure, Measured, MeasureSystem} from '../numbers/measures';
 import {measureFor} from '../numbers/typedQuantity';
 import type {Delivery, Purchase, Purchasing} from '../records/deliveries';
@@ -83,11 +83,10 @@ export function measureToEnter(
   last?: Measure | null,
   qty?: number,
 ): Measure {
-  const usual = measuresOf(item, system).find(
-    one => last && sameMeasure(one, last),
-  );
+  const measures = measuresOf(item, system);
+  const usual = measures.find(one => last && sameMeasure(one, last));
   return qty === undefined
-    ? (usual ?? item.packs[0] ?? bulkMeasure(item.unit, system))
+    ? (usual ?? (measures[0] as Measure))
     : measureFor(qty, item, system, usual);
 }
 

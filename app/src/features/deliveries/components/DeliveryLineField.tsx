@@ -1,4 +1,5 @@
 import {
+  briefQuoteText,
   notablePriceChange,
   type Purchase,
   type StockItem,
@@ -13,6 +14,7 @@ import {
   Touchable,
   useFormat,
 } from '../../../components';
+import {separator} from '../../../utils/locale';
 import {size} from '../../../utils/theme';
 import {
   quotedMeasure,
@@ -71,7 +73,16 @@ export function DeliveryLineField({
   return (
     <FoldedLine
       name={item.name}
-      detail={[qty.ok && format.quantityIn(qty.value, measure), read.price]
+      detail={[
+        qty.ok && format.quantityIn(qty.value, measure),
+        read.unitCost !== undefined &&
+          briefQuoteText(
+            read.unitCost,
+            measure.qty,
+            format.currency,
+            separator,
+          ),
+      ]
         .filter(Boolean)
         .join(' × ')}
       value={read.line && format.moneyText(read.line.total)}
