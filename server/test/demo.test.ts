@@ -4,16 +4,18 @@ import {
   eachDay,
   findingsOf,
   HOUR,
+  isoWeekday,
   lastDays,
   localDate,
   startOfLocalDay,
 } from '@coffee/domain';
 import {expect, test} from 'vitest';
 import {prepareDemo, runDemo} from '../src/demo';
+import {bookErrand} from '../src/demo/bills';
 import {furnish} from '../src/demo/furnish';
 import {deliverMessages, writeAt} from '../src/demo/history';
 import {idFor} from '../src/demo/random';
-import {tradeOn} from '../src/demo/trade';
+import {ERRAND, tradeOn} from '../src/demo/trade';
 import {baristasReport, coachingReport} from '../src/features/baristas/report';
 import {send} from './harness';
 import {serveForTests} from './serve';
@@ -143,6 +145,15 @@ test.each(eachDay({from: '2026-07-06', to: '2026-07-12'}))(
           scope,
           messages.filter(({at}) => since < at && at <= now),
         );
+        for (const date of eachDay(lastDays(84, today))) {
+          const at =
+            midnight +
+            Date.parse(date) -
+            Date.parse(today) +
+            ERRAND.bookedAt * HOUR;
+          if (isoWeekday(date) === ERRAND.weekday && since < at && at <= now)
+            await bookErrand(scope, date);
+        }
         const report = await baristasReport(scope, lastDays(30, today));
         expect(findingsOf(report)).toMatchObject(STORY);
         expect(report.baristas.map(one => one.standing)).toEqual(
