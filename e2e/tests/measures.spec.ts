@@ -100,6 +100,7 @@ test('a US shop’s quantities read back as they were typed, and add up in a cou
   await row(page, 'Milk').click();
   await expect(figure(page, 'Balance: 11 cartons + 16 fl oz')).toBeVisible();
   await expect(figure(page, 'Average cost: $4.29 / gal')).toBeVisible();
+  await expect(text(page, 'Balance by day, gal')).toBeVisible();
   await checkScreen(page, 'us-item');
   await button(page, /^Edit/).click();
   await expectEntry(page, 'Minimum level', '0.5', 'gal');
@@ -115,6 +116,7 @@ test('a US shop’s quantities read back as they were typed, and add up in a cou
   await addLine(page, 'Milk', '48', '2.00');
   await pickUnit(page, 'Milk', 'fl oz');
   await button(page, /^Save/).click();
+  await button(page, 'No, they came after').click();
   await expect(row(page, 'Milk')).toContainText('3.25 gal');
   await button(page, 'Start inventory').click();
   await textbox(page, 'Milk, gal').fill('3.25');

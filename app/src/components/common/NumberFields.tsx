@@ -145,5 +145,3 @@ export function QuantityField({
     <InChosenMeasure {...field} portion={portion} />
   );
 }
-
-export * from './useTapForExact';

@@ -35,10 +35,13 @@ export const BalanceChart = memo(function BalanceChart({
     id,
     ...lastDays(range, format.today),
   });
-  const minimum = format.exactQuantity(minLevel, unit);
   const balances = query.data?.days.map(day => day.balance) ?? [];
   const largest = Math.max(minLevel, ...balances.map(Math.abs));
   const [measure] = measuresToSay(largest, unit, format.system);
+  const minimum = format.quantityIn(
+    minLevel,
+    format.measureFor(minLevel, unit, measure),
+  );
   // Offline, the history below already says that it has not been loaded.
   if (
     !query.data &&
@@ -50,7 +53,7 @@ export const BalanceChart = memo(function BalanceChart({
     <Card>
       <Row spread wrap gap="xs">
         <Text bold role="heading" aria-level={2}>
-          Balance by day, {measure.name}
+          Balance by day{query.data && `, ${measure.name}`}
         </Text>
         {minLevel > 0 && (
           <Text
