@@ -70,3 +70,16 @@ test('an export reaches the share sheet, and a Wi-Fi’s sign-in page does not',
   expect(uri).toMatch(/\/transactions_[\d_-]+\.csv$/);
   expect(`${mockDisk.get(uri)}`).toContain(',expense,-12.50,EUR,');
 });
+
+test('the accountant’s zip reaches the share sheet from Finance', async () => {
+  shareAsync.mockClear();
+  await phone.open(await phone.server().addShop());
+  fireEvent.press(await screen.findByRole('tab', {name: 'Finance'}));
+  await press('Export');
+  await press('Export ZIP');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, {mimeType}] = shareAsync.mock.calls[0];
+  expect(uri).toMatch(/\/accounts_[\d_-]+\.zip$/);
+  expect(mimeType).toBe('application/zip');
+  expect(`${mockDisk.get(uri)}`).toContain('daily-summary.csv');
+});
