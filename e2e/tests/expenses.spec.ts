@@ -247,6 +247,6 @@ test('a repeating expense whose reply is lost is booked once', async ({
   await expect(text(page, /waiting to be sent$/)).toBeVisible();
   await expect(button(page, 'Expense −€70.00')).toBeVisible();
   await expect(figure(page, 'Net: −€70.00')).toBeVisible();
-  expect(posts).toBe(2);
+  await expect.poll(() => posts).toBe(2);
   expect((await shop.call('listTransactions')).items).toHaveLength(1);
 });
