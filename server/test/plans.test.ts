@@ -22,7 +22,7 @@ test.each([
   ],
   [
     'writeOffs_item',
-    `(select *, 0 as part from "writeOffs" where shop = 1 and "itemId" = 'milk' and at > 1) where (at, seq, part) < (5, 5, 0) order by at desc, seq desc, part desc`,
+    `(select *, 0 as part from "writeOffs" where shop = 1 and item = (select code from codes where shop = 1 and id = 'milk' and kind = 'item') and at > 1) where (at, seq, part) < (5, 5, 0) order by at desc, seq desc, part desc`,
   ],
 ])(
   "SQLite uses %s for %s, and does not walk the shop's ledger",
