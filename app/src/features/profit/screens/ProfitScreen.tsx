@@ -67,6 +67,7 @@ export function ProfitScreen(): ReactElement {
       title="Profit"
       onRefresh={() => Promise.all([query.refetch(), before.refetch()])}>
       <PeriodSelector {...selector} />
+      <LeftOut />
       <LoadState
         query={query}
         isEmpty={report => isBlank(report) && isBlank(before.data ?? report)}
@@ -81,7 +82,6 @@ export function ProfitScreen(): ReactElement {
         }}>
         {report => (
           <>
-            <LeftOut />
             <Result report={report} />
             <Statement
               report={report}
