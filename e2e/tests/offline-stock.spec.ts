@@ -38,6 +38,7 @@ test('a whole delivery is made offline, with a photo and reloads', async ({
   await expect(textbox(page, 'Line total of Milk')).toHaveValue('14.28');
   await addLine(page, 'Beans', '1', '18');
   await button(page, 'Save').click();
+  await expect(text(page, 'Delivery saved')).toBeVisible();
   await expect(button(page, /Milk.*12 L/)).toBeVisible();
 
   await reload(page);

@@ -1,6 +1,6 @@
 import {DAY, HOUR} from '@coffee/domain';
 import {button, checkScreen, dialog, expect, figure} from '../support';
-import {radio, tab, test, text, textbox} from '../support';
+import {radio, tab, test, text, textbox, toggle} from '../support';
 import {addLine, CASE, deliveriesOf, expensesOf} from '../support/deliveries';
 import {openDelivery, openLine, register} from '../support/deliveries';
 import {goOffline} from '../support/offline';
@@ -128,6 +128,13 @@ test('a locked delivery is mended by returns, and what a count missed does not l
   await button(page, /^Undo: Wrong price/).click();
   await button(page, 'Undo credit').click();
   await expect.poll(() => shop.item(milk)).toMatchObject({value: 4200});
+
+  await button(page, /^Invoice/).click();
+  const invoice = dialog(page, 'Invoice');
+  await textbox(invoice, 'Invoice number').fill('A7');
+  await toggle(invoice, 'Pay later').click();
+  await button(invoice, 'Save').click();
+  await expect(button(page, /^Invoice A7.*€46\.20 to pay/)).toBeVisible();
 });
 
 test('offline, a return and a payment show through a reload, and are sent once', async ({
