@@ -41,6 +41,16 @@ const feed: Check = (
       }
     : null;
 
+const shiftLeftOpen: Check = ({openShift: shift}, format) =>
+  shift?.notClosed
+    ? {
+        icon: 'schedule',
+        title: 'A shift was left open',
+        subtitle: `${shift.staffName}, ${format.dayTime(shift.openedAt)}`,
+        open: navigation => navigation.navigate('ShiftDetail', {id: shift.id}),
+      }
+    : null;
+
 const shortTills: Check = ({recentShifts}, format) => {
   const shifts = recentShifts.filter(
     shift => !shift.checked && (shift.cashDifference ?? 0) < 0,
@@ -97,8 +107,8 @@ const belowZero: Check = ({negativeStockCount: count}) =>
       }
     : null;
 
-/** A row at most for each kind. Low stock, feedback and the open shift have their own cards. */
+/** A row at most for each kind. Low stock and negative feedback have their own cards, just above. */
 export const needsOf = (facts: Facts, format: Format): Need[] =>
-  [feed, shortTills, invoices, arrivals, belowZero].flatMap(
+  [feed, shiftLeftOpen, shortTills, invoices, arrivals, belowZero].flatMap(
     check => check(facts, format) ?? [],
   );

@@ -26,6 +26,8 @@ export function SalesCards({dashboard}: {dashboard: Dashboard}): ReactElement {
   const {date, revenue, orderCount, averageCheck, lastWeek} = dashboard;
   const day = {from: date, to: date};
   const then = lastWeek?.orderCount ? lastWeek : undefined;
+  const versus = (figure: string): string =>
+    `vs ${figure} last ${formatDate(date, 'EEE')}`;
   const openOrders = (): void => navigation.navigate('Orders', day);
   return (
     <>
@@ -43,13 +45,13 @@ export function SalesCards({dashboard}: {dashboard: Dashboard}): ReactElement {
       <FigureCard
         label="Orders"
         value={format.number(orderCount)}
-        note={then && `${format.number(then.orderCount)} a week ago`}
+        note={then && versus(format.number(then.orderCount))}
         onPress={openOrders}
       />
       <FigureCard
         label="Average check"
         value={format.money(averageCheck)}
-        note={then && `${format.money(then.averageCheck)} a week ago`}
+        note={then && versus(format.money(then.averageCheck))}
         onPress={openOrders}
       />
     </>

@@ -62,9 +62,11 @@ export function DashboardScreen(): ReactElement {
             {[ofYesterday, ofMonth].some(({data}) => data?.sales) && (
               <LeftOut />
             )}
-            <NeedsYou dashboard={figures} />
             <FigureGrid>
               <BacklogCards dashboard={figures} />
+            </FigureGrid>
+            <NeedsYou dashboard={figures} />
+            <FigureGrid>
               <OpenShiftCard shift={figures.openShift} />
             </FigureGrid>
           </>
