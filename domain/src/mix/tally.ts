@@ -16,16 +16,60 @@ export function addFigures<Key>(
     sums[i] = (sums[i] ?? 0) + sign * (figures[i] as number);
 }
 
-/** Equal tallies give equal text: JSON rows of a key and its figures, with no row of zeros. */
-export const packTally = (tally: Tally): string =>
-  JSON.stringify(
-    [...tally]
-      .filter(([, figures]) => figures.some(Boolean))
-      .sort(([a], [b]) => a - b),
-  );
+const NUMBER_BYTES = 8;
 
-export const unpackTally = (text = '[]'): [number, number[]][] =>
-  JSON.parse(text) as [number, number[]][];
+/** A stored tally: rows of a key and `width` figures, each a little-endian double. */
+export class PackedTally {
+  private readonly view: DataView;
+  private readonly rowBytes: number;
+
+  constructor(
+    private readonly width: number,
+    readonly bytes: Uint8Array = new Uint8Array(),
+  ) {
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.rowBytes = (1 + width) * NUMBER_BYTES;
+  }
+
+  private get(row: number, column: number): number {
+    return this.view.getFloat64(row + column * NUMBER_BYTES, true);
+  }
+
+  private add(row: number, column: number, value: number): void {
+    const sum = this.get(row, column) + value;
+    this.view.setFloat64(row + column * NUMBER_BYTES, sum, true);
+  }
+
+  addTo(tally: Tally, sign = 1): void {
+    const figures = Array<number>(this.width);
+    for (let row = 0; row < this.bytes.length; row += this.rowBytes) {
+      for (let i = 0; i < this.width; i++) figures[i] = this.get(row, 1 + i);
+      addFigures(tally, this.get(row, 0), figures, sign);
+    }
+  }
+
+  /** Its rows keep their places, so that a small change rewrites few of the database's pages. */
+  plus(changes: Tally): PackedTally {
+    const rows = new Map<number, number>();
+    let end = this.bytes.length;
+    for (let row = 0; row < end; row += this.rowBytes) {
+      const key = this.get(row, 0);
+      if (changes.has(key)) rows.set(key, row);
+    }
+    const length = end + (changes.size - rows.size) * this.rowBytes;
+    const sum = new PackedTally(this.width, new Uint8Array(length));
+    sum.bytes.set(this.bytes);
+    for (const [key, figures] of changes) {
+      const row = rows.get(key) ?? end;
+      if (row === end) {
+        sum.add(row, 0, key);
+        end += this.rowBytes;
+      }
+      figures.forEach((figure, i) => sum.add(row, 1 + i, figure));
+    }
+    return sum;
+  }
+}
 
 const ONE = toNano(1);
 

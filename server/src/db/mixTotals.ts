@@ -6,7 +6,7 @@ import {
   valueAsFigures,
   valueAt,
 } from '@coffee/domain';
-import type {Milli, MixRow, Nano, OrderState} from '@coffee/domain';
+import type {Milli, MixRow, Nano, OrderState, Shares} from '@coffee/domain';
 import {codeKey, findCodes, giveCodes} from './codes';
 import type {Db} from './database';
 import type {ShopRow} from './tables';
@@ -74,20 +74,33 @@ export class SoldMix {
   }
 }
 
+interface Valued {
+  date: string;
+  qty: Milli;
+  avgCost: Nano;
+  shares?: string;
+}
+
 /** The totals of what each product's lines wrote off. They follow the ledger's runs of sales. */
 export class MixCosts extends Tallies {
   constructor({db, shop}: Scope) {
     super(db, shop.key, 'cost');
   }
 
-  /** An entry that is no run has no shares, and counts for nothing. */
-  count(
-    entry: {date: string; qty: Milli; avgCost: Nano; shares?: string},
-    sign: 1 | -1,
-  ): void {
-    for (const [code, qty] of sharesOf([entry])) {
-      const value = valueAt(qty, entry.avgCost);
-      this.add(entry.date, code, valueAsFigures(value), sign);
-    }
+  /** Counts an entry that comes, goes, or changes on its date. Only a run has shares, and so a cost. */
+  count({old, next}: {old?: Valued; next?: Valued}): void {
+    const {date} = (next ?? old) as Valued;
+    const taken = sharesOf(old ? [old] : []);
+    const isSameUse = old?.shares === next?.shares && old?.qty === next?.qty;
+    const takes = isSameUse ? taken : sharesOf(next ? [next] : []);
+    const isSameCost = old?.avgCost === next?.avgCost;
+    const add = (shares: Shares, unitCost: Nano, sign: 1 | -1): void => {
+      for (const [code, qty] of shares) {
+        if (isSameCost && taken.get(code) === takes.get(code)) continue;
+        this.add(date, code, valueAsFigures(valueAt(qty, unitCost)), sign);
+      }
+    };
+    if (old) add(taken, old.avgCost, -1);
+    if (next) add(takes, next.avgCost, 1);
   }
 }

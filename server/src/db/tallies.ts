@@ -1,15 +1,16 @@
 import {
   addFigures,
   LIMITS,
-  packTally,
+  PackedTally,
   spansAround,
   spansCovering,
-  unpackTally,
 } from '@coffee/domain';
 import type {Period, Span, Tally} from '@coffee/domain';
 import {insertRows} from './bulk';
 import type {Db} from './database';
 import type {TallyRow} from './tables';
+
+const WIDTHS = {sold: 3, cost: 2, hours: 2};
 
 function tallyIn<Key>(tallies: Map<Span, Tally<Key>>, span: Span): Tally<Key> {
   let tally = tallies.get(span);
@@ -31,8 +32,12 @@ export class Tallies<Key = number> {
     addFigures(tallyIn(this.changes, date), key, figures, sign);
   }
 
-  /** The packed tallies of some spans, or of all. */
-  private async stored(spans?: Span[]): Promise<Map<Span, string>> {
+  private packed(bytes?: Buffer): PackedTally {
+    return new PackedTally(WIDTHS[this.kind], bytes);
+  }
+
+  /** The tallies of some spans, or of all. */
+  private async stored(spans?: Span[]): Promise<Map<Span, PackedTally>> {
     const rows = await this.db
       .selectFrom('tallies')
       .select(['span', 'figures'])
@@ -40,7 +45,7 @@ export class Tallies<Key = number> {
       .where('kind', '=', this.kind)
       .$if(!!spans, query => query.where('span', 'in', spans as Span[]))
       .execute();
-    return new Map(rows.map(row => [row.span, row.figures]));
+    return new Map(rows.map(row => [row.span, this.packed(row.figures)]));
   }
 
   private changesBySpan(codeOf: (key: Key) => number): Map<Span, Tally> {
@@ -59,11 +64,8 @@ export class Tallies<Key = number> {
   async totalFor(period: Period): Promise<Tally> {
     const signs = spansCovering(period);
     const total: Tally = new Map();
-    for (const [span, text] of await this.stored([...signs.keys()])) {
-      const sign = signs.get(span);
-      for (const [code, figures] of unpackTally(text))
-        addFigures(total, code, figures, sign);
-    }
+    for (const [span, packed] of await this.stored([...signs.keys()]))
+      packed.addTo(total, signs.get(span));
     return total;
   }
 
@@ -75,9 +77,8 @@ export class Tallies<Key = number> {
       const some = changed.slice(i, i + LIMITS.page);
       const stored = await this.stored(some.map(([span]) => span));
       const rows = some.map(([span, changes]) => {
-        const tally = new Map(unpackTally(stored.get(span)));
-        for (const [code, figures] of changes) addFigures(tally, code, figures);
-        return {shop, kind, span, figures: packTally(tally)};
+        const {bytes} = (stored.get(span) ?? this.packed()).plus(changes);
+        return {shop, kind, span, figures: Buffer.from(bytes.buffer)};
       });
       await insertRows(db, 'tallies', rows, {
         key: ['shop', 'kind', 'span'],
@@ -92,14 +93,12 @@ export class Tallies<Key = number> {
     groupOf: (code: number) => number = Number,
   ): Promise<Span[]> {
     const [has, due] = [await this.stored(), this.changesBySpan(codeOf)];
-    function grouped(rows: Iterable<[number, number[]]> = []): string {
-      const tally: Tally = new Map();
-      for (const [code, figures] of rows)
-        addFigures(tally, groupOf(code), figures);
-      return packTally(tally);
-    }
-    return [...new Set([...has.keys(), ...due.keys()])].filter(
-      span => grouped(unpackTally(has.get(span))) !== grouped(due.get(span)),
-    );
+    return [...new Set([...has.keys(), ...due.keys()])].filter(span => {
+      const gaps = tallyIn(due, span);
+      has.get(span)?.addTo(gaps, -1);
+      const groups: Tally = new Map();
+      for (const [code, gap] of gaps) addFigures(groups, groupOf(code), gap);
+      return [...groups.values()].flat().some(Boolean);
+    });
   }
 }

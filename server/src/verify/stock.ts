@@ -91,7 +91,7 @@ async function verifyItem(
   );
   compare(item.name, heldIn(item), held, ['balance', 'avgCost'], report);
   await verifyDays(scope, item, totalsByDate(EMPTY_HOLDING, entries), report);
-  for (const entry of entries) costs.count(entry, 1);
+  for (const next of entries) costs.count({next});
 }
 
 /** Replays every item's movements from nothing, against its balance, cost and daily totals, and the products' costs. */

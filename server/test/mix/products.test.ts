@@ -226,14 +226,13 @@ test.each([
 ])('verify finds a wrong total of kind %s', async (kind, problem) => {
   const cafe = await stockedCafe();
   await cafe.sell(cafe.latte);
-  const replace = (from, to) =>
-    sql`update tallies set figures = replace(figures, ${from}, ${to})
-      where kind = ${kind} and span = '2026-07'`.execute(
+  const move = (from, to) =>
+    sql`update tallies set span = ${to} where kind = ${kind} and span = ${from}`.execute(
       server.services.database.db,
     );
-  await replace(']]]', ',1]]]');
+  await move('2026-07', '2026-08');
   expect((await problems()).join()).toContain(problem);
-  await replace(',1]]]', ']]]');
+  await move('2026-08', '2026-07');
 });
 
 test("the products of a café's week add up to its published figures", async ({

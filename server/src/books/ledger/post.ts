@@ -62,11 +62,12 @@ async function changesOf(
         ? old
         : placeAfter(old);
     changeOf(next).add.push({
-      ...unadjusted(next),
       seq: place?.seq ?? scope.nextSeq(),
       part: place?.part ?? 0,
-      date: next.date ?? old?.date ?? localDate(next.at, scope.shop.timeZone),
       state: 'live',
+      // Not first: V8 would then give every move a shape of its own, and all that reads them would be slow.
+      ...unadjusted(next),
+      date: next.date ?? old?.date ?? localDate(next.at, scope.shop.timeZone),
     });
   }
   return changes;
@@ -87,8 +88,8 @@ export async function postMoves(
   const read = await findRows(scope, 'stockItems', unread);
 
   const items: StockItemRow[] = [];
-  const written: LedgerEntry[][] = [];
-  const dropped: LedgerEntry[][] = [];
+  const written: LedgerEntry[] = [];
+  const dropped: LedgerEntry[] = [];
   const days = new Map<string, DayChanges>();
   const costs = new MixCosts(scope);
   for (const [id, change] of changes) {
@@ -97,20 +98,20 @@ export async function postMoves(
     const after = await itemAfter(scope, item, change, rewrite.last);
     await alertIfLow(scope, item, after, change);
     items.push(after);
-    written.push(rewrite.written);
-    dropped.push(rewrite.dropped);
     days.set(id, rewrite.days);
-    for (const entry of rewrite.written) costs.count(entry, 1);
-    for (const entry of [...rewrite.overwritten, ...rewrite.dropped])
-      costs.count(entry, -1);
+    for (const {old, next} of rewrite.swaps) {
+      costs.count({old, next});
+      if (next) written.push(next);
+      else if (old) dropped.push(old);
+    }
   }
 
   const sales = (side: keyof ItemChange): PlacedSale[] =>
     [...changes.values()].flatMap(change =>
       change[side].filter(move => move.type === 'sale'),
     );
-  const rowsOf = (entries: LedgerEntry[][]): MoveRow[] =>
-    entries.flat().map(entry => toMoveRow(shop.key, entry));
+  const rowsOf = (entries: LedgerEntry[]): MoveRow[] =>
+    entries.map(entry => toMoveRow(shop.key, entry));
   const key = ['shop', 'at', 'seq', 'part'] as const;
   await replaceSales(scope, sales('remove'), sales('add'));
   await deleteRows(db, 'moves', rowsOf(dropped), key);
@@ -136,7 +137,7 @@ export async function postMoves(
   await applyDayChanges(scope, days);
   await costs.save();
   return {
-    written: written.flat(),
-    correctedCounts: await restateCounts(scope, written.flat()),
+    written: written,
+    correctedCounts: await restateCounts(scope, written),
   };
 }

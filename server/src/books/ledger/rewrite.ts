@@ -10,7 +10,13 @@ import {
   replay,
   totalsByDate,
 } from '@coffee/domain';
-import type {Holding, LedgerEntry, Placed, Position} from '@coffee/domain';
+import type {
+  Holding,
+  LedgerEntry,
+  Placed,
+  Position,
+  Swap,
+} from '@coffee/domain';
 import type {StockItemRow} from '../../db/tables';
 import type {ShopScope} from '../../scope/shop';
 import type {DayChanges} from './days';
@@ -26,10 +32,8 @@ export interface ItemChange {
 export interface Rewrite {
   /** The last entry that stands afterwards. */
   last: LedgerEntry | undefined;
-  written: LedgerEntry[];
-  /** Those that were written, as they were before. */
-  overwritten: LedgerEntry[];
-  dropped: LedgerEntry[];
+  /** The entries that come, go or change. */
+  swaps: Swap<LedgerEntry, LedgerEntry>[];
   days: DayChanges;
 }
 
@@ -116,15 +120,12 @@ export async function rewriteItem(
   );
 
   const dropped = new Map(stored.map(entry => [keyOf(entry), entry]));
-  const written: LedgerEntry[] = [];
-  const overwritten: LedgerEntry[] = [];
-  for (const entry of entries) {
-    const old = dropped.get(keyOf(entry));
-    dropped.delete(keyOf(entry));
-    if (old && isSame(old, entry)) continue;
-    written.push(entry);
-    if (old) overwritten.push(old);
-  }
+  const swaps: Rewrite['swaps'] = entries.flatMap(next => {
+    const old = dropped.get(keyOf(next));
+    dropped.delete(keyOf(next));
+    return old && isSame(old, next) ? [] : {old, next};
+  });
+  for (const old of dropped.values()) swaps.push({old});
   const days = totalsByDate(start, entries);
   for (const [date, totals] of totalsByDate(start, stored)) {
     days.set(date, addTotals(days.get(date) ?? NO_TOTALS, totals, -1));
@@ -132,5 +133,5 @@ export async function rewriteItem(
   const last =
     entries.findLast(entry => entry.state === 'live') ??
     (await entryBefore(scope, item.id, stored[0] ?? first));
-  return {last, written, overwritten, dropped: [...dropped.values()], days};
+  return {last, swaps, days};
 }

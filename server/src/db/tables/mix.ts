@@ -16,8 +16,8 @@ export interface TallyRow {
    */
   kind: 'sold' | 'cost' | 'hours';
   span: string;
-  /** A packed `Tally`. */
-  figures: string;
+  /** A `PackedTally`. */
+  figures: Buffer;
 }
 
 export interface MixTables {

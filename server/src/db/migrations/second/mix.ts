@@ -36,7 +36,7 @@ const TABLES: Record<string, TableSpec> = {
     indexes: {code: {on: ['shop', 'code'], unique: true}},
   },
   tallies: {
-    columns: {shop: 'shop', kind: 'text', span: 'text', figures: 'text'},
+    columns: {shop: 'shop', kind: 'text', span: 'text', figures: 'blob'},
     key: ['shop', 'kind', 'span'],
   },
   writeOffs: {
@@ -149,7 +149,7 @@ async function upgradeRunsOn(
       .get(run.itemId)
       ?.filter(sale => !isBefore(sale, run) && !isBefore(end, sale));
     const shares = packShares(sharesOf(own ?? []), -run.qty);
-    costs.count({date, qty: run.qty, avgCost: BigInt(run.avgCost), shares}, 1);
+    costs.count({next: {...run, avgCost: BigInt(run.avgCost), shares}});
     run.shares = shares;
   }
   await insertRows(db, 'moves', runs, {
