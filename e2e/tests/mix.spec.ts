@@ -94,6 +94,7 @@ test('the product mix shows what earns the money, and when', async ({
   await expect(
     text(page, 'Milk rose from €1.00 / L to €1.50 / L'),
   ).toBeVisible();
+  await expect(text(page, 'Margin €49.03')).toBeVisible();
   await checkScreen(page, 'mix');
 
   await pick(page, 'Sort by', 'Worst margin %');
@@ -112,7 +113,7 @@ test('the product mix shows what earns the money, and when', async ({
   await button(page, /^Food/).click();
   await expect(rows).toHaveText([/^Lemon/]);
 
-  await tab(page, 'When & how').click();
+  await tab(page, 'Times').click();
   await expect(
     page.getByRole('img', {name: /^08:00 €35.00, 09:00 €0.00/}),
   ).toBeVisible();

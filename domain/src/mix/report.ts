@@ -56,16 +56,17 @@ function figuresOf(rows: readonly Sold[], cost: number): MixFigures {
     sales,
     tax,
     cost,
-    margin,
+    margin: cost > 0 ? margin : null,
     marginShare: cost > 0 && sales > tax ? margin / (sales - tax) : null,
   };
 }
 
-export const sumMix = (rows: readonly MixFigures[]): MixFigures =>
-  figuresOf(
-    rows,
-    sumBy(rows, row => row.cost),
-  );
+export function sumMix(rows: readonly MixFigures[]): MixFigures {
+  const cost = sumBy(rows, row => row.cost);
+  const costed = rows.filter(row => row.cost > 0);
+  const {margin, marginShare} = figuresOf(costed, cost);
+  return {...figuresOf(rows, cost), margin, marginShare};
+}
 
 const bySales = (a: Sold, b: Sold): number => b.sales - a.sales;
 const isSize = (row: MixRow): boolean => row.kind === 'size';

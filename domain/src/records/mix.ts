@@ -11,9 +11,9 @@ const mixFigures = z.object({
   tax: figure,
   /** What its lines wrote off. */
   cost: figure,
-  /** Sales less tax and cost. */
-  margin: figure,
-  /** The margin as a share of sales without tax. Null without sales, or without a cost. */
+  /** Sales less tax and cost. It is null for a product with no cost, which the margins of sums leave out. */
+  margin: figure.nullable(),
+  /** The margin as a share of those sales without tax. */
   marginShare: figure.nullable(),
 });
 export type MixFigures = z.infer<typeof mixFigures>;

@@ -88,9 +88,11 @@ test('a discount is shared, margins leave out tax, and sales with no product sha
   await cafe.call('updateShop', {
     body: {version: cafe.version, taxRate: 20, applyFrom: JULY.from},
   });
-  expect((await mixOf(cafe)).products).toMatchObject([
+  const mix = await mixOf(cafe);
+  expect(mix).toMatchObject({sales: 620, margin: 194, marginShare: 0.776});
+  expect(mix.products).toMatchObject([
     {name: 'Latte', sales: 300, tax: 50, margin: 194, marginShare: 0.776},
-    {name: 'Cake', qty: 1, sales: 200, tax: 0, cost: 0, marginShare: null},
+    {name: 'Cake', qty: 1, sales: 200, tax: 0, cost: 0, margin: null},
     {productId: null, categoryId: null, qty: 1, sales: 120},
   ]);
 });

@@ -1,11 +1,11 @@
 import type {MixFigures} from '@coffee/domain';
 
-/** Each way to sort, with the figure whose highest value comes first. A margin with no cost behind it comes last. */
+/** Each way to sort, with the figure whose highest value comes first. An unknown margin comes last. */
 const RANKS = {
   'Highest sales': row => row.sales,
   'Most sold': row => row.qty,
   'Highest cost': row => row.cost,
-  'Most earned': row => (row.cost > 0 ? row.margin : -Infinity),
+  'Most earned': row => row.margin ?? -Infinity,
   'Best margin %': row => row.marginShare ?? -Infinity,
   'Worst margin %': row => -(row.marginShare ?? Infinity),
 } satisfies Record<string, (row: MixFigures) => number>;

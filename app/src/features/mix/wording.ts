@@ -5,8 +5,11 @@ export const shareText = (share: number, format: Format): string =>
   format.number(share, {style: 'percent', maximumFractionDigits: 1});
 
 /** "Milk rose from €1.19 / L to €1.49 / L". */
-export const riseText = (
+export function riseText(
   {itemName, unit, unitCostBefore, unitCost}: MarginFall,
   format: Format,
-): string =>
-  `${itemName} rose from ${format.unitCost(unitCostBefore, unit)} to ${format.unitCost(unitCost, unit)}`;
+): string {
+  const unbroken = (cost: number): string =>
+    format.unitCost(cost, unit).replaceAll(' ', '\u00a0');
+  return `${itemName} rose from ${unbroken(unitCostBefore)} to ${unbroken(unitCost)}`;
+}

@@ -24,8 +24,8 @@ export function MixRow({name, figures, onPress}: Props): ReactElement {
         `${format.number(qty)} sold for ${format.money(sales)}`,
         ...(cost > 0 ? [`cost\u00a0${format.money(cost)}`] : []),
       ].join(', ')}
-      value={format.money(cost > 0 ? margin : null)}
-      valueTone={margin < 0 ? 'negative' : 'text'}
+      value={format.money(margin)}
+      valueTone={(margin ?? 0) < 0 ? 'negative' : 'text'}
       valueNote={cost > 0 ? share : 'no cost'}
       onPress={onPress}>
       {marginFall && (

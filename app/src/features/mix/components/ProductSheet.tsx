@@ -29,7 +29,7 @@ function Figures({product}: Pick<Props, 'product'>): ReactElement {
       <KeyValue label="Sold" value={format.number(qty)} />
       <KeyValue label="Sales" value={format.money(sales)} />
       {tax > 0 && <KeyValue label="Tax" value={format.money(-tax)} />}
-      {cost > 0 && (
+      {margin !== null && (
         <>
           <KeyValue label="Ingredients" value={format.money(-cost)} />
           <KeyValue

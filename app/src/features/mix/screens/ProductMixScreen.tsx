@@ -7,7 +7,6 @@ import {
   Page,
   PeriodSelector,
   Row,
-  RowGroup,
   UnderlinedTabs,
   usePeriod,
 } from '../../../components';
@@ -18,12 +17,13 @@ import {DearerIngredients} from '../components/DearerIngredients';
 import {MixRow} from '../components/MixRow';
 import {ProductSheet} from '../components/ProductSheet';
 import {SalesPatterns} from '../components/SalesPatterns';
+import {Total} from '../components/Total';
 import {sorted, SORTS, type Sort} from '../sorting';
 
 const VIEWS = [
   {value: 'products', label: 'Products'},
   {value: 'categories', label: 'Categories'},
-  {value: 'patterns', label: 'When & how'},
+  {value: 'patterns', label: 'Times'},
 ] as const;
 type View = (typeof VIEWS)[number]['value'];
 type SoldCategory = ProductsReport['categories'][number];
@@ -86,14 +86,9 @@ export function ProductMixScreen(): ReactElement {
           <>
             {choices}
             <LeftOut />
-            {total && (
-              <RowGroup>
-                <MixRow name={category?.name ?? 'All sales'} figures={total} />
-              </RowGroup>
-            )}
             <DearerIngredients products={products} />
             {report && (
-              <Row wrap>
+              <Row wrap spread>
                 <FilterMenu
                   title="Sort by"
                   options={SORTS}
@@ -101,6 +96,7 @@ export function ProductMixScreen(): ReactElement {
                   value={sort}
                   onChange={setSort}
                 />
+                {total && <Total figures={total} />}
                 {category && (
                   <FilterChip
                     selected

@@ -1,0 +1,19 @@
+import type {MixFigures} from '@coffee/domain';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Text, useFormat} from '../../../components';
+
+/** What the rows beneath it add up to. */
+export function Total({figures}: {figures: MixFigures}): ReactElement {
+  const format = useFormat();
+  return (
+    <View accessible>
+      <Text variant="label" bold align="right">
+        Margin {format.money(figures.margin)}
+      </Text>
+      <Text variant="caption" tone="muted" align="right">
+        Sales {format.money(figures.sales)}
+      </Text>
+    </View>
+  );
+}
