@@ -41,10 +41,11 @@ export function moveStock(
   const brought =
     'unitCost' in cost ? BigInt(qty) * cost.unitCost : cost.value * 1000n;
   const worth = BigInt(balance) * avgCost + brought;
-  const stands = after <= 0 || worth < 0n;
+  // The average is rounded, so stock that is worth exactly nothing can come out a hair below zero.
+  if (after <= 0 || worth < -BigInt(balance)) return {balance: after, avgCost};
   return {
     balance: after,
-    avgCost: stands ? avgCost : divideRounded(worth, BigInt(after)),
+    avgCost: worth > 0n ? divideRounded(worth, BigInt(after)) : 0n,
   };
 }
 
