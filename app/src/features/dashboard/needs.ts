@@ -61,7 +61,7 @@ const shortTills: Check = ({recentShifts}, format) => {
   return {
     icon: 'point-of-sale',
     title: second
-      ? `${shifts.length} tills were ${short} short`
+      ? `${shifts.length} tills were ${short} short in all`
       : `The till was ${short} short`,
     subtitle: second
       ? [...new Set(shifts.map(shift => shift.staffName))].join(', ')

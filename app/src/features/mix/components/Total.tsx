@@ -1,13 +1,13 @@
 import type {MixFigures} from '@coffee/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, useFormat} from '../../../components';
 
 /** What the rows beneath it add up to. */
 export function Total({figures}: {figures: MixFigures}): ReactElement {
   const format = useFormat();
   return (
-    <View accessible>
+    <View accessible style={styles.total}>
       <Text variant="label" bold align="right">
         Margin {format.money(figures.margin)}
       </Text>
@@ -17,3 +17,5 @@ export function Total({figures}: {figures: MixFigures}): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({total: {flexGrow: 1}});

@@ -88,7 +88,7 @@ export function ProductMixScreen(): ReactElement {
             <LeftOut />
             <DearerIngredients products={products} />
             {report && (
-              <Row wrap spread>
+              <Row wrap>
                 <FilterMenu
                   title="Sort by"
                   options={SORTS}
@@ -96,7 +96,6 @@ export function ProductMixScreen(): ReactElement {
                   value={sort}
                   onChange={setSort}
                 />
-                {total && <Total figures={total} />}
                 {category && (
                   <FilterChip
                     selected
@@ -104,6 +103,7 @@ export function ProductMixScreen(): ReactElement {
                     onPress={() => setCategory(undefined)}
                   />
                 )}
+                {total && <Total figures={total} />}
               </Row>
             )}
           </>
