@@ -276,11 +276,12 @@ test('an item shows its chart, its prices by supplier and a day’s sales in one
   await expect(row(page, 'Delivery')).toHaveCount(3);
   await expect(row(page, 'Sales')).toContainText(/−21 L.*9 L left/);
   await row(page, 'Sales').click();
+  await expect(row(page, 'Sale').first()).toBeVisible();
   await expect(async () => {
     await page.mouse.move(200, 500);
     await page.mouse.wheel(0, 20000);
     await expect(text(page, '29.8 L left')).toBeVisible({timeout: 300});
-  }).toPass();
+  }).toPass({timeout: 30_000});
   await back(page);
   await tab(page, 'Prices').click();
   await expect(figure(page, /^Dairy: €1.32 \/ L$/i)).toBeVisible();

@@ -90,7 +90,8 @@ export function ListPage<T>({
           data={items}
           keyExtractor={keyOf}
           renderItem={row}
-          initialNumToRender={header ? 6 : 10}
+          // Enough to overflow: a browser draws more rows only when it is scrolled or idle.
+          initialNumToRender={header ? 6 : 13}
           // A list stays mounted behind the next screen, where every row it holds slows that screen.
           windowSize={7}
           maxToRenderPerBatch={6}

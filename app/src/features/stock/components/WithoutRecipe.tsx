@@ -21,7 +21,9 @@ export function WithoutRecipe({
 }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
-  const onMenu = new Set(useAll('listProducts').data?.map(({id}) => id));
+  const menu = useAll('listProducts').data;
+  const isOnMenu = (id: string): boolean =>
+    menu?.some(one => one.id === id) ?? true;
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? products : products.slice(0, FIRST_PRODUCTS);
   const sales = format.money(sumBy(products, product => product.sales));
@@ -37,10 +39,10 @@ export function WithoutRecipe({
           <ListRow
             key={id}
             title={name}
-            subtitle={`${format.number(qty)} sold${onMenu.has(id) ? '' : ', not on the menu'}`}
+            subtitle={`${format.number(qty)} sold${isOnMenu(id) ? '' : ', not on the menu'}`}
             value={format.money(amount)}
             onPress={() =>
-              onMenu.has(id)
+              isOnMenu(id)
                 ? navigation.navigate('ProductEditor', {id})
                 : navigation.navigate('MatchName', {
                     kind: 'product',

@@ -58,19 +58,19 @@ function ItemEditor({item}: {item?: StockItem}): ReactElement {
       />
       <NumberField
         label="Shelf life"
-        hint="No more is suggested for an order than you use in this time"
+        hint="Suggested orders last no longer than this"
         placeholder="No limit"
         trailing="days"
         keyboardType="number-pad"
         {...useField(form.control, 'shelfLifeDays')}
       />
+      <BatchRecipeFields form={form} />
       {!item && (
         <Column>
           <SectionHeading title="Opening stock (optional)" />
           <OpeningFields form={opening} unit={form.measured.unit} />
         </Column>
       )}
-      <BatchRecipeFields form={form} />
     </FormPage>
   );
 }
