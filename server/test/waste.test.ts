@@ -41,7 +41,8 @@ test('several items are written off once, and come back with one undo', async ()
     lines,
   });
   expect(await balances()).toEqual([16, 11500]);
-  for (const _ of [1, 2]) await shop.call('undoWaste', {params: sheet});
+  await shop.call('undoWaste', {params: sheet});
+  await shop.call('undoWaste', {params: sheet});
   expect(await balances()).toEqual([19, 12000]);
   await shop.call('undoWaste', {params: other});
   expect(await report()).toMatchObject({wasted: 0, waste: []});
