@@ -47,11 +47,12 @@ try {
   await shoot('dashboard');
   await visit(/^Negative feedback/, 'feedback');
   await visit(/^Open shift/, 'shift');
-  await visit(/^Low stock/, 'low-stock');
 
   await tab(page, 'Finance').click();
   await radio(page, 'Month').click();
   await shoot('finance');
+  await visit('Profit', 'profit');
+  await visit('Products', 'products');
   await tab(page, 'Menu').click();
   await shoot('menu');
   await tab(page, 'Staff').click();
@@ -59,24 +60,16 @@ try {
 
   await tab(page, 'Stock').click();
   await shoot('stock');
+  await visit('Order', 'order');
+  await press('More');
   await visit('Report', 'stock-report');
   await page.getByRole('searchbox').fill('whole milk');
   await visit(/^Whole milk/, 'item');
   await press('Clear search');
 
   await press('Start inventory');
-  // Counts the first two lines: one a little short, one as expected.
-  for (const [index, share] of [0.95, 1].entries()) {
-    const line = page
-      .getByRole('group')
-      .filter({hasText: 'Expected', has: page.getByRole('textbox')})
-      .nth(index);
-    const [, expected] = /Expected ([\d,.]+)/.exec(await line.innerText());
-    await line
-      .getByRole('textbox')
-      .last()
-      .fill(String(Math.round(Number(expected.replaceAll(',', '')) * share)));
-  }
+  for (const [index, packs] of ['3', '2'].entries())
+    await page.getByRole('textbox').nth(index).fill(packs);
   await page.getByRole('heading').first().click();
   await shoot('count');
   await press('Back');
