@@ -229,3 +229,32 @@ test('cold brew gets a recipe, is made in three taps offline, and is undone whol
     {balance: 7000, avgCost: 0.4, shelfLifeDays: 7},
   ]);
 });
+
+test('a batch entered after the count that found it is not added twice', async ({
+  page,
+  shop,
+  open,
+}) => {
+  const beans = await shop.addItem({name: 'Beans', unit: 'g'});
+  await shop.deliver([{itemId: beans.id, qty: 5000, total: 14_000}], {
+    date: addDays(shop.today(), -1),
+  });
+  const brew = await shop.addItem({
+    name: 'Cold brew',
+    batchRecipe: {qty: 7000, lines: [{itemId: beans.id, qty: 1000}]},
+  });
+  const params = await shop.count([
+    {itemId: beans.id, counted: 4000},
+    {itemId: brew.id, counted: 7000},
+  ]);
+  await open('Stock');
+  await row(page, 'Cold brew').click();
+  await button(page, 'Make a batch').click();
+  await button(page, 'Save').click();
+  await button(page, 'Yes, it was counted').click();
+  await expect
+    .poll(() => shop.call('getCount', {params}))
+    .toMatchObject({variance: 0});
+  expect(await shop.item(brew)).toMatchObject({balance: 7000, value: 2800});
+  expect((await shop.item(beans)).balance).toBe(4000);
+});

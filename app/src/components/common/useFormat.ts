@@ -28,6 +28,8 @@ export interface Format extends QuantityFormat {
   dayTime: (instant: string) => string;
   /** "4 – 10 Jan 2027". */
   period: (period: domain.Period) => string;
+  /** "28.6%" for 0.286. A share that rounds to nothing has no minus. */
+  percent: (share: number) => string;
   /** An amount or a number as text for a field. */
   moneyText: (minor: number) => string;
   numberText: (value: number) => string;
@@ -92,6 +94,12 @@ function formatFor(
       return `${formatDate(from, start)} – ${formatDate(to)}`;
     },
     moneyText: minor => domain.moneyText(minor, currency, separator),
+    percent: share =>
+      domain.formatNumber(
+        Math.round(share * 1000) / 1000 || 0,
+        {style: 'percent', maximumFractionDigits: 1},
+        locale,
+      ),
     numberText: value => domain.toInputText(value, separator),
     parseMoney: text => domain.parseMoney(text, currency, separator),
     parsePrice: text => domain.parsePrice(text, currency, separator),

@@ -17,12 +17,7 @@ export const shareOfSales = (
   {netSales}: ProfitReport,
   format: Format,
 ): string | undefined =>
-  netSales > 0
-    ? format.number(amount / netSales, {
-        style: 'percent',
-        maximumFractionDigits: 1,
-      })
-    : undefined;
+  netSales > 0 ? format.percent(amount / netSales) : undefined;
 
 /** The costs of some reports. A part that is 0 in all of them is left out. */
 export function costLines(

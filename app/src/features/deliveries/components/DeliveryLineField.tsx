@@ -67,7 +67,7 @@ export function DeliveryLineField({
   const changeText =
     change === null
       ? undefined
-      : `${format.number(Math.abs(change), {style: 'percent', maximumFractionDigits: 1})} ${change > 0 ? 'more' : 'less'}`;
+      : `${format.percent(Math.abs(change))} ${change > 0 ? 'more' : 'less'}`;
   const priceLabel = `Price per ${measure.name === 'pcs' ? 'piece' : measure.name}`;
 
   return (

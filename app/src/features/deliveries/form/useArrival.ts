@@ -13,8 +13,7 @@ import {useState} from 'react';
 import {useFormat} from '../../../components';
 import {useShop} from '../../../store';
 import {choose} from '../../../utils/dialog';
-import {namesOf} from '../../stock';
-import {useCountsAround} from './useCountsAround';
+import {namesOf, useCountsAround} from '../../stock';
 import type {Known} from './values';
 
 export interface Arrival {
@@ -36,7 +35,7 @@ export function useArrival(
   const format = useFormat();
   const {now} = useShop();
   const {timeZone} = format;
-  const counts = useCountsAround(date, items);
+  const counts = useCountsAround(date);
   const [changedAt, setChangedAt] = useState<number>();
 
   function registered(): number {

@@ -12,8 +12,7 @@ import {useRef} from 'react';
 import {useFormat} from '../../../components';
 import {useShop} from '../../../store';
 import {choose} from '../../../utils/dialog';
-import {namesOf} from '../../stock';
-import {useCountsAround} from './useCountsAround';
+import {namesOf, useCountsAround} from '../../stock';
 
 export interface Departure {
   ready: boolean;
@@ -28,7 +27,7 @@ export function useDeparture(
 ): Departure {
   const format = useFormat();
   const {now} = useShop();
-  const counts = useCountsAround(date, items);
+  const counts = useCountsAround(date);
   // A retry keeps the first time, so that it is the same request.
   const savedAt = useRef<number>(undefined);
 

@@ -1,7 +1,6 @@
 import type {MarginFall, MixFigures} from '@coffee/domain';
 import type {ReactElement} from 'react';
 import {ListRow, StatusChip, useFormat} from '../../../components';
-import {shareText} from '../wording';
 
 interface Props {
   name: string;
@@ -14,9 +13,7 @@ export function MixRow({name, figures, onPress}: Props): ReactElement {
   const format = useFormat();
   const {qty, sales, cost, margin, marginShare, marginFall} = figures;
   const share =
-    marginShare === null
-      ? 'margin'
-      : `${shareText(marginShare, format)} margin`;
+    marginShare === null ? 'margin' : `${format.percent(marginShare)} margin`;
   return (
     <ListRow
       title={name}
@@ -32,7 +29,7 @@ export function MixRow({name, figures, onPress}: Props): ReactElement {
         <StatusChip
           icon="trending-down"
           tone="warning"
-          label={`Margin was ${shareText(marginFall.marginShareBefore, format)}`}
+          label={`Margin was ${format.percent(marginFall.marginShareBefore)}`}
         />
       )}
     </ListRow>

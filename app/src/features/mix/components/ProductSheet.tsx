@@ -11,7 +11,7 @@ import {
   useFormat,
 } from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
-import {riseText, shareText} from '../wording';
+import {riseText} from '../wording';
 import {MixRow} from './MixRow';
 
 interface Props {
@@ -22,8 +22,7 @@ interface Props {
 function Figures({product}: Pick<Props, 'product'>): ReactElement {
   const format = useFormat();
   const {qty, sales, tax, cost, margin, marginShare} = product;
-  const share =
-    marginShare === null ? '' : ` (${shareText(marginShare, format)})`;
+  const share = marginShare === null ? '' : ` (${format.percent(marginShare)})`;
   return (
     <Card>
       <KeyValue label="Sold" value={format.number(qty)} />
@@ -68,7 +67,7 @@ export function ProductSheet({product, onClose}: Props): ReactElement {
       {marginFall && (
         <Notice
           tone="warning"
-          message={`The margin was ${shareText(marginFall.marginShareBefore, format)} in the period before. ${riseText(marginFall, format)}.`}
+          message={`The margin was ${format.percent(marginFall.marginShareBefore)} in the period before. ${riseText(marginFall, format)}.`}
           action={{
             label: 'See prices',
             onPress: () => open('ItemDetail', marginFall.itemId),

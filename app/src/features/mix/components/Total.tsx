@@ -12,7 +12,9 @@ export function Total({figures}: {figures: MixFigures}): ReactElement {
         Margin {format.money(figures.margin)}
       </Text>
       <Text variant="caption" tone="muted" align="right">
-        Sales {format.money(figures.sales)}
+        {figures.tax > 0
+          ? 'After tax and ingredients'
+          : `Sales ${format.money(figures.sales)}`}
       </Text>
     </View>
   );

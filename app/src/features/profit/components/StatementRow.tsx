@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   part: {paddingLeft: space.sm},
   cells: {
     flexDirection: 'row',
-    gap: space.xs,
+    columnGap: space.sm,
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     marginLeft: 'auto',

@@ -21,8 +21,8 @@ import {useAll, useSave} from '../../../store';
 import {confirm} from '../../../utils/dialog';
 import {toast} from '../../../utils/toast';
 import {typed} from '../../../utils/typed';
-import {useFirstTry} from '../useFirstTry';
 import {namesOf} from '../wording';
+import {useMadeAt} from './useMadeAt';
 
 const SIZES = [
   {value: 0.5, label: 'Half'},
@@ -42,7 +42,7 @@ interface Props {
 export function BatchSheet({item, recipe, onClose}: Props): ReactElement {
   const format = useFormat();
   const save = useSave();
-  const firstTry = useFirstTry();
+  const madeAt = useMadeAt(item);
   const items = useAll('listStockItems').data ?? [];
   const [size, setSize] = useState(1);
   const [typedYield, setTypedYield] = useState<string>();
@@ -69,7 +69,9 @@ export function BatchSheet({item, recipe, onClose}: Props): ReactElement {
   async function make(): Promise<void> {
     setSubmitted(true);
     if (qty === undefined || !(await isMeant(qty))) return;
-    const input = {itemId: item.id, qty, lines, at: toIso(firstTry())};
+    const at = await madeAt(qty, lines);
+    if (at === null) return;
+    const input = {itemId: item.id, qty, lines, at: toIso(at)};
     const {id, reply} = await save('createBatch', input);
     const batch = reply ?? {
       ...input,

@@ -30,7 +30,7 @@ export function ReportSummary({report}: {report: StockReport}): ReactElement {
           note={
             costShare === null
               ? 'no sales'
-              : `${format.number(costShare, {style: 'percent', maximumFractionDigits: 1})} of ${format.money(netSales)} net sales`
+              : `${format.percent(costShare)} of ${format.money(netSales)} net sales`
           }
         />
       </FigureGrid>

@@ -1,16 +1,14 @@
 import {
-  addDays,
   doubtfulCounts,
   instantsOf,
-  openingsAsCounts,
-  RECENT_COUNT_DAYS,
   settleReceivedAt,
   toIso,
   type StockItem,
 } from '@coffee/domain';
 import {useFormat} from '../../../components';
-import {useOnline, useRead, useShop} from '../../../store';
+import {useShop} from '../../../store';
 import {choose} from '../../../utils/dialog';
+import {useCountsAround} from '../useCountsAround';
 import {namesOf} from '../wording';
 
 interface EarlierTime {
@@ -25,24 +23,18 @@ interface EarlierTime {
  * the goods gone. Booked after such a count, they would leave stock twice.
  */
 export function useEarlierTime(date: string): EarlierTime {
-  const {timeZone, today, dayTime} = useFormat();
+  const {timeZone, dayTime} = useFormat();
   const {now} = useShop();
-  const online = useOnline();
-  const isRecent = date > addDays(today, -RECENT_COUNT_DAYS);
-  const counts = useRead('getRecentCounts', isRecent ? {} : {date});
+  const counts = useCountsAround(date);
   return {
-    ready: !counts.isPending,
+    ready: counts.ready,
     async settle(items) {
-      if (!counts.data && counts.error && online) {
-        await counts.refetch();
-        throw counts.error;
-      }
+      await counts.check();
       // What leaves stock explains no surplus, so only the counts of that date are in doubt.
       const lines = items.map(({id}) => ({itemId: id, qty: -1}));
-      const known = [...(counts.data?.lines ?? []), ...openingsAsCounts(items)];
       return settleReceivedAt(
         instantsOf({from: date, to: date}, timeZone).end - 1,
-        doubtfulCounts({date, lines}, known, now(), timeZone),
+        doubtfulCounts({date, lines}, counts.lines, now(), timeZone),
         ({itemIds, first}) =>
           choose({
             title: 'Was this already thrown away when you counted?',

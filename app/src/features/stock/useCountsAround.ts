@@ -3,9 +3,8 @@ import {
   openingsAsCounts,
   RECENT_COUNT_DAYS,
   type RecentCount,
-  type StockItem,
 } from '@coffee/domain';
-import {useOnline, useRead, useShop} from '../../../store';
+import {useAll, useOnline, useRead, useShop} from '../../store';
 
 export interface CountsAround {
   /** False until they are known. */
@@ -16,20 +15,15 @@ export interface CountsAround {
 }
 
 /** The counted lines and opening stock that something dated `date` may fall on either side of. */
-export function useCountsAround(
-  date: string,
-  items: ReadonlyMap<string, StockItem>,
-): CountsAround {
+export function useCountsAround(date: string): CountsAround {
   const {today} = useShop();
+  const items = useAll('listStockItems').data ?? [];
   const online = useOnline();
   const isRecent = date > addDays(today, -RECENT_COUNT_DAYS);
   const counts = useRead('getRecentCounts', isRecent ? {} : {date});
   return {
     ready: !counts.isPending,
-    lines: [
-      ...(counts.data?.lines ?? []),
-      ...openingsAsCounts([...items.values()]),
-    ],
+    lines: [...(counts.data?.lines ?? []), ...openingsAsCounts(items)],
     async check() {
       if (counts.data || !counts.error || !online) return;
       await counts.refetch();
