@@ -26,6 +26,7 @@ export * from './common/ActionError';
 export * from './common/Bars';
 export * from './common/Charts';
 export * from './common/FilterMenu';
+export {FirstRows} from './common/FirstRows';
 export * from './common/FormPage';
 export * from './common/FormSheet';
 export * from './common/Header';

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {ROUTES} from '@coffee/domain';
+import {unzipSync} from 'fflate';
 import {z} from 'zod';
 import {jpegForm} from './fullShop';
 
@@ -74,10 +75,10 @@ export async function readEverything(shop) {
       route.name === 'health'
     )
       continue;
-    answers[route.name] = await shop.call(
-      route.name,
-      await requestFor(route, shop),
-    );
+    const answer = await shop.call(route.name, await requestFor(route, shop));
+    // A zip file also holds the time at which it was made.
+    answers[route.name] =
+      route.produces === 'application/zip' ? unzipSync(answer) : answer;
   }
   return answers;
 }

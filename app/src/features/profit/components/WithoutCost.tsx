@@ -1,17 +1,14 @@
 import type {ProfitReport} from '@coffee/domain';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {
-  Button,
+  FirstRows,
   ListRow,
   Notice,
-  RowGroup,
   SectionHeading,
   useFormat,
 } from '../../../components';
 import {useAppNavigation} from '../../../utils/navigation';
 import {plural} from '../../../utils/plural';
-
-const FIRST_ITEMS = 3;
 
 export function WithoutCost({
   items,
@@ -20,7 +17,6 @@ export function WithoutCost({
 }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const [most, setMost] = useState(FIRST_ITEMS);
   return (
     <>
       <SectionHeading title="Stock without a cost" />
@@ -28,8 +24,8 @@ export function WithoutCost({
         tone="warning"
         message={`${plural(items.length, 'item')} left the shelf at no cost, so the true profit is lower. Enter the missing delivery, or give the opening stock its cost.`}
       />
-      <RowGroup>
-        {items.slice(0, most).map(({itemId: id, name, unit, qty}) => (
+      <FirstRows noun="item">
+        {items.map(({itemId: id, name, unit, qty}) => (
           <ListRow
             key={id}
             title={name}
@@ -37,14 +33,7 @@ export function WithoutCost({
             onPress={() => navigation.navigate('ItemDetail', {id})}
           />
         ))}
-        {items.length > most && (
-          <Button
-            variant="plain"
-            label={`Show ${plural(items.length - most, 'more item')}`}
-            onPress={() => setMost(Infinity)}
-          />
-        )}
-      </RowGroup>
+      </FirstRows>
     </>
   );
 }

@@ -1,18 +1,14 @@
 import {sumBy, type StockReport} from '@coffee/domain';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {
-  Button,
+  FirstRows,
   ListRow,
   Notice,
-  RowGroup,
   SectionHeading,
   useFormat,
 } from '../../../components';
 import {useAll} from '../../../store';
 import {useAppNavigation} from '../../../utils/navigation';
-import {plural} from '../../../utils/plural';
-
-const FIRST_PRODUCTS = 3;
 
 export function WithoutRecipe({
   products,
@@ -24,8 +20,6 @@ export function WithoutRecipe({
   const menu = useAll('listProducts').data;
   const isOnMenu = (id: string): boolean =>
     menu?.some(one => one.id === id) ?? true;
-  const [expanded, setExpanded] = useState(false);
-  const shown = expanded ? products : products.slice(0, FIRST_PRODUCTS);
   const sales = format.money(sumBy(products, product => product.sales));
   return (
     <>
@@ -34,8 +28,8 @@ export function WithoutRecipe({
         tone="warning"
         message={`${sales} of sales wrote nothing off, so the true cost of goods is higher.`}
       />
-      <RowGroup>
-        {shown.map(({productId: id, name, qty, sales: amount}) => (
+      <FirstRows noun="product">
+        {products.map(({productId: id, name, qty, sales: amount}) => (
           <ListRow
             key={id}
             title={name}
@@ -52,14 +46,7 @@ export function WithoutRecipe({
             }
           />
         ))}
-        {shown.length < products.length && (
-          <Button
-            variant="plain"
-            label={`Show ${plural(products.length - shown.length, 'more product')}`}
-            onPress={() => setExpanded(true)}
-          />
-        )}
-      </RowGroup>
+      </FirstRows>
     </>
   );
 }
