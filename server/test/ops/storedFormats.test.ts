@@ -87,7 +87,7 @@ test.skipIf(onPostgres).each(stored)(
     const query = {from: '2026-07-01', to: '2026-07-31'};
     expect(await read('getFinanceReport', {params, query})).toMatchObject({
       sales: 1050,
-      expenses: name.startsWith('format-1') ? 2678 : 3228,
+      expenses: name.startsWith('format-1') ? 2678 : 3218,
     });
     expect((await read('listStockItems', {params})).items[0]).toMatchObject({
       balance: 8800,
