@@ -84,7 +84,6 @@ export function createEditor(setting, reads) {
       );
       const input = old && {
         deliveryId: old.id,
-        supplier: old.supplier,
         date: today(),
         lines: lines(ownItem, 1),
         note,
