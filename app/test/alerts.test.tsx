@@ -144,6 +144,7 @@ test('with the app closed, the background task sends the outbox and shows what t
     currentWorkspace().createSave(() => ({
       shop,
       items: () => new Map([[milk.id, milk]]),
+      keepers: () => new Map(),
     }))('createMovement', {itemId: milk.id, qty: -500, reason: 'spilled'}),
   );
   await closeApp();

@@ -267,15 +267,13 @@ test('a coaching note is written offline, mended and deleted, and stays out of t
   await button(page, 'Save').click();
   await expect(button(page, /Talked about milk/)).toBeVisible();
   await context.setOffline(false);
-  await expect
-    .poll(notes, {timeout: 30_000})
-    .toMatchObject([
-      {
-        text: 'Talked about milk',
-        reason: 'temperature',
-        feedbackIds: ['on-Barely warm'],
-      },
-    ]);
+  await expect.poll(notes, {timeout: 30_000}).toMatchObject([
+    {
+      text: 'Talked about milk',
+      reason: 'temperature',
+      feedbackIds: ['on-Barely warm'],
+    },
+  ]);
 
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Share a summary').click();

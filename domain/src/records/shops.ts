@@ -19,12 +19,10 @@ const shopFields = z.object({
     .refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
   /** How the app shows and takes quantities. The API is always in g, ml and pcs. */
   measures: z.enum(MEASURE_SYSTEMS, 'Choose metric or us'),
-  taxRate: taxPercent
-    .nullable()
-    .meta({
-      description:
-        'The percentage of tax that menu prices include, or null for none.',
-    }),
+  taxRate: taxPercent.nullable().meta({
+    description:
+      'The percentage of tax that menu prices include, or null for none.',
+  }),
   lowStockAlerts: z.boolean(),
   feedbackAlerts: z.boolean(),
 });
@@ -37,17 +35,13 @@ export const shopInput = shopFields
     feedbackAlerts: true,
   })
   .extend({id: uuid});
-export const shopPatch = shopFields
-  .partial()
-  .extend({
-    version,
-    applyFrom: date
-      .optional()
-      .meta({
-        description:
-          'The first date whose sales have this taxRate; today if left out. Without a taxRate, it moves the start of the present one.',
-      }),
-  });
+export const shopPatch = shopFields.partial().extend({
+  version,
+  applyFrom: date.optional().meta({
+    description:
+      'The first date whose sales have this taxRate; today if left out. Without a taxRate, it moves the start of the present one.',
+  }),
+});
 export const shopSchema = shopFields.extend({
   id: uuid,
   ownerId: uuid,
