@@ -37,7 +37,7 @@ export interface QuantityFormat {
   ) => Measure;
   /** What a `QuantityField` starts with, given the measure that was stored with the quantity. */
   fieldText: (qty: number, measure?: string | null) => string;
-  /** The measure to store with what a `QuantityField` holds. Metric needs none to read back. */
+  /** The measure to store with what a `QuantityField` holds. The item's own unit needs none. */
   typedIn: (text: string) => {measure?: string};
   /** Reads a number of measures, each of `size`, or else what a `QuantityField` holds, into g, ml or pcs. */
   parseQuantity: (text: string, size?: number) => domain.Parsed<number>;
@@ -93,8 +93,7 @@ export function quantityFormat(system: MeasureSystem): QuantityFormat {
     },
     typedIn(text) {
       const {measure} = domain.splitMeasure(text);
-      const isUs = measure && !Number.isInteger(measure.qty);
-      return isUs ? {measure: measure.name} : {};
+      return measure && measure.qty !== 1 ? {measure: measure.name} : {};
     },
     parseQuantity(text, size) {
       if (size) return domain.parseQuantity(text, separator, size);

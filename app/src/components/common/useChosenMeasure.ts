@@ -38,7 +38,9 @@ export function useChosenMeasure(
     const stands =
       typed.measure && [...offered, chosen].includes(typed.measure);
     if (stands || !stored.ok) return typed;
-    const measure = format.measureFor(stored.value, unit);
+    // A recipe's 2,000 ml, typed for 200, must not reopen as 2 L and be mended to 200 L.
+    const preferred = portion && usual.qty === 1 ? usual : null;
+    const measure = format.measureFor(stored.value, unit, preferred);
     return {amount: format.quantityText(stored.value, measure), measure};
   }
   const {amount, measure: held = chosen ?? usual} = read();
