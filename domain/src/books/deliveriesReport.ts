@@ -1,4 +1,3 @@
-import {groupBy} from '../lists';
 import {fromMilli, sumBy, toMilli} from '../numbers/fixed';
 import type {Delivery} from '../records/deliveries';
 import type {DeliveriesReport} from '../records/reports';
@@ -56,21 +55,18 @@ export function withSpending(
     figures: Figure[],
     keyOf: (row: Row) => string,
   ): Row[] {
-    const signed = [
-      ...rows.map(row => ({row, by: 1})),
-      ...more.map(row => ({row, by: sign})),
-    ];
-    return [...groupBy(signed, ({row}) => keyOf(row)).values()]
-      .map(group => ({
-        ...(group[0]?.row as Row),
-        ...Object.fromEntries(
-          figures.map(name => [
-            name,
-            sumBy(group, ({row, by}) => by * row[name]),
-          ]),
-        ),
-      }))
-      .filter(row => figures.some(name => row[name] !== 0));
+    const sums = new Map(rows.map(row => [keyOf(row), {...row}]));
+    for (const row of more) {
+      const key = keyOf(row);
+      const known = sums.get(key);
+      const sum: Record<Figure, number> = known ?? {...row};
+      for (const name of figures)
+        sum[name] = (known?.[name] ?? 0) + sign * row[name];
+      sums.set(key, sum as Row);
+    }
+    return [...sums.values()].filter(row =>
+      figures.some(name => row[name] !== 0),
+    );
   }
   const sum = (name: Exclude<keyof Spending, 'supplier' | 'date'>): number =>
     report[name] + sign * sumBy(spending, one => one[name]);
