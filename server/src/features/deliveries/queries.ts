@@ -232,6 +232,7 @@ export async function purchasing(scope: ShopScope): Promise<Purchasing> {
         where shop = i.shop and "itemId" = i.id and total > 0
         order by date desc, seq desc, line desc limit 1)`,
     )
+    .orderBy('i.id')
     .execute();
   return {
     lastDeliveries: await toDeliveries(scope, deliveries),
