@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  label: {flexGrow: 1, flexBasis: 72, maxWidth: '100%'},
+  label: {flexGrow: 1, flexBasis: 72, maxWidth: '100%', paddingRight: space.xs},
   part: {paddingLeft: space.sm},
   cells: {
     flexDirection: 'row',
