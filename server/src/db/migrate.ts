@@ -4,6 +4,7 @@ import {initialFormat} from './migrations/initial';
 import {secondFormat} from './migrations/second';
 import {fixStatistics} from './migrations/statistics';
 import type {Migration} from './migrations/table';
+import {withScratchOnDisk} from './scrub';
 
 /** Format N is the first N of these. A released one is never edited. */
 const MIGRATIONS: Migration[] = [initialFormat, secondFormat];
@@ -25,7 +26,7 @@ export async function readFormat(db: Db): Promise<number> {
 }
 
 /** One transaction, for which processes that start together take turns. */
-export async function migrate(database: Database): Promise<void> {
+async function upgrade(database: Database): Promise<void> {
   await database.write(async db => {
     if (database.engine === 'postgres') {
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
@@ -38,6 +39,10 @@ export async function migrate(database: Database): Promise<void> {
       .execute();
     const format = await readFormat(db);
     if (format === MIGRATIONS.length) return;
+    if (format > 0)
+      console.error(
+        'Upgrading the database. Years of orders take a few minutes.',
+      );
     for (const step of MIGRATIONS.slice(format))
       await step(db, database.engine);
     if (database.engine === 'sqlite') await fixStatistics(db);
@@ -49,3 +54,8 @@ export async function migrate(database: Database): Promise<void> {
       .execute();
   });
 }
+
+export const migrate = (database: Database): Promise<void> =>
+  database.engine === 'sqlite'
+    ? withScratchOnDisk(database.db, () => upgrade(database))
+    : upgrade(database);

@@ -3,6 +3,15 @@ import type {Database, Db} from './database';
 
 const MARK = 'scrub';
 
+/** For work on SQLite that makes a scratch copy of a whole file or table, which must not be held in memory. */
+export async function withScratchOnDisk(
+  db: Db,
+  work: () => Promise<unknown>,
+): Promise<void> {
+  await sql`pragma temp_store = file`.execute(db);
+  await work().finally(() => sql`pragma temp_store = memory`.execute(db));
+}
+
 /** Notes, in the transaction that deletes them, that rows must also leave the files. */
 export async function markForScrub(db: Db): Promise<void> {
   await db
@@ -25,11 +34,7 @@ export async function scrubIfMarked({db, engine}: Database): Promise<void> {
     .executeTakeFirst();
   if (!mark) return;
   await db.connection().execute(async alone => {
-    // The rewrite makes a whole copy, which must not be held in memory.
-    await sql`pragma temp_store = file`.execute(alone);
-    await sql`vacuum`
-      .execute(alone)
-      .finally(() => sql`pragma temp_store = memory`.execute(alone));
+    await withScratchOnDisk(alone, () => sql`vacuum`.execute(alone));
     const {rows} = await sql<{
       busy: number;
     }>`pragma wal_checkpoint(truncate)`.execute(alone);
