@@ -9,7 +9,7 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'secure_delete = ON',
   'temp_store = MEMORY',
-  'cache_size = -8000',
+  'cache_size = -16000',
   'journal_size_limit = 67108864',
 ];
 

@@ -76,29 +76,36 @@ export async function totalsAt(
   return new Map(rows.map(row => [row.itemId, toTotals(row)]));
 }
 
-/** What a period's sales took of each item. */
+/** What sales took of each item in some periods. A date on which one ends and the next starts is read once. */
 export async function usedIn(
   scope: ShopScope,
-  {from, to}: Period,
-): Promise<Map<string, ItemUse>> {
-  async function usedUpTo(day: string): Promise<Map<string, ItemUse>> {
-    const rows = await rowsAt(scope, day)
+  periods: readonly Period[],
+): Promise<Map<string, ItemUse>[]> {
+  const ends = periods.map(({from, to}) => ({before: addDays(from, -1), to}));
+  const upTo = new Map<string, Map<string, ItemUse>>();
+  for (const date of new Set(ends.flatMap(({before, to}) => [before, to]))) {
+    const rows = await rowsAt(scope, date)
       .select(['d.itemId', 'd.usedQty', 'd.used'])
       .where('d.usedQty', '<>', 0)
       .execute();
-    return new Map(
-      rows.map(row => [
-        row.itemId,
-        {qty: -row.usedQty, cost: -BigInt(row.used)},
-      ]),
+    upTo.set(
+      date,
+      new Map(
+        rows.map(row => [
+          row.itemId,
+          {qty: -row.usedQty, cost: -BigInt(row.used)},
+        ]),
+      ),
     );
   }
-  const uses = await usedUpTo(to);
-  for (const [itemId, before] of await usedUpTo(addDays(from, -1))) {
-    const {qty, cost} = uses.get(itemId) ?? before;
-    uses.set(itemId, {qty: qty - before.qty, cost: cost - before.cost});
-  }
-  return uses;
+  return ends.map(({before, to}) => {
+    const uses = new Map(upTo.get(to));
+    for (const [itemId, earlier] of upTo.get(before) ?? []) {
+      const {qty, cost} = uses.get(itemId) ?? earlier;
+      uses.set(itemId, {qty: qty - earlier.qty, cost: cost - earlier.cost});
+    }
+    return uses;
+  });
 }
 
 /** Some items' rows from the one in force on `from` up to `to`. */

@@ -29,6 +29,8 @@ import {Tallies} from '../../db/tallies';
 import {findRows} from '../../scope/records';
 import type {ShopScope} from '../../scope/shop';
 
+const NO_USES = new Map<string, ItemUse>();
+
 interface Catalogue extends MixMenu {
   rows: CodeRow[];
 }
@@ -119,11 +121,13 @@ export async function productsReport(
 ): Promise<ProductsReport> {
   const {db, shop, now} = scope;
   const catalogue = await loadCatalogue(scope);
-  const uses = await usedIn(scope, period);
-  const products = await productsIn(scope, period, catalogue, uses);
 
   const earlier = periodBefore(period, localDate(now, shop.timeZone));
-  const usesBefore = await usedIn(scope, earlier);
+  const [uses = NO_USES, usesBefore = NO_USES] = await usedIn(scope, [
+    period,
+    earlier,
+  ]);
+  const products = await productsIn(scope, period, catalogue, uses);
   const rises = await costRises(scope, uses, usesBefore);
   if (rises.size > 0) {
     const before = await productsIn(scope, earlier, catalogue, usesBefore);
