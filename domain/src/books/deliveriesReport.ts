@@ -55,15 +55,17 @@ export function withSpending(
     figures: Figure[],
     keyOf: (row: Row) => string,
   ): Row[] {
-    const sums = new Map(rows.map(row => [keyOf(row), {...row}]));
-    for (const row of more) {
+    const sums = new Map<string, Row>();
+    function add(row: Row, times: number): void {
       const key = keyOf(row);
       const known = sums.get(key);
       const sum: Record<Figure, number> = known ?? {...row};
       for (const name of figures)
-        sum[name] = (known?.[name] ?? 0) + sign * row[name];
+        sum[name] = (known?.[name] ?? 0) + times * row[name];
       sums.set(key, sum as Row);
     }
+    for (const row of rows) add(row, 1);
+    for (const row of more) add(row, sign);
     return [...sums.values()].filter(row =>
       figures.some(name => row[name] !== 0),
     );
