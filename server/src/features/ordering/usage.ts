@@ -111,6 +111,7 @@ export async function usageReport(scope: ShopScope): Promise<UsageReport> {
       ),
     ])
     .where('shop', '=', shop.key)
+    .orderBy('id')
     .execute();
   const batches = await takenByBatches(scope, today);
   const forecastOf = forecaster(dates, today);
