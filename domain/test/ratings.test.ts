@@ -141,6 +141,7 @@ const shift = (fields = {}) => ({
   cashOpen: 10_000,
   cashTaken: 10_000,
   cashRefunds: 0,
+  cashPaidOut: 0,
   cashClose: 20_000,
   ...fields,
 });

@@ -217,7 +217,12 @@ test('the last purchase is this supplier’s, in any letter case, or else anyone
   const line = (total, unitCost) => ({itemId: 'milk', total, unitCost});
   const purchasing = {
     lastDeliveries: [
-      {id: 'd', supplier: 'Dairy', lines: [line(0, 0), line(1428, 0.119)]},
+      {
+        id: 'd',
+        supplier: 'Dairy',
+        lines: [line(0, 0), line(1428, 0.119)],
+        returns: [],
+      },
     ],
     lastPurchases: [{...line(200, 0.2), supplier: 'Corner shop'}],
   };
@@ -231,6 +236,7 @@ test('neither a free line nor the delivery being edited is the last purchase', (
     id,
     supplier: 'Dairy',
     lines: [{itemId: 'milk', unitCost}],
+    returns: [],
   }));
   const purchasing = purchasingWithout(
     edited.id,
